@@ -1,0 +1,94 @@
+const { globals: reactNativeGlobals } = require('@react-native/eslint-config');
+
+const layer = {
+  screens: './src/screens',
+  components: './src/components',
+  state: './src/utils/state',
+  sync: './src/utils/sync',
+  api: './src/utils/api',
+  device: './src/utils/device',
+  rules: './src/utils/rules',
+  server: './server',
+};
+
+const mayImport = {
+  screens: ['components', 'state', 'rules'],
+  components: ['rules'],
+  state: ['sync', 'api', 'device', 'rules'],
+  sync: ['rules'],
+  api: ['rules'],
+  device: ['rules'],
+  rules: [],
+  server: ['rules'],
+};
+
+const zones = Object.entries(mayImport).map(([name, allowed]) => ({
+  target: layer[name],
+  from: Object.keys(layer)
+    .filter((other) => other !== name && !allowed.includes(other))
+    .map((other) => layer[other])
+    .concat('./App.js', './tests', './bench'),
+  message: `${name} may import ${allowed.join(', ') || 'no other layer'}.`,
+}));
+
+const browserFiles = ['*.web.js', 'server/office/**'];
+
+module.exports = {
+  root: true,
+  ignorePatterns: ['android/', 'ios/', 'dist/', '!.eslintrc.cjs'],
+  env: { es2022: true },
+  parserOptions: { ecmaVersion: 2023, sourceType: 'module', ecmaFeatures: { jsx: true } },
+  plugins: ['import-x', 'react', 'react-hooks'],
+  extends: ['eslint:recommended'],
+  settings: { react: { version: 'detect' } },
+  rules: {
+    eqeqeq: 'error',
+    'no-shadow': 'error',
+    'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    'prefer-const': 'error',
+    'import-x/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    'react/jsx-key': 'error',
+    'react/jsx-no-undef': 'error',
+    'react/jsx-uses-vars': 'error',
+    'react/no-danger': 'error',
+    'react-hooks/exhaustive-deps': 'error',
+    'react-hooks/rules-of-hooks': 'error',
+  },
+  overrides: [
+    {
+      // What runs on a phone knows only what Hermes and React Native provide.
+      files: ['App.js', 'index.js', 'src/**'],
+      excludedFiles: browserFiles,
+      globals: { ...reactNativeGlobals, document: 'off', process: 'off', FileReader: 'readonly' },
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          { property: 'toSorted', message: 'Hermes lacks it.' },
+          { property: 'groupBy', message: 'Hermes lacks it.' },
+          { property: 'withResolvers', message: "React Native's Promise lacks it." },
+          { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it." },
+          { object: 'AbortSignal', message: "React Native's AbortSignal has no static methods." },
+        ],
+      },
+    },
+    {
+      files: ['src/utils/{rules,api,sync}/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: [{ group: ['*react*', 'node:*'], message: 'This runs on phones and in Node.' }] },
+        ],
+      },
+    },
+    { files: browserFiles, env: { browser: true } },
+    {
+      files: ['server/**', 'scripts/**', 'tests/**', 'bench/**', '*.config.js', '*.cjs'],
+      excludedFiles: browserFiles,
+      env: { node: true },
+    },
+    // These hand functions to Chromium.
+    { files: ['tests/browser/**', 'bench/**'], env: { browser: true } },
+    { files: ['tests/native/**'], env: { jest: true } },
+    { files: ['*.cjs'], parserOptions: { sourceType: 'script' } },
+  ],
+};

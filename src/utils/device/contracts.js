@@ -1,0 +1,62 @@
+/** What the app needs from a device. A module and its `.web.js` twin keep the same contract. */
+
+/**
+ * Unencrypted string storage. A batch is written whole or not at all; a failed write rejects.
+ * @typedef {object} Storage
+ * @property {() => Promise<string[]>} getAllKeys
+ * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany
+ * @property {(keys: string[]) => Promise<void>} removeMany
+ */
+
+/**
+ * One secret string. A failed read or write rejects.
+ * @typedef {object} Secrets
+ * @property {() => Promise<string | null>} read
+ * @property {(secret: string) => Promise<void>} write
+ * @property {() => Promise<void>} clear
+ */
+
+/**
+ * A multipart POST of text fields, followed by a file as the part `photo`.
+ * @typedef {object} Upload
+ * @property {string} fileName
+ * @property {string} url
+ * @property {Record<string, string>} headers
+ * @property {Record<string, string>} fields
+ * @property {AbortSignal} signal
+ * @property {(sentFraction: number) => void} onProgress
+ */
+
+/**
+ * One user's photo files, known by name because their folder can move in an update.
+ * @typedef {object} PhotoFiles
+ * @property {(capture: string, names: { photo: string, thumbnail: string }) =>
+ *   Promise<{ size: number, width: number, height: number }>} save
+ *   Stores a viewfinder capture as two JPEGs without metadata, releases the capture, and describes
+ *   the larger file. Rejects unless both files are whole.
+ * @property {() => Promise<string[]>} list
+ * @property {(name: string) => Promise<void>} remove A missing file is no error.
+ * @property {(name: string) => Promise<string | null>} uri For an Image; null for a missing file.
+ * @property {(upload: Upload) => Promise<{ status: number, body: string }>} upload
+ *   Resolves for every HTTP status. Rejects without a reply, on abort, and for a missing file.
+ */
+
+/** @typedef {{ lat: number | null, lng: number | null, addressLine: string }} Destination */
+
+/**
+ * @typedef {object} Device
+ * @property {string} serverUrl An origin, with no slash at its end.
+ * @property {Storage} storage
+ * @property {Secrets} secrets
+ * @property {(userId: string) => PhotoFiles} photoFilesOf
+ * @property {() => string} newId
+ * @property {(onChange: (connected: boolean) => void) => () => void} watchNetwork
+ * @property {(onForeground: () => void) => () => void} watchForeground
+ * @property {() => void} signalSuccess The haptic cue; never throws.
+ * @property {(destination: Destination) => Promise<void>} openDirections
+ * @property {() => Promise<void>} openSettings Rejects, with words for the user, where it cannot.
+ * @property {number} textScale The text size setting, where the platform does not apply it itself.
+ */
+
+export {};
