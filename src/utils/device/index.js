@@ -1,0 +1,25 @@
+import { openDirections } from './directions.js';
+import { watchForeground } from './foreground.js';
+import { signalSuccess } from './haptics.js';
+import { newId } from './ids';
+import { watchNetwork } from './network.js';
+import { photoFilesOf } from './photoFiles';
+import { secrets } from './secrets';
+import { serverUrl } from './serverUrl';
+import { openSettings, textScale } from './settings';
+import { storage } from './storage.js';
+
+/** @type {import('./contracts.js').Device} */
+export const device = {
+  serverUrl,
+  storage,
+  secrets,
+  photoFilesOf,
+  newId,
+  watchNetwork,
+  watchForeground,
+  signalSuccess,
+  openDirections,
+  openSettings,
+  textScale,
+};

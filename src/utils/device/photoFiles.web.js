@@ -1,0 +1,79 @@
+import { createStore, del, get, keys, setMany } from 'idb-keyval';
+import { PHOTO_LONG_EDGE_PX, PHOTO_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '../rules/limits.js';
+import { postBlob } from './postBlob.web.js';
+
+/**
+ * One address a file, so that asking again neither reloads an Image nor holds a second copy.
+ * @type {Map<string, string>}
+ */
+const objectUrls = new Map();
+
+/**
+ * @param {HTMLImageElement} image
+ * @param {number} longEdge
+ */
+async function shrink(image, longEdge) {
+  const scale = Math.min(1, longEdge / Math.max(image.width, image.height));
+  const width = Math.round(image.width * scale);
+  const height = Math.round(image.height * scale);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = /** @type {OffscreenCanvasRenderingContext2D} */ (canvas.getContext('2d'));
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  const file = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });
+  return { file, width, height };
+}
+
+/** @type {import('./contracts.js').Device['photoFilesOf']} */
+export function photoFilesOf(userId) {
+  const store = createStore(`lawn-care-crew/photos/${userId}`, 'files');
+  /** @type {(name: string) => Promise<Blob | undefined>} */
+  const read = (name) => get(name, store);
+  /** @param {string} name */
+  const urlKey = (name) => `${userId}/${name}`;
+
+  return {
+    async save(capture, names) {
+      try {
+        const image = new Image();
+        image.src = capture;
+        await image.decode();
+        const { file, width, height } = await shrink(image, PHOTO_LONG_EDGE_PX);
+        const thumbnail = await shrink(image, THUMBNAIL_LONG_EDGE_PX);
+        await setMany(
+          [
+            [names.photo, file],
+            [names.thumbnail, thumbnail.file],
+          ],
+          store,
+        );
+        return { size: file.size, width, height };
+      } finally {
+        URL.revokeObjectURL(capture);
+      }
+    },
+
+    list: () => keys(store),
+
+    async remove(name) {
+      await del(name, store);
+      const url = objectUrls.get(urlKey(name));
+      if (url) URL.revokeObjectURL(url);
+      objectUrls.delete(urlKey(name));
+    },
+
+    async uri(name) {
+      const file = await read(name);
+      if (!file) return null;
+      const url = objectUrls.get(urlKey(name)) ?? URL.createObjectURL(file);
+      objectUrls.set(urlKey(name), url);
+      return url;
+    },
+
+    async upload(upload) {
+      const file = await read(upload.fileName);
+      if (!file) throw new Error('The photo is no longer on this device.');
+      return postBlob(file, upload);
+    },
+  };
+}
