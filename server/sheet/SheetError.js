@@ -1,0 +1,13 @@
+/** A refusal of a route sheet. Its message is written for the person who made the sheet. */
+export class SheetError extends Error {
+  /**
+   * @param {string} message
+   * @param {{ needsDateOrder?: boolean }} [options]
+   */
+  constructor(message, { needsDateOrder = false } = {}) {
+    super(message);
+    this.name = 'SheetError';
+    /** True when the sheet is refused because day and month cannot be told apart. */
+    this.needsDateOrder = needsDateOrder;
+  }
+}

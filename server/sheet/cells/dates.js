@@ -1,0 +1,69 @@
+import moment from 'moment';
+import { CellError } from './CellError.js';
+
+/** @typedef {'mdy' | 'dmy'} DateOrder */
+/** @typedef {Record<DateOrder, string | null>} Readings YYYY-MM-DD under each order, if valid. */
+
+const LONGEST_DATE = 50;
+const MONTHS = moment.localeData('en').months();
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const MIDNIGHT = /(?:T|,? )(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? ?AM)$/i;
+
+const YEAR_FIRST = /^(?<year>\d{4})[-/. ]+(?<month>\d\d?|[a-z]+)[-/. ]+(?<day>\d\d?)$/i;
+const COMPACT = /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/;
+const DAY_THEN_NAME = /^(?<day>\d\d?)[-/. ]*(?<month>[a-z]+)[-/., ]*(?<year>\d{4}|\d\d)$/i;
+const NAME_THEN_DAY = /^(?<month>[a-z]+)[-/. ]+(?<day>\d\d?)[-/., ]+(?<year>\d{4}|\d\d)$/i;
+const EITHER_ORDER = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
+/** 27-03-15 may as well begin with its year. */
+const YEAR_AT_EITHER_END = /^[23]\d-\d\d-\d\d$/;
+
+/** @param {string} month its number, or at least three letters of its English name */
+function monthIndex(month) {
+  if (/^\d/.test(month)) return Number(month) - 1;
+  if (month.length < 3) return -1;
+  return MONTHS.findIndex((name) => name.toLowerCase().startsWith(month.toLowerCase()));
+}
+
+/** @param {Record<string, string>} parts */
+function calendarDate({ year, month, day }) {
+  const fullYear = year.padStart(4, '20');
+  const date = moment.utc([Number(fullYear), monthIndex(month), Number(day)]);
+  return fullYear.startsWith('20') && date.isValid() ? date.format('YYYY-MM-DD') : null;
+}
+
+/**
+ * @param {string} text
+ * @returns {Readings}
+ */
+export function dateReadings(text) {
+  if (text.length > LONGEST_DATE || YEAR_AT_EITHER_END.test(text)) return { mdy: null, dmy: null };
+  const bare = text
+    .replace(WEEKDAY, '')
+    .replace(MIDNIGHT, '')
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, '');
+
+  const [, first, second, year] = EITHER_ORDER.exec(bare) ?? [];
+  if (year) {
+    return {
+      mdy: calendarDate({ year, month: first, day: second }),
+      dmy: calendarDate({ year, month: second, day: first }),
+    };
+  }
+
+  const parts = [YEAR_FIRST, COMPACT, DAY_THEN_NAME, NAME_THEN_DAY]
+    .map((spelling) => spelling.exec(bare)?.groups)
+    .find(Boolean);
+  const date = parts ? calendarDate(parts) : null;
+  return { mdy: date, dmy: date };
+}
+
+/** @param {string} text which neither order can read */
+export function notADate(text) {
+  if (/^\d{5}$/.test(text)) {
+    return new CellError("is a spreadsheet's day number. Format the column as dates.");
+  }
+  if (/\d:\d\d/.test(text)) {
+    return new CellError('holds a time. Keep the date alone, and put the time in Window start.');
+  }
+  return new CellError('is not a date. Write year, month and day, as in 2027-03-15.');
+}

@@ -1,0 +1,59 @@
+import { LINE_MAX_CHARACTERS, NOTE_MAX_CHARACTERS } from '../limits.js';
+import { count } from '../wording.js';
+import { CellError } from './CellError.js';
+
+/** A control character, or the mark left where an earlier program lost a letter. */
+const DAMAGE = /[^\P{Cc}\t\n]|\uFFFD/u;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
+const NO_VALUE = /^([-–—]+|#?n\/?a|none|null|nan|tbd)$/i;
+/** Not the comma of "1,5 yd" or of "Mulch (brown, 3 yd)". */
+const LIST_COMMA = /,(?!\d)(?![^()]*\))/;
+
+/**
+ * Makes text that looks the same be the same.
+ * @param {string} cell
+ */
+export const tidy = (cell) =>
+  /[^ -~]/.test(cell)
+    ? cell
+        .normalize()
+        .replace(/[\u200B\uFEFF]/g, '')
+        .replace(/\p{Zs}/gu, ' ')
+        .trim()
+    : cell.trim();
+
+/**
+ * Whether a cell for a number or a time says that there is none.
+ * @param {string} text
+ */
+export const meansNoValue = (text) => NO_VALUE.test(text);
+
+/**
+ * @param {string} text
+ * @param {number} maxCharacters
+ */
+function checked(text, maxCharacters) {
+  if (text.length > maxCharacters) {
+    throw new CellError(`is too long. Shorten it to ${count(maxCharacters)} characters.`);
+  }
+  if (DAMAGE.test(text)) throw new CellError('holds an unreadable character. Type it again.');
+  if (FORMULA_ERROR.test(text)) throw new CellError('is a formula error. Type the value.');
+  return text;
+}
+
+/** @param {string} text */
+export const readNote = (text) => checked(text, NOTE_MAX_CHARACTERS);
+
+/** @param {string} text */
+export const readLine = (text) => checked(text, LINE_MAX_CHARACTERS).replace(/\s+/g, ' ');
+
+/** @param {string} text */
+export const readStreet = (text) =>
+  readLine(checked(text, LINE_MAX_CHARACTERS).replace(/[\s,]*\n\s*/g, ', '));
+
+/** @param {string} text */
+export const splitServices = (text) =>
+  text
+    .split(/[;|\n]/.test(text) ? /[;|\n]/ : LIST_COMMA)
+    .map((service) => service.trim())
+    .filter(Boolean);

@@ -1,0 +1,80 @@
+import { CsvError } from 'csv-parse/sync';
+import { COLUMNS, recogniseColumns, REQUIRED_KINDS } from './columns.js';
+import { eachCsvRow } from './csv.js';
+import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROW_BYTES } from './limits.js';
+import { SheetError } from './SheetError.js';
+import { count } from './wording.js';
+
+/**
+ * @typedef {object} Header
+ * @property {number} number its row, as a spreadsheet numbers it
+ * @property {number} offset its first byte
+ * @property {string} delimiter
+ * @property {string[]} names
+ * @property {import('./columns.js').Column[]} columns
+ */
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const NEWLINE = 10;
+
+/** @param {Header} header */
+const missingKinds = ({ columns }) =>
+  REQUIRED_KINDS.filter((kind) => !columns.some((column) => column.kind === kind));
+
+/**
+ * @param {Buffer} csv
+ * @param {string} delimiter
+ */
+function candidates(csv, delimiter) {
+  /** @type {Header[]} */
+  const found = [];
+  let offset = 0;
+  try {
+    eachCsvRow(
+      csv.subarray(0, MAX_ROW_BYTES),
+      delimiter,
+      ({ cells, index, endOffset }) => {
+        while (csv[offset] === NEWLINE) offset += 1;
+        const columns = recogniseColumns(cells.slice(0, MAX_COLUMNS));
+        found.push({ number: index + 1, offset, delimiter, names: cells, columns });
+        offset = endOffset;
+      },
+      HEADER_WITHIN_ROWS,
+    );
+  } catch (error) {
+    // Expected with the wrong delimiter. With the right one, reading the rows reports it.
+    if (!(error instanceof CsvError)) throw error;
+  }
+  return found;
+}
+
+/**
+ * The header is the first row, under any delimiter, that names the required columns.
+ * @param {Buffer} csv
+ * @returns {Header}
+ */
+export function findHeader(csv) {
+  const [header] = DELIMITERS.flatMap((delimiter) => candidates(csv, delimiter))
+    .filter(({ columns }) => columns.length >= 2)
+    .sort((a, b) => missingKinds(a).length - missingKinds(b).length);
+
+  if (!header) {
+    throw new SheetError(
+      `No header was found in the first ${HEADER_WITHIN_ROWS} rows. Put a row that names the ` +
+        'columns Date, Crew, Customer and Address above the stops, and save as "CSV UTF-8".',
+    );
+  }
+  if (header.names.length > MAX_COLUMNS) {
+    throw new SheetError(
+      `Row ${header.number} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
+    );
+  }
+  const missing = missingKinds(header).map((kind) => COLUMNS[kind].names[0]);
+  if (missing.length > 0) {
+    throw new SheetError(
+      `Row ${header.number}: the header has no ${missing.join(' or ')} column. ` +
+        'Add what is missing, or give that name to the column that holds it.',
+    );
+  }
+  return header;
+}
