@@ -1,5 +1,4 @@
 import { CellError } from './cells/CellError.js';
-import { readNote } from './cells/text.js';
 import { COLUMNS } from './columns.js';
 import { SheetError } from './SheetError.js';
 import { columnLabel, place, quoted } from './wording.js';
@@ -11,51 +10,56 @@ import { columnLabel, place, quoted } from './wording.js';
 
 /**
  * @template T
- * @typedef {Partial<Record<ColumnKind, (text: string) => T | null>>} Readers
+ * @typedef {{ column: Column, text: string, value: T }} Found
  */
 
 /** Reads a row's values by what they mean, however many columns the sheet has for each. */
 export class RowFields {
   /**
    * @param {Row} row
-   * @param {Column[]} columns
+   * @param {Map<ColumnKind, Column[]>} columnsByKind
    */
-  constructor(row, columns) {
+  constructor(row, columnsByKind) {
     this.row = row;
-    this.columns = columns;
+    this.columnsByKind = columnsByKind;
+  }
+
+  /** @param {ColumnKind} kind */
+  columns(kind) {
+    return this.columnsByKind.get(kind) ?? [];
   }
 
   /**
+   * What the filled columns of a kind hold.
    * @template T
-   * @param {Readers<T>} readers
+   * @param {ColumnKind} kind
+   * @param {(text: string) => T | null} read
+   * @returns {Found<T>[]}
    */
-  #values(readers) {
-    const values = [];
-    for (const column of this.columns) {
-      const read = readers[column.kind];
+  all(kind, read) {
+    const found = [];
+    for (const column of this.columns(kind)) {
       const text = this.row.cells[column.index];
-      if (!read || !text) continue;
       try {
-        const value = read(text);
-        if (value !== null) values.push({ column, text, value });
+        const value = text ? read(text) : null;
+        if (value !== null) found.push({ column, text, value });
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
         throw new SheetError(`${place(this.row.number, column)}: ${quoted(text)} ${error.message}`);
       }
     }
-    return values;
+    return found;
   }
 
   /**
-   * The one value on which the filled columns agree.
+   * The one value on which these cells agree.
    * @template T
-   * @param {Readers<T>} readers
+   * @param {Found<T>[]} found
    * @returns {T | null}
    */
-  optional(readers) {
-    const values = this.#values(readers);
-    const [first] = values;
-    const other = values.find(({ value }) => value !== first.value);
+  agreed(found) {
+    const first = found[0];
+    const other = found.find(({ value }) => value !== first.value);
     if (other) {
       throw new SheetError(
         `${place(this.row.number, first.column)}: ${quoted(first.text)} differs from ` +
@@ -67,23 +71,22 @@ export class RowFields {
   }
 
   /**
+   * @template T
+   * @param {ColumnKind} kind
+   * @param {(text: string) => T | null} read
+   */
+  optional(kind, read) {
+    return this.agreed(this.all(kind, read));
+  }
+
+  /**
    * @param {ColumnKind} kind
    * @param {(text: string) => string} read
    */
   required(kind, read) {
-    const value = this.optional({ [kind]: read });
+    const value = this.optional(kind, read);
     if (!value) throw this.refusal([kind], 'the cell is empty. Fill it in, or delete the row.');
     return value;
-  }
-
-  /**
-   * The distinct texts of all columns of a kind.
-   * @param {ColumnKind} kind
-   */
-  notes(kind) {
-    return this.#values({ [kind]: readNote }).filter(
-      ({ value }, index, all) => all.findIndex((note) => note.value === value) === index,
-    );
   }
 
   /**
@@ -91,7 +94,7 @@ export class RowFields {
    * @param {string} problem
    */
   refusal(kinds, problem) {
-    const [column] = kinds.flatMap((kind) => this.columns.filter((each) => each.kind === kind));
+    const [column] = kinds.flatMap((kind) => this.columns(kind));
     const where = column
       ? place(this.row.number, column)
       : `Row ${this.row.number}, missing column ${COLUMNS[kinds[0]].names[0]}`;

@@ -52,7 +52,7 @@ export const COLUMNS = /** @satisfies {Record<string, { names: string[], vague?:
   lng: { names: ['Longitude', 'Lng', 'Lon', 'Long'] },
   windowStart: {
     names: ['Window start', 'Time window start', 'Earliest time', 'Earliest', 'Time from'],
-    vague: ['Start time', 'Start', 'From', 'Time'],
+    vague: ['Start time', 'Start', 'From'],
   },
   windowEnd: {
     names: ['Window end', 'Time window end', 'Latest time', 'Latest', 'Time to'],
@@ -94,15 +94,18 @@ export const COLUMNS = /** @satisfies {Record<string, { names: string[], vague?:
 /** @type {ColumnKind[]} */
 export const REQUIRED_KINDS = ['date', 'crew', 'customer', 'street'];
 
-/** @param {string} name */
-const lettersOf = (name) => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+/**
+ * Keeps # and $, as "Customer #" and "Service $" are other columns than Customer and Service.
+ * @param {string} name
+ */
+const comparable = (name) => name.toLowerCase().replace(/(?![#$])[\s\p{P}\p{S}]/gu, '');
 
 /** Rank 0 is a clear name; the vague ones follow in their listed order. */
 const MEANINGS = new Map(
   Object.entries(COLUMNS).flatMap(([key, column]) => {
     const kind = /** @type {ColumnKind} */ (key);
     const ranks = [column.names, ...('vague' in column ? column.vague : []).map((name) => [name])];
-    return ranks.flatMap((names, rank) => names.map((name) => [lettersOf(name), { kind, rank }]));
+    return ranks.flatMap((names, rank) => names.map((name) => [comparable(name), { kind, rank }]));
   }),
 );
 
@@ -112,10 +115,14 @@ const MEANINGS = new Map(
  */
 export function recogniseColumns(headerCells) {
   const known = headerCells.flatMap((name, index) => {
-    const meaning = MEANINGS.get(lettersOf(name));
+    const meaning = MEANINGS.get(comparable(name));
     return meaning ? [{ index, name, ...meaning }] : [];
   });
   return known.filter(({ kind, rank }) =>
     known.every((other) => other.kind !== kind || other.rank >= rank),
   );
 }
+
+/** @param {Column[]} columns */
+export const groupByKind = (columns) =>
+  new Map(columns.map(({ kind }) => [kind, columns.filter((column) => column.kind === kind)]));

@@ -1,4 +1,5 @@
 import { CsvError } from 'csv-parse/sync';
+import { isDate } from './cells/dates.js';
 import { COLUMNS, recogniseColumns, REQUIRED_KINDS } from './columns.js';
 import { eachCsvRow } from './csv.js';
 import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROW_BYTES } from './limits.js';
@@ -8,14 +9,13 @@ import { count } from './wording.js';
 /**
  * @typedef {object} Header
  * @property {number} number its row, as a spreadsheet numbers it
- * @property {number} offset its first byte
+ * @property {number} endOffset the first byte below it
  * @property {string} delimiter
  * @property {string[]} names
  * @property {import('./columns.js').Column[]} columns
  */
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const NEWLINE = 10;
 
 /** @param {Header} header */
 const missingKinds = ({ columns }) =>
@@ -28,16 +28,13 @@ const missingKinds = ({ columns }) =>
 function candidates(csv, delimiter) {
   /** @type {Header[]} */
   const found = [];
-  let offset = 0;
   try {
     eachCsvRow(
       csv.subarray(0, MAX_ROW_BYTES),
       delimiter,
       ({ cells, index, endOffset }) => {
-        while (csv[offset] === NEWLINE) offset += 1;
         const columns = recogniseColumns(cells.slice(0, MAX_COLUMNS));
-        found.push({ number: index + 1, offset, delimiter, names: cells, columns });
-        offset = endOffset;
+        found.push({ number: index + 1, endOffset, delimiter, names: cells, columns });
       },
       HEADER_WITHIN_ROWS,
     );
@@ -49,12 +46,24 @@ function candidates(csv, delimiter) {
 }
 
 /**
+ * Sorting a sheet can move its header down among the stops, which must not pass for a title.
+ * @param {Header} row
+ * @param {Header} header
+ */
+const isStopAbove = (row, header) =>
+  row.delimiter === header.delimiter &&
+  row.number < header.number &&
+  row.names.filter(Boolean).length >= REQUIRED_KINDS.length &&
+  header.columns.some(({ kind, index }) => kind === 'date' && isDate(row.names[index] ?? ''));
+
+/**
  * The header is the first row, under any delimiter, that names the required columns.
  * @param {Buffer} csv
  * @returns {Header}
  */
 export function findHeader(csv) {
-  const [header] = DELIMITERS.flatMap((delimiter) => candidates(csv, delimiter))
+  const topRows = DELIMITERS.flatMap((delimiter) => candidates(csv, delimiter));
+  const [header] = topRows
     .filter(({ columns }) => columns.length >= 2)
     .sort((a, b) => missingKinds(a).length - missingKinds(b).length);
 
@@ -74,6 +83,13 @@ export function findHeader(csv) {
     throw new SheetError(
       `Row ${header.number}: the header has no ${missing.join(' or ')} column. ` +
         'Add what is missing, or give that name to the column that holds it.',
+    );
+  }
+  const stray = topRows.find((row) => isStopAbove(row, header));
+  if (stray) {
+    throw new SheetError(
+      `Row ${stray.number} looks like a stop, but the header is below it, in row ` +
+        `${header.number}. Move the header to the top.`,
     );
   }
   return header;

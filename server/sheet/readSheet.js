@@ -1,3 +1,4 @@
+import { groupByKind } from './columns.js';
 import { checkCrewDaySizes } from './crewDaySize.js';
 import { dateReaderFor } from './dateOrder.js';
 import { findHeader } from './findHeader.js';
@@ -55,6 +56,7 @@ function decode(bytes) {
  */
 function readAll(rows, read) {
   const stops = [];
+  /** @type {string[]} */
   const problems = [];
   for (const row of rows) {
     try {
@@ -97,12 +99,12 @@ export function readSheet(bytes, { dates } = {}) {
   const header = findHeader(csv);
   const rows = readRows(csv, header);
 
-  const dateColumns = header.columns.filter(({ kind }) => kind === 'date');
-  const readDate = dateReaderFor(rows, dateColumns, dates);
+  const columnsByKind = groupByKind(header.columns);
+  const readDate = dateReaderFor(rows, columnsByKind.get('date') ?? [], dates);
   const checkShape = shapeCheckFor(rows, header);
   const stops = readAll(rows, (row) => {
     checkShape(row);
-    return readStop(new RowFields(row, header.columns), readDate);
+    return readStop(new RowFields(row, columnsByKind), readDate);
   });
   checkCrewDaySizes(stops, rows);
 

@@ -1,6 +1,6 @@
 import { readLatitude, readLongitude } from './cells/coordinates.js';
 import { readHoursAsMinutes, readMinutes } from './cells/durations.js';
-import { readLine, readStreet, splitServices } from './cells/text.js';
+import { readLine, readNote, readStreet, readZip, splitServices } from './cells/text.js';
 import { readEndOfWindow, readStartOfWindow, readTime } from './cells/times.js';
 
 /**
@@ -20,10 +20,10 @@ const joinFilled = (parts, separator) => parts.filter(Boolean).join(separator);
 /** @param {RowFields} fields */
 function address(fields) {
   const street = fields.required('street', readStreet);
-  const streetLine = joinFilled([street, fields.optional({ street2: readStreet })], ', ');
-  const city = fields.optional({ city: readLine });
-  const state = fields.optional({ state: readLine }) ?? '';
-  const zip = fields.optional({ zip: readLine }) ?? '';
+  const streetLine = joinFilled([street, fields.optional('street2', readStreet)], ', ');
+  const city = fields.optional('city', readLine);
+  const state = fields.optional('state', readLine) ?? '';
+  const zip = fields.optional('zip', readZip) ?? '';
   const lostZero = STATES_WITH_LEADING_ZERO.test(state) && /^\d{3,4}$/.test(zip);
   const region = joinFilled([state, lostZero ? zip.padStart(5, '0') : zip], ' ');
   return { streetLine, addressLine: joinFilled([streetLine, city, region], ', ') };
@@ -31,8 +31,8 @@ function address(fields) {
 
 /** @param {RowFields} fields */
 function position(fields) {
-  const lat = fields.optional({ lat: readLatitude });
-  const lng = fields.optional({ lng: readLongitude });
+  const lat = fields.optional('lat', readLatitude);
+  const lng = fields.optional('lng', readLongitude);
   // Exports write 0, 0 for an address that they could not place.
   if (!lat && !lng) return { lat: null, lng: null };
   if (lat === null || lng === null) {
@@ -46,8 +46,14 @@ function position(fields) {
 
 /** @param {RowFields} fields */
 function timeWindow(fields) {
-  const windowStart = fields.optional({ windowStart: readTime, window: readStartOfWindow });
-  const windowEnd = fields.optional({ windowEnd: readTime, window: readEndOfWindow });
+  const windowStart = fields.agreed([
+    ...fields.all('windowStart', readTime),
+    ...fields.all('window', readStartOfWindow),
+  ]);
+  const windowEnd = fields.agreed([
+    ...fields.all('windowEnd', readTime),
+    ...fields.all('window', readEndOfWindow),
+  ]);
   if (windowStart && windowEnd && windowEnd < windowStart) {
     throw fields.refusal(
       ['windowEnd', 'window'],
@@ -63,9 +69,10 @@ function timeWindow(fields) {
  * @param {'instructions' | 'accessNotes'} kind
  */
 function note(fields, kind) {
-  const firstColumn = fields.columns.find((column) => column.kind === kind);
+  const firstColumn = fields.columns(kind)[0];
   return fields
-    .notes(kind)
+    .all(kind, readNote)
+    .filter(({ text }, index, notes) => notes.findIndex((other) => other.text === text) === index)
     .map(({ column, text }) => (column === firstColumn ? text : `${column.name}: ${text}`))
     .join('\n');
 }
@@ -82,8 +89,13 @@ export const readStop = (fields, readDate) => ({
   ...address(fields),
   ...position(fields),
   ...timeWindow(fields),
-  services: [...new Set(fields.notes('services').flatMap(({ text }) => splitServices(text)))],
-  estMinutes: fields.optional({ minutes: readMinutes, hours: readHoursAsMinutes }),
+  services: [
+    ...new Set(fields.all('services', readNote).flatMap(({ text }) => splitServices(text))),
+  ],
+  estMinutes: fields.agreed([
+    ...fields.all('minutes', readMinutes),
+    ...fields.all('hours', readHoursAsMinutes),
+  ]),
   instructions: note(fields, 'instructions'),
   accessNotes: note(fields, 'accessNotes'),
 });

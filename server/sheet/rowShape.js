@@ -1,4 +1,4 @@
-import { dateReadings } from './cells/dates.js';
+import { isDate } from './cells/dates.js';
 import { REQUIRED_KINDS } from './columns.js';
 import { SheetError } from './SheetError.js';
 import { columnLetter, place } from './wording.js';
@@ -18,8 +18,7 @@ function holdsRows(cell, delimiter) {
   return cell
     .split('\n')
     .flatMap((line) => line.split(delimiter))
-    .map((piece) => dateReadings(piece.trim()))
-    .some(({ mdy, dmy }) => mdy ?? dmy);
+    .some((piece) => isDate(piece.trim()));
 }
 
 /**

@@ -57,6 +57,9 @@ export function dateReadings(text) {
   return { mdy: date, dmy: date };
 }
 
+/** @param {string} text */
+export const isDate = (text) => Object.values(dateReadings(text)).some(Boolean);
+
 /** @param {string} text which neither order can read */
 export function notADate(text) {
   if (/^\d{5}$/.test(text)) {

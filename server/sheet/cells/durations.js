@@ -4,7 +4,7 @@ import { meansNoValue } from './text.js';
 const MAX_MINUTES = 24 * 60;
 
 // Two decimals at most, since "1,200" may be a thousand and two hundred.
-const NUMBER = /^\d{1,4}(?:[.,]\d\d?)?$/;
+const NUMBER = /^\d{1,4}(?:[.,]\d\d?)?$|^\d(?:[.,]\d+)?e\+?\d\d?$/i;
 // Under ten hours, since "20:00" may be minutes and seconds.
 const CLOCK = /^0?(\d):([0-5]\d)(?::00)?$/;
 const WITH_UNITS =

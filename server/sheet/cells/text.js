@@ -6,8 +6,9 @@ import { CellError } from './CellError.js';
 const DAMAGE = /[^\P{Cc}\t\n]|\uFFFD/u;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
 const NO_VALUE = /^([-–—]+|#?n\/?a|none|null|nan|tbd)$/i;
-/** Not the comma of "1,5 yd" or of "Mulch (brown, 3 yd)". */
-const LIST_COMMA = /,(?!\d)(?![^()]*\))/;
+const LIST_SEPARATOR = /[;|\n]/;
+/** The commas of "1,5 yd" and "Mulch (brown, 3 yd)" do not end an item. */
+const ITEM_BETWEEN_COMMAS = /(?:\([^()]*\)|\d,(?=\d)|[^,])+/g;
 
 /**
  * Makes text that looks the same be the same.
@@ -51,9 +52,14 @@ export const readLine = (text) => checked(text, LINE_MAX_CHARACTERS).replace(/\s
 export const readStreet = (text) =>
   readLine(checked(text, LINE_MAX_CHARACTERS).replace(/[\s,]*\n\s*/g, ', '));
 
+/**
+ * Undoes what a program that took the zip code for a number has added: 70820.0, or 70,820.
+ * @param {string} text
+ */
+export const readZip = (text) => readLine(text).replace(/^(\d{1,2}),?(\d{3})(?:[.,]0+)?$/, '$1$2');
+
 /** @param {string} text */
 export const splitServices = (text) =>
-  text
-    .split(/[;|\n]/.test(text) ? /[;|\n]/ : LIST_COMMA)
+  (LIST_SEPARATOR.test(text) ? text.split(LIST_SEPARATOR) : (text.match(ITEM_BETWEEN_COMMAS) ?? []))
     .map((service) => service.trim())
     .filter(Boolean);
