@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Lawn Care Crew</string>
+</resources>
