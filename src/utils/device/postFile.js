@@ -9,15 +9,10 @@ export async function postFile(path, { fileName, url, headers, fields, signal, o
   if (!(await BlobUtil.fs.exists(path))) throw new Error('The photo is no longer on this device.');
   if (signal.aborted) throw new Error('The upload was stopped.');
 
-  const request = BlobUtil.fetch(
-    'POST',
-    url,
-    { ...headers, 'Content-Type': 'multipart/form-data' },
-    [
-      ...Object.entries(fields).map(([name, data]) => ({ name, data })),
-      { name: 'photo', filename: fileName, type: 'image/jpeg', data: BlobUtil.wrap(path) },
-    ],
-  );
+  const request = BlobUtil.fetch('POST', url, headers, [
+    ...Object.entries(fields).map(([name, data]) => ({ name, data })),
+    { name: 'photo', filename: fileName, type: 'image/jpeg', data: BlobUtil.wrap(path) },
+  ]);
   request.uploadProgress((sent, total) => {
     if (total > 0) onProgress(sent / total);
   });
