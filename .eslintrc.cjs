@@ -76,7 +76,11 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          { patterns: [{ group: ['*react*', 'node:*'], message: 'This runs on phones and in Node.' }] },
+          {
+            patterns: [
+              { group: ['*react*', 'node:*'], message: 'This runs on phones and in Node.' },
+            ],
+          },
         ],
       },
     },

@@ -1,0 +1,43 @@
+/** Wording that the app, the server and the office page share. */
+import { clockTime } from './dates.js';
+import { PHOTOS_PER_PHASE } from './limits.js';
+import { decidingChange, summarize } from './stops.js';
+
+/** @import { Stop } from './snapshot.js' */
+
+export const NO_CREW = "Your account isn't on a crew yet — ask your admin.";
+export const UNREACHABLE = "Can't reach the server. Check your signal and try again.";
+export const PHOTO_LIMIT_REACHED = `Limit of ${PHOTOS_PER_PHASE} reached`;
+export const PHASE_WORDS = { before: 'Before', after: 'After' };
+export const STATUS_WORDS = { scheduled: 'Scheduled', completed: 'Completed', skipped: 'Skipped' };
+
+/** @param {number} count @param {string} noun */
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** @param {{ authorName: string | null }} work */
+export const authorOf = ({ authorName }) => authorName ?? 'Erased account';
+
+/** @param {Stop[]} stops */
+export function progressLine(stops) {
+  const { completed, skipped, total } = summarize(stops);
+  return `${completed} of ${total} done${skipped > 0 ? ` · ${skipped} skipped` : ''}`;
+}
+
+/** When and by whom the status was set, or null for an untouched stop. @param {Stop} stop */
+export function statusLine(stop) {
+  const change = decidingChange(stop.changes);
+  if (!change) return null;
+  const prefix = change.status === 'scheduled' ? 'Reopened at' : 'At';
+  return `${prefix} ${clockTime(change.at)} by ${authorOf(change)}`;
+}
+
+/** @param {unknown} error */
+export const messageOf = (error) => (error instanceof Error ? error.message : String(error));
+
+/** @param {{ stops: number, routes: number, added: number, changed: number, removed: number }} load */
+export const sheetLoadedLine = ({ stops, routes, added, changed, removed }) =>
+  `Loaded ${counted(stops, 'stop')} on ${counted(routes, 'route')}: ` +
+  `${added} added, ${changed} changed, ${removed} removed.`;
+
+/** @param {string[]} columns */
+export const ignoredColumnsLine = (columns) => `Columns that were ignored: ${columns.join(', ')}.`;

@@ -1,0 +1,36 @@
+/** The signed-in user and their week, as the server last told them. It holds gate codes. */
+import { parseJson } from '../rules/json.js';
+import { WEEK_DAYS } from '../rules/limits.js';
+import { daySchema, userSchema } from '../rules/snapshot.js';
+
+/**
+ * @import { Storage } from '../device/contracts.js'
+ * @import { Snapshot } from '../rules/snapshot.js'
+ */
+
+const USER_KEY = 'cache/user';
+// A key a day, because Android cannot read a value above about 2 MB.
+const DAY_KEYS = Array.from({ length: WEEK_DAYS }, (_, n) => `cache/day/${n}`);
+
+/**
+ * A day that cannot be read counts as not fetched yet.
+ * @param {Storage} storage
+ * @returns {Promise<Snapshot | null>}
+ */
+export async function readCache(storage) {
+  const stored = await storage.getMany([USER_KEY, ...DAY_KEYS]);
+  const user = parseJson(userSchema, stored[USER_KEY]);
+  const days = DAY_KEYS.map((key) => parseJson(daySchema, stored[key]));
+  return user && { user, days: days.filter((day) => day !== null) };
+}
+
+/** Replaces the whole cache in one batch. @param {Storage} storage @param {Snapshot} snapshot */
+export function writeCache(storage, { user, days }) {
+  return storage.setMany({
+    [USER_KEY]: JSON.stringify(user),
+    ...Object.fromEntries(DAY_KEYS.map((key, n) => [key, JSON.stringify(days[n] ?? null)])),
+  });
+}
+
+/** @param {Storage} storage */
+export const wipeCache = (storage) => storage.removeMany([USER_KEY, ...DAY_KEYS]);

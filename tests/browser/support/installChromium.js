@@ -1,0 +1,3 @@
+import { installChromiumIfMissing } from './chromium.js';
+
+installChromiumIfMissing();
