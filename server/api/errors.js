@@ -1,0 +1,40 @@
+import { Refusal } from '../Refusal.js';
+import { SheetError } from '../sheet/SheetError.js';
+
+const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+
+/** @param {import('fastify').FastifyError} error @param {import('fastify').FastifyRequest} request */
+function describe(error, request) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof SheetError) {
+    return new Refusal(error.needsDateOrder ? 'dateOrderUnclear' : 'invalid', error.message);
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
+    return new Refusal('tooLarge', `This is over the limit of ${megabytes} MB.`);
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return { statusCode: error.statusCode, code: 'badRequest', message: error.message };
+  }
+  if (DISK_FULL.includes(error.code)) {
+    return {
+      statusCode: 507,
+      code: 'diskFull',
+      message: "The server's disk is full. Tell the office.",
+    };
+  }
+  return { statusCode: 500, code: 'internal', message: 'The server failed. Try again later.' };
+}
+
+/**
+ * Every failure leaves in this one shape, by which the app tells our server from a stranger.
+ * @param {import('fastify').FastifyError} error
+ * @param {import('fastify').FastifyRequest} request
+ * @param {import('fastify').FastifyReply} reply
+ */
+export function sendError(error, request, reply) {
+  const { statusCode, code, message } = describe(error, request);
+  // A phone that loses signal mid-upload is no fault of the server's.
+  if (statusCode >= 500 && !request.socket.destroyed) request.log.error(error);
+  return reply.code(statusCode).type('application/json').send({ error: { code, message } });
+}

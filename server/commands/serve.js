@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import { buildApp } from '../app.js';
+import { listUsers } from '../data/accounts.js';
+import { openDataFolder } from './dataFolder.js';
+
+const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
+
+/**
+ * Listens until the process is told to stop, and prints both addresses.
+ * @param {import('../data/business.js').Business} business
+ * @param {{ host: string, port: number } & Parameters<typeof buildApp>[1]} options
+ */
+export async function listen(business, { host, port, ...options }) {
+  const app = await buildApp(business, options);
+  const origin = await app.listen({ host, port }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use. Choose another with --port.`);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, async () => {
+      await app.close();
+      business.db.close();
+      process.exit();
+    });
+  }
+  console.log(`App:    ${origin}/\nOffice: ${origin}/office`);
+}
+
+/** @param {{ data: string, host: string, port: number, cert?: string, key?: string }} options */
+export async function serve({ data, host, port, cert, key }) {
+  if (!cert !== !key) throw new Error('Pass --cert and --key together.');
+  const tls = cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : undefined;
+  if (!tls && !LOOPBACK.includes(host)) {
+    throw new Error(
+      `Plain HTTP is for loopback only. To listen on ${host}, pass --cert and --key.`,
+    );
+  }
+  const business = openDataFolder(data, { create: true });
+  await listen(business, { host, port, tls });
+  if (listUsers(business).length === 0) {
+    console.log('There is no account yet. Add one with "lawn-care-crew user add".');
+  }
+}
