@@ -1,0 +1,32 @@
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@bam.tech',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'nanoid',
+  'p-limit',
+  'yocto-queue',
+];
+
+/** Every test runs once as an iPhone and once as an Android phone. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testMatch: ['<rootDir>/tests/native/**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/tests/native/projects/'],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/tests/native/setup.js'],
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    phone('ios'),
+    phone('android'),
+    { displayName: 'projects', testMatch: ['<rootDir>/tests/native/projects/*.test.js'] },
+  ],
+};

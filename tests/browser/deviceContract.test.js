@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, before, beforeEach, describe, test } from 'node:test';
+import { deviceContract, eventually } from '../contract/device.js';
+import { servePage } from '../contract/servePage.js';
+import { launchChromium } from './support/chromium.js';
+
+let site;
+let page;
+
+before(async () => (site = await servePage()));
+after(() => site.server.close());
+
+/** Gives each test of the enclosing suite a new profile, in a browser started with `args`. */
+function inChromium(args) {
+  let browser;
+  before(async () => (browser = await launchChromium(args)));
+  after(() => browser.close());
+  beforeEach(async () => {
+    page = await (await browser.newContext()).newPage();
+    await page.goto(site.url);
+  });
+  afterEach(() => page.context().close());
+}
+
+const devTools = async (method, params) =>
+  (await page.context().newCDPSession(page)).send(method, params);
+const setHidden = (hidden) => page.evaluate((value) => window.setHidden(value), hidden);
+const cameraState = (key) => () => page.evaluate((name) => window.camera[name], key);
+const liveTracks = () =>
+  page.evaluate(() => window.camera.tracks.filter((track) => track.readyState === 'live').length);
+
+describe('the browser twins', () => {
+  inChromium();
+
+  deviceContract(test, {
+    run: async (action, input) =>
+      (await page.evaluateHandle(() => window.device)).evaluate(action, input),
+    restart: () => page.reload(),
+    fillDisk: () => devTools('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 }),
+    setConnected: (connected) => page.context().setOffline(!connected),
+    async leaveAndReturn() {
+      await setHidden(true);
+      await setHidden(false);
+    },
+    openedUrls: () => page.evaluate(() => window.openedUrls),
+    captureOf: (bytes) =>
+      page.evaluate(
+        async (dataUrl) => URL.createObjectURL(await (await fetch(dataUrl)).blob()),
+        `data:image/jpeg;base64,${bytes.toString('base64')}`,
+      ),
+    async read(uri) {
+      const bytes = await page.evaluate(async (url) => {
+        const response = await fetch(url).catch(() => null);
+        return response && new Uint8Array(await response.arrayBuffer());
+      }, uri);
+      return bytes && Buffer.from(bytes);
+    },
+  });
+
+  test('NetInfo sends no probe', async () => {
+    const probed = await page.evaluate(async () => {
+      const urls = [];
+      window.fetch = async (url) => urls.push(url);
+      await new Promise(window.device.watchNetwork);
+      return urls;
+    });
+    assert.deepEqual(probed, []);
+  });
+
+  test("text follows the browser's text size", async () => {
+    await devTools('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await page.reload();
+    assert.equal(await page.evaluate(() => window.device.textScale), 2);
+  });
+
+  test('opening settings rejects with where to look', async () => {
+    await assert.rejects(
+      page.evaluate(() => window.device.openSettings()),
+      /browser's settings/,
+    );
+  });
+});
+
+describe('the browser viewfinder', () => {
+  inChromium(['--use-fake-device-for-media-stream', '--deny-permission-prompts']);
+
+  async function showReady() {
+    await page.context().grantPermissions(['camera']);
+    await page.evaluate(() => window.showCamera());
+    await eventually(cameraState('readyCount'), 1);
+  }
+
+  test('captures a frame that can be saved at 1920 px', async () => {
+    await showReady();
+    const saved = await page.evaluate(async () => {
+      const capture = await window.camera.ref.current.capture();
+      return window.device.photoFilesOf('ana').save(capture, { photo: 'p', thumbnail: 't' });
+    });
+    assert.equal(saved.width, 1920);
+  });
+
+  test('is denied without permission, and notices a later grant', async () => {
+    await page.evaluate(() => window.showCamera());
+    await eventually(cameraState('access'), 'denied');
+    await page.context().grantPermissions(['camera']);
+    await eventually(cameraState('access'), 'granted');
+  });
+
+  test('stops in the background, and is ready again on return', async () => {
+    await showReady();
+    await setHidden(true);
+    await eventually(liveTracks, 0);
+    await setHidden(false);
+    await eventually(cameraState('readyCount'), 2);
+    assert.equal(await liveTracks(), 1);
+  });
+
+  test('stops when it leaves the screen', async () => {
+    await showReady();
+    await page.evaluate(() => window.hideCamera());
+    await eventually(liveTracks, 0);
+  });
+
+  test('reports a camera that is unplugged', async () => {
+    await showReady();
+    await page.evaluate(() => window.camera.tracks.at(-1).dispatchEvent(new Event('ended')));
+    await eventually(cameraState('errors'), ['The camera stopped.']);
+  });
+});
+
+describe('a browser with no camera', () => {
+  inChromium(['--use-fake-device-for-media-stream=device-count=0']);
+
+  test('says that the camera is missing', async () => {
+    await page.context().grantPermissions(['camera']);
+    await page.evaluate(() => window.showCamera());
+    await eventually(cameraState('access'), 'missing');
+  });
+});

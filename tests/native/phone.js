@@ -1,0 +1,15 @@
+import { database } from './fakes/asyncStorage.js';
+import { camera } from './fakes/camera.js';
+import { disk } from './fakes/disk.js';
+import { resizer } from './fakes/imageResizer.js';
+import { keychain } from './fakes/keychain.js';
+import { network } from './fakes/network.js';
+import { system } from './fakes/system.js';
+
+const parts = { camera, database, disk, keychain, network, resizer, system };
+
+/** The controls of the phone that a test runs on. Every test starts with a new one. */
+export const phone = {
+  ...parts,
+  reset: () => Object.values(parts).forEach((part) => part.reset()),
+};

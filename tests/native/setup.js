@@ -1,0 +1,59 @@
+// Fakes stand in for native code only. Each library's own JavaScript runs as it does on a phone.
+import { NativeModules } from 'react-native';
+import { asyncStorageModule } from './fakes/asyncStorage.js';
+import { blobUtilModule } from './fakes/blobUtil.js';
+import { imageResizerModule } from './fakes/imageResizer.js';
+import { keychainModule } from './fakes/keychain.js';
+import { netInfoModule } from './fakes/network.js';
+import { fileReaderModule, networkingModule } from './fakes/networking.js';
+import { appStateModule, hapticsModule, linkingModule, randomModule } from './fakes/system.js';
+import { phone } from './phone.js';
+
+jest.unmock('react-native/Libraries/AppState/AppState');
+jest.unmock('react-native/Libraries/Linking/Linking');
+jest.mock('react-native-nitro-modules', () => require('./fakes/camera.js').nitroModules);
+
+// These three measure a screen that is not there.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const tallScreen = () => ({ x: 0, y: 0, width: 390, height: 3000 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: tallScreen,
+    measureFirstChildLayout: tallScreen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+  };
+});
+
+Object.assign(NativeModules, {
+  AppState: appStateModule,
+  FileReaderModule: fileReaderModule,
+  ImageResizer: imageResizerModule,
+  IntentAndroid: linkingModule,
+  LinkingManager: linkingModule,
+  Networking: networkingModule,
+  ReactNativeBlobUtil: blobUtilModule,
+  RNAsyncStorage: asyncStorageModule,
+  RNCNetInfo: netInfoModule,
+  RNGetRandomValues: randomModule,
+  RNHapticFeedback: hapticsModule,
+  RNKeychainManager: keychainModule,
+});
+
+// React Native's globals, in place of Node's.
+delete global.crypto;
+global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+global.FileReader = require('react-native/Libraries/Blob/FileReader').default;
+// Without it, react-native-get-random-values takes Jest for a remote debugger.
+global.nativeCallSyncHook = () => {};
+
+// blob-util reads its folders as it loads, which is before the first test.
+phone.disk.reset();
+beforeEach(() => phone.reset());
+afterAll(() => phone.disk.erase());
