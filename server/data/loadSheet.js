@@ -1,6 +1,6 @@
 /** Makes the crew-days that a route sheet names match it, without losing any recorded work. */
 import { randomUUID } from 'node:crypto';
-import { crewIdFor, nameKey } from './crews.js';
+import { crewIdFor, listCrews, nameKey } from './crews.js';
 import { stopsOfCrew } from './stops.js';
 
 /**
@@ -82,8 +82,13 @@ function loadDay(business, sheetStops, counts) {
 export function loadSheet(business, sheetStops) {
   const days = grouped(sheetStops, ({ date, crew }) => `${date} ${nameKey(crew)}`);
   const counts = { added: 0, changed: 0, removed: 0 };
-  business.db.transaction(() => {
+  return business.db.transaction(() => {
+    const knownCrews = listCrews(business).length;
     for (const day of days.values()) loadDay(business, day, counts);
+    // Named, because a misspelt crew would otherwise get stops that no phone shows.
+    const newCrews = listCrews(business)
+      .slice(knownCrews)
+      .map(({ name }) => name);
+    return { stops: sheetStops.length, routes: days.size, ...counts, newCrews };
   });
-  return { stops: sheetStops.length, routes: days.size, ...counts };
 }

@@ -34,10 +34,20 @@ export function statusLine(stop) {
 /** @param {unknown} error */
 export const messageOf = (error) => (error instanceof Error ? error.message : String(error));
 
-/** @param {{ stops: number, routes: number, added: number, changed: number, removed: number }} load */
-export const sheetLoadedLine = ({ stops, routes, added, changed, removed }) =>
+/**
+ * @param {Record<'stops' | 'routes' | 'added' | 'changed' | 'removed', number> &
+ *   { newCrews: string[] }} load
+ */
+export const sheetLoadedLine = ({ stops, routes, added, changed, removed, newCrews }) =>
   `Loaded ${counted(stops, 'stop')} on ${counted(routes, 'route')}: ` +
-  `${added} added, ${changed} changed, ${removed} removed.`;
+  `${added} added, ${changed} changed, ${removed} removed.` +
+  (newCrews.length > 0 ? ` New crews: ${newCrews.join(', ')}.` : '');
 
 /** @param {string[]} columns */
 export const ignoredColumnsLine = (columns) => `Columns that were ignored: ${columns.join(', ')}.`;
+
+/** @param {Stop[]} stops */
+export function workloadLine(stops) {
+  const { total, minutes } = summarize(stops);
+  return total === 0 ? 'No stops' : `${counted(total, 'stop')} · ${minutes} min`;
+}

@@ -10,11 +10,11 @@ import { openCrewSync } from '../sync/crewSync.js';
 import { readCache, wipeCache, writeCache } from '../sync/routeCache.js';
 
 /**
- * @import { CrewSync, SyncState } from '../sync/crewSync.js'
+ * @import { CrewSync } from '../sync/crewSync.js'
  * @typedef {{ phase: 'opening' }
  *   | { phase: 'unopenable', reason: string }
  *   | { phase: 'signedOut', expired: boolean }
- *   | { phase: 'signedIn', crew: CrewSync, sync: SyncState }} SessionState
+ *   | { phase: 'signedIn', crew: CrewSync }} SessionState
  */
 
 const secretSchema = z.object({ userId: z.string(), refreshToken: z.string() });
@@ -50,7 +50,6 @@ export function createSession({ device, clock, adapter }) {
       files,
       newId: device.newId,
       clock,
-      onChange: (sync) => show({ phase: 'signedIn', crew, sync }),
     });
     const unwatch = [
       device.watchNetwork(crew.networkChanged),
@@ -64,6 +63,7 @@ export function createSession({ device, clock, adapter }) {
       },
     };
     crew.catchUp();
+    show({ phase: 'signedIn', crew });
   }
 
   async function close() {

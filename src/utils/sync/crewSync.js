@@ -1,5 +1,6 @@
 /** Ties one signed-in user's outbox, sender and cached week together, and reports their state. */
 import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 import { localDate, msUntilMidnight } from '../rules/dates.js';
 import { kindOf } from '../rules/failure.js';
 import { messageOf } from '../rules/words.js';
@@ -30,9 +31,8 @@ import { viewOf } from './view.js';
  * @param {import('../device/contracts.js').PhotoFiles} options.files
  * @param {() => string} options.newId
  * @param {import('../rules/clock.js').Clock} options.clock
- * @param {(state: SyncState) => void} options.onChange
  */
-export async function openCrewSync({ snapshot, api, storage, files, newId, clock, onChange }) {
+export async function openCrewSync({ snapshot, api, storage, files, newId, clock }) {
   const outbox = await openOutbox(storage, snapshot.user.id, showWork);
   const photos = createPhotoStore(files, outbox);
   const connection = createConnection({
@@ -50,22 +50,19 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
   let newestFetch = 0;
   let shownFetch = 0;
 
-  /** @type {SyncState} */
-  let state = {
-    ...viewOf(snapshot, outbox.all()),
-    today: localDate(clock.now()),
-    online: true,
-    fetching: false,
-    fetchError: null,
-    unreadableCount: outbox.unreadableIds.size,
-    uploading: {},
-  };
-
-  /** @param {Partial<SyncState>} change */
-  function show(change) {
-    state = { ...state, ...change };
-    if (!closed) onChange(state);
-  }
+  const store = createStore(
+    () =>
+      /** @type {SyncState} */ ({
+        ...viewOf(snapshot, outbox.all()),
+        today: localDate(clock.now()),
+        online: true,
+        fetching: false,
+        fetchError: null,
+        unreadableCount: outbox.unreadableIds.size,
+        uploading: {},
+      }),
+  );
+  const { getState, setState: show } = store;
 
   function showWork() {
     show(viewOf(snapshot, outbox.all()));
@@ -73,7 +70,7 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
 
   /** @param {string} photoId @param {number | undefined} fraction */
   function showProgress(photoId, fraction) {
-    const uploading = { ...state.uploading, [photoId]: fraction };
+    const uploading = { ...getState().uploading, [photoId]: fraction };
     if (fraction === undefined) delete uploading[photoId];
     show({ uploading });
   }
@@ -95,7 +92,7 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
     show({ today: localDate(clock.now()), fetching: true });
     let fetchError = null;
     try {
-      const fetched = await api.fetchWeek(state.today);
+      const fetched = await api.fetchWeek(getState().today);
       connection.report(true);
       await inTurn(async () => {
         if (ticket < shownFetch) return;
@@ -127,11 +124,12 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
       outbox,
       photos,
       send: sender.send,
-      view: () => state,
+      view: getState,
       inTurn,
       newId,
       clock,
     }),
+    store,
     refetch,
     catchUp,
 

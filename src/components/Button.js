@@ -1,0 +1,56 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { MAIN_ACTION_SIZE, PRESSED, ROUND, TOUCH_SIZE, useLargeText, useTheme } from './theme.js';
+
+/**
+ * @param {object} props
+ * @param {string} props.label
+ * @param {() => unknown} props.onPress
+ * @param {import('./theme.js').Tone} [props.tone]
+ * @param {import('./Icon.js').IconName} [props.icon]
+ * @param {boolean} [props.main] A screen's main action is taller.
+ * @param {boolean} [props.disabled]
+ * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
+ */
+export function Button({ label, onPress, tone = 'plain', icon, main, disabled, style }) {
+  const shown = disabled ? 'raised' : tone;
+  const { text, ground } = useTheme().tones[shown];
+  const isFilled = disabled || tone === 'next' || tone === 'strong';
+  const largeText = useLargeText();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: ground, borderColor: isFilled ? ground : text },
+        { minHeight: main ? MAIN_ACTION_SIZE : TOUCH_SIZE },
+        pressed && PRESSED,
+        style,
+      ]}
+    >
+      {icon && !largeText && <Icon name={icon} tone={shown} size={20} />}
+      <Text kind="strong" tone={shown} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: ROUND,
+    borderWidth: 2,
+  },
+  label: { textAlign: 'center' },
+});

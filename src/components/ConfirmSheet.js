@@ -1,0 +1,73 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button.js';
+import { Text } from './Text.js';
+import { GUTTER, ROUND, useTheme } from './theme.js';
+
+/**
+ * Cancel lies lowest, where the second tap of a double tap would land.
+ * @param {object} props
+ * @param {string} props.question
+ * @param {string} [props.detail]
+ * @param {string} props.confirmLabel
+ * @param {boolean} [props.destructive]
+ * @param {() => unknown} props.onConfirm
+ * @param {() => void} props.onClose Called on either answer.
+ */
+export function ConfirmSheet({ question, detail, confirmLabel, destructive, onConfirm, onClose }) {
+  const { ground } = useTheme().tones.plain;
+  const insets = useSafeAreaInsets();
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={question}
+      onRequestClose={onClose}
+    >
+      <View style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: insets.top + GUTTER }]}
+        />
+        <View
+          style={[styles.sheet, { backgroundColor: ground, paddingBottom: insets.bottom + 10 }]}
+        >
+          <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+            <Text kind="heading" role="heading">
+              {question}
+            </Text>
+            {!!detail && <Text>{detail}</Text>}
+          </ScrollView>
+          <Button
+            main
+            label={confirmLabel}
+            tone={destructive ? 'danger' : 'next'}
+            onPress={confirm}
+          />
+          <Button main label="Cancel" onPress={onClose} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.7)' },
+  outside: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    gap: 12,
+    padding: GUTTER,
+    paddingTop: 24,
+    borderTopLeftRadius: ROUND,
+    borderTopRightRadius: ROUND,
+  },
+  words: { gap: 8, paddingBottom: 8 },
+});

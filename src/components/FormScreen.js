@@ -1,0 +1,44 @@
+import { Button } from './Button.js';
+import { ConfirmSheet } from './ConfirmSheet.js';
+import { Notice } from './Notice.js';
+import { Page, PageTitle } from './Page.js';
+import { Screen } from './Screen.js';
+
+/**
+ * The frame of a form about one stop.
+ * @param {object} props
+ * @param {Omit<Parameters<typeof Screen>[0], 'children'>} props.frame
+ * @param {import('../utils/state/useStopForm.js').StopForm} props.form
+ * @param {string} props.title
+ * @param {string} props.customerName
+ * @param {string} props.submitLabel
+ * @param {import('react').ReactNode} props.children
+ */
+export function FormScreen({ frame, form, title, customerName, submitLabel, children }) {
+  const footer = (
+    <>
+      {!!form.failure && (
+        <Notice compact tone="danger">
+          {form.failure}
+        </Notice>
+      )}
+      <Button main tone="next" label={submitLabel} disabled={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen {...frame} footer={footer}>
+      <Page isForm title={<PageTitle above={customerName} title={title} />}>
+        {children}
+      </Page>
+      {form.leaving && (
+        <ConfirmSheet
+          destructive
+          question="Discard what you entered?"
+          confirmLabel="Discard"
+          onConfirm={form.leaving.discard}
+          onClose={form.leaving.stay}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon.js';
+import { Notice } from './Notice.js';
+import { Text } from './Text.js';
+import { GUTTER, PRESSED, TOUCH_SIZE, useTheme } from './theme.js';
+import { Toast } from './Toast.js';
+
+/** @import { ReactNode } from 'react' */
+
+/**
+ * The frame of every screen. Messages and actions take room of their own, so they cover nothing.
+ * @param {object} props
+ * @param {ReactNode} props.children
+ * @param {ReactNode} [props.footer] The main actions, within reach of a thumb.
+ * @param {ReactNode} [props.topAction] An action to keep far from the main ones.
+ * @param {() => void} [props.onBack]
+ * @param {boolean} [props.aboveTabs] The tab bar already keeps clear of the home bar.
+ * @param {boolean} [props.offline]
+ * @param {import('../utils/state/toasts.js').Toast[]} [props.toasts]
+ */
+export function Screen({ children, footer, topAction, onBack, aboveTabs, offline, toasts = [] }) {
+  const { tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const ground = { backgroundColor: tones.plain.ground };
+  return (
+    <View style={[styles.fill, ground, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+      <View style={{ backgroundColor: tones.header.ground, paddingTop: insets.top }}>
+        {onBack && (
+          <View style={styles.topBar}>
+            <Pressable
+              role="button"
+              aria-label="Back"
+              onPress={onBack}
+              style={({ pressed }) => [styles.back, pressed && PRESSED]}
+            >
+              <Icon name="back" tone="header" size={20} />
+              <Text kind="label" tone="header">
+                Back
+              </Text>
+            </Pressable>
+            {topAction}
+          </View>
+        )}
+      </View>
+      {offline && (
+        <Notice compact tone="caution" icon="offline">
+          Offline — changes will sync.
+        </Notice>
+      )}
+      <View style={styles.fill}>{children}</View>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={ground}>
+        {toasts.map((toast) => (
+          <Toast key={toast.id} toast={toast} />
+        ))}
+        {footer && (
+          <View style={[styles.footer, { borderColor: tones.raised.ground }]}>{footer}</View>
+        )}
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: GUTTER,
+    paddingVertical: 4,
+  },
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: TOUCH_SIZE,
+    paddingLeft: GUTTER - 4,
+    paddingRight: GUTTER,
+  },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 2 },
+});

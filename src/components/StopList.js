@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { Button } from './Button.js';
+import { Message } from './Message.js';
+import { StopRow } from './StopRow.js';
+
+// A reorder should move the rows, not the scroll position.
+const LET_ROWS_MOVE = { disabled: true };
+
+/** @param {import('../utils/rules/snapshot.js').Stop} stop */
+const keyOf = (stop) => stop.id;
+
+/**
+ * @param {object} props
+ * @param {import('../utils/state/useDay.js').DayState} props.day
+ * @param {import('react').ReactElement} props.header
+ * @param {import('react').ReactElement} props.whenEmpty
+ * @param {string} [props.nextStopId]
+ * @param {(stopId: string) => void} props.onOpen
+ */
+export function StopList({ day, header, whenEmpty, nextStopId, onOpen }) {
+  const { stops, fetching, fetchError, refetch } = day;
+  const notFetched =
+    fetching && !fetchError ? (
+      <Message title="Loading stops…" />
+    ) : (
+      <Message icon="warning" title="Couldn't load this day." detail={fetchError}>
+        <Button main label="Try again" disabled={fetching} onPress={refetch} />
+      </Message>
+    );
+  return (
+    <FlashList
+      data={stops ?? []}
+      keyExtractor={keyOf}
+      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      ListHeaderComponent={header}
+      ListEmptyComponent={stops ? whenEmpty : notFetched}
+      tabIndex={0}
+      renderItem={({ item, index }) => (
+        <StopRow
+          stop={item}
+          isLast={index + 1 === stops?.length}
+          isNext={item.id === nextStopId}
+          onOpen={onOpen}
+        />
+      )}
+    />
+  );
+}

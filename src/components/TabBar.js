@@ -1,0 +1,49 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { MAIN_ACTION_SIZE, PRESSED, ROUND, useTheme } from './theme.js';
+
+/** @type {Record<string, import('./Icon.js').IconName>} */
+const ICONS = { Today: 'route', Week: 'week', Account: 'account' };
+
+/** Taller than the stock bar, and it grows with the text. @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+export function TabBar({ state, navigation, insets }) {
+  const { tones } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { backgroundColor: tones.raised.ground, paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const selected = index === state.index;
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && PRESSED]}
+          >
+            <View style={[styles.pill, selected && { backgroundColor: tones.strong.ground }]}>
+              <Icon name={ICONS[name]} tone={selected ? 'strong' : 'raised'} size={22} />
+            </View>
+            <Text kind="label">{name}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    minHeight: MAIN_ACTION_SIZE,
+    paddingTop: 6,
+    paddingBottom: 4,
+  },
+  pill: { paddingHorizontal: 20, paddingVertical: 4, borderRadius: ROUND },
+});

@@ -1,0 +1,34 @@
+import { ScrollView } from 'react-native';
+import { DayRow } from '../components/DayRow.js';
+import { PageTitle } from '../components/Page.js';
+import { Screen } from '../components/Screen.js';
+import { weekFrom } from '../utils/rules/dates.js';
+import { useFrame, useSync } from '../utils/state/hooks.js';
+
+/** @param {import('../utils/state/routes.js').ScreenProps<'Week'>} props */
+export function WeekScreen({ navigation }) {
+  const week = useSync(({ today, user, stopsByDate, fetching }) => ({
+    today,
+    user,
+    stopsByDate,
+    fetching,
+  }));
+  return (
+    <Screen {...useFrame()}>
+      <ScrollView>
+        <PageTitle above={week.user.crewName} title="The week ahead" />
+        {weekFrom(week.today).map((date, n, dates) => (
+          <DayRow
+            key={date}
+            date={date}
+            stops={week.stopsByDate.get(date)}
+            fetching={week.fetching}
+            isToday={n === 0}
+            isLast={n + 1 === dates.length}
+            onPress={() => navigation.navigate('Day', { date })}
+          />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+/** How screens reach the session, the sync and the device. */
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+/**
+ * @typedef {object} Services
+ * @property {import('./session.js').Session} session
+ * @property {import('./toasts.js').Toasts} toasts
+ * @property {import('../device/contracts.js').Device} device
+ */
+
+export const ServicesContext = createContext(/** @type {Services | null} */ (null));
+
+export function useServices() {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('A screen is outside ServicesContext.');
+  return services;
+}
+
+export const CrewContext = createContext(
+  /** @type {import('../sync/crewSync.js').CrewSync | null} */ (null),
+);
+
+/** The signed-in user's actions. */
+export function useCrew() {
+  const crew = useContext(CrewContext);
+  if (!crew) throw new Error('This screen needs a signed-in user.');
+  return crew;
+}
+
+/**
+ * Re-renders only when the selected values change.
+ * @template Selected
+ * @param {(state: import('../sync/crewSync.js').SyncState) => Selected} select
+ */
+export const useSync = (select) => useStore(useCrew().store, useShallow(select));
+
+export const useUnsent = () =>
+  useSync(({ unsent, unreadableCount }) => ({
+    count: unsent.length + unreadableCount,
+    failed: unsent.filter(({ state }) => state === 'failed').length + unreadableCount,
+  }));
+
+/** The props of a signed-in `Screen`. Messages show on the screen in front, wherever they began. */
+export function useFrame() {
+  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const aboveTabs = navigation.getState()?.type === 'tab';
+  return {
+    aboveTabs,
+    onBack: aboveTabs ? undefined : () => navigation.goBack(),
+    offline: useSync(({ online }) => isFocused && !online),
+    toasts: useStore(useServices().toasts.store, (toasts) => (isFocused ? toasts : undefined)),
+  };
+}

@@ -1,0 +1,22 @@
+/**
+ * Every screen, with what it must be told.
+ * @typedef {{
+ *   Tabs: undefined, Today: undefined, Week: undefined, Account: undefined,
+ *   Day: { date: string },
+ *   StopDetail: { stopId: string, readOnly?: boolean },
+ *   Camera: { stopId: string, phase: import('../rules/operations.js').Phase },
+ *   Note: { stopId: string, customerName: string },
+ *   Skip: { stopId: string, customerName: string },
+ *   SyncQueue: undefined,
+ * }} Routes
+ */
+
+/**
+ * @template {keyof Routes} Name
+ * @typedef {{
+ *   route: import('@react-navigation/native').RouteProp<Routes, Name>,
+ *   navigation: import('@react-navigation/native').NavigationProp<Routes>,
+ * }} ScreenProps
+ */
+
+export {};

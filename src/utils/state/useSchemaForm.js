@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { messageOf } from '../rules/words.js';
+
+/**
+ * A form that the server's own schema checks. A failed save keeps what was typed.
+ * @template {import('react-hook-form').FieldValues} Values
+ * @param {import('zod').ZodType<Values, any>} schema
+ * @param {Record<string, string>} defaultValues
+ * @param {(values: Values) => Promise<unknown>} save
+ */
+export function useSchemaForm(schema, defaultValues, save) {
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const saving = useRef(false);
+
+  async function submit() {
+    if (saving.current) return;
+    saving.current = true;
+    await handleSubmit((values) =>
+      save(values).catch((error) => setError('root', { message: messageOf(error) })),
+    )();
+    saving.current = false;
+  }
+
+  return {
+    control,
+    submit,
+    setFocus,
+    busy: formState.isSubmitting,
+    failure: formState.errors.root?.message,
+    isDirty: formState.isDirty,
+  };
+}

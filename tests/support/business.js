@@ -1,0 +1,104 @@
+/** A real server on a fresh data folder, with made-up accounts and stops. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buildApp } from '../../server/app.js';
+import { addUser } from '../../server/data/accounts.js';
+import { openBusiness } from '../../server/data/business.js';
+import { crewIdFor } from '../../server/data/crews.js';
+import { loadSheet } from '../../server/data/loadSheet.js';
+import { onRoute, stopsOfCrew } from '../../server/data/stops.js';
+import { readSheet } from '../../server/sheet/readSheet.js';
+import { addDays, localDate } from '../../src/utils/rules/dates.js';
+
+export const PASSWORD = 'made-up-password';
+
+const ACCOUNTS = {
+  lead: { name: 'Test Lead', crew: 'Oak', role: 'lead' },
+  member: { name: 'Test Member', crew: 'Oak' },
+  other: { name: 'Test Outsider', crew: 'Elm', role: 'lead' },
+  nocrew: { name: 'Test Newcomer' },
+  admin: { name: 'Test Admin', admin: true },
+};
+
+export const emailOf = (who) => `${who}@example.test`;
+export const credentialsOf = (who) => ({ email: emailOf(who), password: PASSWORD });
+
+/** Rows are objects by column name; `day` counts from `today`. */
+export function sheetOf(rows, today = localDate(Date.now())) {
+  const full = rows.map(({ day = 0, ...row }) => ({
+    Date: addDays(today, day),
+    Crew: 'Oak',
+    Address: '1 Sample St',
+    ...row,
+  }));
+  const columns = [...new Set(full.flatMap(Object.keys))];
+  const cell = (value = '') => `"${String(value).replaceAll('"', '""')}"`;
+  const lines = [columns, ...full.map((row) => columns.map((column) => row[column]))];
+  return lines.map((line) => line.map(cell).join(',')).join('\n');
+}
+
+export const yards = (count, row = {}) =>
+  Array.from({ length: count }, (_, n) => ({ Customer: `Yard ${n + 1}`, ...row }));
+
+export const ROWS = [
+  {
+    Customer: 'Alder Court',
+    Address: '12 Sample St',
+    City: 'Anytown',
+    Latitude: 30.25,
+    Longitude: -97.75,
+    'Window start': '07:00',
+    'Window end': '08:30',
+    Services: 'Mow; Edge',
+    Minutes: 30,
+    Instructions: 'Cut at 3 inches',
+    'Access notes': 'Gate code 2468',
+  },
+  { Customer: 'Birch Library', Address: '34 Example Ave', City: 'Anytown', Services: 'Trim' },
+  { Customer: 'Cedar Dental', Address: '56 Demo Ln', City: 'Anytown', Minutes: 20 },
+  { Customer: 'Dogwood School', day: 1, Minutes: 45 },
+  { Customer: 'Elm Crew Yard', Crew: 'Elm' },
+];
+
+export function scratchDir(t) {
+  const dir = mkdtempSync(path.join(tmpdir(), 'lawn-care-crew-test-'));
+  t.after(() => rmSync(dir, { recursive: true, force: true }));
+  return dir;
+}
+
+/** `t` is anything with `after(cleanUp)`. */
+export async function seedBusiness(t, { rows = ROWS, now = Date.now } = {}) {
+  const business = openBusiness(scratchDir(t), now);
+  const today = localDate(now());
+  const load = (sheetRows) =>
+    loadSheet(business, readSheet(Buffer.from(sheetOf(sheetRows, today))).stops);
+  load(rows);
+  await Promise.all(
+    Object.entries(ACCOUNTS).map(([who, account]) =>
+      addUser(business, { ...account, ...credentialsOf(who) }),
+    ),
+  );
+
+  const stored = (crew) =>
+    stopsOfCrew(business, crewIdFor(business, crew), today, addDays(today, 30));
+  return {
+    business,
+    today,
+    load,
+    route: () => onRoute(stored('Oak')).filter(({ date }) => date === today),
+    /** A stop as the server has it now, removed or not. */
+    stop: (name) =>
+      [...stored('Oak'), ...stored('Elm')].find(({ stop }) => stop.customerName === name).stop,
+    operationCount: () => business.db.all('SELECT count(*) AS n FROM operations')[0].n,
+  };
+}
+
+export async function startServer(t, options) {
+  const seeded = await seedBusiness(t, options);
+  const app = await buildApp(seeded.business, { faultSwitch: true });
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  t.after(() => app.close());
+  const setFault = (fault = {}) => app.inject({ method: 'PUT', url: '/faults', payload: fault });
+  return { ...seeded, app, origin, setFault };
+}
