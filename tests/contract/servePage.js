@@ -1,25 +1,17 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { fileURLToPath } from 'node:url';
-import { build, transformWithOxc } from 'vite';
+import { build } from 'vite';
+import appConfig from '../../vite.config.js';
 
 const HTML = '<!doctype html><body><script type="module" src="/page.js"></script>';
 
-const jsxInJs = {
-  name: 'jsx-in-js',
-  enforce: 'pre',
-  transform: (code, id) =>
-    id.endsWith('Viewfinder.web.js') ? transformWithOxc(code, id, { lang: 'jsx' }) : null,
-};
-
-/** Builds page.web.js in memory and serves it on loopback. */
+/** Builds page.web.js in memory, as the app is built, and serves it on loopback. */
 export async function servePage() {
   const { output } = await build({
+    ...appConfig,
     configFile: false,
     logLevel: 'error',
-    plugins: [jsxInJs],
-    define: { global: 'globalThis', __DEV__: 'false' },
-    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: ['.web.js', '.js'] },
     build: {
       write: false,
       rolldownOptions: { input: fileURLToPath(new URL('page.web.js', import.meta.url)) },
