@@ -1,4 +1,5 @@
 import { progressLine } from '../../src/utils/rules/words.js';
+import { ConfirmButton } from './ConfirmButton.js';
 import { StopEntry } from './StopEntry.js';
 
 /** @param {{ crew: import('../api/office.js').CrewDay, date: string, change: import('./Office.js').Change }} props */
@@ -20,12 +21,12 @@ export function CrewRoute({ crew: { id, name, stops, removedStops }, date, chang
         {stops.map((stop, n) => (
           <StopEntry key={stop.id} stop={stop} station={n + 1}>
             {stop.status !== 'scheduled' && (
-              <button
-                aria-label={`Reopen ${stop.customerName}`}
-                onClick={() => change(`/stops/${stop.id}/reopen`)}
-              >
-                Reopen
-              </button>
+              <ConfirmButton
+                label="Reopen"
+                question="Reopen this stop?"
+                detail="It becomes scheduled again, and only the crew can complete it. Its photos and notes stay."
+                onConfirm={() => change(`/stops/${stop.id}/reopen`)}
+              />
             )}
             <button
               aria-label={`Move ${stop.customerName} earlier`}

@@ -1,7 +1,13 @@
 import { clockTime, timeWindow } from '../../src/utils/rules/dates.js';
 import { PHASES } from '../../src/utils/rules/operations.js';
-import { photosIn } from '../../src/utils/rules/stops.js';
-import { authorOf, PHASE_WORDS, STATUS_WORDS, statusLine } from '../../src/utils/rules/words.js';
+import { decidingChange, photosIn } from '../../src/utils/rules/stops.js';
+import {
+  authorOf,
+  changeLine,
+  PHASE_WORDS,
+  STATUS_WORDS,
+  statusLine,
+} from '../../src/utils/rules/words.js';
 import { API } from './request.js';
 
 /** @import { Stop } from '../../src/utils/rules/snapshot.js' */
@@ -35,6 +41,8 @@ function Photos({ stop, phase }) {
 
 /** @param {{ stop: Stop, station: number | string, children?: import('react').ReactNode }} props */
 export function StopEntry({ stop, station, children }) {
+  const deciding = decidingChange(stop.changes);
+  const overruled = stop.changes.filter((change) => change !== deciding && !change.undone);
   return (
     <li className={stop.status}>
       <span className="station" aria-hidden>
@@ -59,6 +67,11 @@ export function StopEntry({ stop, station, children }) {
           {statusLine(stop)}
         </p>
         {stop.skipReason && <p className="typed">{stop.skipReason}</p>}
+        {overruled.map((change) => (
+          <p key={change.id} className="quiet typed">
+            {`Earlier: ${changeLine(change)}${change.skipReason ? ` (${change.skipReason})` : ''}`}
+          </p>
+        ))}
         {stop.notes.map((note) => (
           <blockquote key={note.id}>
             <p className="typed">{note.text}</p>

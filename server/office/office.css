@@ -104,6 +104,24 @@ button.next {
   outline-offset: 2px;
 }
 
+dialog {
+  width: min(28rem, 100%);
+  margin: auto;
+  padding: 24px;
+  border: 0;
+  border-radius: 24px;
+  font-weight: 400;
+  color: var(--text);
+  background: var(--ground);
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 60%);
+}
+dialog form {
+  display: grid;
+  gap: 16px;
+}
+
 .sign-in {
   display: grid;
   gap: 16px;
@@ -246,9 +264,9 @@ button.next {
 .stop-title > :first-child {
   flex: 1 1 9rem;
 }
-.stop-title button {
+.stop-title .actions > button {
   padding: 0 12px;
-  border-color: var(--raised);
+  border-width: 1px;
 }
 .chip {
   display: inline-block;

@@ -8,9 +8,9 @@ import { ROUND, useTheme } from './theme.js';
 
 /** @param {ChipProps} props */
 function Chip({ label, icon, tone }) {
-  const { ground } = useTheme().tones[tone];
+  const { text, ground } = useTheme().tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: ground }]}>
+    <View style={[styles.chip, { backgroundColor: ground, borderColor: text }]}>
       <Icon name={icon} tone={tone} size={15} />
       <Text kind="caption" tone={tone}>
         {label}
@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 10,
-    paddingVertical: 4,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: ROUND,
   },
 });

@@ -22,7 +22,6 @@ export function DayRow({ date, stops, fetching, isToday, isLast, onPress }) {
   return (
     <Pressable
       role="button"
-      aria-label={`${title}, ${workload}`}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && PRESSED]}
     >

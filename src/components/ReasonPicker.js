@@ -35,7 +35,7 @@ export function ReasonPicker({ label, name, control }) {
         maxHeight={TALLER_THAN_ANY_LIST}
         props={{
           role: 'button',
-          'aria-label': `${label}: ${field.value ?? 'choose one'}`,
+
           'aria-expanded': open,
         }}
         itemProps={{ role: 'button' }}

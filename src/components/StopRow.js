@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { timeWindow } from '../utils/rules/dates.js';
 import { photosIn } from '../utils/rules/stops.js';
-import { STATUS_WORDS } from '../utils/rules/words.js';
 import { StatusChip } from './Chip.js';
 import { Station } from './Station.js';
 import { Text } from './Text.js';
@@ -20,13 +19,9 @@ function Row({ stop, isLast, isNext, onOpen }) {
   const { sequence, customerName, streetLine, services, status } = stop;
   const work = [timeWindow(stop), services.join(', ')].filter(Boolean).join(' · ');
   const photos = `${photosIn(stop, 'before').length} before · ${photosIn(stop, 'after').length} after`;
-  const spoken = [customerName, streetLine, work, STATUS_WORDS[status], `photos: ${photos}`].join(
-    ', ',
-  );
   return (
     <Pressable
       role="button"
-      aria-label={`${isNext ? 'Next stop' : 'Stop'} ${sequence}, ${spoken}`}
       onPress={() => onOpen(stop.id)}
       style={({ pressed }) => [
         styles.row,

@@ -5,7 +5,7 @@ import { listDeletionRequests } from '../../server/data/work.js';
 import { addDays, longDate } from '../../src/utils/rules/dates.js';
 import { startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
-import { loadedWidth, openOffice, openPhone } from './support/pages.js';
+import { linesOf, loadedWidth, openOffice, openPhone } from './support/pages.js';
 
 test('1. Signed-out sign-in', async (t) => {
   const phone = await openPhone(t, await startServer(t), null);
@@ -14,10 +14,10 @@ test('1. Signed-out sign-in', async (t) => {
   await phone.sees('0 of 3 done');
   await phone.sees('Oak');
   await phone.row('Cedar Dental').waitFor();
-  assert.deepEqual(await phone.rows().evaluateAll((rows) => rows.map((row) => row.ariaLabel)), [
-    'Next stop 1, Alder Court, 12 Sample St, 7:00 AM – 8:30 AM · Mow, Edge, Scheduled, photos: 0 before · 0 after',
-    'Stop 2, Birch Library, 34 Example Ave, Any time · Trim, Scheduled, photos: 0 before · 0 after',
-    'Stop 3, Cedar Dental, 56 Demo Ln, Any time, Scheduled, photos: 0 before · 0 after',
+  assert.deepEqual(await linesOf(phone.rows()), [
+    '1 | NEXT STOP | Alder Court | 12 Sample St | 7:00 AM – 8:30 AM · Mow, Edge | Scheduled | 0 before · 0 after',
+    '2 | Birch Library | 34 Example Ave | Any time · Trim | Scheduled | 0 before · 0 after',
+    '3 | Cedar Dental | 56 Demo Ln | Any time | Scheduled | 0 before · 0 after',
   ]);
 });
 
@@ -44,7 +44,7 @@ test('3. One-tap complete', async (t) => {
   await phone.sees('1 of 3 done');
   await office
     .entry('Alder Court')
-    .getByText(/Completed At \d+:\d\d [AP]M by Test Member/)
+    .getByText(/Completed \d+:\d\d [AP]M by Test Member/)
     .waitFor();
   assert.match(server.stop('Alder Court').completedAt, /^\d{4}-.*Z$/);
 });
@@ -166,15 +166,18 @@ test('9. Week view', async (t) => {
   await phone.openTab('Week');
 
   const days = phone.page.getByRole('button', { name: /stop/ });
-  assert.deepEqual(await days.evaluateAll((all) => all.map((row) => row.ariaLabel)), [
-    `Today, ${day(0)}, No stops`,
-    `${day(1)}, 2 stops · 50 min`,
-    `${day(2)}, No stops`,
-    `${day(3)}, 1 stop · 40 min`,
-    `${day(4)}, No stops`,
-    `${day(5)}, No stops`,
-    `${day(6)}, 4 stops · 120 min`,
-  ]);
+  assert.deepEqual(
+    (await linesOf(days)).map((line) => line.replace(/^\d+ \| /, '')),
+    [
+      `Today, ${day(0)} | No stops`,
+      `${day(1)} | 2 stops · 50 min`,
+      `${day(2)} | No stops`,
+      `${day(3)} | 1 stop · 40 min`,
+      `${day(4)} | No stops`,
+      `${day(5)} | No stops`,
+      `${day(6)} | 4 stops · 120 min`,
+    ],
+  );
   await days.nth(1).click();
   await phone.openStop('Yard 2');
   await phone.button('Navigate').waitFor();

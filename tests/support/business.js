@@ -67,31 +67,32 @@ export function scratchDir(t) {
   return dir;
 }
 
-/** `t` is anything with `after(cleanUp)`. */
-export async function seedBusiness(t, { rows = ROWS, now = Date.now } = {}) {
-  const business = openBusiness(scratchDir(t), now);
-  const today = localDate(now());
-  const load = (sheetRows) =>
-    loadSheet(business, readSheet(Buffer.from(sheetOf(sheetRows, today))).stops);
-  load(rows);
-  await Promise.all(
-    Object.entries(ACCOUNTS).map(([who, account]) =>
-      addUser(business, { ...account, ...credentialsOf(who) }),
-    ),
-  );
-
+export function businessHelpers(business) {
+  const today = localDate(business.now());
   const stored = (crew) =>
     stopsOfCrew(business, crewIdFor(business, crew), today, addDays(today, 30));
   return {
     business,
     today,
-    load,
+    load: (rows) => loadSheet(business, readSheet(Buffer.from(sheetOf(rows, today))).stops),
     route: () => onRoute(stored('Oak')).filter(({ date }) => date === today),
     /** A stop as the server has it now, removed or not. */
     stop: (name) =>
       [...stored('Oak'), ...stored('Elm')].find(({ stop }) => stop.customerName === name).stop,
     operationCount: () => business.db.all('SELECT count(*) AS n FROM operations')[0].n,
   };
+}
+
+/** `t` is anything with `after(cleanUp)`. */
+export async function seedBusiness(t, { rows = ROWS, now = Date.now } = {}) {
+  const helpers = businessHelpers(openBusiness(scratchDir(t), now));
+  helpers.load(rows);
+  await Promise.all(
+    Object.entries(ACCOUNTS).map(([who, account]) =>
+      addUser(helpers.business, { ...account, ...credentialsOf(who) }),
+    ),
+  );
+  return helpers;
 }
 
 export async function startServer(t, options) {

@@ -23,12 +23,19 @@ export function progressLine(stops) {
   return `${completed} of ${total} done${skipped > 0 ? ` · ${skipped} skipped` : ''}`;
 }
 
-/** When and by whom the status was set, or null for an untouched stop. @param {Stop} stop */
+const CHANGE_WORDS = { ...STATUS_WORDS, scheduled: 'Reopened' };
+
+/** @param {Stop['changes'][number]} change */
+export const changeLine = (change) =>
+  `${CHANGE_WORDS[change.status]} at ${clockTime(change.at)} by ${authorOf(change)}`;
+
+/** What to say beside the status chip, or null for an untouched stop. @param {Stop} stop */
 export function statusLine(stop) {
   const change = decidingChange(stop.changes);
   if (!change) return null;
-  const prefix = change.status === 'scheduled' ? 'Reopened at' : 'At';
-  return `${prefix} ${clockTime(change.at)} by ${authorOf(change)}`;
+  return change.status === 'scheduled'
+    ? changeLine(change)
+    : `${clockTime(change.at)} by ${authorOf(change)}`;
 }
 
 /** @param {unknown} error */

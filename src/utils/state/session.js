@@ -75,9 +75,9 @@ export function createSession({ device, clock, adapter }) {
   /** Wipes the tokens and the cached routes. The outbox stays. @param {{ expired: boolean }} why */
   async function end({ expired }) {
     try {
-      await close();
-      // Either one alone ends the session, and the next start finishes the other.
-      await Promise.all([secrets.clear(), wipeCache(storage)]);
+      // Losing the token is what ends the session; after a crash, the next start does the rest.
+      await Promise.all([secrets.clear(), close()]);
+      await wipeCache(storage);
       show({ phase: 'signedOut', expired });
     } catch (error) {
       show({ phase: 'unopenable', reason: messageOf(error) });
@@ -119,8 +119,9 @@ export function createSession({ device, clock, adapter }) {
 
     async signOut() {
       if (!active) return;
-      revoke(transport, active.refreshToken);
+      const { refreshToken } = active;
       await end({ expired: false });
+      revoke(transport, refreshToken);
     },
   };
 }

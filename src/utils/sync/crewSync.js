@@ -43,7 +43,15 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
       if (online) catchUp();
     },
   });
-  const sender = createSender({ outbox, photos, api, connection, clock, onProgress: showProgress });
+  const sender = createSender({
+    outbox,
+    photos,
+    api,
+    connection,
+    clock,
+    inTurn,
+    onProgress: showProgress,
+  });
   const oneAtATime = pLimit(1);
   let closed = false;
   let cancelMidnight = () => {};
@@ -76,8 +84,11 @@ export async function openCrewSync({ snapshot, api, storage, files, newId, clock
   }
 
   /** Runs local writes in order, and none after `close`. @template Result @param {() => Promise<Result>} task */
-  const inTurn = (task) =>
-    oneAtATime(() => (closed ? Promise.reject(new Error('Not saved. Sign in again.')) : task()));
+  function inTurn(task) {
+    return oneAtATime(() =>
+      closed ? Promise.reject(new Error('Not saved. Sign in again.')) : task(),
+    );
+  }
 
   function cachedPhotoIds() {
     const stops = snapshot.days.flatMap((day) => day.stops);

@@ -21,9 +21,10 @@ const RECORDS = 'records';
  * @param {import('../api/crewApi.js').CrewApi} options.api
  * @param {import('./connection.js').Connection} options.connection
  * @param {import('../rules/clock.js').Clock} options.clock
+ * @param {(task: () => Promise<void>) => Promise<void>} options.inTurn
  * @param {(photoId: string, fraction: number | undefined) => void} options.onProgress
  */
-export function createSender({ outbox, photos, api, connection, clock, onProgress }) {
+export function createSender({ outbox, photos, api, connection, clock, inTurn, onProgress }) {
   /** @type {Set<string>} */
   const sending = new Set();
   /** @type {Map<string, number>} */
@@ -74,14 +75,15 @@ export function createSender({ outbox, photos, api, connection, clock, onProgres
 
   /** @param {Entry[]} entries @param {(string | null)[]} reasons Null confirms; a reason fails. */
   async function settle(entries, reasons) {
-    // After a sign-out, the entries belong to this user's next session.
-    if (closed) throw new Error('Signed out');
-    await outbox.save(
-      entries.map((entry, n) => {
-        const reason = reasons[n];
-        return { ...entry, state: reason === null ? 'confirmed' : 'failed', reason };
-      }),
-    );
+    const settled = entries.map((entry, n) => {
+      const reason = reasons[n];
+      return /** @type {Entry} */ ({
+        ...entry,
+        state: reason === null ? 'confirmed' : 'failed',
+        reason,
+      });
+    });
+    await inTurn(() => outbox.save(settled));
   }
 
   /** @param {string} key @param {Entry[]} entries @param {(entries: Entry[]) => Promise<void>} send */

@@ -1,0 +1,182 @@
+/** The app's real session, API client and outbox, on a device that can fill up and be killed. */
+import { randomUUID } from 'node:crypto';
+import { createSession } from '../../src/utils/state/session.js';
+import { credentialsOf } from '../support/business.js';
+import { createRadio, FATES } from './radio.js';
+
+const NEVER = () => new Promise(() => {});
+// Uneven, so that writes which the app does not order itself overtake each other.
+const DISK_DELAYS_MS = [3, 17, 1, 9, 28, 5, 12];
+
+function multipart(fields, bytes) {
+  const boundary = randomUUID();
+  const part = (disposition) =>
+    `--${boundary}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
+  const text = Object.entries(fields).map(
+    ([name, value]) => `${part(`name="${name}"`)}${value}\r\n`,
+  );
+  const head = text.join('') + part('name="photo"; filename="photo.jpg"');
+  return {
+    type: `multipart/form-data; boundary=${boundary}`,
+    payload: Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
+  };
+}
+
+export function createPhone(world) {
+  const { clock } = world;
+  let diskCalls = 0;
+  let running = null;
+
+  /** One run of the app. Once killed, nothing that it began ever calls back. */
+  function startProcess() {
+    const process = { networkWatchers: new Set(), foregroundWatchers: new Set() };
+    const isAlive = () => running === process;
+    const whileAlive = (start) =>
+      isAlive()
+        ? start().then(
+            (value) => (isAlive() ? value : NEVER()),
+            (error) => (isAlive() ? Promise.reject(error) : NEVER()),
+          )
+        : NEVER();
+
+    async function read(work) {
+      const delay = DISK_DELAYS_MS[diskCalls++ % DISK_DELAYS_MS.length];
+      await whileAlive(() => new Promise((resolve) => clock.after(delay, resolve)));
+      return whileAlive(async () => work());
+    }
+    const write = (work, { needsSpace = true } = {}) =>
+      read(() => {
+        if (phone.diskFull && needsSpace) throw new Error('No space left on device');
+        work();
+        if (--phone.writesUntilKilled === 0) phone.kill();
+      });
+    const free = (work) => write(work, { needsSpace: false });
+    const exchange = (request) => whileAlive(() => phone.radio.exchange(request));
+    const watch = (watchers) => (watcher) => {
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    };
+
+    const device = {
+      serverUrl: '',
+      newId: () => (phone.lastId = randomUUID()),
+      watchNetwork: watch(process.networkWatchers),
+      watchForeground: watch(process.foregroundWatchers),
+      storage: {
+        getAllKeys: () => read(() => [...phone.storage.keys()].sort()),
+        getMany: (keys) =>
+          read(() => Object.fromEntries(keys.map((key) => [key, phone.storage.get(key) ?? null]))),
+        setMany: (entries) =>
+          write(() => Object.entries(entries).forEach((entry) => phone.storage.set(...entry))),
+        removeMany: (keys) => free(() => keys.forEach((key) => phone.storage.delete(key))),
+      },
+      secrets: {
+        read: () => read(() => phone.secret),
+        write: (secret) => write(() => (phone.secret = secret)),
+        clear: () => free(() => (phone.secret = null)),
+      },
+      photoFilesOf(userId) {
+        const folder = `${userId}/`;
+        const bytesOf = (name) => phone.files.get(folder + name);
+        return {
+          // A capture here is the picture's bytes.
+          async save(bytes, { photo, thumbnail }) {
+            await write(() => phone.files.set(folder + photo, bytes));
+            await write(() => phone.files.set(folder + thumbnail, bytes));
+            return { size: bytes.length, width: 64, height: 48 };
+          },
+          list: () =>
+            read(() =>
+              [...phone.files.keys()]
+                .filter((file) => file.startsWith(folder))
+                .map((file) => file.slice(folder.length)),
+            ),
+          uri: (name) => read(() => (bytesOf(name) ? `file:///${folder}${name}` : null)),
+          remove: (name) =>
+            free(() => {
+              phone.onRemove?.(name);
+              phone.files.delete(folder + name);
+            }),
+          async upload({ fileName, fields, headers, ...request }) {
+            const bytes = await read(() => bytesOf(fileName));
+            if (!bytes) throw new Error(`No such file: ${fileName}`);
+            const { type, payload } = multipart(fields, bytes);
+            return exchange({
+              ...request,
+              method: 'POST',
+              headers: { ...headers, 'content-type': type },
+              payload,
+            });
+          },
+        };
+      },
+    };
+
+    async function adapter({ method, baseURL, url, headers, data, signal }) {
+      const request = {
+        method,
+        url: baseURL + url,
+        headers: headers.toJSON(),
+        payload: data,
+        signal,
+      };
+      const { status, body } = await exchange(request);
+      return { status, data: body };
+    }
+    const phoneClock = {
+      now: () => clock.now() + phone.clockErrorMs,
+      after: (ms, action) => clock.after(ms, () => void (isAlive() && action())),
+    };
+    return Object.assign(process, {
+      session: createSession({ device, clock: phoneClock, adapter }),
+    });
+  }
+
+  const phone = {
+    radio: createRadio(world),
+    storage: new Map(),
+    files: new Map(),
+    secret: null,
+    diskFull: false,
+    clockErrorMs: 0,
+    writesUntilKilled: Infinity,
+
+    get session() {
+      return running?.session;
+    },
+    get phase() {
+      return running?.session.store.getState().phase ?? 'killed';
+    },
+    /** The signed-in user's actions, and what their screens show. */
+    get crew() {
+      return running?.session.store.getState().crew;
+    },
+    get shown() {
+      return phone.crew?.store.getState();
+    },
+    stop: (name) => [...phone.shown.stopsById.values()].find((stop) => stop.customerName === name),
+    outboxKeys: () => [...phone.storage.keys()].filter((key) => key.startsWith('outbox/')),
+    fullPhotos: () => [...phone.files.keys()].filter((file) => !file.endsWith('.thumb.jpg')),
+
+    kill: () => (running = null),
+    launch() {
+      running = startProcess();
+      phone.onLaunch?.(running.session);
+      return running.session.open();
+    },
+    foreground: () => running?.foregroundWatchers.forEach((watcher) => watcher()),
+    announce: (connected) => running?.networkWatchers.forEach((watcher) => watcher(connected)),
+
+    setSignal(connected) {
+      phone.radio.fate = connected ? FATES.fine : FATES.requestLost;
+      phone.announce(connected);
+    },
+
+    /** Signs in, and lets the first read arrive. */
+    async signIn(who) {
+      await clock.finish(phone.session.signIn(credentialsOf(who)));
+      await clock.pass(1_000);
+    },
+  };
+  return phone;
+}
