@@ -34,7 +34,11 @@ async function receiveForm(request, incoming) {
     if (part.type === 'field') {
       fields.set(part.fieldname, part.value);
     } else {
-      await incoming.receive(part.file);
+      const limit = new AbortController();
+      part.file.once('limit', () => limit.abort());
+      await incoming.receive(part.file, limit.signal).catch((error) => {
+        if (!part.file.truncated) throw error;
+      });
       if (part.file.truncated) throw tooLarge();
     }
   }
@@ -64,6 +68,8 @@ export async function photoRoutes(app, { business, changes }) {
       }
       return { id: photo.id, size: file.size, remoteHandle: file.remoteHandle };
     } finally {
+      // Many clients read no answer until they have sent everything.
+      request.raw.unpipe().resume();
       await incoming.discard();
     }
   });

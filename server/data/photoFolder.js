@@ -50,8 +50,8 @@ export function incomingPhoto(business) {
   let size = 0;
 
   return {
-    /** @param {import('node:stream').Readable} stream */
-    receive: (stream) =>
+    /** @param {import('node:stream').Readable} stream @param {AbortSignal} signal */
+    receive: (stream, signal) =>
       pipeline(
         stream,
         async function* measure(chunks) {
@@ -62,6 +62,7 @@ export function incomingPhoto(business) {
           }
         },
         createWriteStream(fullPath, { flush: true }),
+        { signal },
       ),
 
     /** Decodes the whole picture, which proves that it is a JPEG and not cut short. */

@@ -2,25 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { createSession } from '../../src/utils/state/session.js';
 import { credentialsOf } from '../support/business.js';
+import { multipart } from '../support/multipart.js';
 import { createRadio, FATES } from './radio.js';
 
 const NEVER = () => new Promise(() => {});
 // Uneven, so that writes which the app does not order itself overtake each other.
 const DISK_DELAYS_MS = [3, 17, 1, 9, 28, 5, 12];
-
-function multipart(fields, bytes) {
-  const boundary = randomUUID();
-  const part = (disposition) =>
-    `--${boundary}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
-  const text = Object.entries(fields).map(
-    ([name, value]) => `${part(`name="${name}"`)}${value}\r\n`,
-  );
-  const head = text.join('') + part('name="photo"; filename="photo.jpg"');
-  return {
-    type: `multipart/form-data; boundary=${boundary}`,
-    payload: Buffer.concat([Buffer.from(head), bytes, Buffer.from(`\r\n--${boundary}--\r\n`)]),
-  };
-}
 
 export function createPhone(world) {
   const { clock } = world;

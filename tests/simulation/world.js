@@ -6,6 +6,7 @@ import { buildApp } from '../../server/app.js';
 import { openBusiness } from '../../server/data/business.js';
 import { issueToken } from '../../server/data/tokens.js';
 import { userByEmail } from '../../server/data/accounts.js';
+import { jpeg } from '../support/apiClient.js';
 import {
   businessHelpers,
   emailOf,
@@ -69,4 +70,34 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
     },
   };
   return world;
+}
+
+/** A lead's phone at the start of the day. Each `act` lets time pass until its action is saved. */
+export async function startDay(t) {
+  const world = await createWorld(t);
+  const phone = await world.phoneOf('lead');
+  const picture = await jpeg();
+  const names = [
+    'complete',
+    'undo',
+    'skip',
+    'addNote',
+    'addPhoto',
+    'requestDeletion',
+    'retry',
+    'refetch',
+  ];
+  const act = Object.fromEntries(
+    names.map((name) => [name, (...args) => world.clock.finish(phone.crew[name](...args))]),
+  );
+  const [alder, birch] = world.route().map(({ id }) => id);
+  return {
+    world,
+    phone,
+    act,
+    alder,
+    birch,
+    picture,
+    photo: (stopId) => act.addPhoto(stopId, 'before', picture),
+  };
 }

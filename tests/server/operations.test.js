@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addDays, localTimestamp } from '../../src/utils/rules/dates.js';
+import { signedInAs } from '../support/apiClient.js';
+import { startServer } from '../support/business.js';
+
+const NOON = new Date(2027, 5, 1, 12).getTime();
+const HOUR = 3_600_000;
+
+async function start(t) {
+  const server = await startServer(t, { now: () => NOON });
+  return { server, lead: await signedInAs(server, 'lead'), stop: server.stop('Alder Court') };
+}
+
+test('a repeat gets the same answer and has no second effect; other work under its id is refused', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const note = lead.operation('note', stop, { text: 'Once' });
+
+  assert.deepEqual(await lead.sendBatch([note, note]), [null, null]);
+  assert.deepEqual(await lead.sendBatch([note]), [null]);
+  assert.match((await lead.sendBatch([{ ...note, text: 'Twice' }]))[0], /already recorded/);
+  assert.deepEqual(
+    server.stop('Alder Court').notes.map(({ text }) => text),
+    ['Once'],
+  );
+});
+
+test('bad records are refused one by one, with the reason', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const future = server.stop('Dogwood School');
+  const cases = [
+    ['note', stop, { text: 'x'.repeat(501) }, 'text: Keep it to 500 characters'],
+    ['note', stop, { text: '🌱'.repeat(500) }, null],
+    ['note', stop, { text: ' \n' }, 'text: Write the note first'],
+    ['skip', stop, { reason: 'Bored' }, 'reason: Choose a reason'],
+    ['skip', stop, { reason: 'Other' }, 'detail: Say what the reason is'],
+    ['complete', stop, { tappedAt: 'noon' }, 'tappedAt: Invalid ISO datetime'],
+    ['complete', { id: 'no-such-stop-anywhere' }, {}, 'The server does not know this stop.'],
+    ['complete', future, {}, 'This stop is on a later day, so it cannot be changed yet.'],
+    [
+      'skip',
+      future,
+      { reason: 'Weather' },
+      'This stop is on a later day, so it cannot be changed yet.',
+    ],
+    ['complete', stop, {}, null],
+  ];
+
+  const refusals = await lead.sendBatch(
+    cases.map(([type, on, fields]) => lead.operation(type, on, fields)),
+  );
+
+  assert.deepEqual(
+    refusals,
+    cases.map((one) => one[3]),
+  );
+  assert.equal(server.operationCount(), 2);
+});
+
+test('a stop days ahead is refused even if the phone claims that day has come', async (t) => {
+  const { server, lead } = await start(t);
+  server.load([{ Customer: 'Far Off', day: 3 }]);
+
+  const tappedAt = `${addDays(server.today, 3)}T09:00:00Z`;
+
+  assert.match(await lead.send('complete', server.stop('Far Off'), { tappedAt }), /later day/);
+});
+
+test("tap times are corrected by the phone's clock error, and never lie in the future", async (t) => {
+  const { server, lead } = await start(t);
+  const complete = (name, tappedAt, sentAt) =>
+    lead.sendBatch(
+      [lead.operation('complete', server.stop(name), { tappedAt: localTimestamp(tappedAt) })],
+      localTimestamp(sentAt),
+    );
+
+  await complete('Alder Court', NOON + 2 * HOUR, NOON + 3 * HOUR);
+  await complete('Birch Library', NOON - 5 * HOUR, NOON - 3 * HOUR);
+  await complete('Cedar Dental', NOON + HOUR, NOON);
+
+  assert.deepEqual(
+    server.route().map(({ completedAt }) => (Date.parse(completedAt) - NOON) / HOUR),
+    [-1, -2, 0],
+  );
+});
+
+test('after 10 s, or for anyone else, only the administrator can reopen', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const [member, admin] = [await signedInAs(server, 'member'), await signedInAs(server, 'admin')];
+  const completion = member.operation('complete', stop);
+  await member.sendBatch([completion]);
+  const undo = { completionId: completion.id };
+
+  assert.match(
+    await member.send('undo', stop, { ...undo, tappedAt: localTimestamp(NOON + 10_001) }),
+    /too late/,
+  );
+  assert.match(await lead.send('undo', stop, undo), /Only your own/);
+  assert.equal(server.stop('Alder Court').status, 'completed');
+  await admin.request('PUT', `/office/stops/${stop.id}/reopen`);
+
+  const { status, completedAt, completedBy } = server.stop('Alder Court');
+  assert.deepEqual([status, completedAt, completedBy], ['scheduled', null, null]);
+});
+
+test('a batch that is too long, too large or not JSON is refused whole', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const refusal = async (body) => {
+    const reply = await lead.request('POST', '/operations', body, {
+      'content-type': 'application/json',
+    });
+    return `${reply.status} ${reply.body.error.message}`;
+  };
+  const operations = Array.from({ length: 501 }, () => lead.operation('complete', stop));
+
+  assert.equal(
+    await refusal({ operations }),
+    '422 operations: Send at most 500 operations at a time',
+  );
+  assert.equal(
+    await refusal(JSON.stringify('x'.repeat(2.1 * 1024 * 1024))),
+    '413 This is over the limit of 2 MB.',
+  );
+  assert.match(await refusal('{"operations":'), /^400 .*not valid JSON/);
+  assert.equal(server.operationCount(), 0);
+});
+
+test('a full database is an error that records nothing, and the same batch lands later', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const { db } = server.business;
+  server.app.log.level = 'silent';
+  const operations = Array.from({ length: 100 }, () =>
+    lead.operation('note', stop, { text: 'x'.repeat(500) }),
+  );
+  db.all('PRAGMA max_page_count = 1');
+
+  const { status, body } = await lead.request('POST', '/operations', { operations });
+
+  assert.deepEqual([status, body.error.code, server.operationCount()], [507, 'diskFull', 0]);
+  db.all('PRAGMA max_page_count = 100000');
+  await lead.sendBatch(operations);
+  assert.equal(server.operationCount(), 100);
+});

@@ -1,0 +1,88 @@
+/** The app's real session and outbox in Node, over real HTTP and in real time. */
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { text } from 'node:stream/consumers';
+import axios from 'axios';
+import { systemClock } from '../../src/utils/rules/clock.js';
+import { createSession } from '../../src/utils/state/session.js';
+import { multipart } from './multipart.js';
+import { until } from './until.js';
+
+export async function startNodePhone(t, serverUrl, credentials) {
+  const [stored, files] = [new Map(), new Map()];
+  let secret = null;
+  let announce;
+  let skippedMs = 0;
+  /** One pool of connections, as on a phone. Null is airplane mode. */
+  let agent = new http.Agent({ keepAlive: true });
+  function liveAgent() {
+    if (!agent) throw new Error('Network Error');
+    return agent;
+  }
+
+  const photoFiles = {
+    // A capture here is the picture's bytes.
+    async save(bytes, { photo }) {
+      files.set(photo, bytes);
+      return { size: bytes.length, width: 1920, height: 1440 };
+    },
+    list: async () => [...files.keys()],
+    remove: async (name) => void files.delete(name),
+    async upload({ url, headers, fields, fileName, signal }) {
+      const { type, payload } = multipart(fields, files.get(fileName));
+      const options = {
+        method: 'POST',
+        agent: liveAgent(),
+        signal,
+        headers: { ...headers, 'content-type': type },
+      };
+      const [response] = await once(http.request(url, options).end(payload), 'response');
+      return { status: response.statusCode, body: await text(response) };
+    },
+  };
+  const device = {
+    serverUrl,
+    newId: randomUUID,
+    photoFilesOf: () => photoFiles,
+    watchForeground: () => () => {},
+    watchNetwork: (watcher) => ((announce = watcher), () => {}),
+    secrets: {
+      read: async () => secret,
+      write: async (value) => (secret = value),
+      clear: async () => (secret = null),
+    },
+    storage: {
+      getAllKeys: async () => [...stored.keys()],
+      getMany: async (keys) =>
+        Object.fromEntries(keys.map((key) => [key, stored.get(key) ?? null])),
+      setMany: async (entries) => Object.entries(entries).forEach((entry) => stored.set(...entry)),
+      removeMany: async (keys) => keys.forEach((key) => stored.delete(key)),
+    },
+  };
+  const adapter = async (config) =>
+    axios.getAdapter('http')({ ...config, proxy: false, httpAgent: liveAgent() });
+  const clock = { ...systemClock, now: () => Date.now() + skippedMs };
+  const session = createSession({ device, clock, adapter });
+  t.after(() => session.close().then(() => agent?.destroy()));
+
+  await session.open();
+  await session.signIn(credentials);
+  const { crew } = session.store.getState();
+  const shown = crew.store.getState;
+  await until(() => !shown().fetching);
+
+  return {
+    crew,
+    shown,
+    files,
+    stops: () => shown().stopsByDate.get(shown().today),
+    /** Moves the phone's clock on, so that its access token is as stale as after a day offline. */
+    skipTime: (ms) => (skippedMs += ms),
+    setSignal(connected) {
+      agent?.destroy();
+      agent = connected ? new http.Agent({ keepAlive: true }) : null;
+      announce(connected);
+    },
+  };
+}
