@@ -9,6 +9,8 @@ import { useTextStyle } from './Text.js';
 import { TOUCH_SIZE } from './theme.js';
 
 const ITEMS = SKIP_REASONS.map((reason) => ({ label: reason, value: reason }));
+// The library's TouchableOpacity drops `role` on a phone.
+const BUTTON = /** @type {const} */ ({ accessibilityRole: 'button' });
 const TALLER_THAN_ANY_LIST = 2000;
 
 const ArrowDown = () => <Icon name="down" />;
@@ -34,11 +36,11 @@ export function ReasonPicker({ label, name, control }) {
         dropDownDirection="BOTTOM"
         maxHeight={TALLER_THAN_ANY_LIST}
         props={{
-          role: 'button',
+          ...BUTTON,
 
           'aria-expanded': open,
         }}
-        itemProps={{ role: 'button' }}
+        itemProps={BUTTON}
         style={box}
         textStyle={useTextStyle('body', 'plain')}
         dropDownContainerStyle={[box, styles.list]}

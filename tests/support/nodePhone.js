@@ -21,6 +21,16 @@ export async function startNodePhone(t, serverUrl, credentials) {
     return agent;
   }
 
+  let failedRequests = 0;
+  async function counted(request) {
+    const reply = await request.catch((error) => {
+      failedRequests += 1;
+      throw error;
+    });
+    if ((reply.statusCode ?? reply.status) !== 200) failedRequests += 1;
+    return reply;
+  }
+
   const photoFiles = {
     // A capture here is the picture's bytes.
     async save(bytes, { photo }) {
@@ -37,7 +47,8 @@ export async function startNodePhone(t, serverUrl, credentials) {
         signal,
         headers: { ...headers, 'content-type': type },
       };
-      const [response] = await once(http.request(url, options).end(payload), 'response');
+      const request = http.request(url, options).end(payload);
+      const response = await counted(once(request, 'response').then(([first]) => first));
       return { status: response.statusCode, body: await text(response) };
     },
   };
@@ -61,7 +72,7 @@ export async function startNodePhone(t, serverUrl, credentials) {
     },
   };
   const adapter = async (config) =>
-    axios.getAdapter('http')({ ...config, proxy: false, httpAgent: liveAgent() });
+    counted(axios.getAdapter('http')({ ...config, proxy: false, httpAgent: liveAgent() }));
   const clock = { ...systemClock, now: () => Date.now() + skippedMs };
   const session = createSession({ device, clock, adapter });
   t.after(() => session.close().then(() => agent?.destroy()));
@@ -76,6 +87,8 @@ export async function startNodePhone(t, serverUrl, credentials) {
     crew,
     shown,
     files,
+    /** Of those that left the phone. */
+    failedRequests: () => failedRequests,
     stops: () => shown().stopsByDate.get(shown().today),
     /** Moves the phone's clock on, so that its access token is as stale as after a day offline. */
     skipTime: (ms) => (skippedMs += ms),

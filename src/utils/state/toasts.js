@@ -5,7 +5,10 @@ import { messageOf } from '../rules/words.js';
 const PLAIN_MS = 4_000;
 const ERROR_MS = 10_000;
 
-/** @typedef {{ id: number, message: string, isError?: boolean, undo?: () => unknown }} Toast */
+/**
+ * @typedef {{ message: string, isError?: boolean, undo?: () => unknown }} Content
+ * @typedef {Content & { id: number, dismiss: () => void }} Toast
+ */
 
 /** @param {import('../rules/clock.js').Clock} clock */
 export function createToasts(clock) {
@@ -14,15 +17,19 @@ export function createToasts(clock) {
 
   /**
    * Replaces the plain message before it. An offer of Undo always runs its time.
-   * @param {Omit<Toast, 'id'>} toast
+   * @param {Content} content
    * @returns {() => void} Dismisses it early.
    */
-  function show(toast, ms = PLAIN_MS) {
+  function show(content, ms = PLAIN_MS) {
     const id = ++lastId;
-    store.setState((toasts) => [...toasts.filter(({ undo }) => undo), { ...toast, id }], true);
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const dismiss = () => store.setState((toasts) => toasts.filter((one) => one.id !== id), true);
-    clock.after(ms, dismiss);
+    const cancelTimer = clock.after(ms, dismiss);
+    function dismiss() {
+      cancelTimer();
+      store.setState((toasts) => toasts.filter((toast) => toast.id !== id), true);
+    }
+    for (const toast of store.getState()) if (!toast.undo) toast.dismiss();
+    store.setState((toasts) => [...toasts, { ...content, id, dismiss }], true);
+    AccessibilityInfo.announceForAccessibility(content.message);
     return dismiss;
   }
 
@@ -31,7 +38,7 @@ export function createToasts(clock) {
     show,
     /** @param {unknown} error */
     showError: (error) => void show({ message: messageOf(error), isError: true }, ERROR_MS),
-    clear: () => store.setState([], true),
+    clear: () => store.getState().forEach((toast) => toast.dismiss()),
   };
 }
 
