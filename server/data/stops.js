@@ -6,10 +6,19 @@ import { Refusal } from '../Refusal.js';
  * @import { Stop } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from './business.js'
  * @typedef {{ stop: Stop, crewId: string, removed: boolean }} StoredStop
+ * @typedef {[condition: string, ...parameters: string[]]} Where
  */
 
-/** @param {Business} business @param {string} condition @param {string[]} parameters */
-function stopsWhere({ db }, condition, ...parameters) {
+/**
+ * @param {Business} business
+ * @param {Where} which
+ * @param {Where} [whichWork] Narrows the operations that are replayed.
+ */
+function stopsWhere(
+  { db },
+  [condition, ...parameters],
+  [workCondition, ...workParameters] = [condition, ...parameters],
+) {
   /** @type {Map<string, StoredStop>} */
   const found = new Map();
   const stopsSql = `SELECT * FROM stops WHERE ${condition} ORDER BY date, sequence`;
@@ -22,8 +31,8 @@ function stopsWhere({ db }, condition, ...parameters) {
   const workSql = `
     SELECT stop_id, body, at, user_id AS authorId, display_name AS authorName
     FROM stops JOIN operations ON stop_id = stops.id JOIN users ON users.id = user_id
-    WHERE ${condition} ORDER BY position`;
-  for (const { stop_id, body, ...stamp } of db.all(workSql, ...parameters)) {
+    WHERE ${workCondition} ORDER BY position`;
+  for (const { stop_id, body, ...stamp } of db.all(workSql, ...workParameters)) {
     const stored = found.get(stop_id);
     if (stored) stored.stop = applyOperation(stored.stop, JSON.parse(body), stamp);
   }
@@ -32,11 +41,11 @@ function stopsWhere({ db }, condition, ...parameters) {
 
 /** Includes removed stops. @param {Business} business @param {string} crewId @param {string} from */
 export const stopsOfCrew = (business, crewId, from, to = from) =>
-  stopsWhere(business, 'stops.crew_id = ? AND date BETWEEN ? AND ?', crewId, from, to);
+  stopsWhere(business, ['stops.crew_id = ? AND date BETWEEN ? AND ?', crewId, from, to]);
 
-/** @param {Business} business @param {string} id */
-export function stopById(business, id) {
-  const [stored] = stopsWhere(business, 'stops.id = ?', id);
+/** @param {Business} business @param {string} id @param {Where} [whichWork] */
+export function stopById(business, id, whichWork) {
+  const [stored] = stopsWhere(business, ['stops.id = ?', id], whichWork);
   if (!stored) throw new Refusal('notFound', 'The server does not know this stop.');
   return stored;
 }

@@ -15,6 +15,9 @@ import { stopById } from './stops.js';
  *   `sentAt` is the phone's clock at the moment that the server's showed `receivedAt`.
  */
 
+// Far beyond any real stop. It bounds the replay that every read does.
+const OPERATIONS_PER_STOP = 500;
+
 /** @param {Operation} operation @param {Sender} sender */
 function trueTapTime({ tappedAt }, { receivedAt, sentAt }) {
   const clockError = sentAt ? Date.parse(sentAt) - receivedAt : 0;
@@ -40,7 +43,9 @@ export function admit(business, operation, user) {
   // Only the office's own route can make one.
   if (operation.type === 'reopen') return true;
 
-  const { stop, crewId } = stopById(business, operation.stopId);
+  // Only an Undo depends on earlier work, so no other is replayed here.
+  const earlierId = operation.type === 'undo' ? operation.completionId : '';
+  const { stop, crewId } = stopById(business, operation.stopId, ['operations.id = ?', earlierId]);
   if (!mayWorkOn(business, user, { crewId, date: stop.date })) {
     throw new Refusal('forbidden', "This stop is on another crew's route.");
   }
@@ -48,6 +53,16 @@ export function admit(business, operation, user) {
   const latestToday = addDays(dateOf(utcTimestamp(business.now())), 1);
   const refusal = stop.date > latestToday ? FUTURE_STOP : refusalOf(stop, operation, user);
   if (refusal) throw new Refusal('invalid', refusal);
+  const [{ count }] = business.db.all(
+    'SELECT count(*) AS count FROM operations WHERE stop_id = ?',
+    stop.id,
+  );
+  if (count >= OPERATIONS_PER_STOP) {
+    throw new Refusal(
+      'invalid',
+      `A stop holds at most ${OPERATIONS_PER_STOP} photos, notes and changes.`,
+    );
+  }
   return true;
 }
 

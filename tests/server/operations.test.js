@@ -125,6 +125,18 @@ test('a batch that is too long, too large or not JSON is refused whole', async (
   assert.equal(server.operationCount(), 0);
 });
 
+test('a stop takes 500 operations, and then refuses clearly', async (t) => {
+  const { lead, stop } = await start(t);
+  const notes = Array.from({ length: 500 }, () => lead.operation('note', stop, { text: 'Again' }));
+
+  assert.deepEqual(new Set(await lead.sendBatch(notes)), new Set([null]));
+  assert.equal(
+    await lead.send('note', stop, { text: 'More' }),
+    'A stop holds at most 500 photos, notes and changes.',
+  );
+  assert.deepEqual(await lead.sendBatch(notes.slice(-1)), [null]);
+});
+
 test('a full database is an error that records nothing, and the same batch lands later', async (t) => {
   const { server, lead, stop } = await start(t);
   const { db } = server.business;

@@ -13,13 +13,16 @@ const USER_KEY = 'cache/user';
 const DAY_KEYS = Array.from({ length: WEEK_DAYS }, (_, n) => `cache/day/${n}`);
 
 /**
- * A day that cannot be read counts as not fetched yet.
+ * Days that cannot be read count as not fetched yet, so they never keep the outbox from opening.
  * @param {Storage} storage
  * @returns {Promise<Snapshot | null>}
  */
 export async function readCache(storage) {
-  const stored = await storage.getMany([USER_KEY, ...DAY_KEYS]);
-  const user = parseJson(userSchema, stored[USER_KEY]);
+  const [{ [USER_KEY]: storedUser }, stored] = await Promise.all([
+    storage.getMany([USER_KEY]),
+    storage.getMany(DAY_KEYS).catch(() => /** @type {Record<string, null>} */ ({})),
+  ]);
+  const user = parseJson(userSchema, storedUser);
   const days = DAY_KEYS.map((key) => parseJson(daySchema, stored[key]));
   return user && { user, days: days.filter((day) => day !== null) };
 }
