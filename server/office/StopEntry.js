@@ -50,16 +50,14 @@ export function StopEntry({ stop, station, children }) {
       </span>
       <div className="stop">
         <div className="stop-title">
-          <div>
-            <h3>{stop.customerName}</h3>
-            <p className="quiet">
-              {[stop.streetLine, timeWindow(stop), stop.services.join(', ')]
-                .filter(Boolean)
-                .join(' · ')}
-            </p>
-          </div>
+          <h3>{stop.customerName}</h3>
           <div className="actions">{children}</div>
         </div>
+        <p className="quiet">
+          {[stop.streetLine, timeWindow(stop), stop.services.join(', ')]
+            .filter(Boolean)
+            .join(' · ')}
+        </p>
         <p>
           <span className="chip">
             <span aria-hidden>{STATUS_SIGNS[stop.status]}</span> {STATUS_WORDS[stop.status]}

@@ -89,7 +89,8 @@ button:hover,
   background: var(--raised);
 }
 button:disabled {
-  visibility: hidden;
+  opacity: 0.25;
+  cursor: default;
 }
 button.next {
   min-height: 56px;
@@ -258,7 +259,7 @@ dialog form {
 .stop-title {
   display: flex;
   flex-wrap: wrap;
-  align-items: start;
+  align-items: center;
   gap: 6px;
 }
 .stop-title > :first-child {

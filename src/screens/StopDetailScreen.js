@@ -19,7 +19,7 @@ import { useStop, useUnsentPhotos } from '../utils/state/useStop.js';
 /** @param {import('../utils/state/routes.js').ScreenProps<'StopDetail'>} props */
 export function StopDetailScreen({ navigation, route }) {
   const { stopId, readOnly } = route.params;
-  const frame = useFrame();
+  const frame = useFrame(stopId);
   const crew = useCrew();
   const { device, toasts } = useServices();
   const stop = useStop(stopId);

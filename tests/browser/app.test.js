@@ -43,6 +43,29 @@ test('completing without an after photo warns, and does not block', async (t) =>
   assert.equal(server.operationCount(), 1);
 });
 
+test('after quick completions one Undo shows: that of the stop on screen, else the newest', async (t) => {
+  const phone = await openPhone(t, await startServer(t), 'member', {
+    beforeLoad: (page) => page.clock.install(),
+  });
+  await phone.sees('0 of 3 done');
+  await phone.page.clock.pauseAt(Date.now() + 30_000);
+  for (const name of ['Alder Court', 'Birch Library']) {
+    await phone.openStop(name);
+    await phone.completeAnyway();
+    await phone.tap('Back');
+  }
+  await phone.sees('Completed Birch Library');
+  assert.equal(await phone.button('Undo').count(), 1);
+
+  await phone.openStop('Alder Court');
+  await phone.sees('Completed Alder Court');
+  await phone.page.clock.runFor(1_000);
+  await phone.tap('Undo');
+
+  await phone.sees('Scheduled');
+  await phone.sees('Completed Birch Library');
+});
+
 test('Navigate needs no location permission: it hands off coordinates, else the address', async (t) => {
   const rows = [
     { Customer: 'Pinned', Lat: 30.25, Lon: -97.75 },

@@ -66,7 +66,7 @@ function inspector(look, touchSize) {
     ];
     faults.push(...found.map((fault) => `${state}: ${fault}`));
     const dir = process.env.SCREENSHOTS;
-    if (dir) await page.screenshot({ path: path.join(dir, look, `${state}.png`), fullPage: true });
+    if (dir) await page.screenshot({ path: path.join(dir, look, `${state}.png`) });
   }
   return { inspect, faults };
 }
@@ -208,6 +208,8 @@ for (const [look, settings] of Object.entries({ desk: { width: 1280, height: 800
     await lead.send('note', server.stop('Cedar Dental'), { text: 'Sprinkler head leaks.' });
     await lead.send('deletionRequest');
     const office = await openOffice(t, server, null, optionsFor(settings));
+    // Tall enough to picture the whole page.
+    await office.page.setViewportSize({ width: settings.width, height: 2400 });
     const { inspect, faults } = inspector(look, 44);
 
     await office.signIn('lead');
@@ -217,6 +219,9 @@ for (const [look, settings] of Object.entries({ desk: { width: 1280, height: 800
     await office.upload(sheetOf(rows.filter(({ Customer }) => Customer !== 'Cedar Dental')));
     await office.sees('Work on stops that were removed from this route');
     await inspect(office, 'office');
+    await office.button('Reopen').first().click();
+    await inspect(office, 'office-confirm');
+    await office.tap('Cancel');
     await office.tap('Previous day');
     await office.upload('Date,Crew,Customer,Address\n01/02/2030,Oak,Yard,1 Sample St');
     await office.sees('Month comes first');

@@ -3,6 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { toastsToShow } from './toasts.js';
 
 /**
  * @typedef {object} Services
@@ -43,8 +44,11 @@ export const useUnsent = () =>
     failed: unsent.filter(({ state }) => state === 'failed').length + unreadableCount,
   }));
 
-/** The props of a signed-in `Screen`. Messages show on the screen in front, wherever they began. */
-export function useFrame() {
+/**
+ * The props of a signed-in `Screen`. Messages show on the screen in front, wherever they began.
+ * @param {string} [stopId] The stop on screen.
+ */
+export function useFrame(stopId) {
   const isFocused = useIsFocused();
   const navigation = useNavigation();
   const aboveTabs = navigation.getState()?.type === 'tab';
@@ -52,6 +56,9 @@ export function useFrame() {
     aboveTabs,
     onBack: aboveTabs ? undefined : () => navigation.goBack(),
     offline: useSync(({ online }) => isFocused && !online),
-    toasts: useStore(useServices().toasts.store, (toasts) => (isFocused ? toasts : undefined)),
+    toasts: useStore(
+      useServices().toasts.store,
+      useShallow((toasts) => (isFocused ? toastsToShow(toasts, stopId) : [])),
+    ),
   };
 }

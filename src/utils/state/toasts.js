@@ -6,9 +6,21 @@ const PLAIN_MS = 4_000;
 const ERROR_MS = 10_000;
 
 /**
- * @typedef {{ message: string, isError?: boolean, undo?: () => unknown }} Content
+ * @typedef {{ message: string, isError?: boolean, undo?: () => unknown, stopId?: string }} Content
  * @typedef {Content & { id: number, dismiss: () => void }} Toast
  */
+
+/**
+ * One Undo at a time, so that quick completions cannot fill the screen: the one for the stop on
+ * screen, or else the newest.
+ * @param {Toast[]} toasts
+ * @param {string} [stopId]
+ */
+export function toastsToShow(toasts, stopId) {
+  const offers = toasts.filter(({ undo }) => undo);
+  const offer = offers.find((one) => one.stopId === stopId) ?? offers[offers.length - 1];
+  return toasts.filter((toast) => !toast.undo || toast === offer);
+}
 
 /** @param {import('../rules/clock.js').Clock} clock */
 export function createToasts(clock) {

@@ -14,7 +14,7 @@ export function useComplete() {
 
     function offerUndo() {
       const message = `Completed ${customerName}`;
-      const dismiss = toasts.show({ message, undo }, undoUntil - Date.now());
+      const dismiss = toasts.show({ message, undo, stopId: id }, undoUntil - Date.now());
       async function undo() {
         dismiss();
         try {
