@@ -22,7 +22,7 @@ const batches = Array.from({ length: Math.ceil(count / BATCH) }, (_, n) => ({
 let played = 0;
 let confirmedTaps = 0;
 
-await pLimit(availableParallelism()).map(batches, async (batch) => {
+async function play(batch) {
   if (process.exitCode) return;
   try {
     const args = ['--input-type=module', '--eval', BATCH_PROGRAM, JSON.stringify(batch)];
@@ -36,7 +36,10 @@ await pLimit(availableParallelism()).map(batches, async (batch) => {
     );
     process.exitCode = 1;
   }
-});
+}
+
+const onAFreeCore = pLimit(availableParallelism());
+await Promise.all(batches.map((batch) => onAFreeCore(play, batch)));
 
 if (!process.exitCode) {
   console.log(
