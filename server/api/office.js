@@ -34,8 +34,8 @@ const idParams = z.object({ id: z.string() });
  */
 export async function officeRoutes(app, { business, changes }) {
   app.addHook('onRequest', signedIn(business, { office: true }));
-  app.addHook('onResponse', async ({ method }) => {
-    if (method !== 'GET') changes.emit('change');
+  app.addHook('onResponse', async ({ method }, { statusCode }) => {
+    if (method === 'PUT' && statusCode === 200) changes.emit('change');
   });
   app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
