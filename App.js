@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,11 +18,7 @@ import { StopDetailScreen } from './src/screens/StopDetailScreen.js';
 import { SyncQueueScreen } from './src/screens/SyncQueueScreen.js';
 import { TodayScreen } from './src/screens/TodayScreen.js';
 import { WeekScreen } from './src/screens/WeekScreen.js';
-import { device } from './src/utils/device/index.js';
-import { systemClock } from './src/utils/rules/clock.js';
 import { CrewContext, ServicesContext, useServices } from './src/utils/state/hooks.js';
-import { createSession } from './src/utils/state/session.js';
-import { createToasts } from './src/utils/state/toasts.js';
 
 /** @import { Routes } from './src/utils/state/routes.js' */
 
@@ -46,10 +41,8 @@ function Tabs() {
 }
 
 function CurrentScreen() {
-  const { session, toasts } = useServices();
+  const { session } = useServices();
   const state = useStore(session.store);
-  // One user's messages, and their Undo, are not for the next.
-  useEffect(() => toasts.clear, [toasts, state]);
 
   if (state.phase === 'signedOut') return <SignInScreen expired={state.expired} />;
   if (state.phase !== 'signedIn') {
@@ -73,21 +66,11 @@ function CurrentScreen() {
   );
 }
 
-export default function App() {
-  const [services] = useState(() => ({
-    device,
-    session: createSession({ device, clock: systemClock }),
-    toasts: createToasts(systemClock),
-  }));
-
-  useEffect(() => {
-    services.session.open();
-    return () => void services.session.close();
-  }, [services]);
-
+/** @param {{ services: import('./src/utils/state/services.js').Services }} props */
+export default function App({ services }) {
   return (
     <ServicesContext value={services}>
-      <ThemeProvider textScale={device.textScale}>
+      <ThemeProvider textScale={services.device.textScale}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar barStyle="light-content" />

@@ -1,5 +1,9 @@
 import { AppRegistry } from 'react-native';
 import App from './App.js';
 import { name } from './app.json';
+import { startServices } from './src/utils/state/services.js';
 
-AppRegistry.registerComponent(name, () => App);
+const services = startServices();
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Root);

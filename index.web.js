@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from './App.js';
+import { startServices } from './src/utils/state/services.js';
 
 const root = createRoot(/** @type {HTMLElement} */ (document.getElementById('root')));
 
@@ -15,6 +16,6 @@ navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
 
 /** Never resolves, so the lock is held until the tab closes. */
 function run() {
-  root.render(<App />);
+  root.render(<App services={startServices()} />);
   return new Promise(() => {});
 }

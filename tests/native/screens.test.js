@@ -4,11 +4,13 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
 import * as dates from '../../src/utils/rules/dates.js';
+import { startServices } from '../../src/utils/state/services.js';
 import { phone } from './phone.js';
 
 const PATIENT = { timeout: 20_000 };
 const PASSWORD = 'demo-password';
 let server;
+let services;
 
 jest.setTimeout(90_000);
 
@@ -21,7 +23,22 @@ beforeEach(async () => {
   });
 });
 
-afterEach(() => new Promise((resolve) => server.once('exit', resolve).kill()));
+afterEach(async () => {
+  await stopServices();
+  await new Promise((resolve) => server.once('exit', resolve).kill());
+});
+
+function launch() {
+  services = startServices();
+  render(<App services={services} />);
+}
+
+function stopServices() {
+  services.toasts.clear();
+  return services.session.close();
+}
+
+const quit = () => screen.unmountAsync().then(stopServices);
 
 const sees = (text) => screen.findAllByText(text, {}, PATIENT);
 const tap = async (name, role = 'button') =>
@@ -31,7 +48,7 @@ const type = async (label, text) =>
 const photoFiles = () => phone.disk.filesIn(phone.disk.documents);
 
 async function openFirstStop(who = 'lead') {
-  render(<App />);
+  launch();
   await type('Email', `${who}@demo.test`);
   await type('Password', PASSWORD);
   await tap('Sign in');
@@ -79,7 +96,10 @@ test('a stop is navigated to, photographed and completed, with a haptic cue', as
       }),
     PATIENT,
   );
-  expect(photoFiles()).toEqual([expect.stringMatching(/thumb\.jpg$/)]);
+  await waitFor(
+    () => expect(photoFiles()).toEqual([expect.stringMatching(/thumb\.jpg$/)]),
+    PATIENT,
+  );
 });
 
 test("the app's storage folder moves in an update while photos wait", async () => {
@@ -87,16 +107,33 @@ test("the app's storage folder moves in an update while photos wait", async () =
   act(() => phone.network.setConnected(false));
   await takePhoto('before');
   await sees('Queued');
-  await screen.unmountAsync();
+  await quit();
 
   phone.disk.moveContainer();
-  render(<App />);
+  launch();
   await tap('1 unsent');
   await sees('Offline — changes will sync.');
   act(() => phone.network.setConnected(true));
 
   await sees('Everything is sent.');
   expect((await stopsOnServer())[0].photos).toHaveLength(1);
+});
+
+test('work goes on syncing while Android has the screens unmounted', async () => {
+  await openFirstStop();
+  act(() => phone.network.setConnected(false));
+  await takePhoto('before');
+  await screen.unmountAsync();
+
+  phone.network.setConnected(true);
+
+  await waitFor(async () => expect((await stopsOnServer())[0].photos).toHaveLength(1), PATIENT);
+  render(<App services={services} />);
+  await sees('1 before · 0 after');
+  await waitFor(
+    () => expect(photoFiles()).toEqual([expect.stringMatching(/thumb\.jpg$/)]),
+    PATIENT,
+  );
 });
 
 test('a lead adds a note and skips, reads the week, and signs out', async () => {
@@ -149,10 +186,10 @@ test('a refused camera shows the explainer, which opens the settings', async () 
 
 test('a locked keychain is an error to retry, and signs nobody out', async () => {
   await openFirstStop();
-  await screen.unmountAsync();
+  await quit();
   phone.keychain.locked = true;
 
-  render(<App />);
+  launch();
   await sees(/couldn't start/);
   phone.keychain.locked = false;
   await tap('Try again');

@@ -5,12 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { toastsToShow } from './toasts.js';
 
-/**
- * @typedef {object} Services
- * @property {import('./session.js').Session} session
- * @property {import('./toasts.js').Toasts} toasts
- * @property {import('../device/contracts.js').Device} device
- */
+/** @import { Services } from './services.js' */
 
 export const ServicesContext = createContext(/** @type {Services | null} */ (null));
 

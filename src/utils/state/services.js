@@ -1,0 +1,19 @@
+import { device } from '../device/index.js';
+import { systemClock } from '../rules/clock.js';
+import { createSession } from './session.js';
+import { createToasts } from './toasts.js';
+
+/**
+ * Call it once a process, outside React. Android mounts the app anew when it recreates its
+ * activity, and two sessions on one outbox would take each other's new photos for leftovers.
+ */
+export function startServices() {
+  const session = createSession({ device, clock: systemClock });
+  const toasts = createToasts(systemClock);
+  // One user's messages, and their Undo, are not for the next.
+  session.store.subscribe(toasts.clear);
+  session.open();
+  return { device, session, toasts };
+}
+
+/** @typedef {ReturnType<typeof startServices>} Services */
