@@ -27,7 +27,7 @@ export function PageTitle({ title, above, children }) {
   );
 }
 
-/** @param {{ title: ReactNode, children: ReactNode, isForm?: boolean }} props */
+/** @param {{ title?: ReactNode, children: ReactNode, isForm?: boolean }} props */
 export function Page({ title, children, isForm }) {
   const content = (
     <>

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button.js';
 import { ButtonRow } from '../components/ButtonRow.js';
 import { Message } from '../components/Message.js';
 import { Notice } from '../components/Notice.js';
+import { Page } from '../components/Page.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { useCameraAccess, Viewfinder } from '../components/Viewfinder';
@@ -89,7 +90,7 @@ export function CameraScreen({ navigation, route }) {
           style={styles.viewfinder}
         />
       ) : (
-        <ScrollView tabIndex={0}>
+        <Page>
           {access === 'asking' && <Message title="Starting the camera…" />}
           {access === 'denied' && (
             <Message
@@ -106,7 +107,7 @@ export function CameraScreen({ navigation, route }) {
             />
           )}
           {!!fault && <Message icon="warning" title="The camera stopped" detail={fault} />}
-        </ScrollView>
+        </Page>
       )}
     </Screen>
   );

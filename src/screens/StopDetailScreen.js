@@ -32,11 +32,13 @@ export function StopDetailScreen({ navigation, route }) {
   if (!stop) {
     return (
       <Screen {...frame}>
-        <Message
-          icon="route"
-          title="This stop is no longer on your route."
-          detail="Work already saved on it still reaches the office."
-        />
+        <Page>
+          <Message
+            icon="route"
+            title="This stop is no longer on your route."
+            detail="Work already saved on it still reaches the office."
+          />
+        </Page>
       </Screen>
     );
   }

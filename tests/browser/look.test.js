@@ -7,7 +7,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { revokeAllTokens } from '../../server/data/tokens.js';
-import { userByEmail } from '../../server/data/accounts.js';
+import { changeUser, userByEmail } from '../../server/data/accounts.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { emailOf, ROWS, sheetOf, startServer } from '../support/business.js';
 import { openOffice, openPhone } from './support/pages.js';
@@ -93,6 +93,8 @@ for (const [look, settings] of Object.entries(LOOKS)) {
     await server.setFault({ path: '/api/days', status: 503 });
     await phone.signIn('lead');
     await see("Couldn't load this day.", 'today-error');
+    await phone.openTab('Week');
+    await see("Couldn't load", 'week-error');
     await server.setFault({ path: '/api/days', delayMs: 15_000 });
     await page.reload();
     await see('Loading stops…', 'today-loading');
@@ -179,6 +181,24 @@ for (const [look, settings] of Object.entries(LOOKS)) {
     await see('Camera access is off', 'camera-denied');
     await tap('Done');
     await see(LONG_NAME, 'stop-long-name');
+    await page.evaluate(() => {
+      const refuse = (name) => () => {
+        throw new DOMException('The device said no.', name);
+      };
+      navigator.mediaDevices.getUserMedia = refuse('NotFoundError');
+      IDBObjectStore.prototype.put = refuse('QuotaExceededError');
+    });
+    await tap('Add after photo');
+    await see('No camera found', 'camera-missing');
+    await tap('Done');
+    await tap('Complete');
+    await tap('Complete anyway');
+    await see(/^Not saved/, 'stop-not-saved');
+    server.business.db.run('UPDATE stops SET removed = 1');
+    await phone.setOffline(true);
+    await sees('Offline — changes will sync.');
+    await phone.setOffline(false);
+    await see('This stop is no longer on your route.', 'stop-removed');
 
     revokeAllTokens(server.business, userByEmail(server.business, emailOf('lead')).id);
     await page.reload();
@@ -186,12 +206,17 @@ for (const [look, settings] of Object.entries(LOOKS)) {
       'Your session has ended. Sign in again to send any work that is waiting.',
       'sign-in-expired',
     );
-    server.business.db.run('UPDATE stops SET removed = 1');
     await phone.signIn('member');
     await see('No stops scheduled today.', 'today-empty');
     await phone.openTab('Account');
     await tap('Sync queue');
     await see('Everything is sent.', 'queue-empty');
+    await changeUser(server.business, emailOf('member'), { crew: null });
+    await page.reload();
+    await see("Your account isn't on a crew yet — ask your admin.", 'today-no-crew');
+    await page.addInitScript(() => delete IDBObjectStore.prototype.get);
+    await page.reload();
+    await see('Try again', 'cannot-start');
 
     assert.deepEqual(faults, []);
   });
