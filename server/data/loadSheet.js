@@ -38,8 +38,8 @@ function match(rows, stored) {
     for (const keyOf of [visitKey, placeKey]) {
       const taken = new Set(matches);
       const free = stored.filter((one) => one.removed === removed && !taken.has(one));
-      const candidates = grouped(free, ({ stop }) => keyOf(stop));
       if (free.length === 0) break;
+      const candidates = grouped(free, ({ stop }) => keyOf(stop));
       rows.forEach((row, n) => (matches[n] ??= candidates.get(keyOf(row))?.shift()));
     }
   }

@@ -4,7 +4,7 @@ import { recordSchema } from '../../src/utils/rules/operations.js';
 import { FUTURE_STOP, refusalOf } from '../../src/utils/rules/stops.js';
 import { Refusal, valid } from '../Refusal.js';
 import { mayWorkOn } from './accounts.js';
-import { stopById } from './stops.js';
+import { stopToJudge } from './stops.js';
 
 /**
  * @import { Operation, PhotoOperation } from '../../src/utils/rules/operations.js'
@@ -43,9 +43,7 @@ export function admit(business, operation, user) {
   // Only the office's own route can make one.
   if (operation.type === 'reopen') return true;
 
-  // Only an Undo depends on earlier work, so no other is replayed here.
-  const earlierId = operation.type === 'undo' ? operation.completionId : '';
-  const { stop, crewId } = stopById(business, operation.stopId, ['operations.id = ?', earlierId]);
+  const { stop, crewId } = stopToJudge(business, operation);
   if (!mayWorkOn(business, user, { crewId, date: stop.date })) {
     throw new Refusal('forbidden', "This stop is on another crew's route.");
   }
