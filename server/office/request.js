@@ -1,6 +1,6 @@
 export const API = '/api/office';
 
-export class RequestError extends Error {
+class RequestError extends Error {
   /** @param {{ code: string, message: string }} error */
   constructor({ code, message }) {
     super(message);

@@ -1,3 +1,4 @@
+import { nameKey } from '../data/crews.js';
 import { CREW_DAY_MAX_BYTES, CREW_DAY_MAX_STOPS } from './limits.js';
 import { SheetError } from './SheetError.js';
 import { count, quoted } from './wording.js';
@@ -11,7 +12,7 @@ export function checkCrewDaySizes(stops, rows) {
   /** @type {Map<string, { stops: number, bytes: number }>} */
   const sizes = new Map();
   stops.forEach((stop, index) => {
-    const key = stop.date + stop.crew.toLowerCase();
+    const key = stop.date + nameKey(stop.crew);
     const size = sizes.get(key) ?? { stops: 0, bytes: 0 };
     size.stops += 1;
     size.bytes += Buffer.byteLength(JSON.stringify(stop));

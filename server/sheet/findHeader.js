@@ -3,8 +3,8 @@ import { isDate } from './cells/dates.js';
 import { COLUMNS, recogniseColumns, REQUIRED_KINDS } from './columns.js';
 import { eachCsvRow } from './csv.js';
 import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROW_BYTES } from './limits.js';
+import { checkColumnCount } from './rowShape.js';
 import { SheetError } from './SheetError.js';
-import { count } from './wording.js';
 
 /**
  * @typedef {object} Header
@@ -73,11 +73,7 @@ export function findHeader(csv) {
         'columns Date, Crew, Customer and Address above the stops, and save as "CSV UTF-8".',
     );
   }
-  if (header.names.length > MAX_COLUMNS) {
-    throw new SheetError(
-      `Row ${header.number} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
-    );
-  }
+  checkColumnCount(header.number, header.names);
   const missing = missingKinds(header).map((kind) => COLUMNS[kind].names[0]);
   if (missing.length > 0) {
     throw new SheetError(

@@ -1,6 +1,7 @@
 import { CsvError } from 'csv-parse/sync';
 import { eachCsvRow } from './csv.js';
-import { MAX_COLUMNS, MAX_ROW_BYTES, SHEET_MAX_ROWS } from './limits.js';
+import { MAX_ROW_BYTES, SHEET_MAX_ROWS } from './limits.js';
+import { checkColumnCount } from './rowShape.js';
 import { SheetError } from './SheetError.js';
 import { count, place } from './wording.js';
 
@@ -55,11 +56,7 @@ export function readRows(csv, header) {
   /** @param {{ cells: string[], index: number }} row */
   function keep({ cells, index }) {
     const number = header.number + 1 + index;
-    if (cells.length > MAX_COLUMNS) {
-      throw new SheetError(
-        `Row ${number} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
-      );
-    }
+    checkColumnCount(number, cells);
     const isHeader = header.columns.every((column) => cells[column.index] === column.name);
     if (isHeader || !cells.some(Boolean)) skipped += 1;
     else rows.push({ number, cells });

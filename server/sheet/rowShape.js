@@ -1,12 +1,22 @@
 import { isDate } from './cells/dates.js';
 import { REQUIRED_KINDS } from './columns.js';
+import { MAX_COLUMNS } from './limits.js';
 import { SheetError } from './SheetError.js';
-import { columnLetter, place } from './wording.js';
+import { columnLetter, count, place } from './wording.js';
 
 /**
  * @import { Header } from './findHeader.js'
  * @import { Row } from './readRows.js'
  */
+
+/** @param {number} rowNumber @param {string[]} cells */
+export function checkColumnCount(rowNumber, cells) {
+  if (cells.length > MAX_COLUMNS) {
+    throw new SheetError(
+      `Row ${rowNumber} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
+    );
+  }
+}
 
 /**
  * A stray quote and a later inch mark make valid CSV, with the rows between them in one cell.

@@ -30,7 +30,7 @@ export const StatusChip = ({ status }) => (
   <Chip label={STATUS_WORDS[status]} {...STATUS_LOOKS[status]} />
 );
 
-export const UPLOAD_LOOKS = /** @type {const} */ ({
+const UPLOAD_LOOKS = /** @type {const} */ ({
   queued: { label: 'Queued', icon: 'clock', tone: 'caution' },
   uploading: { label: 'Uploading', icon: 'upload', tone: 'raised' },
   uploaded: { label: 'Uploaded', icon: 'check', tone: 'done' },

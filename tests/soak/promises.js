@@ -53,7 +53,7 @@ export function watchPhone(world, phone, { ledger, revoked }, violations) {
   };
 }
 
-export async function officeStops(world) {
+async function officeStops(world) {
   const crews = [];
   for (const day of DAYS) {
     const reply = await world.office('GET', `/day?date=${addDays(world.today, day)}`);

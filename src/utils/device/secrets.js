@@ -18,7 +18,7 @@ export const secrets = {
   async write(secret) {
     const saved = await setGenericPassword('session', secret, {
       service,
-      // A token refresh can finish after the phone locks, and tokens must not move to a new phone.
+      // The phone may lock while the app is starting, and a token must not move to a new phone.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });

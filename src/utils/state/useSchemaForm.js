@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { messageOf } from '../rules/words.js';
+import { useAction } from './useAction.js';
 
 /**
  * A form that the server's own schema checks. A failed save keeps what was typed.
@@ -15,22 +15,16 @@ export function useSchemaForm(schema, defaultValues, save) {
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const saving = useRef(false);
-
-  async function submit() {
-    if (saving.current) return;
-    saving.current = true;
-    await handleSubmit((values) =>
-      save(values).catch((error) => setError('root', { message: messageOf(error) })),
-    )();
-    saving.current = false;
-  }
+  const { busy, run } = useAction();
+  const checkAndSave = handleSubmit((values) =>
+    save(values).catch((error) => setError('root', { message: messageOf(error) })),
+  );
 
   return {
     control,
-    submit,
+    submit: () => run(checkAndSave),
     setFocus,
-    busy: formState.isSubmitting,
+    busy,
     failure: formState.errors.root?.message,
     isDirty: formState.isDirty,
   };
