@@ -8,18 +8,22 @@ const layer = {
   api: './src/utils/api',
   device: './src/utils/device',
   rules: './src/utils/rules',
+  words: './src/utils/words',
   server: './server',
+  office: './office',
 };
 
 const mayImport = {
-  screens: ['components', 'state', 'rules'],
-  components: ['rules'],
-  state: ['sync', 'api', 'device', 'rules'],
+  screens: ['components', 'state', 'words', 'rules'],
+  components: ['words', 'rules'],
+  state: ['sync', 'api', 'device', 'words', 'rules'],
   sync: ['rules'],
   api: ['rules'],
   device: ['rules'],
   rules: [],
-  server: ['rules'],
+  words: ['rules'],
+  server: ['words', 'rules'],
+  office: ['words', 'rules'],
 };
 
 const zones = Object.entries(mayImport).map(([name, allowed]) => ({
@@ -31,7 +35,7 @@ const zones = Object.entries(mayImport).map(([name, allowed]) => ({
   message: `${name} may import ${allowed.join(', ') || 'no other layer'}.`,
 }));
 
-const browserFiles = ['*.web.js', 'server/office/**'];
+const browserFiles = ['*.web.js', 'office/**'];
 
 module.exports = {
   root: true,
@@ -72,7 +76,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/utils/{rules,api,sync}/**'],
+      files: ['src/utils/{rules,words,api,sync}/**'],
       rules: {
         'no-restricted-imports': [
           'error',

@@ -25,7 +25,7 @@ export default defineConfig({
   build: {
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
-      input: ['index.html', 'server/office/index.html'],
+      input: ['index.html', 'office/index.html'],
       // Libraries mark files 'use client', which means nothing without server components.
       onLog: (level, log, print) => log.code === 'MODULE_LEVEL_DIRECTIVE' || print(level, log),
     },

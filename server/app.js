@@ -1,32 +1,50 @@
-/** The HTTP server: the API under /api, the browser build at / and the office page at /office. */
+/** The HTTP server: the API under /api, and the two pages. */
 import { EventEmitter } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
-import staticFiles from '@fastify/static';
 import Fastify from 'fastify';
 import { authRoutes } from './api/auth.js';
+import { businessAccountRoutes } from './api/businessAccount.js';
+import { signedIn } from './api/callers.js';
 import { crewRoutes } from './api/crew.js';
 import { sendError } from './api/errors.js';
 import { addFaultSwitch } from './api/faults.js';
-import { officeRoutes } from './api/office.js';
+import { mapRoutes } from './api/map.js';
+import { peopleRoutes } from './api/office/people.js';
+import { positionRoutes } from './api/office/positions.js';
+import { recordRoutes } from './api/office/records.js';
+import { scheduleRoutes } from './api/office/schedule.js';
+import { sheetRoutes } from './api/office/sheet.js';
 import { photoRoutes } from './api/photos.js';
+import { pushRoutes } from './api/push.js';
+import { pageRoutes } from './pages.js';
 import { Refusal } from './Refusal.js';
 
 /**
  * @import { Business } from './data/business.js'
- * @typedef {import('fastify').FastifyPluginAsync<{ business: Business, changes: EventEmitter }>} Routes
+ * @typedef {{ business: Business, changes: EventEmitter, env: NodeJS.ProcessEnv }} Context
+ * @typedef {import('fastify').FastifyPluginAsync<Context>} Routes
  */
 
-const PAGES_DIR = fileURLToPath(new URL('../dist', import.meta.url));
 const IDLE_CONNECTION_MS = 120_000;
+
+const ROUTES = [authRoutes, businessAccountRoutes, crewRoutes, photoRoutes, mapRoutes, pushRoutes];
+const OFFICE_ROUTES = [scheduleRoutes, sheetRoutes, peopleRoutes, recordRoutes, positionRoutes];
+
+/** @type {Routes} */
+async function officeRoutes(app, { business, changes, env }) {
+  app.addHook('onRequest', signedIn(business, { office: true }));
+  for (const routes of OFFICE_ROUTES) await app.register(routes, { business, changes, env });
+}
 
 /**
  * @param {Business} business
- * @param {{ tls?: { cert: Buffer, key: Buffer }, faultSwitch?: boolean }} [options]
+ * @param {object} [options]
+ * @param {{ cert: Buffer, key: Buffer }} [options.tls]
+ * @param {boolean} [options.faultSwitch]
+ * @param {NodeJS.ProcessEnv} [options.env] The outside services' settings.
  */
-export async function buildApp(business, { tls, faultSwitch = false } = {}) {
+export async function buildApp(business, { tls, faultSwitch = false, env = {} } = {}) {
   const app = Fastify({
     ...(tls && { https: tls }),
     // Without a certificate the server is on loopback, where only a TLS proxy reaches it.
@@ -39,34 +57,22 @@ export async function buildApp(business, { tls, faultSwitch = false } = {}) {
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound', 'There is nothing at this address.');
   });
-
-  const local = ["'self'", 'blob:', 'data:'];
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: local, connectSrc: local, upgradeInsecureRequests: null },
-    },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(cookie);
   if (faultSwitch) addFaultSwitch(app);
 
-  await app.register(staticFiles, { root: PAGES_DIR, wildcard: false });
-  for (const url of ['/office', '/office/']) {
-    app.get(url, (_request, reply) => reply.sendFile('server/office/index.html'));
-  }
-
   // One listener for each open office page.
   const changes = new EventEmitter().setMaxListeners(0);
+  const context = { business, changes, env };
+  await app.register(pageRoutes, context);
   await app.register(
     async (api) => {
+      // The pages' policy headers would triple the size of a poll's reply, and mean nothing here.
       api.addHook('onRequest', async (_request, reply) => {
-        reply.header('cache-control', 'no-store');
+        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
       });
       api.get('/health', async () => ({ service: 'lawn-care-crew' }));
-      for (const routes of [authRoutes, crewRoutes, photoRoutes, officeRoutes]) {
-        await api.register(routes, { business, changes });
-      }
+      for (const routes of [...ROUTES, officeRoutes]) await api.register(routes, context);
     },
     { prefix: '/api' },
   );

@@ -5,7 +5,9 @@ import { listDeletionRequests } from '../../server/data/work.js';
 import { addDays, longDate } from '../../src/utils/rules/dates.js';
 import { startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
-import { linesOf, loadedWidth, openOffice, openPhone } from './support/pages.js';
+import { openOffice } from './support/office.js';
+import { linesOf, loadedWidth } from './support/pages.js';
+import { openPhone } from './support/phone.js';
 
 test('1. Signed-out sign-in', async (t) => {
   const phone = await openPhone(t, await startServer(t), null);

@@ -6,7 +6,8 @@ import { revokeAllTokens } from '../../server/data/tokens.js';
 import { signedInAs } from '../support/apiClient.js';
 import { startServer } from '../support/business.js';
 import { until } from '../support/until.js';
-import { loadedWidth, openPhone } from './support/pages.js';
+import { loadedWidth } from './support/pages.js';
+import { openPhone } from './support/phone.js';
 
 const cutApi = (page) => page.route('**/api/**', (route) => route.abort());
 

@@ -10,7 +10,8 @@ import { revokeAllTokens } from '../../server/data/tokens.js';
 import { changeUser, userByEmail } from '../../server/data/accounts.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { emailOf, ROWS, sheetOf, startServer } from '../support/business.js';
-import { openOffice, openPhone } from './support/pages.js';
+import { openOffice } from './support/office.js';
+import { openPhone } from './support/phone.js';
 
 const LONG_NAME = 'Fern Hollow Homeowners’ Association Clubhouse & Pool';
 const rows = [...ROWS, { Customer: LONG_NAME, Services: 'Mow; Edge; Blow; Hedges; Leaf clean-up' }];

@@ -4,7 +4,9 @@ import { changeUser } from '../../server/data/accounts.js';
 import { signedInAs } from '../support/apiClient.js';
 import { emailOf, sheetOf, startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
-import { linesOf, openOffice, openPhone } from './support/pages.js';
+import { openOffice } from './support/office.js';
+import { linesOf } from './support/pages.js';
+import { openPhone } from './support/phone.js';
 
 test('a reorder reaches an open Today within 60 s, and leaves pending work as it is', async (t) => {
   const server = await startServer(t);

@@ -97,7 +97,7 @@ export async function seedBusiness(t, { rows = ROWS, now = Date.now } = {}) {
 
 export async function startServer(t, options) {
   const seeded = await seedBusiness(t, options);
-  const app = await buildApp(seeded.business, { faultSwitch: true });
+  const app = await buildApp(seeded.business, { faultSwitch: true, env: options?.env });
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   t.after(() => app.close());
   const setFault = (fault = {}) => app.inject({ method: 'PUT', url: '/faults', payload: fault });

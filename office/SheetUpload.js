@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
-import { ignoredColumnsLine, messageOf, sheetLoadedLine } from '../../src/utils/rules/words.js';
+import { SHEET_MAX_BYTES } from '../src/utils/rules/limits.js';
+import { ignoredColumnsLine, messageOf, sheetLoadedLine } from '../src/utils/rules/words.js';
 import { hasCode, request } from './request.js';
 
 /** @typedef {{ tone: string, text: string, unclearFile?: File }} Outcome */

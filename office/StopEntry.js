@@ -1,20 +1,20 @@
-import { clockTime, timeWindow } from '../../src/utils/rules/dates.js';
-import { PHASES } from '../../src/utils/rules/operations.js';
-import { decidingChange, photosIn } from '../../src/utils/rules/stops.js';
+import { clockTime, timeWindow } from '../src/utils/rules/dates.js';
+import { PHASES } from '../src/utils/rules/operations.js';
+import { decidingChange, photosIn } from '../src/utils/rules/stops.js';
 import {
   authorOf,
   changeLine,
   PHASE_WORDS,
   STATUS_WORDS,
   statusLine,
-} from '../../src/utils/rules/words.js';
+} from '../src/utils/rules/words.js';
 import { API } from './request.js';
 
-/** @import { Stop } from '../../src/utils/rules/snapshot.js' */
+/** @import { Stop } from '../src/utils/rules/snapshot.js' */
 
 const STATUS_SIGNS = { scheduled: '○', completed: '✓', skipped: '»' };
 
-/** @param {{ stop: Stop, phase: import('../../src/utils/rules/operations.js').Phase }} props */
+/** @param {{ stop: Stop, phase: import('../src/utils/rules/operations.js').Phase }} props */
 function Photos({ stop, phase }) {
   const photos = photosIn(stop, phase);
   if (photos.length === 0) return null;

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
-import { messageOf } from '../../src/utils/rules/words.js';
+import { messageOf } from '../src/utils/rules/words.js';
 import { API, hasCode, request } from './request.js';
 
 const RECONNECT_MS = 3_000;
 
 /** A day, read again whenever the server says that something changed. @param {string} date @param {() => void} onSignedOut */
 export function useLiveDay(date, onSignedOut) {
-  const [day, setDay] = useState(/** @type {import('../api/office.js').OfficeDay | null} */ (null));
+  const [day, setDay] = useState(
+    /** @type {import('../server/api/office/schedule.js').OfficeDay | null} */ (null),
+  );
   const [problem, setProblem] = useState('');
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { messageOf } from '../../src/utils/rules/words.js';
+import { messageOf } from '../src/utils/rules/words.js';
 import { request } from './request.js';
 
 /** @param {{ onSignedIn: () => void }} props */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { addDays, localDate, longDate } from '../../src/utils/rules/dates.js';
-import { messageOf } from '../../src/utils/rules/words.js';
+import { addDays, localDate, longDate } from '../src/utils/rules/dates.js';
+import { messageOf } from '../src/utils/rules/words.js';
 import { CrewRoute } from './CrewRoute.js';
 import { DeletionRequests } from './DeletionRequests.js';
 import { request } from './request.js';

@@ -1,7 +1,7 @@
-import { dateAndTime } from '../../src/utils/rules/dates.js';
+import { dateAndTime } from '../src/utils/rules/dates.js';
 import { ConfirmButton } from './ConfirmButton.js';
 
-/** @param {{ requests: import('../api/office.js').DeletionRequest[], change: import('./Office.js').Change }} props */
+/** @param {{ requests: import('../server/api/office/schedule.js').DeletionRequest[], change: import('./Office.js').Change }} props */
 export function DeletionRequests({ requests, change }) {
   const open = requests.filter(({ state }) => state === 'open');
   if (open.length === 0) return null;

@@ -1,8 +1,8 @@
-import { progressLine } from '../../src/utils/rules/words.js';
+import { progressLine } from '../src/utils/rules/words.js';
 import { ConfirmButton } from './ConfirmButton.js';
 import { StopEntry } from './StopEntry.js';
 
-/** @param {{ crew: import('../api/office.js').CrewDay, date: string, change: import('./Office.js').Change }} props */
+/** @param {{ crew: import('../server/api/office/schedule.js').CrewDay, date: string, change: import('./Office.js').Change }} props */
 export function CrewRoute({ crew: { id, name, stops, removedStops }, date, change }) {
   /** @param {number} from @param {number} to */
   function move(from, to) {

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 import { z } from 'zod';
-import { utcTimestamp } from '../../src/utils/rules/dates.js';
-import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
-import { decidingChange } from '../../src/utils/rules/stops.js';
-import { eraseUser } from '../data/accounts.js';
-import { listCrews } from '../data/crews.js';
-import { loadSheet } from '../data/loadSheet.js';
-import { onRoute, removedWithWork, reorderStops, stopById, stopsOfCrew } from '../data/stops.js';
-import { listDeletionRequests, record } from '../data/work.js';
-import { Refusal, valid } from '../Refusal.js';
-import { readSheet } from '../sheet/readSheet.js';
-import { callerOf, signedIn } from './callers.js';
+import { utcTimestamp } from '../../../src/utils/rules/dates.js';
+import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
+import { decidingChange } from '../../../src/utils/rules/stops.js';
+import { eraseUser } from '../../data/accounts.js';
+import { listCrews } from '../../data/crews.js';
+import { loadSheet } from '../../data/loadSheet.js';
+import { onRoute, removedWithWork, reorderStops, stopById, stopsOfCrew } from '../../data/stops.js';
+import { listDeletionRequests, record } from '../../data/work.js';
+import { Refusal, valid } from '../../Refusal.js';
+import { readSheet } from '../../sheet/readSheet.js';
+import { callerOf } from '../callers.js';
 
 // Keeps proxies from closing the stream, and brings in what the command line changed.
 const HEARTBEAT_MS = 15_000;
@@ -22,7 +22,7 @@ const orderBody = dayQuery.extend({ crewId: z.string(), stopIds: z.array(z.strin
 const idParams = z.object({ id: z.string() });
 
 /**
- * @typedef {import('../../src/utils/rules/snapshot.js').Stop} Stop
+ * @typedef {import('../../../src/utils/rules/snapshot.js').Stop} Stop
  * @typedef {{ id: string, name: string, stops: Stop[], removedStops: Stop[] }} CrewDay
  * @typedef {ReturnType<typeof listDeletionRequests>[number]} DeletionRequest
  * @typedef {{ date: string, crews: CrewDay[], deletionRequests: DeletionRequest[] }} OfficeDay
@@ -30,10 +30,9 @@ const idParams = z.object({ id: z.string() });
 
 /**
  * Every write here is a PUT, which no other site's page can send with our cookie.
- * @type {import('../app.js').Routes}
+ * @type {import('../../app.js').Routes}
  */
-export async function officeRoutes(app, { business, changes }) {
-  app.addHook('onRequest', signedIn(business, { office: true }));
+export async function scheduleRoutes(app, { business, changes }) {
   app.addHook('onResponse', async ({ method }, { statusCode }) => {
     if (method === 'PUT' && statusCode === 200) changes.emit('change');
   });

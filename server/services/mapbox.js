@@ -1,0 +1,5 @@
+/**
+ * @param {NodeJS.ProcessEnv} _env
+ * @returns {string[]}
+ */
+export const mapOrigins = (_env) => [];
