@@ -4,6 +4,9 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@bam.tech',
   '@shopify/flash-list',
+  '@rnmapbox',
+  '@noble',
+  'lucide-react-native',
   'standard-navigation',
   'nanoid',
   'p-limit',
@@ -18,6 +21,7 @@ const phone = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/tests/native/**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/tests/native/projects/'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.js'],
 });

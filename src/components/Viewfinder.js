@@ -1,4 +1,11 @@
-import { useEffect, useImperativeHandle, useState, useSyncExternalStore } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { AppState } from 'react-native';
 import {
   Camera,
@@ -19,7 +26,8 @@ import {
 /**
  * @typedef {object} ViewfinderProps
  * @property {import('react').Ref<ViewfinderHandle>} ref
- * @property {() => void} onReady Fires when `capture` can be called, and after each background spell.
+ * @property {() => void} onReady Fires whenever `capture` can be called again.
+ * @property {() => void} onStopped Fires when it no longer can: the camera stopped or was interrupted.
  * @property {(error: Error) => void} onError
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  */
@@ -54,11 +62,14 @@ function watchAppState(onChange) {
 }
 
 /** @param {ViewfinderProps} props */
-export function Viewfinder({ ref, onReady, onError, style }) {
+export function Viewfinder({ ref, onReady, onStopped, onError, style }) {
   const inForeground = useSyncExternalStore(
     watchAppState,
     () => AppState.currentState !== 'background',
   );
+  const [running, setRunning] = useState(false);
+  const [interrupted, setInterrupted] = useState(false);
+  const live = inForeground && running && !interrupted;
   const output = usePhotoOutput({
     // The default is HEIC on iOS.
     containerFormat: 'jpeg',
@@ -66,10 +77,24 @@ export function Viewfinder({ ref, onReady, onError, style }) {
     targetResolution: CommonResolutions.QHD_4_3,
   });
 
+  const report = useEffectEvent(() => (live ? onReady() : onStopped()));
+  const reported = useRef(false);
+  useEffect(() => {
+    if (reported.current === live) return;
+    reported.current = live;
+    report();
+  }, [live]);
+
   useImperativeHandle(
     ref,
-    () => ({ capture: async () => (await output.capturePhotoToFile({}, {})).filePath }),
-    [output],
+    () => ({
+      async capture() {
+        // iOS answers a capture without a live connection with an exception that ends the app.
+        if (!live) throw new Error('The camera is not running.');
+        return (await output.capturePhotoToFile({}, {})).filePath;
+      },
+    }),
+    [live, output],
   );
 
   return (
@@ -78,7 +103,13 @@ export function Viewfinder({ ref, onReady, onError, style }) {
       isActive={inForeground}
       outputs={[output]}
       resizeMode="contain"
-      onStarted={onReady}
+      onStarted={() => {
+        setRunning(true);
+        setInterrupted(false);
+      }}
+      onStopped={() => setRunning(false)}
+      onInterruptionStarted={() => setInterrupted(true)}
+      onInterruptionEnded={() => setInterrupted(false)}
       onError={onError}
       style={style}
     />

@@ -6,7 +6,15 @@ import { imageResizerModule } from './fakes/imageResizer.js';
 import { keychainModule } from './fakes/keychain.js';
 import { netInfoModule } from './fakes/network.js';
 import { fileReaderModule, networkingModule } from './fakes/networking.js';
-import { appStateModule, hapticsModule, linkingModule, randomModule } from './fakes/system.js';
+import {
+  appStateModule,
+  hapticsModule,
+  i18nModule,
+  linkingModule,
+  randomModule,
+  settingsModule,
+  shareModule,
+} from './fakes/system.js';
 import { phone } from './phone.js';
 
 jest.unmock('react-native/Libraries/AppState/AppState');
@@ -32,8 +40,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 Object.assign(NativeModules, {
+  ActionSheetManager: shareModule,
   AppState: appStateModule,
   FileReaderModule: fileReaderModule,
+  I18nManager: i18nModule,
   ImageResizer: imageResizerModule,
   IntentAndroid: linkingModule,
   LinkingManager: linkingModule,
@@ -44,6 +54,8 @@ Object.assign(NativeModules, {
   RNGetRandomValues: randomModule,
   RNHapticFeedback: hapticsModule,
   RNKeychainManager: keychainModule,
+  SettingsManager: settingsModule,
+  ShareModule: shareModule,
 });
 
 // React Native's globals, in place of Node's.
@@ -56,4 +68,5 @@ global.nativeCallSyncHook = () => {};
 // blob-util reads its folders as it loads, which is before the first test.
 phone.disk.reset();
 beforeEach(() => phone.reset());
+afterEach(() => expect(phone.camera.crashed).toBe(false));
 afterAll(() => phone.disk.erase());

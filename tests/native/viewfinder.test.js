@@ -59,7 +59,12 @@ describe('camera access', () => {
 describe('the viewfinder', () => {
   function show() {
     camera.permission = 'authorized';
-    const props = { ref: createRef(), onReady: jest.fn(), onError: jest.fn() };
+    const props = {
+      ref: createRef(),
+      onReady: jest.fn(),
+      onStopped: jest.fn(),
+      onError: jest.fn(),
+    };
     return { ...props, ...render(<Viewfinder {...props} />) };
   }
 
@@ -89,6 +94,32 @@ describe('the viewfinder', () => {
     await setAppState('active');
     expect(camera.running).toBe(true);
     expect(onReady).toHaveBeenCalledTimes(2);
+  });
+
+  test('says that it has stopped in the background, and refuses to capture there', async () => {
+    const { ref, onStopped } = await showReady();
+    expect(onStopped).not.toHaveBeenCalled();
+    await setAppState('background');
+    expect(onStopped).toHaveBeenCalledTimes(1);
+    await expect(ref.current.capture()).rejects.toThrow('not running');
+  });
+
+  test('refuses to capture during an interruption, and is ready after it', async () => {
+    const { ref, onReady, onStopped } = await showReady();
+    act(camera.interrupt);
+    expect(onStopped).toHaveBeenCalledTimes(1);
+    await expect(ref.current.capture()).rejects.toThrow('not running');
+    act(camera.endInterruption);
+    expect(onReady).toHaveBeenCalledTimes(2);
+    expect(await ref.current.capture()).toMatch(/\.jpg$/);
+  });
+
+  test('is not ready when an interruption ends in the background', async () => {
+    const { onReady } = await showReady();
+    act(camera.interrupt);
+    await setAppState('background');
+    act(camera.endInterruption);
+    expect(onReady).toHaveBeenCalledTimes(1);
   });
 
   test('stops when it leaves the screen', async () => {

@@ -1,5 +1,6 @@
 // The Nitro objects under react-native-vision-camera, after its Swift and Kotlin.
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
@@ -18,41 +19,69 @@ const defaults = {
   /** An Error here makes the camera fail to start. */
   startError: null,
   running: false,
+  interrupted: false,
+  /** Set by a capture that would have ended the app. */
+  crashed: false,
+  /** A promise here holds each capture until it settles. */
+  shutterLag: null,
   /** The settings of each capture. */
   captures: [],
 };
 
-export const camera = { reset: () => Object.assign(camera, defaults, { captures: [] }) };
+const events = new EventEmitter();
 
-const listening = (listeners) => (listener) => {
-  listeners.add(listener);
-  return { remove: () => listeners.delete(listener) };
+export const camera = {
+  /** A call comes in, or another app takes the camera. */
+  interrupt() {
+    camera.interrupted = true;
+    events.emit('interruptionStarted', 'unknown');
+  },
+
+  endInterruption() {
+    camera.interrupted = false;
+    events.emit('interruptionEnded');
+  },
+
+  reset: () => Object.assign(camera, defaults, { captures: [] }),
 };
-const neverFires = () => listening(new Set());
+
+const listening = (event) => (listener) => {
+  events.on(event, listener);
+  return { remove: () => events.off(event, listener) };
+};
 
 function createSession() {
-  const onStarted = new Set();
   return {
     configure: async (connections) => connections.map(() => ({ dispose() {} })),
     async start() {
       if (camera.permission !== 'authorized') throw new Error('Camera permission is missing.');
       if (camera.startError) throw camera.startError;
       camera.running = true;
-      onStarted.forEach((listener) => listener());
+      events.emit('started');
     },
     async stop() {
+      if (!camera.running) return;
       camera.running = false;
+      events.emit('stopped');
     },
     dispose() {},
-    addOnStartedListener: listening(onStarted),
-    addOnErrorListener: neverFires(),
+    addOnStartedListener: listening('started'),
+    addOnStoppedListener: listening('stopped'),
+    addOnInterruptionStartedListener: listening('interruptionStarted'),
+    addOnInterruptionEndedListener: listening('interruptionEnded'),
+    addOnErrorListener: listening('error'),
   };
 }
 
 const createPhotoOutput = ({ containerFormat, targetResolution }) => ({
   /** Gives a bare path, in a folder that the system may empty. */
   async capturePhotoToFile(settings) {
-    if (!camera.running) throw new Error('Photo Output is not yet attached to the CameraSession!');
+    if (!camera.running || camera.interrupted) {
+      // AVFoundation raises an Objective-C exception, which no promise carries.
+      camera.crashed = !android;
+      throw new Error('No active and enabled video connection');
+    }
+    await camera.shutterLag;
     if (!disk.takeSpace()) throw new Error('No space left on device');
     camera.captures.push(settings);
     const extension = containerFormat === 'native' && !android ? 'heic' : 'jpg';
@@ -80,7 +109,7 @@ const cameraFactory = {
   createDeviceFactory: async () => ({
     cameraDevices: [],
     getDefaultCamera: (position) => (camera.present ? { id: position, position } : undefined),
-    addOnCameraDevicesChangedListener: neverFires(),
+    addOnCameraDevicesChangedListener: listening('devicesChanged'),
   }),
   createCameraSession: async () => createSession(),
   createPhotoOutput,
