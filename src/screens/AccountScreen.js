@@ -6,14 +6,14 @@ import { Page, PageTitle, Section } from '../components/Page.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { counted } from '../utils/rules/words.js';
-import { useCrew, useFrame, useServices, useSync, useUnsent } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices, useSync, useUnsent } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 
 const ROLE_WORDS = { member: 'Crew member', lead: 'Crew lead' };
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Account'>} props */
 export function AccountScreen({ navigation }) {
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { session, toasts } = useServices();
   const user = useSync((state) => state.user);
   const { count } = useUnsent();

@@ -11,14 +11,14 @@ import { useCameraAccess, Viewfinder } from '../components/Viewfinder';
 import { PHOTOS_PER_PHASE } from '../utils/rules/limits.js';
 import { photosIn } from '../utils/rules/stops.js';
 import { messageOf, PHASE_WORDS, PHOTO_LIMIT_REACHED } from '../utils/rules/words.js';
-import { useCrew, useFrame, useServices } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useStop } from '../utils/state/useStop.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Camera'>} props */
 export function CameraScreen({ navigation, route }) {
   const { stopId, phase } = route.params;
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { device, toasts } = useServices();
   const stop = useStop(stopId);
   const access = useCameraAccess();

@@ -2,12 +2,12 @@ import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { Text } from '../components/Text.js';
 import { noteForm } from '../utils/rules/operations.js';
-import { useCrew, useFrame, useServices } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Note'>} props */
 export function NoteScreen({ route: { params } }) {
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { toasts } = useServices();
   const form = useStopForm(noteForm, { text: '' }, async ({ text }) => {
     await crew.addNote(params.stopId, text);

@@ -3,12 +3,12 @@ import { FormScreen } from '../components/FormScreen.js';
 import { ReasonPicker } from '../components/ReasonPicker.js';
 import { Text } from '../components/Text.js';
 import { skipForm } from '../utils/rules/operations.js';
-import { useCrew, useFrame, useServices } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Skip'>} props */
 export function SkipScreen({ route: { params } }) {
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { toasts } = useServices();
   const form = useStopForm(skipForm, { detail: '' }, async (values) => {
     await crew.skip(params.stopId, values);

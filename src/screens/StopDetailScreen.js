@@ -11,7 +11,7 @@ import { Text } from '../components/Text.js';
 import { longDate } from '../utils/rules/dates.js';
 import { PHASES } from '../utils/rules/operations.js';
 import { photosIn } from '../utils/rules/stops.js';
-import { useCrew, useFrame, useServices, useSync } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useComplete } from '../utils/state/useComplete.js';
 import { useStop, useUnsentPhotos } from '../utils/state/useStop.js';
@@ -20,7 +20,7 @@ import { useStop, useUnsentPhotos } from '../utils/state/useStop.js';
 export function StopDetailScreen({ navigation, route }) {
   const { stopId, readOnly } = route.params;
   const frame = useFrame(stopId);
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { device, toasts } = useServices();
   const stop = useStop(stopId);
   const unsentPhotos = useUnsentPhotos(stopId);

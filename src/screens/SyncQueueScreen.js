@@ -6,10 +6,10 @@ import { PageTitle } from '../components/Page.js';
 import { QueueRow } from '../components/QueueRow.js';
 import { Screen } from '../components/Screen.js';
 import { counted } from '../utils/rules/words.js';
-import { useCrew, useFrame, useServices, useSync } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
 
 export function SyncQueueScreen() {
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { toasts } = useServices();
   const unsent = useSync((state) => [
     ...state.unsent.filter((entry) => entry.state === 'failed'),

@@ -19,8 +19,8 @@ export const CrewContext = createContext(
   /** @type {import('../sync/crewSync.js').CrewSync | null} */ (null),
 );
 
-/** The signed-in user's actions. */
-export function useCrew() {
+/** The signed-in user's sync engine: its store and its actions. */
+export function useCrewSync() {
   const crew = useContext(CrewContext);
   if (!crew) throw new Error('This screen needs a signed-in user.');
   return crew;
@@ -31,7 +31,7 @@ export function useCrew() {
  * @template Selected
  * @param {(state: import('../sync/crewSync.js').SyncState) => Selected} select
  */
-export const useSync = (select) => useStore(useCrew().store, useShallow(select));
+export const useSync = (select) => useStore(useCrewSync().store, useShallow(select));
 
 export const useUnsent = () =>
   useSync(({ unsent, unreadableCount }) => ({

@@ -1,5 +1,7 @@
 import { device } from '../device/index.js';
 import { systemClock } from '../rules/clock.js';
+import { speak } from './language.js';
+import { createPreferences } from './preferences.js';
 import { createSession } from './session.js';
 import { createToasts } from './toasts.js';
 
@@ -10,10 +12,15 @@ import { createToasts } from './toasts.js';
 export function startServices() {
   const session = createSession({ device, clock: systemClock });
   const toasts = createToasts(systemClock);
+  const preferences = createPreferences(device.storage);
+
   // One user's messages, and their Undo, are not for the next.
-  session.store.subscribe(toasts.clear);
+  session.store.subscribe((state, before) => state.phase !== before.phase && toasts.clear());
+  preferences.store.subscribe(({ language }) => speak(language));
+
+  preferences.load().catch(() => session.log.note('preferencesUnreadable'));
   session.open();
-  return { device, session, toasts };
+  return { device, session, toasts, preferences };
 }
 
 /** @typedef {ReturnType<typeof startServices>} Services */

@@ -1,9 +1,9 @@
 import { UNDO_MS } from '../rules/limits.js';
-import { useCrew, useServices } from './hooks.js';
+import { useCrewSync, useServices } from './hooks.js';
 
 /** Completes a stop. The cue and the toast come only once the completion is saved. */
 export function useComplete() {
-  const crew = useCrew();
+  const crew = useCrewSync();
   const { toasts, device } = useServices();
 
   /** @param {import('../rules/snapshot.js').Stop} stop */

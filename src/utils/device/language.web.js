@@ -1,0 +1,6 @@
+export const phoneLocale = () => navigator.language;
+
+/** @param {string} language */
+export function declareLanguage(language) {
+  document.documentElement.lang = language;
+}
