@@ -1,43 +1,46 @@
-import { useState } from 'react';
-import { messageOf } from '../src/utils/rules/words.js';
-import { request } from './request.js';
+import { useWrite } from './api/queries.js';
+import { request } from './api/request.js';
+import { sessionStarted, useSession } from './api/session.js';
+import { Doorstep } from './parts/Doorstep.js';
+import { Field } from './parts/Field.js';
+import { ErrorNotice, Notice } from './parts/Notice.js';
 
-/** @param {{ onSignedIn: () => void }} props */
-export function SignIn({ onSignedIn }) {
-  const [failure, setFailure] = useState('');
+export function SignIn() {
+  const { whyEnded } = useSession();
+  const signIn = useWrite((/** @type {object} */ form) => request('POST', '/session', form), {
+    onSuccess: sessionStarted,
+  });
 
   /** @param {import('react').SyntheticEvent<HTMLFormElement>} event */
   function submit(event) {
     event.preventDefault();
-    const credentials = Object.fromEntries(new FormData(event.currentTarget));
-    request('POST', '/session', credentials).then(onSignedIn, (error) =>
-      setFailure(messageOf(error)),
-    );
+    signIn.mutate(Object.fromEntries(new FormData(event.currentTarget)));
   }
 
   return (
-    <>
-      <header>
-        <h1>Lawn Care Crew office</h1>
-      </header>
-      <main>
-        <form className="sign-in" onSubmit={submit}>
-          <label>
-            Email
-            <input name="email" type="email" autoComplete="username" required />
-          </label>
-          <label>
-            Password
-            <input name="password" type="password" autoComplete="current-password" required />
-          </label>
-          {failure && (
-            <p role="alert" className="notice danger">
-              {failure}
-            </p>
-          )}
-          <button className="next">Sign in</button>
-        </form>
-      </main>
-    </>
+    <Doorstep title="Sign in to the office">
+      {whyEnded && <Notice tone="caution">{whyEnded}</Notice>}
+      <form className="stack" onSubmit={submit}>
+        <Field
+          label="Email, user name or phone"
+          name="email"
+          autoComplete="username"
+          autoCapitalize="none"
+          spellCheck={false}
+          required
+        />
+        <Field
+          label="Password"
+          name="password"
+          type="password"
+          autoComplete="current-password"
+          required
+        />
+        <ErrorNotice error={signIn.error} />
+        <button className="next" aria-busy={signIn.isPending}>
+          Sign in
+        </button>
+      </form>
+    </Doorstep>
   );
 }

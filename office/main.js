@@ -1,17 +1,15 @@
-import { useCallback, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
-import { Office } from './Office.js';
-import { SignIn } from './SignIn.js';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import './styles/base.css';
+import './styles/parts.css';
+import './styles/frame.css';
+import { queryClient } from './api/queries.js';
+import { routes } from './routes.js';
 
-function Page() {
-  // The session's cookie is hidden from scripts, so the first read tells whether there is one.
-  const [signedIn, setSignedIn] = useState(true);
-  const signedOut = useCallback(() => setSignedIn(false), []);
-  return signedIn ? (
-    <Office onSignedOut={signedOut} />
-  ) : (
-    <SignIn onSignedIn={() => setSignedIn(true)} />
-  );
-}
-
-createRoot(/** @type {HTMLElement} */ (document.getElementById('root'))).render(<Page />);
+createRoot(/** @type {HTMLElement} */ (document.getElementById('root'))).render(
+  <QueryClientProvider client={queryClient}>
+    <RouterProvider router={createBrowserRouter(routes)} />
+  </QueryClientProvider>,
+);

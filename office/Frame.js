@@ -1,0 +1,80 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
+import { watchChanges } from './api/live.js';
+import { queryClient, readAgain, useRead, useWrite } from './api/queries.js';
+import { isOutage, request } from './api/request.js';
+import { signedOut, useSession } from './api/session.js';
+import { dismissMessage, Message, tellFailure } from './parts/Message.js';
+import { Notice } from './parts/Notice.js';
+import { SignIn } from './SignIn.js';
+
+const VIEWS = [
+  ['/office', 'Day'],
+  ['/office/not-done', 'Not done'],
+  ['/office/search', 'Search'],
+  ['/office/sheet', 'Sheet'],
+  ['/office/people', 'People'],
+  ['/office/export', 'Export'],
+];
+
+const reads = queryClient.getQueryCache();
+
+/** @param {() => void} onChange */
+const watchReads = (onChange) => reads.subscribe(() => queueMicrotask(onChange));
+
+const outage = () =>
+  reads
+    .findAll({ type: 'active' })
+    .map(({ state }) => state.error)
+    .find(isOutage)?.message;
+
+function SignedIn() {
+  const problem = useSyncExternalStore(watchReads, outage);
+  // One read on every view, so that each learns of an outage or of the session's end.
+  useRead('/crews');
+  const signOut = useWrite(() => request('DELETE', '/session').then(signedOut), {
+    onError: tellFailure,
+  });
+
+  useEffect(() => {
+    const stopWatching = watchChanges(readAgain);
+    return () => {
+      stopWatching();
+      dismissMessage();
+      queryClient.clear();
+    };
+  }, []);
+
+  return (
+    <>
+      <header className="top">
+        <Link to="/office" className="brand">
+          Lawn Care Crew
+        </Link>
+        <nav aria-label="Office">
+          {VIEWS.map(([path, name]) => (
+            <NavLink key={path} to={path} end>
+              {name}
+            </NavLink>
+          ))}
+        </nav>
+        <button className="plain" onClick={() => signOut.mutate()}>
+          Sign out
+        </button>
+      </header>
+      <div className="alerts">
+        {problem && <Notice tone="caution">Not up to date. {problem}</Notice>}
+      </div>
+      <Outlet />
+      <div className="dock" id="dock">
+        <Message />
+      </div>
+      <ScrollRestoration />
+    </>
+  );
+}
+
+/** What surrounds every view, or the sign-in form in its place. */
+export function Frame() {
+  return useSession(({ signedIn }) => signedIn) ? <SignedIn /> : <SignIn />;
+}

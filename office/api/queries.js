@@ -1,0 +1,70 @@
+/** The server's state. Every read is live, and every write is followed by fresh reads. */
+import { keepPreviousData, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import { isOutage, request } from './request.js';
+
+const RETRY_MS = 3_000;
+// A net under the stream of changes, in case the tab that holds it is frozen.
+const POLL_MS = 30_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      refetchInterval: ({ state }) => (isOutage(state.error) ? RETRY_MS : POLL_MS),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+let wanted = false;
+let reading = false;
+
+/** Reads again all that is on the page. A burst of calls costs one more round. */
+export async function readAgain() {
+  wanted = true;
+  if (reading) return;
+  reading = true;
+  while (wanted) {
+    // A read that is already under way may be older than the change.
+    wanted = queryClient.isFetching() > 0;
+    await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+  reading = false;
+}
+
+/**
+ * @template Data
+ * @param {string} path Under /api/office, with its query.
+ * @param {{ enabled?: boolean, keepPrevious?: boolean }} [options]
+ * @returns {import('@tanstack/react-query').UseQueryResult<Data>}
+ */
+export function useRead(path, { enabled = true, keepPrevious = false } = {}) {
+  return useQuery({
+    queryKey: [path],
+    queryFn: () => request('GET', path),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+/**
+ * A write that is pending until the page shows its result.
+ * @template [Input=void]
+ * @template [Result=any]
+ * @param {(input: Input) => Promise<Result>} send
+ * @param {{ onSuccess?: (result: Result, input: Input) => void, onError?: (error: Error) => void }} [handlers]
+ */
+export function useWrite(send, handlers) {
+  return useMutation({
+    mutationFn: async (/** @type {Input} */ input) => {
+      const result = await send(input).catch((error) => {
+        readAgain();
+        throw error;
+      });
+      await queryClient.invalidateQueries();
+      return result;
+    },
+    ...handlers,
+  });
+}

@@ -1,0 +1,75 @@
+import { sessionEnded, sessionWorks } from './session.js';
+
+export const API = '/api/office';
+
+const READ_TIMEOUT_MS = 10_000;
+const WRITE_TIMEOUT_MS = 30_000;
+
+export class RequestError extends Error {
+  /**
+   * @param {{ code: string, message: string, params?: Record<string, any> }} error
+   * @param {number} status Zero when our server did not answer.
+   */
+  constructor({ code, message, params = {} }, status) {
+    super(message);
+    this.code = code;
+    this.params = params;
+    this.status = status;
+  }
+}
+
+/**
+ * @param {unknown} error
+ * @param {string} code
+ */
+export const hasCode = (error, code) => error instanceof RequestError && error.code === code;
+
+/**
+ * The server's fault or the network's, so trying again may help.
+ * @param {unknown} error
+ */
+export const isOutage = (error) =>
+  error instanceof RequestError && (error.status === 0 || error.status >= 500);
+
+/** @param {string} method */
+function noAnswer(method) {
+  const message =
+    method === 'PUT' || method === 'DELETE'
+      ? 'The server did not answer, so this may not have been saved. Check, then try again.'
+      : "Can't reach the server. Check the connection.";
+  return new RequestError({ code: 'offline', message }, 0);
+}
+
+/**
+ * @param {string} method
+ * @param {string} path Under /api/office.
+ * @param {Blob | object} [body] A file, or JSON.
+ * @param {{ timeoutMs?: number, contentType?: string }} [options]
+ * @returns {Promise<any>}
+ */
+export async function request(method, path, body, options = {}) {
+  const isFile = body instanceof Blob;
+  const {
+    timeoutMs = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
+    contentType = isFile ? 'application/octet-stream' : 'application/json',
+  } = options;
+  const content = body && {
+    headers: { 'content-type': contentType },
+    body: isFile ? body : JSON.stringify(body),
+  };
+  const { status, reply } = await fetch(API + path, {
+    method,
+    signal: AbortSignal.timeout(timeoutMs),
+    ...content,
+  })
+    .then(async (response) => ({ status: response.status, reply: await response.json() }))
+    .catch(() => Promise.reject(noAnswer(method)));
+
+  if (!reply.error) {
+    if (method === 'GET') sessionWorks();
+    return reply;
+  }
+  const error = new RequestError(reply.error, status);
+  if (method === 'GET' && (status === 401 || status === 403)) sessionEnded(error.message);
+  throw error;
+}

@@ -1,0 +1,49 @@
+/** Dates as the office reads them: in English, and with the year. */
+import moment from 'moment';
+import { useEffect, useState } from 'react';
+import { localDate } from '../src/utils/rules/dates.js';
+
+// Checked often, and not timed for midnight, because a sleeping computer's timers stand still.
+const CLOCK_CHECK_MS = 1_000;
+
+/** @param {string} date */
+export const fullDate = (date) => moment(date).format('dddd, MMM D, YYYY');
+
+/**
+ * Leaves out the year when it is this one.
+ * @param {string} date
+ */
+export const shortDate = (date) =>
+  moment(date).format(moment().isSame(date, 'year') ? 'ddd, MMM D' : 'ddd, MMM D, YYYY');
+
+/** @param {string} timestamp */
+export const dateAndTime = (timestamp) => moment(timestamp).format('MMM D, YYYY, h:mm A');
+
+/**
+ * A time, with its date unless it falls on `date`.
+ * @param {string} timestamp
+ * @param {string} date
+ */
+export const timeOn = (timestamp, date) =>
+  localDate(Date.parse(timestamp)) === date
+    ? moment(timestamp).format('h:mm A')
+    : dateAndTime(timestamp);
+
+/** @param {{ windowStart: string | null, windowEnd: string | null }} stop */
+export function timeWindow({ windowStart, windowEnd }) {
+  const [from, to] = [windowStart, windowEnd].map(
+    (time) => time && moment.utc(time, 'HH:mm').format('h:mm A'),
+  );
+  if (from && to) return `${from} – ${to}`;
+  if (from) return `From ${from}`;
+  return to ? `By ${to}` : '';
+}
+
+export function useToday() {
+  const [today, setToday] = useState(() => localDate(Date.now()));
+  useEffect(() => {
+    const timer = setInterval(() => setToday(localDate(Date.now())), CLOCK_CHECK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return today;
+}

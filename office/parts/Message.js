@@ -1,0 +1,46 @@
+/** The one message at the bottom edge: what was just done, with its Undo, or what failed. */
+import { create } from 'zustand';
+import { messageOf } from '../../src/utils/words/english.js';
+import { useWrite } from '../api/queries.js';
+import { Notice } from './Notice.js';
+
+/** @typedef {{ text: string, tone: 'done' | 'danger', undo?: () => Promise<unknown> }} Said */
+
+const useMessage = create(() => /** @type {{ said: Said | null }} */ ({ said: null }));
+
+/**
+ * @param {string} text
+ * @param {Said['undo']} [undo]
+ */
+export const tell = (text, undo) => useMessage.setState({ said: { text, tone: 'done', undo } });
+
+/** @param {unknown} error */
+export const tellFailure = (error) =>
+  useMessage.setState({ said: { text: messageOf(error), tone: 'danger' } });
+
+export const dismissMessage = () => useMessage.setState({ said: null });
+
+export function Message() {
+  const { said } = useMessage();
+  const undoing = useWrite((/** @type {() => Promise<unknown>} */ undo) => undo(), {
+    onSuccess: () => tell('Undone.'),
+    onError: tellFailure,
+  });
+  if (!said) return null;
+  const { text, tone, undo } = said;
+  return (
+    <Notice tone={tone}>
+      <div className="actions">
+        <p className="grow">{text}</p>
+        {undo && (
+          <button disabled={undoing.isPending} onClick={() => undoing.mutate(undo)}>
+            Undo
+          </button>
+        )}
+        <button className="plain" onClick={dismissMessage}>
+          Dismiss
+        </button>
+      </div>
+    </Notice>
+  );
+}

@@ -1,0 +1,138 @@
+/* Classes that every view shares. */
+.quiet {
+  color: var(--quiet);
+  font-size: 0.875rem;
+}
+.typed {
+  white-space: pre-wrap;
+}
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 16px;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(11rem, 100%), 1fr));
+  gap: 16px;
+}
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.actions.end {
+  justify-content: flex-end;
+}
+.grow {
+  flex: 1 1 12rem;
+}
+.scrolls {
+  overflow-x: auto;
+}
+.empty {
+  padding: 48px 0;
+  font-size: 1.2rem;
+  font-weight: 700;
+  text-align: center;
+}
+
+.field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 4px;
+}
+.field > label {
+  font-weight: 700;
+}
+.field-error {
+  font-size: 0.875rem;
+  font-weight: 700;
+  color: var(--danger);
+}
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  cursor: pointer;
+}
+
+.notice {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  padding: 12px 16px;
+  border-radius: 12px;
+  font-weight: 600;
+  white-space: pre-wrap;
+  background: var(--raised);
+}
+.chip {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  padding: 1px 10px;
+  border-radius: 1rem;
+  font-size: 0.875rem;
+  font-weight: 700;
+  background: var(--raised);
+}
+:is(.notice, .chip).done {
+  color: var(--done);
+  background: var(--done-ground);
+}
+:is(.notice, .chip).caution {
+  color: var(--caution);
+  background: var(--caution-ground);
+}
+:is(.notice, .chip, button).danger {
+  color: var(--danger);
+  background: var(--danger-ground);
+}
+
+dialog {
+  width: min(32rem, 100%);
+  margin: auto;
+  padding: 24px;
+  border: 1px solid var(--rule);
+  border-radius: 24px;
+  font-size: 1rem;
+  font-weight: 400;
+  white-space: normal;
+  color: var(--text);
+  background: var(--ground);
+  scroll-padding-bottom: 96px;
+}
+dialog[open] {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 16px;
+}
+dialog.wide {
+  width: min(46rem, 100%);
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 60%);
+}
+.dialog-foot {
+  position: sticky;
+  bottom: -24px;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
+  margin: 0 -8px -24px;
+  padding: 8px 8px 24px;
+  background: var(--ground);
+}
