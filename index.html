@@ -5,7 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0B1F4B" />
-    <link rel="icon" href="data:," />
+    <meta name="apple-mobile-web-app-title" content="Lawn Crew" />
+    <link rel="icon" href="/icons/any-192.png" />
+    <link rel="apple-touch-icon" href="/icons/apple-180.png" />
     <title>Lawn Care Crew</title>
     <style>
       html,
@@ -13,6 +15,8 @@
       #root {
         height: 100%;
         margin: 0;
+        /* A pull at the top of a list must not reload the app. */
+        overscroll-behavior: none;
       }
       #root {
         display: flex;

@@ -1,5 +1,11 @@
+import i18next from 'i18next';
 import { createRoot } from 'react-dom/client';
 import App from './App.js';
+import {
+  adoptWaitingVersion,
+  askToKeepStorage,
+  keepOfflineCopy,
+} from './src/utils/device/offlineCopy.web.js';
 import { startServices } from './src/utils/state/services.js';
 
 const root = createRoot(/** @type {HTMLElement} */ (document.getElementById('root')));
@@ -8,14 +14,21 @@ const root = createRoot(/** @type {HTMLElement} */ (document.getElementById('roo
 const LOCK = 'lawn-care-crew';
 navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
   if (lock) return run();
-  root.render(
-    <p role="alert">Lawn Care Crew is open in another tab. Close that one to use it here.</p>,
-  );
+  root.render(<p role="alert">{i18next.t('install.otherTab')}</p>);
   return navigator.locks.request(LOCK, run);
 });
 
 /** Never resolves, so the lock is held until the tab closes. */
-function run() {
-  root.render(<App services={startServices()} />);
+async function run() {
+  if (await adoptWaitingVersion()) location.reload();
+  else start();
   return new Promise(() => {});
+}
+
+function start() {
+  const services = startServices();
+  // Some browsers ask the user, who can only judge once there is work to keep.
+  services.session.store.subscribe(({ phase }) => phase === 'signedIn' && askToKeepStorage());
+  root.render(<App services={services} />);
+  keepOfflineCopy();
 }

@@ -1,6 +1,7 @@
 /** Builds the app for browsers, and the office page. */
 import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const SHIPS_JSX = /node_modules\/react-native-(dropdown-picker|reanimated)\//;
 
@@ -14,18 +15,63 @@ const jsxInJsFiles = {
   },
 };
 
+const OFFICE_DIR = `${path.resolve('office').replaceAll(path.sep, '/')}/`;
+
+/** A script's folder decides whether phones keep it: they keep only the top one. */
+function scriptName({ moduleIds }) {
+  if (moduleIds.some((id) => id.includes('/maplibre-gl/'))) return 'assets/map/[name]-[hash].js';
+  if (moduleIds.some((id) => id.startsWith(OFFICE_DIR))) return 'assets/office/[name]-[hash].js';
+  return 'assets/[name]-[hash].js';
+}
+
+const icon = (pixels, purpose) => ({
+  src: `/icons/${purpose}-${pixels}.png`,
+  sizes: `${pixels}x${pixels}`,
+  type: 'image/png',
+  purpose,
+});
+
+const installable = VitePWA({
+  // device/offlineCopy.web.js registers the worker, and chooses when a new version takes over.
+  injectRegister: false,
+  includeManifestIcons: false,
+  manifest: {
+    id: '/',
+    name: 'Lawn Care Crew',
+    short_name: 'Lawn Crew',
+    description: "A lawn-care crew's route, photos and notes, with or without signal",
+    display: 'standalone',
+    orientation: 'portrait',
+    theme_color: '#0B1F4B',
+    background_color: '#0B1F4B',
+    icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
+  },
+  workbox: {
+    globPatterns: ['index.html', 'assets/*.{js,png}'],
+    // The worker answers for these files alone, so the API and the office always reach the server.
+    navigateFallback: null,
+    ignoreURLParametersMatching: [/./],
+    inlineWorkboxRuntime: true,
+  },
+});
+
 export default defineConfig({
-  plugins: [jsxInJsFiles],
+  plugins: [jsxInJsFiles, installable],
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     extensions: ['.web.js', '.js', '.mjs', '.json'],
   },
   define: { global: 'globalThis', __DEV__: 'false' },
   logLevel: 'warn',
+  worker: {
+    format: 'es',
+    rolldownOptions: { output: { entryFileNames: scriptName, chunkFileNames: scriptName } },
+  },
   build: {
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
-      input: ['index.html', 'office/index.html'],
+      input: { app: 'index.html', office: 'office/index.html' },
+      output: { entryFileNames: scriptName, chunkFileNames: scriptName },
       // Libraries mark files 'use client', which means nothing without server components.
       onLog: (level, log, print) => log.code === 'MODULE_LEVEL_DIRECTIVE' || print(level, log),
     },

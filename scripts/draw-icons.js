@@ -1,4 +1,5 @@
-// Draws the app's icons and launch mark into ios/ and android/. Run it after changing the drawing.
+// Draws the app's icons and launch mark into ios/, android/ and public/.
+// Run it after changing the drawing.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -49,3 +50,15 @@ for (const [density, scale] of Object.entries(densities)) {
   await draw(48 * scale, VISIBLE, disc + mark).toFile(`${folder}/ic_launcher.png`);
   await draw(108 * scale, WHOLE, mark).toFile(`${folder}/ic_launcher_foreground.png`);
 }
+
+const browserIcons = inProject('public/icons');
+for (const pixels of [192, 512]) {
+  await draw(pixels, VISIBLE, disc + mark).toFile(`${browserIcons}/any-${pixels}.png`);
+}
+// A launcher may crop a maskable icon to a circle of 80% of its width.
+await draw(512, '12 12 84 84', mark)
+  .flatten({ background: NAVY })
+  .toFile(`${browserIcons}/maskable-512.png`);
+await draw(180, VISIBLE, mark)
+  .flatten({ background: NAVY })
+  .toFile(`${browserIcons}/apple-180.png`);

@@ -1,1 +1,13 @@
-export default {};
+export default {
+  title: 'Install the app first',
+  why: 'On the Home Screen it opens without signal and keeps your work safe. The browser may clear work that has not been sent.',
+  share: 'Tap Share. It may be under the ••• button.',
+  add: 'Choose “Add to Home Screen”, then Add.',
+  open: 'Open Lawn Crew from your Home Screen, and sign in there.',
+  notListed: 'Can’t find it? Open this page in Safari.',
+  stay: 'Continue in the browser',
+  otherTab: 'Lawn Care Crew is open in another tab. Close that one to use it here.',
+  allowCamera: "Allow the camera in your browser's settings for this site, by the address bar.",
+  businessAccount: 'Sign in with your business account',
+  signInLapsed: 'This sign-in has expired or was already used. Go back to the app and start again.',
+};
