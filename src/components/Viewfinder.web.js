@@ -11,10 +11,14 @@ import { PHOTO_LONG_EDGE_PX } from '../utils/rules/limits.js';
 
 /** @import { CameraAccess, ViewfinderProps } from './Viewfinder.js' */
 
-const openCamera = async () =>
-  navigator.mediaDevices.getUserMedia({
-    video: { facingMode: 'environment', width: { ideal: PHOTO_LONG_EDGE_PX } },
-  });
+// The sensor's whole 4:3 frame. Asked for a width alone, browsers crop it to a video's shape.
+const REAR_CAMERA = {
+  facingMode: { ideal: 'environment' },
+  width: { ideal: PHOTO_LONG_EDGE_PX },
+  height: { ideal: (PHOTO_LONG_EDGE_PX * 3) / 4 },
+};
+
+const openCamera = async () => navigator.mediaDevices.getUserMedia({ video: REAR_CAMERA });
 
 /** @param {MediaStream} stream */
 const closeCamera = (stream) => stream.getTracks().forEach((track) => track.stop());
@@ -69,14 +73,16 @@ async function captureFrame(video) {
 }
 
 /** @param {ViewfinderProps} props */
-export function Viewfinder({ ref, onReady, onError, style }) {
+export function Viewfinder({ ref, onReady, onStopped, onError, style }) {
   const videoRef = useRef(/** @type {HTMLVideoElement | null} */ (null));
   const inForeground = useSyncExternalStore(watchVisibility, () => !document.hidden);
+  const ready = useEffectEvent(onReady);
+  const stopped = useEffectEvent(onStopped);
   const fail = useEffectEvent(onError);
 
   useEffect(() => {
     const video = videoRef.current;
-    if (!video || !inForeground) return;
+    if (!video || !inForeground) return void stopped();
     let wanted = true;
     /** @type {MediaStream | undefined} */
     let stream;
@@ -84,7 +90,11 @@ export function Viewfinder({ ref, onReady, onError, style }) {
       (opened) => {
         if (!wanted) return closeCamera(opened);
         stream = opened;
-        stream.getVideoTracks()[0].onended = () => fail(new Error('The camera stopped.'));
+        const [track] = stream.getVideoTracks();
+        // A call, or another app, mutes the track: it then gives black or stale frames.
+        track.onmute = () => stopped();
+        track.onunmute = () => ready();
+        track.onended = () => fail(new Error('The camera stopped.'));
         video.srcObject = stream;
       },
       (error) => wanted && fail(error),
