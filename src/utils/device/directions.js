@@ -9,8 +9,11 @@ const directionsUrl = (place) =>
     default: `https://www.google.com/maps/dir/?api=1&destination=${place}`,
   });
 
-/** @type {import('./contracts.js').Device['openDirections']} */
-export async function openDirections({ lat, lng, addressLine }) {
-  const place = lat === null || lng === null ? encodeURIComponent(addressLine) : `${lat},${lng}`;
-  await Linking.openURL(directionsUrl(place));
+/**
+ * A position that was only looked up may be a neighbour's, so the map app gets the address then.
+ * @type {import('./contracts.js').Device['openDirections']}
+ */
+export async function openDirections({ lat, lng, addressLine, positionFound }) {
+  const isGiven = lat !== null && lng !== null && !positionFound;
+  await Linking.openURL(directionsUrl(isGiven ? `${lat},${lng}` : encodeURIComponent(addressLine)));
 }

@@ -1,0 +1,39 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { fetchDrive } from '../api/directions.js';
+import { canDrawStreets } from '../device/streetMaps';
+import { waypointsOf } from '../rules/geography.js';
+import { useCrew, useSync } from './hooks.js';
+import { createRouteMap, NO_ANSWER } from './routeMap.js';
+
+/**
+ * Asks nothing of the server or of Mapbox until the map is open.
+ * @param {import('../rules/snapshot.js').Stop[]} stops
+ * @param {boolean} isOpen
+ */
+export function useRouteMap(stops, isOpen) {
+  const { call } = useCrew();
+  const routeMap = useMemo(() => createRouteMap({ call, fetchDrive }), [call]);
+  const known = useStore(routeMap.store);
+  const online = useSync((state) => state.online);
+  const [retries, setRetries] = useState(0);
+
+  const canDraw = useMemo(() => isOpen && canDrawStreets(), [isOpen]);
+  const route = canDraw ? JSON.stringify(waypointsOf(stops)) : '[]';
+  const needsAnswer = route !== '[]';
+  useEffect(() => {
+    if (needsAnswer) routeMap.show(JSON.parse(route));
+  }, [routeMap, needsAnswer, route, online, retries]);
+
+  const { phase, mapbox, drive } = known.route === route ? known : NO_ANSWER;
+  return {
+    phase: needsAnswer ? phase : /** @type {const} */ ('notSetUp'),
+    mapbox,
+    drive,
+    /** Changes whenever streets that failed to load are worth another try. */
+    attempt: `${retries} ${online} ${mapbox?.token}`,
+    retry: () => setRetries(retries + 1),
+  };
+}
+
+/** @typedef {ReturnType<typeof useRouteMap>} RouteMapState */
