@@ -57,12 +57,32 @@ describe('the keychain', () => {
     expect(options.accessControl).toBeUndefined();
   });
 
-  test('a keychain that cannot be read is an error, not a missing sign-in', async () => {
-    await device.secrets.write('tokens');
+  test('a write that fails is an error', async () => {
     keychain.locked = true;
-    await expect(device.secrets.read()).rejects.toThrow();
-    await expect(device.secrets.write('newer')).rejects.toThrow();
+    await expect(device.secrets.write('tokens')).rejects.toThrow();
   });
+
+  if (Platform.OS === 'ios') {
+    test('a keychain that is still locked is an error, not a missing sign-in', async () => {
+      await device.secrets.write('tokens');
+      keychain.locked = true;
+      await expect(device.secrets.read()).rejects.toThrow();
+    });
+  } else {
+    test('a keystore that lost its key has no sign-in, and takes a new one', async () => {
+      await device.secrets.write('tokens');
+      keychain.loseKey();
+      expect(await device.secrets.read()).toBeNull();
+      await device.secrets.write('newer');
+      expect(await device.secrets.read()).toBe('newer');
+    });
+
+    test('one failed read signs nobody out', async () => {
+      await device.secrets.write('tokens');
+      keychain.hiccups = 1;
+      expect(await device.secrets.read()).toBe('tokens');
+    });
+  }
 });
 
 describe('the network', () => {

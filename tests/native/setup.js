@@ -1,6 +1,7 @@
 // Fakes stand in for native code only. Each library's own JavaScript runs as it does on a phone.
 import { NativeModules } from 'react-native';
 import { asyncStorageModule } from './fakes/asyncStorage.js';
+import { backgroundActionsModule } from './fakes/backgroundActions.js';
 import { blobUtilModule } from './fakes/blobUtil.js';
 import { imageResizerModule } from './fakes/imageResizer.js';
 import { keychainModule } from './fakes/keychain.js';
@@ -9,6 +10,7 @@ import { fileReaderModule, networkingModule } from './fakes/networking.js';
 import {
   appStateModule,
   hapticsModule,
+  headlessTaskModule,
   i18nModule,
   linkingModule,
   randomModule,
@@ -43,6 +45,7 @@ Object.assign(NativeModules, {
   ActionSheetManager: shareModule,
   AppState: appStateModule,
   FileReaderModule: fileReaderModule,
+  HeadlessJsTaskSupport: headlessTaskModule,
   I18nManager: i18nModule,
   ImageResizer: imageResizerModule,
   IntentAndroid: linkingModule,
@@ -50,6 +53,7 @@ Object.assign(NativeModules, {
   Networking: networkingModule,
   ReactNativeBlobUtil: blobUtilModule,
   RNAsyncStorage: asyncStorageModule,
+  RNBackgroundActions: backgroundActionsModule,
   RNCNetInfo: netInfoModule,
   RNGetRandomValues: randomModule,
   RNHapticFeedback: hapticsModule,
@@ -68,5 +72,8 @@ global.nativeCallSyncHook = () => {};
 // blob-util reads its folders as it loads, which is before the first test.
 phone.disk.reset();
 beforeEach(() => phone.reset());
-afterEach(() => expect(phone.camera.crashed).toBe(false));
+afterEach(() => {
+  expect(phone.camera.crashed).toBe(false);
+  expect(phone.background.crash).toBeNull();
+});
 afterAll(() => phone.disk.erase());

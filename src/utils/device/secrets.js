@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -8,12 +9,25 @@ import {
 
 const service = 'lawn-care-crew';
 
+async function readEntry() {
+  const entry = await getGenericPassword({ service });
+  return entry ? entry.password : null;
+}
+
+/**
+ * Some Android keystores lose their key, and then refuse every read for good. The library reports
+ * that with the same code as a passing fault, so a second refusal is taken as the sign-in being
+ * gone. On iOS a refusal means a phone that has not been unlocked yet, and stays an error.
+ * @returns {Promise<string | null>}
+ */
+const readOnAndroid = () =>
+  readEntry()
+    .catch(readEntry)
+    .catch(() => null);
+
 /** @type {import('./contracts.js').Secrets} */
 export const secrets = {
-  async read() {
-    const entry = await getGenericPassword({ service });
-    return entry ? entry.password : null;
-  },
+  read: Platform.OS === 'android' ? readOnAndroid : readEntry,
 
   async write(secret) {
     const saved = await setGenericPassword('session', secret, {

@@ -9,7 +9,7 @@ const FILE_PREFIX = 'ReactNativeBlobUtil-file://';
 const BOUNDARY = 'ReactNativeBlobUtil-boundary';
 const android = Platform.OS === 'android';
 const aborters = new Map();
-const reportingProgress = new Set();
+const reportingProgress = new Map();
 
 /** Android strips file://. iOS takes it as part of the path, and so finds nothing. */
 const resolve = (path) => (android ? path.replace('file://', '') : path);
@@ -40,7 +40,10 @@ async function postForm(taskId, method, url, headers, form) {
     body,
     signal: aborters.get(taskId).signal,
     onSent(written) {
-      if (!reportingProgress.has(taskId)) return;
+      const report = reportingProgress.get(taskId);
+      // Once an interval, and always at the end.
+      if (!report || (Date.now() - report.last <= report.interval && written < body.length)) return;
+      report.last = Date.now();
       const progress = { taskId, written, total: body.length };
       DeviceEventEmitter.emit('ReactNativeBlobUtilProgress-upload', progress);
     },
@@ -94,7 +97,12 @@ export const blobUtilModule = {
   /** Any HTTP status is a success. A failure is a message, with no code. */
   fetchBlobForm(_options, taskId, method, url, headers, form, callback) {
     postForm(taskId, method, url, headers, form).then(
-      ({ status, body }) => callback(null, 'utf8', body.toString(), { status }),
+      ({ status, headers: replyHeaders, body }) => {
+        const state = { taskId, state: '2', status, headers: replyHeaders, respType: 'json' };
+        DeviceEventEmitter.emit('ReactNativeBlobUtilState', state);
+        // On Android, that event is the only word of the status.
+        callback(null, 'utf8', body.toString(), android ? undefined : { status });
+      },
       (error) => callback(error.message),
     );
   },
@@ -104,7 +112,8 @@ export const blobUtilModule = {
     throw new Error('Only multipart requests are faked.');
   },
 
-  enableUploadProgressReport: (taskId) => reportingProgress.add(taskId),
+  enableUploadProgressReport: (taskId, interval) =>
+    reportingProgress.set(taskId, { interval, last: 0 }),
 
   cancelRequest: (taskId) => aborters.get(taskId)?.abort(),
 };

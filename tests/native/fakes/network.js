@@ -16,6 +16,8 @@ export const network = {
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', linkState());
   },
 
+  isDown: () => connected === false,
+
   reset() {
     inFlight.forEach((request) => request.destroy(new Error('Test ended')));
     network.setConnected(true);
@@ -37,7 +39,16 @@ export const netInfoModule = {
 };
 
 /** For the other fakes: one HTTP exchange over the link. */
-export function exchange({ method, url, headers, body, signal, onSent = () => {} }) {
+export function exchange({
+  method,
+  url,
+  headers,
+  body,
+  signal,
+  onSent = () => {},
+  onResponse = () => {},
+  onReceived = () => {},
+}) {
   return new Promise((resolve, reject) => {
     if (connected === false) throw new Error('The Internet connection appears to be offline.');
     if (!['127.0.0.1', 'localhost'].includes(new URL(url).hostname)) {
@@ -54,7 +65,12 @@ export function exchange({ method, url, headers, body, signal, onSent = () => {}
     request.on('error', reject);
     request.on('response', (response) => {
       const { statusCode: status } = response;
+      onResponse({ status, headers: response.headers });
       response
+        .map((chunk) => {
+          onReceived(chunk);
+          return chunk;
+        })
         .toArray()
         .then((chunks) => ({ status, headers: response.headers, body: Buffer.concat(chunks) }))
         .then(resolve, reject);

@@ -4,6 +4,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 /** What React Native asks of a module that sends events. */
 export const eventSource = { addListener() {}, removeListeners() {} };
 
+const taskListeners = new Map();
+
 export const system = {
   appState: 'active',
   openedUrls: [],
@@ -20,6 +22,8 @@ export const system = {
 
   /** Another app opens one of this app's links. */
   deliverUrl: (url) => DeviceEventEmitter.emit('url', { url }),
+
+  onTaskFinished: (taskId, listener) => taskListeners.set(taskId, listener),
 
   /** @param {'active' | 'inactive' | 'background'} state */
   setAppState(state) {
@@ -52,6 +56,8 @@ export const linkingModule = {
     system.settingsOpened += 1;
   },
 };
+
+export const headlessTaskModule = { notifyTaskFinished: (taskId) => taskListeners.get(taskId)?.() };
 
 export const hapticsModule = { trigger: (type) => system.haptics.push(type) };
 

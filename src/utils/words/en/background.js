@@ -1,1 +1,4 @@
-export default {};
+export default {
+  title: 'Sending your work',
+  text: 'Photos and finished stops are going to the office.',
+};
