@@ -9,6 +9,13 @@ const TIMEOUT_MS = 30_000;
 const QUERY_MAX_CHARACTERS = 256;
 const QUERY_MAX_WORDS = 20;
 
+/** @param {NodeJS.ProcessEnv} env */
+function urlOf(env) {
+  const url = z.url({ protocol: /^https?$/ }).safeParse(env.MAPBOX_URL || MAPBOX_HOST);
+  if (!url.success) throw new Error(`MAPBOX_URL must be an address such as ${MAPBOX_HOST}.`);
+  return url.data.replace(/\/+$/, '');
+}
+
 /**
  * Null for a business without Mapbox. Throws on a wrong setting, which stops the server's start.
  * @param {NodeJS.ProcessEnv} env
@@ -22,19 +29,15 @@ export function mapboxOf(env) {
       'MAPBOX_TOKEN goes to every phone, so it must be a public token, which starts with "pk.".',
     );
   }
-  const url = z.url({ protocol: /^https?$/ }).safeParse(env.MAPBOX_URL || MAPBOX_HOST);
-  if (!url.success) throw new Error(`MAPBOX_URL must be an address such as ${MAPBOX_HOST}.`);
-  return { url: url.data.replace(/\/+$/, ''), token };
+  return { url: urlOf(env), token };
 }
 
 /**
- * What the pages' content policy must allow.
+ * What the pages' content policy must allow. An installed app keeps its policy, so this holds
+ * before there is a token too.
  * @param {NodeJS.ProcessEnv} env
  */
-export function mapOrigins(env) {
-  const mapbox = mapboxOf(env);
-  return mapbox ? [new URL(mapbox.url).origin] : [];
-}
+export const mapOrigins = (env) => [new URL(urlOf(env)).origin];
 
 const batchSchema = z.object({ batch: z.array(z.object({ features: z.array(z.unknown()) })) });
 

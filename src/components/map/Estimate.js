@@ -13,7 +13,7 @@ import { GUTTER } from '../theme.js';
  * @param {import('../../utils/rules/snapshot.js').Stop[]} props.stops
  * @param {boolean} props.streetsFailed
  */
-export function Estimate({ map: { phase, drive, retry }, stops, streetsFailed }) {
+export function Estimate({ map: { phase, drive, locale, retry }, stops, streetsFailed }) {
   const { t } = useTranslation();
   const leftOut = stops.filter((stop) => !hasPosition(stop)).length;
 
@@ -21,8 +21,9 @@ export function Estimate({ map: { phase, drive, retry }, stops, streetsFailed })
     const streets = streetsFailed && t('map.noStreets');
     const leavesOut = leftOut > 0 && t('map.leavesOut', { count: leftOut });
     if (drive) {
-      const figures = driveFigures(drive, new Intl.NumberFormat().resolvedOptions().locale);
-      const headline = t(figures.hours > 0 ? 'map.driveHours' : 'map.driveMinutes', figures);
+      const figures = driveFigures(drive, locale);
+      const headline =
+        figures.hours > 0 ? t('map.driveHours', figures) : t('map.driveMinutes', figures);
       return [headline, t('map.driveMeaning'), leavesOut, streets];
     }
     if (waypointsOf(stops).length === 1) return [t('map.onePlace'), leavesOut, streets];
@@ -42,7 +43,7 @@ export function Estimate({ map: { phase, drive, retry }, stops, streetsFailed })
         )}
       </View>
       {(phase === 'failed' || streetsFailed) && (
-        <Button label={t('map.tryAgain')} onPress={retry} />
+        <Button label={t('action.tryAgain')} onPress={retry} />
       )}
     </View>
   );

@@ -25,11 +25,13 @@ export function driveFigures({ seconds, meters }, locale) {
   const minutes = Math.max(1, Math.round(seconds / 60));
   const unit = DRIVES_IN_MILES.test(locale) ? 'mi' : 'km';
   const distance = meters / METERS_IN[unit];
+  // Android adds a script and settings to its locale, in a form that Intl refuses.
+  const [language] = locale.split('-#');
   const digits = { maximumFractionDigits: distance < 10 ? 1 : 0 };
   return {
     hours: Math.floor(minutes / 60),
     minutes: minutes % 60,
-    distance: new Intl.NumberFormat(locale, digits).format(Math.max(0.1, distance)),
+    distance: new Intl.NumberFormat(language, digits).format(Math.max(0.1, distance)),
     unit,
   };
 }

@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { fetchDrive } from '../api/directions.js';
+import { phoneLocale } from '../device/language';
 import { canDrawStreets } from '../device/streetMaps';
 import { waypointsOf } from '../rules/geography.js';
-import { useCrew, useSync } from './hooks.js';
+import { useCrewSync, useSync } from './hooks.js';
 import { createRouteMap, NO_ANSWER } from './routeMap.js';
 
 /**
@@ -12,7 +13,7 @@ import { createRouteMap, NO_ANSWER } from './routeMap.js';
  * @param {boolean} isOpen
  */
 export function useRouteMap(stops, isOpen) {
-  const { call } = useCrew();
+  const { call } = useCrewSync();
   const routeMap = useMemo(() => createRouteMap({ call, fetchDrive }), [call]);
   const known = useStore(routeMap.store);
   const online = useSync((state) => state.online);
@@ -30,6 +31,7 @@ export function useRouteMap(stops, isOpen) {
     phase: needsAnswer ? phase : /** @type {const} */ ('notSetUp'),
     mapbox,
     drive,
+    locale: phoneLocale(),
     /** Changes whenever streets that failed to load are worth another try. */
     attempt: `${retries} ${online} ${mapbox?.token}`,
     retry: () => setRetries(retries + 1),

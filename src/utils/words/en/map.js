@@ -12,7 +12,6 @@ export default {
   noStreets: "The streets didn't load.",
   leavesOut_one: 'Leaves out {{count}} stop that is not on the map.',
   leavesOut_other: 'Leaves out {{count}} stops that are not on the map.',
-  tryAgain: 'Try again',
   notOnMap: 'Not on the map',
   noPositions: 'No stop has a map position yet.',
   noPositionsDetail: 'The office can add them. Navigate works from the address.',

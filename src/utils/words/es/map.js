@@ -12,7 +12,6 @@ export default {
   noStreets: 'No se cargaron las calles.',
   leavesOut_one: 'No incluye {{count}} parada que no está en el mapa.',
   leavesOut_other: 'No incluye {{count}} paradas que no están en el mapa.',
-  tryAgain: 'Reintentar',
   notOnMap: 'No están en el mapa',
   noPositions: 'Ninguna parada tiene ubicación en el mapa todavía.',
   noPositionsDetail: 'La oficina puede agregarlas. Puedes navegar con la dirección.',
