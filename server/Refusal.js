@@ -1,4 +1,11 @@
+import { REFUSAL_STATUS } from '../src/utils/rules/problems.js';
+import { english } from '../src/utils/words/english.js';
+import { problemText } from '../src/utils/words/problems.js';
+
+/** @import { Problem, RefusalCode } from '../src/utils/rules/problems.js' */
+
 const STATUS = {
+  ...REFUSAL_STATUS,
   unauthorized: 401,
   forbidden: 403,
   notFound: 404,
@@ -6,18 +13,30 @@ const STATUS = {
   tooLarge: 413,
   invalid: 422,
   dateOrderUnclear: 422,
-  tooManyAttempts: 429,
 };
 
 /** A deliberate no, in words meant for whoever asked. */
 export class Refusal extends Error {
-  /** @param {keyof typeof STATUS} code @param {string} message */
-  constructor(code, message) {
+  /**
+   * @param {keyof typeof STATUS} code
+   * @param {string} message
+   * @param {Problem['params']} [params]
+   */
+  constructor(code, message, params) {
     super(message);
     this.code = code;
+    this.params = params;
     this.statusCode = STATUS[code];
   }
 }
+
+/**
+ * A refusal that the app can put into the crew's language.
+ * @param {RefusalCode} code
+ * @param {Problem['params']} [params]
+ */
+export const refuse = (code, params) =>
+  new Refusal(code, problemText(english, { code, params }), params);
 
 /**
  * @template Value
@@ -28,5 +47,7 @@ export function valid(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues;
-  throw new Refusal('invalid', path.length > 0 ? `${path.join('.')}: ${message}` : message);
+  // The app's forms give a problem code in place of a message.
+  const text = /^\w+$/.test(message) ? problemText(english, { code: message, message }) : message;
+  throw new Refusal('invalid', path.length > 0 ? `${path.join('.')}: ${text}` : text);
 }

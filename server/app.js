@@ -1,5 +1,4 @@
 /** The HTTP server: the API under /api, and the two pages. */
-import { EventEmitter } from 'node:events';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import Fastify from 'fastify';
@@ -10,6 +9,7 @@ import { crewRoutes } from './api/crew.js';
 import { sendError } from './api/errors.js';
 import { addFaultSwitch } from './api/faults.js';
 import { mapRoutes } from './api/map.js';
+import { liveRoutes } from './api/office/live.js';
 import { peopleRoutes } from './api/office/people.js';
 import { positionRoutes } from './api/office/positions.js';
 import { recordRoutes } from './api/office/records.js';
@@ -17,19 +17,37 @@ import { scheduleRoutes } from './api/office/schedule.js';
 import { sheetRoutes } from './api/office/sheet.js';
 import { photoRoutes } from './api/photos.js';
 import { pushRoutes } from './api/push.js';
+import { uploadRoutes } from './api/uploads.js';
+import { followChanges } from './data/changes.js';
 import { pageRoutes } from './pages.js';
-import { Refusal } from './Refusal.js';
+import { Refusal, refuse } from './Refusal.js';
 
 /**
  * @import { Business } from './data/business.js'
- * @typedef {{ business: Business, changes: EventEmitter, env: NodeJS.ProcessEnv }} Context
+ * @typedef {{ business: Business, changes: import('./data/changes.js').ChangeFeed, env: NodeJS.ProcessEnv }} Context
  * @typedef {import('fastify').FastifyPluginAsync<Context>} Routes
  */
 
 const IDLE_CONNECTION_MS = 120_000;
+const OLDEST_WIRE_VERSION = 1;
 
-const ROUTES = [authRoutes, businessAccountRoutes, crewRoutes, photoRoutes, mapRoutes, pushRoutes];
-const OFFICE_ROUTES = [scheduleRoutes, sheetRoutes, peopleRoutes, recordRoutes, positionRoutes];
+const ROUTES = [
+  authRoutes,
+  businessAccountRoutes,
+  crewRoutes,
+  uploadRoutes,
+  photoRoutes,
+  mapRoutes,
+  pushRoutes,
+];
+const OFFICE_ROUTES = [
+  liveRoutes,
+  scheduleRoutes,
+  sheetRoutes,
+  peopleRoutes,
+  recordRoutes,
+  positionRoutes,
+];
 
 /** @type {Routes} */
 async function officeRoutes(app, { business, changes, env }) {
@@ -61,15 +79,20 @@ export async function buildApp(business, { tls, faultSwitch = false, env = {} } 
   await app.register(cookie);
   if (faultSwitch) addFaultSwitch(app);
 
-  // One listener for each open office page.
-  const changes = new EventEmitter().setMaxListeners(0);
+  const changes = followChanges(business);
+  app.addHook('onClose', async () => changes.close());
+  // The command line may have erased someone, and left before it could empty the log.
+  changes.watch((batch) => {
+    if (batch.some(({ date }) => date === '')) business.db.purge().catch((e) => app.log.error(e));
+  });
   const context = { business, changes, env };
   await app.register(pageRoutes, context);
   await app.register(
     async (api) => {
       // The pages' policy headers would triple the size of a poll's reply, and mean nothing here.
-      api.addHook('onRequest', async (_request, reply) => {
+      api.addHook('onRequest', async ({ headers }, reply) => {
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+        if (Number(headers['x-wire-version'] ?? 1) < OLDEST_WIRE_VERSION) throw refuse('updateApp');
       });
       api.get('/health', async () => ({ service: 'lawn-care-crew' }));
       for (const routes of [...ROUTES, officeRoutes]) await api.register(routes, context);

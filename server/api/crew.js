@@ -1,36 +1,108 @@
 import { z } from 'zod';
-import { weekFrom } from '../../src/utils/rules/dates.js';
-import { batchSchema } from '../../src/utils/rules/operations.js';
-import { onRoute, stopsOfCrew } from '../data/stops.js';
-import { recordBatch } from '../data/work.js';
+import { cachedDates, weekFrom } from '../../src/utils/rules/dates.js';
+import { POLL_HOLD_MS } from '../../src/utils/rules/limits.js';
+import { byDay, crewStops } from '../data/crewDays.js';
+import { listDeletionRequests, recordBatch } from '../data/work.js';
 import { valid } from '../Refusal.js';
-import { callerOf, signedIn } from './callers.js';
+import { batchSchema, BATCH_MAX_BYTES } from './batch.js';
+import { callerOf, sessionOf, signedIn } from './callers.js';
 
-// Room for a full batch of the longest notes.
-const BATCH_MAX_BYTES = 2 * 1024 * 1024;
+/** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
 const weekQuery = z.object({ from: z.iso.date() });
+const changesQuery = z.object({
+  today: z.iso.date(),
+  after: z.string().optional(),
+  hold: z.stringbool().default(false),
+});
 
 /** @type {import('../app.js').Routes} */
 export async function crewRoutes(app, { business, changes }) {
-  app.get('/days', { onRequest: signedIn(business) }, async (request) => {
+  const { db, clock } = business;
+  const identify = signedIn(business);
+
+  app.get('/days', { onRequest: identify }, async (request) => {
     const user = callerOf(request);
     const dates = weekFrom(valid(weekQuery, request.query).from);
-    const stops = user.crewId
-      ? onRoute(stopsOfCrew(business, user.crewId, dates[0], dates.at(-1)))
-      : [];
-    const days = dates.map((date) => ({ date, stops: stops.filter((stop) => stop.date === date) }));
-    return { user, days };
+    const stops = db.reading(() => crewStops(business, user.crewId ?? '', dates));
+    return { user, days: byDay(dates, stops) };
   });
 
-  // After an offline day the access token is always stale. Taking the refresh token here spares
-  // the day's completions a round trip.
-  const onRequest = signedIn(business, { acceptRefresh: true });
-  app.post('/operations', { onRequest, bodyLimit: BATCH_MAX_BYTES }, async (request) => {
+  /**
+   * Resolves on a change to these days of the crew, when the hold is over, or when the phone leaves.
+   * @param {string} crewId
+   * @param {string[]} dates
+   * @param {FastifyReply} reply
+   */
+  function nextChange(crewId, dates, reply) {
+    /** @param {import('../data/changes.js').Change} change */
+    const concerns = (change) =>
+      change.crewId === crewId && (change.date === '' || dates.includes(change.date));
+    return new Promise((resolve) => {
+      const unwatch = changes.watch((batch) => batch.some(concerns) && wake());
+      const cancelTimer = clock.after(POLL_HOLD_MS, wake);
+      reply.raw.once('close', wake);
+      function wake() {
+        unwatch();
+        cancelTimer();
+        resolve(null);
+      }
+    });
+  }
+
+  /**
+   * @param {FastifyRequest} request
+   * @param {string[]} dates
+   * @param {string} [after]
+   */
+  function readChanges(request, dates, after) {
+    const user = callerOf(request);
+    const crewId = user.crewId ?? '';
+    const changed = changes.since(after, crewId, dates);
+    if (!changed) {
+      const deletionRequested = listDeletionRequests(business).some(
+        (one) => one.userId === user.id,
+      );
+      const days = byDay(dates, crewStops(business, crewId, dates));
+      return { user: { ...user, deletionRequested }, days, stops: [] };
+    }
+    const wholeDays = changed.filter(({ stopId }) => stopId === '').map(({ date }) => date);
+    const stopIds = new Set(changed.map(({ stopId }) => stopId));
+    const stops = crewStops(
+      business,
+      crewId,
+      changed.map(({ date }) => date),
+      ({ id, date }) => wholeDays.includes(date) || stopIds.has(id),
+    );
+    return {
+      days: byDay(wholeDays, stops),
+      stops: stops.filter(({ date }) => !wholeDays.includes(date)),
+    };
+  }
+
+  app.get('/changes', { onRequest: identify }, async (request, reply) => {
+    const receivedAt = clock.now();
+    const { today, after, hold } = valid(changesQuery, request.query);
+    const dates = cachedDates(today);
+    const crewId = callerOf(request).crewId ?? '';
+    if (hold && changes.since(after, crewId, dates)?.length === 0) {
+      await nextChange(crewId, dates, reply);
+      // The account may have changed crew, or been shut out, while its request was held.
+      await identify(request);
+    }
+    return db.reading(() => ({
+      cursor: changes.cursor(),
+      receivedAt,
+      ...readChanges(request, dates, after),
+      repliedAt: clock.now(),
+    }));
+  });
+
+  const handIn = { onRequest: signedIn(business, { handIn: true }), bodyLimit: BATCH_MAX_BYTES };
+  app.post('/operations', handIn, async (request) => {
     const { operations, sentAt } = valid(batchSchema, request.body);
-    const sender = { user: callerOf(request), sentAt, receivedAt: business.now() };
-    const results = recordBatch(business, operations, sender);
-    changes.emit('change');
-    return { results };
+    const sender = { user: callerOf(request), sentAt, receivedAt: clock.now() };
+    const record = () => recordBatch(business, operations, sender);
+    return { results: changes.madeBy(sessionOf(request), record) };
   });
 }

@@ -1,9 +1,13 @@
-import { Refusal } from '../Refusal.js';
+import { Refusal, refuse } from '../Refusal.js';
 import { SheetError } from '../sheet/SheetError.js';
 
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
-/** @param {import('fastify').FastifyError} error @param {import('fastify').FastifyRequest} request */
+/**
+ * @param {import('fastify').FastifyError} error
+ * @param {import('fastify').FastifyRequest} request
+ * @returns {{ statusCode: number, code: string, message: string, params?: object }}
+ */
 function describe(error, request) {
   if (error instanceof Refusal) return error;
   if (error instanceof SheetError) {
@@ -16,14 +20,8 @@ function describe(error, request) {
   if (error.statusCode && error.statusCode < 500) {
     return { statusCode: error.statusCode, code: 'badRequest', message: error.message };
   }
-  if (DISK_FULL.includes(error.code)) {
-    return {
-      statusCode: 507,
-      code: 'diskFull',
-      message: "The server's disk is full. Tell the office.",
-    };
-  }
-  return { statusCode: 500, code: 'internal', message: 'The server failed. Try again later.' };
+  if (DISK_FULL.includes(error.code)) return refuse('diskFull');
+  return refuse(error.code === 'SQLITE_BUSY' ? 'serverBusy' : 'internal');
 }
 
 /**
@@ -33,8 +31,12 @@ function describe(error, request) {
  * @param {import('fastify').FastifyReply} reply
  */
 export function sendError(error, request, reply) {
-  const { statusCode, code, message } = describe(error, request);
+  const { statusCode, code, message, params } = describe(error, request);
   // A phone that loses signal mid-upload is no fault of the server's.
   if (statusCode >= 500 && !request.socket.destroyed) request.log.error(error);
-  return reply.code(statusCode).type('application/json').send({ error: { code, message } });
+  return reply
+    .code(statusCode)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send({ error: { code, message, params } });
 }

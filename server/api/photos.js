@@ -1,103 +1,66 @@
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { PHOTO_MAX_BYTES } from '../../src/utils/rules/limits.js';
-import { idSchema, PHASES, timestampSchema } from '../../src/utils/rules/operations.js';
-import { clearIncoming, incomingPhoto, photoPaths } from '../data/photoFolder.js';
-import { admit, photoById, record } from '../data/work.js';
-import { Refusal, valid } from '../Refusal.js';
+import { photoPaths } from '../data/photoFolder.js';
+import { erasePhoto, maySeePhoto, photoById, thumbnailOf } from '../data/photos.js';
+import { refuse, valid } from '../Refusal.js';
 import { callerOf, signedIn } from './callers.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
-const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 16, fieldSize: 256 };
-const FIELDS_MAX_BYTES = 64 * 1024;
-
-const fieldsSchema = z.object({
-  id: idSchema,
-  stopId: idSchema,
-  phase: z.enum(PHASES),
-  takenAt: timestampSchema,
-  sentAt: timestampSchema.optional(),
-});
 const photoParams = z.object({ id: z.string() });
-
-const tooLarge = () => new Refusal('tooLarge', 'The photo is over 10 MB.');
-
-/** @param {FastifyRequest} request @param {ReturnType<typeof incomingPhoto>} incoming */
-async function receiveForm(request, incoming) {
-  if (Number(request.headers['content-length']) > PHOTO_MAX_BYTES + FIELDS_MAX_BYTES)
-    throw tooLarge();
-  const fields = new Map();
-  for await (const part of request.parts()) {
-    if (part.type === 'field') {
-      fields.set(part.fieldname, part.value);
-    } else {
-      const limit = new AbortController();
-      part.file.once('limit', () => limit.abort());
-      await incoming.receive(part.file, limit.signal).catch((error) => {
-        if (!part.file.truncated) throw error;
-      });
-      if (part.file.truncated) throw tooLarge();
-    }
-  }
-  return valid(fieldsSchema, Object.fromEntries(fields));
-}
+// A photo never changes, and a day bounds how long a browser shows one that has been erased.
+const KEEP_PRIVATELY = 'private, max-age=86400, immutable';
 
 /** @type {import('../app.js').Routes} */
-export async function photoRoutes(app, { business, changes }) {
-  await clearIncoming(business);
-  await app.register(multipart, { limits: LIMITS, throwFileSizeLimit: false });
+export async function photoRoutes(app, { business }) {
   const crew = { onRequest: signedIn(business) };
   const office = { onRequest: signedIn(business, { office: true }) };
 
-  app.post('/photos', crew, async (request) => {
-    // Taken before the body arrives, or a slow upload would pass for a slow clock.
-    const receivedAt = business.now();
-    const user = callerOf(request);
-    const incoming = incomingPhoto(business);
-    try {
-      const { takenAt, sentAt, ...fields } = await receiveForm(request, incoming);
-      const file = await incoming.inspect();
-      const photo = { type: /** @type {const} */ ('photo'), ...fields, tappedAt: takenAt, ...file };
-      if (admit(business, photo, user)) {
-        await incoming.keep(file.remoteHandle);
-        record(business, photo, { user, sentAt, receivedAt });
-        changes.emit('change');
-      }
-      return { id: photo.id, size: file.size, remoteHandle: file.remoteHandle };
-    } finally {
-      // Many clients read no answer until they have sent everything.
-      request.raw.unpipe().resume();
-      await incoming.discard();
-    }
-  });
-
   /** @param {FastifyRequest} request */
-  function pathsFor(request) {
-    const user = callerOf(request);
-    const { photo, crewId } = photoById(business, valid(photoParams, request.params).id);
-    if (!user.isAdmin && user.crewId !== crewId) {
-      throw new Refusal('forbidden', "This photo is from another crew's route.");
-    }
-    return photoPaths(business, photo.remoteHandle);
+  function photoFor(request) {
+    const photo = photoById(business, valid(photoParams, request.params).id);
+    if (!maySeePhoto(business, callerOf(request), photo)) throw refuse('otherCrewsPhoto');
+    return photo;
   }
 
-  /** @param {'full' | 'thumbnail'} size */
-  const sendJpeg =
-    (size) => async (/** @type {FastifyRequest} */ request, /** @type {FastifyReply} */ reply) => {
-      const stream = createReadStream(pathsFor(request)[size]);
-      return reply.type('image/jpeg').send(stream);
-    };
+  /** @param {FastifyRequest} request */
+  function fullPhoto(request) {
+    const { remoteHandle } = photoFor(request);
+    if (!remoteHandle) throw refuse('photoNotHere');
+    return createReadStream(photoPaths(business, remoteHandle).full);
+  }
 
-  app.get('/photos/:id', crew, sendJpeg('full'));
-  app.get('/office/photos/:id', office, sendJpeg('full'));
-  app.get('/office/photos/:id/thumbnail', office, sendJpeg('thumbnail'));
+  /** @param {FastifyRequest} request */
+  const thumbnail = (request) => thumbnailOf(business, photoFor(request));
 
-  // As text, which the app can fetch and show in the same way on every platform.
-  app.get('/photos/:id/thumbnail.json', crew, async (request) => {
-    const base64 = await readFile(pathsFor(request).thumbnail, 'base64');
-    return { dataUri: `data:image/jpeg;base64,${base64}` };
+  /**
+   * @param {typeof fullPhoto | typeof thumbnail} read
+   * @returns {(request: FastifyRequest, reply: FastifyReply) => Promise<unknown>}
+   */
+  const asCachedJpeg = (read) => async (request, reply) => {
+    const jpeg = await read(request);
+    return reply.type('image/jpeg').header('cache-control', KEEP_PRIVATELY).send(jpeg);
+  };
+
+  /**
+   * As text, which the app can fetch and show in the same way on every platform.
+   * @param {Buffer} jpeg
+   */
+  const asText = (jpeg) => ({ dataUri: `data:image/jpeg;base64,${jpeg.toString('base64')}` });
+
+  app.get('/photos/:id', crew, async (request, reply) => {
+    const jpeg = fullPhoto(request);
+    return reply.type('image/jpeg').send(jpeg);
+  });
+  app.get('/photos/:id/photo.json', crew, async (request) =>
+    asText(Buffer.concat(await fullPhoto(request).toArray())),
+  );
+  app.get('/photos/:id/thumbnail.json', crew, async (request) => asText(await thumbnail(request)));
+
+  app.get('/office/photos/:id', office, asCachedJpeg(fullPhoto));
+  app.get('/office/photos/:id/thumbnail', office, asCachedJpeg(thumbnail));
+  app.delete('/office/photos/:id', office, async (request) => {
+    await erasePhoto(business, callerOf(request), photoFor(request).id);
+    return {};
   });
 }

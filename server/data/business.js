@@ -1,5 +1,6 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { systemClock } from '../../src/utils/rules/clock.js';
 import { openDatabase } from './database.js';
 
 export const DATABASE_FILE = 'business.db';
@@ -7,12 +8,16 @@ export const DATABASE_FILE = 'business.db';
 /**
  * Opens a data folder, which holds one business, and makes it if need be.
  * @param {string} dir
- * @param {() => number} [now]
+ * @param {import('../../src/utils/rules/clock.js').Clock} [clock]
  */
-export function openBusiness(dir, now = Date.now) {
-  // Private to its owner: it holds gate codes.
-  mkdirSync(dir, { recursive: true, mode: 0o700 });
-  return { dir: path.resolve(dir), db: openDatabase(path.join(dir, DATABASE_FILE)), now };
+export function openBusiness(dir, clock = systemClock) {
+  // Private to its owner, whoever made the folder: it holds gate codes.
+  mkdirSync(dir, { recursive: true });
+  chmodSync(dir, 0o700);
+  const file = path.join(dir, DATABASE_FILE);
+  const db = openDatabase(file);
+  for (const one of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) chmodSync(one, 0o600);
+  return { dir: path.resolve(dir), db, clock, now: clock.now };
 }
 
 /** @typedef {ReturnType<typeof openBusiness>} Business */

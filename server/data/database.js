@@ -1,15 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'libsql';
 import { Refusal } from '../Refusal.js';
 import { MIGRATIONS } from './migrations.js';
 
-/** @typedef {string | number | null} Parameter */
+/** @typedef {string | number | Buffer | null} Parameter */
 
-/** Opens the SQLite file and brings it to the present format. @param {string} file */
-export function openDatabase(file) {
+const LOCK_WAIT_MS = 5_000;
+const PURGE_RETRY_MS = 100;
+const PURGE_PATIENCE_MS = 2_000;
+
+/** @param {string} file */
+function connect(file) {
   const sqlite = new Sqlite(file);
   // A commit is on disk before it is confirmed, and erased data leaves no trace in the file.
   sqlite.exec(`
-    PRAGMA busy_timeout = 10000;
+    PRAGMA busy_timeout = ${LOCK_WAIT_MS};
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
@@ -18,6 +23,12 @@ export function openDatabase(file) {
 
   /** @type {Map<string, Sqlite.Statement>} */
   const statements = new Map();
+  /** @type {Set<() => void>} */
+  const commitWatchers = new Set();
+  /** @type {Promise<void> | null} */
+  let purging = null;
+  let closed = false;
+
   /** @param {string} sql */
   function prepared(sql) {
     const statement = statements.get(sql) ?? sqlite.prepare(sql);
@@ -25,47 +36,115 @@ export function openDatabase(file) {
     return statement;
   }
 
-  const db = {
-    /** @param {string} sql @param {Parameter[]} parameters @returns {any[]} */
+  /**
+   * Joins a transaction that is already open.
+   * @template Result
+   * @param {'IMMEDIATE' | 'DEFERRED'} mode
+   * @param {() => Result} work
+   */
+  function within(mode, work) {
+    if (sqlite.inTransaction) return work();
+    sqlite.exec(`BEGIN ${mode}`);
+    let result;
+    try {
+      result = work();
+      sqlite.exec('COMMIT');
+    } catch (error) {
+      // SQLite has already rolled back after some errors, a full disk among them.
+      if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+      throw error;
+    }
+    if (mode === 'IMMEDIATE') for (const watcher of commitWatchers) watcher();
+    return result;
+  }
+
+  /** Empties the write-ahead log into the main file, unless another process is in the way. */
+  function emptyLog() {
+    sqlite.exec('PRAGMA busy_timeout = 0');
+    try {
+      const [{ busy }] = /** @type {any[]} */ (prepared('PRAGMA wal_checkpoint(TRUNCATE)').all());
+      return busy === 0;
+    } finally {
+      sqlite.exec(`PRAGMA busy_timeout = ${LOCK_WAIT_MS}`);
+    }
+  }
+
+  async function emptyLogSoon() {
+    while (!closed && !emptyLog()) await sleep(PURGE_RETRY_MS, null, { ref: false });
+  }
+
+  return {
+    /**
+     * @param {string} sql
+     * @param {Parameter[]} parameters
+     * @returns {any[]}
+     */
     all: (sql, ...parameters) => prepared(sql).all(parameters),
 
-    /** @param {string} sql @param {Parameter[]} parameters */
-    run: (sql, ...parameters) => prepared(sql).run(parameters),
+    /**
+     * Takes the write lock first: libsql never resets a statement that had to give up on it, and
+     * every later commit would fail.
+     * @param {string} sql
+     * @param {Parameter[]} parameters
+     */
+    run: (sql, ...parameters) => within('IMMEDIATE', () => prepared(sql).run(parameters)),
 
-    /** Joins a transaction that is already open. @template Result @param {() => Result} work */
-    transaction(work) {
-      if (sqlite.inTransaction) return work();
-      sqlite.exec('BEGIN IMMEDIATE');
-      try {
-        const result = work();
-        sqlite.exec('COMMIT');
-        return result;
-      } catch (error) {
-        // SQLite has already rolled back after some errors, a full disk among them.
-        if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
-        throw error;
-      }
+    /** @param {string} sql */
+    exec: (sql) => void sqlite.exec(sql),
+
+    /** @type {<Result>(work: () => Result) => Result} */
+    transaction: (work) => within('IMMEDIATE', work),
+
+    /**
+     * One view of the data, without the write lock. It may write temporary tables.
+     * @type {<Result>(work: () => Result) => Result}
+     */
+    reading: (work) => within('DEFERRED', work),
+
+    /** @param {() => void} watcher Called after each of this connection's commits. */
+    watchCommits(watcher) {
+      commitWatchers.add(watcher);
+      return () => void commitWatchers.delete(watcher);
     },
 
-    /** Moves the write-ahead log into the main file, and empties it. */
-    checkpoint: () => void sqlite.exec('PRAGMA wal_checkpoint(TRUNCATE)'),
+    /**
+     * Drops the copies of erased data that the write-ahead log still holds. It gives false if
+     * another process's read is holding that up, and goes on trying.
+     */
+    async purge() {
+      purging ??= emptyLogSoon().finally(() => (purging = null));
+      const patience = new AbortController();
+      return Promise.race([
+        purging.then(() => !closed),
+        sleep(PURGE_PATIENCE_MS, false, { signal: patience.signal }),
+      ]).finally(() => patience.abort());
+    },
 
     close() {
-      db.checkpoint();
+      closed = true;
+      emptyLog();
       sqlite.close();
     },
   };
-
-  db.transaction(() => {
-    const [{ user_version: version }] = db.all('PRAGMA user_version');
-    if (version > MIGRATIONS.length) {
-      throw new Refusal('conflict', `A newer release wrote ${file}. Upgrade to open it.`);
-    }
-    for (const [n, migration] of MIGRATIONS.entries()) {
-      if (n >= version) sqlite.exec(`${migration}; PRAGMA user_version = ${n + 1}`);
-    }
-  });
-  return db;
 }
 
-/** @typedef {ReturnType<typeof openDatabase>} Database */
+/** @typedef {ReturnType<typeof connect>} Database */
+
+/**
+ * Opens the SQLite file and brings it to the present format.
+ * @param {string} file
+ */
+export function openDatabase(file) {
+  const db = connect(file);
+  const version = () => db.all('PRAGMA user_version')[0].user_version;
+  if (version() > MIGRATIONS.length) {
+    throw new Refusal('conflict', `A newer release wrote ${file}. Upgrade to open it.`);
+  }
+  if (version() < MIGRATIONS.length) {
+    db.transaction(() => {
+      for (const migrate of MIGRATIONS.slice(version())) migrate(db);
+      db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  }
+  return db;
+}

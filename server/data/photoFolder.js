@@ -4,19 +4,13 @@ import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import sharp from 'sharp';
-import { THUMBNAIL_LONG_EDGE_PX } from '../../src/utils/rules/limits.js';
-import { Refusal } from '../Refusal.js';
+import { refuse } from '../Refusal.js';
+import { inspectJpeg } from './jpeg.js';
 
 /** @import { Business } from './business.js' */
 
-const MAX_PIXELS = 50_000_000;
-
-// Uploads are read once, side by side, and never as anything but JPEG.
-sharp.cache(false);
-sharp.concurrency(1);
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg'] });
+const PRIVATE_FILE = { mode: 0o600, flush: true };
+const PRIVATE_FOLDER = { mode: 0o700, recursive: true };
 
 /** @param {Business} business */
 const incomingDir = ({ dir }) => path.join(dir, 'incoming');
@@ -31,7 +25,7 @@ export function photoPaths({ dir }, remoteHandle) {
 /** Drops the halves of uploads that a crash cut off. @param {Business} business */
 export async function clearIncoming(business) {
   await fs.rm(incomingDir(business), { recursive: true, force: true });
-  await fs.mkdir(incomingDir(business));
+  await fs.mkdir(incomingDir(business), PRIVATE_FOLDER);
 }
 
 /** @param {string} folder */
@@ -61,33 +55,21 @@ export function incomingPhoto(business) {
             yield chunk;
           }
         },
-        createWriteStream(fullPath, { flush: true }),
+        createWriteStream(fullPath, PRIVATE_FILE),
         { signal },
       ),
 
-    /** Decodes the whole picture, which proves that it is a JPEG and not cut short. */
     async inspect() {
-      if (size === 0) throw new Refusal('invalid', 'The photo is empty.');
-      let image, thumbnail;
-      try {
-        image = sharp(fullPath, { limitInputPixels: MAX_PIXELS, autoOrient: true });
-        const box = { width: THUMBNAIL_LONG_EDGE_PX, height: THUMBNAIL_LONG_EDGE_PX };
-        thumbnail = await image
-          .resize({ ...box, fit: 'inside' })
-          .jpeg()
-          .toBuffer();
-      } catch {
-        throw new Refusal('invalid', 'The photo is not a whole JPEG of at most 50 megapixels.');
-      }
-      const { width, height } = (await image.metadata()).autoOrient;
-      await fs.writeFile(thumbnailPath, thumbnail, { flush: true });
+      if (size === 0) throw refuse('photoEmpty');
+      const { width, height, thumbnail } = await inspectJpeg(fullPath);
+      await fs.writeFile(thumbnailPath, thumbnail, PRIVATE_FILE);
       return { size, width, height, remoteHandle: hash.digest('hex') };
     },
 
     /** Resolves once both files would survive a power cut. @param {string} remoteHandle */
     async keep(remoteHandle) {
       const { folder, full, thumbnail } = photoPaths(business, remoteHandle);
-      const isNewFolder = await fs.mkdir(folder, { recursive: true });
+      const isNewFolder = await fs.mkdir(folder, PRIVATE_FOLDER);
       await Promise.all([fs.rename(fullPath, full), fs.rename(thumbnailPath, thumbnail)]);
       const changed = isNewFolder ? [folder, path.dirname(folder), business.dir] : [folder];
       await Promise.all(changed.map(flushFolder));

@@ -1,106 +1,170 @@
 /** Records operations, each at most once. */
+import { randomUUID } from 'node:crypto';
 import { addDays, dateOf, utcTimestamp } from '../../src/utils/rules/dates.js';
-import { recordSchema } from '../../src/utils/rules/operations.js';
-import { FUTURE_STOP, refusalOf } from '../../src/utils/rules/stops.js';
-import { Refusal, valid } from '../Refusal.js';
-import { mayWorkOn } from './accounts.js';
-import { stopToJudge } from './stops.js';
+import {
+  contextSchema,
+  definitionOf,
+  meaningOf,
+  refusalOf,
+} from '../../src/utils/rules/operationTable.js';
+import { decidingChange } from '../../src/utils/rules/stops.js';
+import { Refusal, refuse, valid } from '../Refusal.js';
+import { placementsOf, settleStop } from './placements.js';
+import { standingsAt } from './standings.js';
+import { stopById, stopToJudge } from './stops.js';
+import { trueTapTime } from './tapTime.js';
 
 /**
- * @import { Operation, PhotoOperation } from '../../src/utils/rules/operations.js'
+ * @import { Operation, StopOperation, TapContext } from '../../src/utils/rules/operationTable.js'
  * @import { User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from './business.js'
- * @typedef {PhotoOperation & { remoteHandle: string }} StoredPhoto
- * @typedef {{ user: User, receivedAt: number, sentAt?: string }} Sender
- *   `sentAt` is the phone's clock at the moment that the server's showed `receivedAt`.
+ * @typedef {import('./tapTime.js').Delivery & { user: User }} Sender
+ * @typedef {{ type?: unknown, context?: unknown }} Input An operation as it arrived.
+ * @typedef {{ operation: Operation, userId: string, at: number, placement: number, services?: string[] }} Admitted
  */
 
 // Far beyond any real stop. It bounds the replay that every read does.
 const OPERATIONS_PER_STOP = 500;
 
-/** @param {Operation} operation @param {Sender} sender */
-function trueTapTime({ tappedAt }, { receivedAt, sentAt }) {
-  const clockError = sentAt ? Date.parse(sentAt) - receivedAt : 0;
-  return utcTimestamp(Math.max(0, Math.min(Date.parse(tappedAt) - clockError, receivedAt)));
+/**
+ * The phone decides what today is, up to the latest date that any time zone can have.
+ * @param {Business} business
+ */
+const latestToday = ({ now }) => addDays(dateOf(utcTimestamp(now())), 1);
+
+/**
+ * The placement that the work was done on: the one on screen, or else the latest that had begun.
+ * @param {Business} business
+ * @param {StopOperation} operation
+ * @param {TapContext} context
+ * @param {User} user
+ * @param {number} at
+ */
+function judge(business, operation, context, user, at) {
+  const target = definitionOf(operation)?.target?.(operation);
+  const stop = stopToJudge(business, operation.stopId, target);
+  const standings = standingsAt(business, user, at, context.readAt);
+  const theirs = placementsOf(business, stop.id).filter(({ crewId }) =>
+    standings.some((standing) => standing.crewId === crewId),
+  );
+  if (theirs.length === 0) throw refuse('otherCrew');
+
+  const begun = theirs
+    .filter(({ date }) => date <= dateOf(operation.tappedAt) && date <= latestToday(business))
+    .sort(
+      (a, b) =>
+        a.date.localeCompare(b.date) ||
+        Number(a.number === stop.placement) - Number(b.number === stop.placement),
+    );
+  const placement = begun.find(({ number }) => number === context.placement) ?? begun.at(-1);
+  if (!placement) throw refuse('futureStop');
+
+  const isLead = standings.some((one) => one.crewId === placement.crewId && one.role === 'lead');
+  const role = isLead ? 'lead' : 'member';
+  const refusal = refusalOf({ ...stop, date: placement.date }, operation, { id: user.id, role });
+  if (refusal) throw refuse(refusal);
+
+  const counting = 'SELECT count(*) AS count FROM operations WHERE stop_id = ?';
+  if (business.db.all(counting, stop.id)[0].count >= OPERATIONS_PER_STOP) {
+    throw refuse('stopFull', { limit: OPERATIONS_PER_STOP });
+  }
+  return placement.number;
 }
 
 /**
- * Throws a Refusal unless the operation is allowed. False for a repeat, which needs no recording.
+ * Throws a Refusal unless the operation is allowed. Null for a repeat, which needs no recording.
  * @param {Business} business
- * @param {Operation} operation
- * @param {User} user
+ * @param {Input} input
+ * @param {Sender} sender
+ * @returns {Admitted | null}
  */
-export function admit(business, operation, user) {
-  const [known] = business.db.all(
-    'SELECT user_id, body FROM operations WHERE id = ?',
-    operation.id,
-  );
-  if (known) {
-    if (known.user_id === user.id && known.body === JSON.stringify(operation)) return false;
-    throw new Refusal('conflict', 'Different work was already recorded under this id.');
-  }
-  if (operation.type === 'deletionRequest') return true;
-  // Only the office's own route can make one.
-  if (operation.type === 'reopen') return true;
+export function admit(business, input, sender) {
+  const { user } = sender;
+  const definition = definitionOf(input);
+  if (!definition || definition.officeOnly) throw refuse('unknownType');
+  /** @type {Operation} */
+  const operation = valid(definition.schema, input);
 
-  const { stop, crewId } = stopToJudge(business, operation);
-  if (!mayWorkOn(business, user, { crewId, date: stop.date })) {
-    throw new Refusal('forbidden', "This stop is on another crew's route.");
+  const sql = 'SELECT user_id, body FROM operations WHERE id = ?';
+  const [known] = business.db.all(sql, operation.id);
+  if (known) {
+    const isRepeat = meaningOf(JSON.parse(known.body)) === meaningOf(operation);
+    if (isRepeat && known.user_id === user.id) return null;
+    throw refuse('idTaken');
   }
-  // The phone decides what today is, up to the latest date that any time zone can have.
-  const latestToday = addDays(dateOf(utcTimestamp(business.now())), 1);
-  const refusal = stop.date > latestToday ? FUTURE_STOP : refusalOf(stop, operation, user);
-  if (refusal) throw new Refusal('invalid', refusal);
-  const [{ count }] = business.db.all(
-    'SELECT count(*) AS count FROM operations WHERE stop_id = ?',
-    stop.id,
-  );
-  if (count >= OPERATIONS_PER_STOP) {
-    throw new Refusal(
-      'invalid',
-      `A stop holds at most ${OPERATIONS_PER_STOP} photos, notes and changes.`,
-    );
-  }
-  return true;
+
+  const context = valid(contextSchema, input.context ?? {});
+  const at = trueTapTime(operation.tappedAt, context, sender);
+  const placement = 'stopId' in operation ? judge(business, operation, context, user, at) : 0;
+  const services = operation.type === 'complete' ? context.services : undefined;
+  return { operation, userId: user.id, at, placement, services };
 }
 
-/** @param {Business} business @param {Operation} operation @param {Sender} sender */
-export function record(business, operation, sender) {
+/**
+ * @param {Business} business
+ * @param {Admitted} admitted
+ */
+function store(business, { operation, userId, at, placement, services }) {
+  const stopId = 'stopId' in operation ? operation.stopId : null;
+  business.db.run(
+    `INSERT INTO operations (id, stop_id, user_id, at, placement, services, body)
+    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    ...[operation.id, stopId, userId, utcTimestamp(at), placement],
+    ...[services ? JSON.stringify(services) : null, JSON.stringify(operation)],
+  );
+  if (stopId && definitionOf(operation)?.changesStatus) settleStop(business, stopId);
+}
+
+/**
+ * @param {Business} business
+ * @param {Input} input
+ * @param {Sender} sender
+ */
+export function record(business, input, sender) {
   business.db.transaction(() => {
-    if (!admit(business, operation, sender.user)) return;
-    business.db.run(
-      'INSERT INTO operations (id, stop_id, user_id, at, body) VALUES (?, ?, ?, ?, ?)',
-      operation.id,
-      'stopId' in operation ? operation.stopId : null,
-      sender.user.id,
-      trueTapTime(operation, sender),
-      JSON.stringify(operation),
-    );
+    const admitted = admit(business, input, sender);
+    if (admitted) store(business, admitted);
   });
 }
 
-/** One commit for the batch; a refusal stops no other. @param {Business} business @param {{ id: string }[]} records @param {Sender} sender */
-export function recordBatch(business, records, sender) {
+/**
+ * One commit for the batch; a refusal stops no other.
+ * @param {Business} business
+ * @param {(Input & { id: string })[]} inputs
+ * @param {Sender} sender
+ */
+export function recordBatch(business, inputs, sender) {
   return business.db.transaction(() =>
-    records.map((input) => {
+    inputs.map((input) => {
       try {
-        record(business, valid(recordSchema, input), sender);
+        record(business, input, sender);
         return { id: input.id, refusal: null };
       } catch (error) {
-        if (error instanceof Refusal) return { id: input.id, refusal: error.message };
-        throw error;
+        if (!(error instanceof Refusal)) throw error;
+        return { id: input.id, refusal: error.message, code: error.code, params: error.params };
       }
     }),
   );
 }
 
-/** @param {Business} business @param {string} id @returns {{ photo: StoredPhoto, crewId: string }} */
-export function photoById({ db }, id) {
-  const sql = `SELECT body, crew_id FROM operations JOIN stops ON stops.id = stop_id
-    WHERE operations.id = ? AND body ->> 'type' = 'photo'`;
-  const [row] = db.all(sql, id);
-  if (!row) throw new Refusal('notFound', 'The server does not know this photo.');
-  return { photo: JSON.parse(row.body), crewId: row.crew_id };
+/**
+ * The office's own work on a stop, on the placement in force. Asking for the status that a stop
+ * already has changes nothing.
+ * @param {Business} business
+ * @param {User} admin
+ * @param {{ stopId: string } & ({ type: 'reopen' | 'complete' } | { type: 'removePhoto', photoId: string })} action
+ */
+export function recordForOffice(business, admin, action) {
+  business.db.transaction(() => {
+    const { stop } = stopById(business, action.stopId);
+    if (action.type === 'reopen' && stop.status === 'scheduled') return;
+    if (action.type === 'complete' && stop.status === 'completed') return;
+    if (action.type === 'complete' && stop.date > latestToday(business)) throw refuse('futureStop');
+    const at = business.now();
+    const follows = decidingChange(stop)?.id ?? null;
+    const operation = { ...action, id: randomUUID(), tappedAt: utcTimestamp(at), follows };
+    store(business, { operation, userId: admin.id, at, placement: stop.placement });
+  });
 }
 
 /**

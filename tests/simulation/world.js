@@ -37,7 +37,7 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
   const dir = scratchDir(t);
   cpSync(seedDir ?? (await seedWorld(t)), dir, { recursive: true });
   const clock = createVirtualClock(start);
-  const business = openBusiness(dir, clock.now);
+  const business = openBusiness(dir, clock);
   const app = await buildApp(business);
   app.log.level = 'silent';
   t.after(() => app.close().then(business.db.close));

@@ -9,6 +9,7 @@ import { crewIdFor } from '../../server/data/crews.js';
 import { loadSheet } from '../../server/data/loadSheet.js';
 import { onRoute, stopsOfCrew } from '../../server/data/stops.js';
 import { readSheet } from '../../server/sheet/readSheet.js';
+import { systemClock } from '../../src/utils/rules/clock.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
 
 export const PASSWORD = 'made-up-password';
@@ -84,8 +85,11 @@ export function businessHelpers(business) {
 }
 
 /** `t` is anything with `after(cleanUp)`. */
-export async function seedBusiness(t, { rows = ROWS, now = Date.now } = {}) {
-  const helpers = businessHelpers(openBusiness(scratchDir(t), now));
+export async function seedBusiness(
+  t,
+  { rows = ROWS, now = Date.now, clock = { ...systemClock, now } } = {},
+) {
+  const helpers = businessHelpers(openBusiness(scratchDir(t), clock));
   helpers.load(rows);
   await Promise.all(
     Object.entries(ACCOUNTS).map(([who, account]) =>

@@ -12,6 +12,7 @@ export const userSchema = z.object({
   crewName: z.string().nullable(),
   role: z.enum(ROLES),
   isAdmin: z.boolean(),
+  deletionRequested: z.boolean().optional(),
 });
 
 /** `at` is in UTC. The author's name is null once their data is erased. */
@@ -24,7 +25,22 @@ const work = z.object({
 
 const statusSchema = z.enum(['scheduled', 'completed', 'skipped']);
 
-const stopSchema = z.object({
+/** `reason` is a code, and may be one that a newer server added. */
+const skipSchema = z.object({ reason: z.string(), detail: z.string() }).nullable();
+
+const noteSchema = work.extend({ text: z.string() });
+
+const photoSchema = work.extend({
+  phase: z.enum(PHASES),
+  /** When it was last switched between Before and After. */
+  phaseAt: z.string().nullable(),
+  width: z.number(),
+  height: z.number(),
+  /** How much of it the server has. */
+  received: z.enum(['record', 'preview', 'full', 'erased']),
+});
+
+export const stopSchema = z.object({
   id: z.string(),
   date: z.string(),
   sequence: z.number(),
@@ -39,27 +55,54 @@ const stopSchema = z.object({
   estMinutes: z.number().nullable(),
   instructions: z.string(),
   accessNotes: z.string(),
+  phone: z.string(),
+  /** The position was looked up from the address, so Navigate keeps to the address. */
+  positionFound: z.boolean(),
+  /** Counts the crews and days that the stop has been given to. */
+  placement: z.number(),
+  cancelled: z.boolean(),
+  lastVisit: z
+    .object({
+      date: z.string(),
+      status: statusSchema,
+      skip: skipSchema,
+      notes: z.array(noteSchema),
+      photoId: z.string().nullable(),
+    })
+    .nullable(),
 
   status: statusSchema,
   completedAt: z.string().nullable(),
   completedBy: z.string().nullable(),
+  skip: skipSchema,
   skipReason: z.string().nullable(),
   updatedAt: z.string().nullable(),
   changes: z.array(
     work.extend({
       status: statusSchema,
+      placement: z.number(),
+      skip: skipSchema,
       skipReason: z.string().nullable(),
       tappedAt: z.string(),
       undone: z.boolean(),
     }),
   ),
-  notes: z.array(work.extend({ text: z.string() })),
-  photos: z.array(work.extend({ phase: z.enum(PHASES), width: z.number(), height: z.number() })),
+  notes: z.array(noteSchema),
+  photos: z.array(photoSchema),
+  removedPhotos: z.array(photoSchema),
 });
 
 export const daySchema = z.object({ date: z.string(), stops: z.array(stopSchema) });
 
-export const snapshotSchema = z.object({ user: userSchema, days: z.array(daySchema) });
+/** A long poll's reply: whole days, and single stops of other days. With `user`, it is everything. */
+export const changesSchema = z.object({
+  cursor: z.string(),
+  receivedAt: z.number(),
+  repliedAt: z.number(),
+  user: userSchema.optional(),
+  days: z.array(daySchema),
+  stops: z.array(stopSchema),
+});
 
 /**
  * @typedef {z.infer<typeof userSchema>} User
@@ -68,6 +111,8 @@ export const snapshotSchema = z.object({ user: userSchema, days: z.array(daySche
  * @typedef {Stop['changes'][number]} StatusChange
  * @typedef {Stop['photos'][number]} Photo
  * @typedef {z.infer<typeof daySchema>} Day
- * @typedef {z.infer<typeof snapshotSchema>} Snapshot
- * @typedef {Omit<z.infer<typeof work>, 'id'>} Stamp When an operation counts, and who made it.
+ * @typedef {z.infer<typeof changesSchema>} Changes
+ * @typedef {{ user: User, days: Day[], readAt: string | null }} Snapshot
+ * @typedef {Omit<z.infer<typeof work>, 'id'> & { placement: number }} Stamp
+ *   When an operation counts, who made it, and on which placement.
  */

@@ -1,124 +1,126 @@
-/** How operations change a stop. The server and the phone run the same functions. */
-import { dateOf } from './dates.js';
-import { UNDO_MS } from './limits.js';
+/** A stop's status, and what follows from it. The server and the phone run the same functions. */
+import { SKIP_REASON_NAMES } from './operations.js';
+
+/** @import { Photo, Stamp, StatusChange, Stop, User } from './snapshot.js' */
 
 /**
- * @import { StopOperation } from './operations.js'
- * @import { Stamp, StatusChange, Stop, User } from './snapshot.js'
+ * The change that decides the status. Each placement has its latest change that was not undone. A
+ * completion counts on any placement, a skip only on the one in force, and a reopening ends all
+ * that came before it.
+ * @param {Pick<Stop, 'changes' | 'placement'>} stop
  */
-
-const STATUS_AFTER = /** @type {const} */ ({
-  complete: 'completed',
-  skip: 'skipped',
-  reopen: 'scheduled',
-});
-
-/**
- * The change that decides the status: the latest that was not undone. Of two at the same time, the
- * one applied last.
- * @param {StatusChange[]} changes
- */
-export function decidingChange(changes) {
+export function decidingChange({ changes, placement }) {
+  const skippedPlacements = new Set();
   /** @type {StatusChange | undefined} */
-  let latest;
-  for (const change of changes) {
-    if (!change.undone && (!latest || change.at >= latest.at)) latest = change;
+  let skip;
+  for (const change of changes.filter(({ undone }) => !undone).reverse()) {
+    if (change.status === 'scheduled') return skip ?? change;
+    if (skippedPlacements.has(change.placement)) continue;
+    if (change.status === 'completed') return change;
+    skippedPlacements.add(change.placement);
+    if (change.placement === placement) skip = change;
   }
-  return latest;
+  return skip;
 }
 
-/** The status fields only ever change together. @param {StatusChange[]} changes */
-function statusFields(changes) {
-  const change = decidingChange(changes);
+/**
+ * This user's last change, if someone else's gave the stop another status.
+ * @param {Stop} stop
+ * @param {string} userId
+ */
+export function overruledChange(stop, userId) {
+  const own = stop.changes.filter(({ authorId, undone }) => authorId === userId && !undone).pop();
+  return own && own.status !== stop.status && decidingChange(stop) ? own : undefined;
+}
+
+/**
+ * The status fields only ever change together.
+ * @param {Pick<Stop, 'changes' | 'placement'>} stop
+ */
+function statusFields({ changes, placement }) {
+  const change = decidingChange({ changes, placement });
   const completion = change?.status === 'completed' ? change : undefined;
   return {
     changes,
     status: change?.status ?? 'scheduled',
     completedAt: completion?.at ?? null,
     completedBy: completion?.authorId ?? null,
+    skip: change?.skip ?? null,
     skipReason: change?.skipReason ?? null,
     updatedAt: change?.at ?? null,
   };
 }
 
-export const NO_WORK = { ...statusFields([]), notes: [], photos: [] };
+export const NO_WORK = {
+  ...statusFields({ changes: [], placement: 1 }),
+  notes: [],
+  photos: [],
+  removedPhotos: [],
+};
 
 /**
- * Adds an item once, in the order of time.
+ * Adds an item once, in the order of time. Of two at the same time, the one added last is later.
  * @template {{ id: string, at: string }} Item
  * @param {Item[]} items
  * @param {Item} item
  */
-function withItem(items, item) {
+export function withItem(items, item) {
   if (items.some(({ id }) => id === item.id)) return items;
   const earlier = items.filter(({ at }) => at <= item.at);
   return [...earlier, item, ...items.slice(earlier.length)];
 }
 
 /**
- * Applying an operation a second time changes nothing.
  * @param {Stop} stop
- * @param {StopOperation} operation
+ * @param {{ id: string, tappedAt: string, follows: string | null }} operation
  * @param {Stamp} stamp
+ * @param {Stop['status']} status
+ * @param {{ reason: import('./operations.js').SkipReason, detail: string }} [skip]
  * @returns {Stop}
  */
-export function applyOperation(stop, operation, stamp) {
-  const work = { id: operation.id, ...stamp };
-  switch (operation.type) {
-    case 'note':
-      return { ...stop, notes: withItem(stop.notes, { ...work, text: operation.text }) };
-    case 'photo': {
-      const { phase, width, height } = operation;
-      return { ...stop, photos: withItem(stop.photos, { ...work, phase, width, height }) };
-    }
-    case 'undo': {
-      const changes = stop.changes.map((change) =>
-        change.id === operation.completionId ? { ...change, undone: true } : change,
-      );
-      return { ...stop, ...statusFields(changes) };
-    }
-    default: {
-      // Whatever the clocks say, a change is no older than the one its author was looking at.
-      const followed = stop.changes.find(({ id }) => id === operation.follows);
-      const change = {
-        ...work,
-        at: followed && followed.at > work.at ? followed.at : work.at,
-        status: STATUS_AFTER[operation.type],
-        skipReason: operation.type === 'skip' ? skipReasonOf(operation) : null,
-        tappedAt: operation.tappedAt,
-        undone: false,
-      };
-      return { ...stop, ...statusFields(withItem(stop.changes, change)) };
-    }
-  }
+export function withChange(stop, { id, tappedAt, follows }, stamp, status, skip) {
+  // Whatever the clocks say, a change is no older than the one its author was looking at.
+  const followed = stop.changes.find((change) => change.id === follows);
+  const changes = withItem(stop.changes, {
+    id,
+    ...stamp,
+    at: followed && followed.at > stamp.at ? followed.at : stamp.at,
+    status,
+    skip: skip ?? null,
+    skipReason: skip
+      ? [SKIP_REASON_NAMES[skip.reason], skip.detail].filter(Boolean).join(': ')
+      : null,
+    tappedAt,
+    undone: false,
+  });
+  return { ...stop, ...statusFields({ ...stop, changes }) };
 }
-
-/** @param {{ reason: string, detail: string }} skip */
-const skipReasonOf = ({ reason, detail }) => (detail ? `${reason}: ${detail}` : reason);
-
-export const FUTURE_STOP = 'This stop is on a later day, so it cannot be changed yet.';
 
 /**
- * Why this user may not do this, or null. Dates and Undo's window are judged at the tap.
  * @param {Stop} stop
- * @param {StopOperation} operation
- * @param {User} user
+ * @param {string} changeId
+ * @returns {Stop}
  */
-export function refusalOf(stop, operation, user) {
-  if (stop.date > dateOf(operation.tappedAt)) return FUTURE_STOP;
-  if (operation.type === 'skip' && user.role !== 'lead') return 'Only a crew lead can skip a stop.';
-  if (operation.type === 'note' && user.role !== 'lead') return 'Only a crew lead can add a note.';
-  if (operation.type === 'undo') {
-    const completion = stop.changes.find(({ id }) => id === operation.completionId);
-    if (completion?.status !== 'completed' || completion.authorId !== user.id) {
-      return 'Only your own completion of this stop can be undone.';
-    }
-    if (Date.parse(operation.tappedAt) - Date.parse(completion.tappedAt) > UNDO_MS) {
-      return 'It is too late to undo. Ask the office to reopen the stop.';
-    }
-  }
-  return null;
+export function withUndone(stop, changeId) {
+  const changes = stop.changes.map((one) => (one.id === changeId ? { ...one, undone: true } : one));
+  return { ...stop, ...statusFields({ ...stop, changes }) };
 }
+
+/**
+ * @param {Stop} stop
+ * @param {Photo} photo
+ * @param {Pick<User, 'id' | 'role'>} user
+ * @param {string} today
+ */
+export function photoMendRefusal(stop, photo, user, today) {
+  const isAuthor = photo.authorId === user.id;
+  if (!isAuthor && user.role !== 'lead') return 'notYourPhoto';
+  // A photo whose file never arrived can be given up on any day.
+  return stop.date === today || (isAuthor && photo.received !== 'full') ? null : 'notItsDay';
+}
+
+/** @param {Parameters<typeof photoMendRefusal>} question */
+export const mayMendPhoto = (...question) => photoMendRefusal(...question) === null;
 
 /** @param {Stop[]} stops */
 export function summarize(stops) {
@@ -129,8 +131,12 @@ export function summarize(stops) {
     completed: count('completed'),
     skipped: count('skipped'),
     minutes: stops.reduce((sum, stop) => sum + (stop.estMinutes ?? 0), 0),
+    unestimated: stops.filter(({ estMinutes }) => estMinutes === null).length,
   };
 }
 
-/** @param {Stop} stop @param {Stop['photos'][number]['phase']} phase */
+/**
+ * @param {Stop} stop
+ * @param {Photo['phase']} phase
+ */
 export const photosIn = (stop, phase) => stop.photos.filter((photo) => photo.phase === phase);

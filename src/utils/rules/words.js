@@ -31,7 +31,7 @@ export const changeLine = (change) =>
 
 /** What to say beside the status chip, or null for an untouched stop. @param {Stop} stop */
 export function statusLine(stop) {
-  const change = decidingChange(stop.changes);
+  const change = decidingChange(stop);
   if (!change) return null;
   return change.status === 'scheduled'
     ? changeLine(change)
