@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useRead } from '../api/queries.js';
+import { Loaded, Page } from '../parts/Page.js';
+import { DeletionRequests } from './DeletionRequests.js';
+import { InvitationDialog } from './InvitationDialog.js';
+import { AddPersonDialog } from './PersonDialogs.js';
+import { PersonRow } from './PersonRow.js';
+import './people.css';
+
+/**
+ * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
+ * @import { Person } from '../../server/data/people.js'
+ */
+
+/**
+ * @param {Person} one
+ * @param {Person} other
+ */
+const leadsFirstByName = (one, other) =>
+  Number(other.role === 'lead') - Number(one.role === 'lead') ||
+  one.displayName.localeCompare(other.displayName);
+
+/** @param {PeopleReply} reply */
+function groupsOf({ people, crews }) {
+  const sorted = people.toSorted(leadsFirstByName);
+  /** @param {string | null} id */
+  const on = (id) => sorted.filter(({ active, crewId }) => active && crewId === id);
+  const others = [
+    { id: 'none', name: 'On no crew', members: on(null) },
+    { id: 'left', name: 'Deactivated', members: sorted.filter(({ active }) => !active) },
+  ];
+  return [
+    ...crews.map((crew) => ({ ...crew, members: on(crew.id) })),
+    ...others.filter(({ members }) => members.length > 0),
+  ];
+}
+
+export function PeoplePage() {
+  /** @type {import('@tanstack/react-query').UseQueryResult<PeopleReply>} */
+  const read = useRead('/people');
+  const [adding, setAdding] = useState(/** @type {{ crewId: string | null } | null} */ (null));
+  const [shown, setShown] = useState(/** @type {Invitation & { isNew?: true } | null} */ (null));
+
+  const addButton = (
+    <button className="next" disabled={!read.data} onClick={() => setAdding({ crewId: null })}>
+      Add someone
+    </button>
+  );
+  return (
+    <Page title="People" actions={addButton}>
+      <Loaded read={read}>
+        {(reply) => (
+          <>
+            <DeletionRequests requests={reply.deletionRequests} />
+            {groupsOf(reply).map(({ id, name, members }) => (
+              <section key={id} className="people" aria-labelledby={`people-${id}`}>
+                <h2 id={`people-${id}`}>{name}</h2>
+                {members.length === 0 && (
+                  <p className="actions">
+                    Nobody is on this crew yet.
+                    <button className="plain" onClick={() => setAdding({ crewId: id })}>
+                      {`Add someone to ${name}`}
+                    </button>
+                  </p>
+                )}
+                <ul>
+                  {members.map((person) => (
+                    <PersonRow
+                      key={person.id}
+                      person={person}
+                      crews={reply.crews}
+                      isCaller={person.id === reply.callerId}
+                      onInvited={setShown}
+                    />
+                  ))}
+                </ul>
+              </section>
+            ))}
+            {adding && (
+              <AddPersonDialog
+                crews={reply.crews}
+                crewId={adding.crewId}
+                onClose={() => setAdding(null)}
+                onAdded={(invitation) => {
+                  setAdding(null);
+                  setShown({ ...invitation, isNew: true });
+                }}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+      {shown && (
+        <InvitationDialog invitation={shown} onClose={() => setShown(null)}>
+          {shown.isNew && (
+            <button
+              onClick={() => {
+                setShown(null);
+                setAdding({ crewId: shown.user.crewId });
+              }}
+            >
+              Add another
+            </button>
+          )}
+        </InvitationDialog>
+      )}
+    </Page>
+  );
+}

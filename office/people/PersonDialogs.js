@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { identityForm } from '../../src/utils/rules/logins.js';
+import { ROLES } from '../../src/utils/rules/snapshot.js';
+import { english } from '../../src/utils/words/english.js';
+import { useWrite } from '../api/queries.js';
+import { request } from '../api/request.js';
+import { FormDialog } from '../parts/Dialog.js';
+import { Choice, Field } from '../parts/Field.js';
+import { tell } from '../parts/Message.js';
+import { IdentityFields } from './IdentityFields.js';
+
+const personForm = identityForm.extend({
+  crewId: z.string().transform((id) => id || null),
+  role: z.enum(ROLES),
+  admin: z.boolean(),
+});
+
+/**
+ * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
+ * @typedef {{ crews: PeopleReply['crews'], onClose: () => void }} DialogProps
+ */
+
+/**
+ * @param {DialogProps & {
+ *   title: string,
+ *   action: string,
+ *   defaultValues: z.input<typeof personForm>,
+ *   write: { isPending: boolean, error: unknown, mutate: (fields: object) => void },
+ *   sendsChangesOnly?: boolean,
+ * }} props
+ */
+function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialog }) {
+  const form = useForm({ resolver: zodResolver(personForm), defaultValues });
+  const { isDirty, dirtyFields } = form.formState;
+  const submit = form.handleSubmit((values) => {
+    const fields = Object.entries(values).filter(
+      ([key]) => !sendsChangesOnly || key in dirtyFields,
+    );
+    dialog.write.mutate(Object.fromEntries(fields));
+  });
+
+  return (
+    <FormDialog {...dialog} dirty={isDirty} onSubmit={submit}>
+      <IdentityFields form={form} />
+      <div className="columns">
+        <Field
+          as="select"
+          label="Crew"
+          hint={crews.length === 0 ? 'Crews come from your route sheet.' : undefined}
+          {...form.register('crewId')}
+        >
+          <option value="">No crew</option>
+          {crews.map(({ id, name }) => (
+            <option key={id} value={id}>
+              {name}
+            </option>
+          ))}
+        </Field>
+        <Field
+          as="select"
+          label="Role"
+          hint="A lead can also skip stops and write notes."
+          {...form.register('role')}
+        >
+          {ROLES.map((role) => (
+            <option key={role} value={role}>
+              {english(`role.${role}`)}
+            </option>
+          ))}
+        </Field>
+      </div>
+      <Choice label="Administrator: may use this office page" {...form.register('admin')} />
+    </FormDialog>
+  );
+}
+
+/** @param {DialogProps & { crewId: string | null, onAdded: (invitation: Invitation) => void }} props */
+export function AddPersonDialog({ crewId, onAdded, ...dialog }) {
+  const write = useWrite((/** @type {object} */ fields) => request('PUT', '/people', fields), {
+    onSuccess: onAdded,
+  });
+  return (
+    <PersonDialog
+      {...dialog}
+      title="Add someone"
+      action="Add and invite"
+      defaultValues={{ name: '', email: '', crewId: crewId ?? '', role: 'member', admin: false }}
+      write={write}
+    />
+  );
+}
+
+/**
+ * Sends only what was changed, so that it undoes nothing that another administrator did meanwhile.
+ * @param {DialogProps & { person: import('../../server/data/people.js').Person }} props
+ */
+export function EditPersonDialog({ person, ...dialog }) {
+  const { id, displayName, email, crewId, role, isAdmin } = person;
+  const write = useWrite(
+    (/** @type {object} */ fields) => request('PUT', `/people/${id}`, fields),
+    {
+      onSuccess({ user }) {
+        tell(`Saved ${user.displayName}.`);
+        dialog.onClose();
+      },
+    },
+  );
+  return (
+    <PersonDialog
+      {...dialog}
+      sendsChangesOnly
+      title={`Edit ${displayName}`}
+      action="Save"
+      defaultValues={{ name: displayName, email, crewId: crewId ?? '', role, admin: isAdmin }}
+      write={write}
+    />
+  );
+}

@@ -1,0 +1,158 @@
+import { useState } from 'react';
+import { english } from '../../src/utils/words/english.js';
+import { useWrite } from '../api/queries.js';
+import { request } from '../api/request.js';
+import { dateAndTime } from '../dates.js';
+import { ConfirmButton, ConfirmDialog } from '../parts/ConfirmButton.js';
+import { tell, tellFailure } from '../parts/Message.js';
+import { EditPersonDialog } from './PersonDialogs.js';
+
+/**
+ * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
+ * @import { Person, Phone } from '../../server/data/people.js'
+ * @typedef {{ person: Person, onInvited: (invitation: Invitation) => void }} Inviting
+ */
+
+/** @param {Phone} phone */
+function phoneLine({ seenAt, appVersion }) {
+  if (!seenAt) return 'Signed in, and has not synced yet';
+  return `Synced ${dateAndTime(seenAt)} · ${appVersion ? `version ${appVersion}` : 'version unknown'}`;
+}
+
+/** @param {{ person: Person }} props */
+function Access({ person: { active, hasPassword, linkExpiresAt, phones } }) {
+  if (!active) return <p className="quiet">Cannot sign in</p>;
+  return (
+    <div>
+      {linkExpiresAt && (
+        <p className="chip caution">{`Invited, until ${dateAndTime(linkExpiresAt)}`}</p>
+      )}
+      {!linkExpiresAt && !hasPassword && <p className="chip caution">No password: link expired</p>}
+      {phones.map((phone, n) => (
+        <p key={n} className="quiet">
+          {phoneLine(phone)}
+        </p>
+      ))}
+      {phones.length === 0 && hasPassword && <p className="quiet">No phone signed in</p>}
+    </div>
+  );
+}
+
+/** @param {Person} person */
+const resetQuestion = ({ displayName, hasPassword }) =>
+  hasPassword
+    ? {
+        label: 'Reset password',
+        question: `Reset the password of ${displayName}?`,
+        detail:
+          'Their password stops working now, and you get a link at which they choose a new one. Their phone stays signed in until they do.',
+      }
+    : {
+        label: 'New link',
+        question: `Make a new link for ${displayName}?`,
+        detail: 'The link that they were given before stops working.',
+      };
+
+/** @param {Inviting} props */
+function ResetButton({ person, onInvited }) {
+  const [asking, setAsking] = useState(false);
+  const question = resetQuestion(person);
+
+  async function reset() {
+    const invitation = await request('PUT', `/people/${person.id}/reset`);
+    setAsking(false);
+    onInvited(invitation);
+  }
+
+  return (
+    <>
+      <button className="plain" onClick={() => setAsking(true)}>
+        {question.label}
+      </button>
+      {asking && (
+        <ConfirmDialog
+          {...question}
+          danger={false}
+          onConfirm={reset}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {Inviting & { crews: PeopleReply['crews'] }} props */
+function ActiveActions({ person, crews, onInvited }) {
+  const [editing, setEditing] = useState(false);
+  const { id, displayName } = person;
+
+  async function signOut() {
+    await request('DELETE', `/people/${id}/sessions`);
+    tell(`Every phone of ${displayName} is signed out.`);
+  }
+
+  async function deactivate() {
+    await request('PUT', `/people/${id}`, { active: false });
+    tell(`Deactivated ${displayName}.`);
+  }
+
+  return (
+    <>
+      {person.phones.length > 0 && (
+        <ConfirmButton
+          className="plain"
+          label="Sign out phone"
+          question={`Sign out every phone of ${displayName}?`}
+          detail="The phone can read and send nothing more until they sign in on it again. If a lost phone has their password saved, reset the password too."
+          onConfirm={signOut}
+        />
+      )}
+      <ResetButton person={person} onInvited={onInvited} />
+      <ConfirmButton
+        className="plain"
+        label="Deactivate"
+        question={`Deactivate ${displayName}?`}
+        detail="They can no longer sign in or read a route. Their name stays on their work, and their phone has seven days to send what it still holds. You can reactivate them later."
+        onConfirm={deactivate}
+      />
+      <button onClick={() => setEditing(true)}>Edit</button>
+      {editing && (
+        <EditPersonDialog person={person} crews={crews} onClose={() => setEditing(false)} />
+      )}
+    </>
+  );
+}
+
+/** @param {{ person: Person }} props */
+function ReactivateButton({ person: { id, displayName } }) {
+  const write = useWrite(() => request('PUT', `/people/${id}`, { active: true }), {
+    onSuccess: () => tell(`Reactivated ${displayName}.`),
+    onError: tellFailure,
+  });
+  return (
+    <button disabled={write.isPending} onClick={() => write.mutate()}>
+      Reactivate
+    </button>
+  );
+}
+
+/** @param {Inviting & { crews: PeopleReply['crews'], isCaller: boolean }} props */
+export function PersonRow({ isCaller, ...props }) {
+  const { person } = props;
+  return (
+    <li>
+      <div>
+        <h3>{isCaller ? `${person.displayName} (you)` : person.displayName}</h3>
+        <p className="quiet">{person.email}</p>
+      </div>
+      <p className="actions">
+        {person.crewId && <span className="chip">{english(`role.${person.role}`)}</span>}
+        {person.isAdmin && <span className="chip">Administrator</span>}
+      </p>
+      <Access person={person} />
+      <div className="actions end" role="group" aria-label={person.displayName}>
+        {person.active ? <ActiveActions {...props} /> : <ReactivateButton person={person} />}
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,50 @@
+.people h2 {
+  padding-bottom: 6px;
+  border-bottom: 2px solid var(--text);
+}
+.people ul {
+  padding: 0;
+  list-style: none;
+}
+.people > p,
+.people li {
+  padding: 8px 0;
+  border-bottom: 1px solid var(--rule);
+}
+.people li {
+  display: grid;
+  grid-template-columns: minmax(0, 3fr) minmax(0, 2.5fr) minmax(0, 4fr) 31rem;
+  align-items: center;
+  gap: 6px 16px;
+}
+.people .actions > .plain {
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+.people li > [role='group'] {
+  column-gap: 2px;
+}
+
+@media (width < 72rem) {
+  .people li {
+    grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  }
+  .people li > [role='group'] {
+    grid-column: 1 / -1;
+  }
+}
+
+.invitation {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 20px;
+}
+.invitation .stack {
+  flex: 1 1 16rem;
+}
+.qr {
+  width: min(17rem, 100%);
+  border-radius: 12px;
+}
