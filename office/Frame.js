@@ -1,9 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
 import { watchChanges } from './api/live.js';
-import { queryClient, readAgain, useRead, useWrite } from './api/queries.js';
+import { queryClient, readAgain, useWrite } from './api/queries.js';
 import { isOutage, request } from './api/request.js';
+import { useCrews } from './api/schedule.js';
 import { signedOut, useSession } from './api/session.js';
+import { closeDialog, DialogHost } from './parts/DialogHost.js';
 import { dismissMessage, Message, tellFailure } from './parts/Message.js';
 import { Notice } from './parts/Notice.js';
 import { SignIn } from './SignIn.js';
@@ -13,6 +15,7 @@ const VIEWS = [
   ['/office/not-done', 'Not done'],
   ['/office/search', 'Search'],
   ['/office/sheet', 'Sheet'],
+  ['/office/crews', 'Crews'],
   ['/office/people', 'People'],
   ['/office/export', 'Export'],
 ];
@@ -31,7 +34,7 @@ const outage = () =>
 function SignedIn() {
   const problem = useSyncExternalStore(watchReads, outage);
   // One read on every view, so that each learns of an outage or of the session's end.
-  useRead('/crews');
+  useCrews();
   const signOut = useWrite(() => request('DELETE', '/session').then(signedOut), {
     onError: tellFailure,
   });
@@ -40,6 +43,7 @@ function SignedIn() {
     const stopWatching = watchChanges(readAgain);
     return () => {
       stopWatching();
+      closeDialog();
       dismissMessage();
       queryClient.clear();
     };
@@ -69,6 +73,7 @@ function SignedIn() {
       <div className="dock" id="dock">
         <Message />
       </div>
+      <DialogHost />
       <ScrollRestoration />
     </>
   );

@@ -1,6 +1,6 @@
 /** Dates as the office reads them: in English, and with the year. */
 import moment from 'moment';
-import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { localDate } from '../src/utils/rules/dates.js';
 
 // Checked often, and not timed for midnight, because a sleeping computer's timers stand still.
@@ -39,11 +39,16 @@ export function timeWindow({ windowStart, windowEnd }) {
   return to ? `By ${to}` : '';
 }
 
-export function useToday() {
-  const [today, setToday] = useState(() => localDate(Date.now()));
-  useEffect(() => {
-    const timer = setInterval(() => setToday(localDate(Date.now())), CLOCK_CHECK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return today;
-}
+const useClock = create(() => ({ today: localDate(Date.now()) }));
+setInterval(() => useClock.setState({ today: localDate(Date.now()) }), CLOCK_CHECK_MS);
+
+export const useToday = () => useClock(({ today }) => today);
+
+/** Keeps a date input's year to four digits. */
+export const LAST_DATE = '9999-12-31';
+
+/**
+ * A year that is still being typed reads 0002, 0020, then 0202.
+ * @param {string} text
+ */
+export const isWholeDate = (text) => text >= '1000' && moment(text, 'YYYY-MM-DD', true).isValid();

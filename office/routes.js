@@ -1,4 +1,7 @@
+import { CrewsPage } from './CrewsPage.js';
+import { DayPage } from './day/DayPage.js';
 import { Frame } from './Frame.js';
+import { NotDonePage } from './NotDonePage.js';
 import { Crashed, NotFound } from './Problems.js';
 
 /** @type {import('react-router').RouteObject[]} */
@@ -8,7 +11,9 @@ export const routes = [
     Component: Frame,
     ErrorBoundary: Crashed,
     children: [
-      { index: true, Component: NotFound },
+      { index: true, Component: DayPage },
+      { path: 'not-done', Component: NotDonePage },
+      { path: 'crews', Component: CrewsPage },
       { path: '*', Component: NotFound },
     ],
   },

@@ -53,9 +53,9 @@ export function useRead(path, { enabled = true, keepPrevious = false } = {}) {
  * @template [Input=void]
  * @template [Result=any]
  * @param {(input: Input) => Promise<Result>} send
- * @param {{ onSuccess?: (result: Result, input: Input) => void, onError?: (error: Error) => void }} [handlers]
+ * @param {import('@tanstack/react-query').UseMutationOptions<Result, Error, Input>} [options]
  */
-export function useWrite(send, handlers) {
+export function useWrite(send, options) {
   return useMutation({
     mutationFn: async (/** @type {Input} */ input) => {
       const result = await send(input).catch((error) => {
@@ -65,6 +65,6 @@ export function useWrite(send, handlers) {
       await queryClient.invalidateQueries();
       return result;
     },
-    ...handlers,
+    ...options,
   });
 }

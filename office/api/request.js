@@ -31,12 +31,11 @@ export const hasCode = (error, code) => error instanceof RequestError && error.c
 export const isOutage = (error) =>
   error instanceof RequestError && (error.status === 0 || error.status >= 500);
 
-/** @param {string} method */
-function noAnswer(method) {
-  const message =
-    method === 'PUT' || method === 'DELETE'
-      ? 'The server did not answer, so this may not have been saved. Check, then try again.'
-      : "Can't reach the server. Check the connection.";
+/** @param {boolean} writes */
+function noAnswer(writes) {
+  const message = writes
+    ? 'The server did not answer, so this may not have been saved. Check, then try again.'
+    : "Can't reach the server. Check the connection.";
   return new RequestError({ code: 'offline', message }, 0);
 }
 
@@ -44,13 +43,14 @@ function noAnswer(method) {
  * @param {string} method
  * @param {string} path Under /api/office.
  * @param {Blob | object} [body] A file, or JSON.
- * @param {{ timeoutMs?: number, contentType?: string }} [options]
+ * @param {{ timeoutMs?: number, contentType?: string, writes?: boolean }} [options]
  * @returns {Promise<any>}
  */
 export async function request(method, path, body, options = {}) {
   const isFile = body instanceof Blob;
   const {
-    timeoutMs = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
+    writes = method === 'PUT' || method === 'DELETE',
+    timeoutMs = writes ? WRITE_TIMEOUT_MS : READ_TIMEOUT_MS,
     contentType = isFile ? 'application/octet-stream' : 'application/json',
   } = options;
   const content = body && {
@@ -63,7 +63,7 @@ export async function request(method, path, body, options = {}) {
     ...content,
   })
     .then(async (response) => ({ status: response.status, reply: await response.json() }))
-    .catch(() => Promise.reject(noAnswer(method)));
+    .catch(() => Promise.reject(noAnswer(writes)));
 
   if (!reply.error) {
     if (method === 'GET') sessionWorks();

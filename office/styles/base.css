@@ -162,3 +162,7 @@ thead th {
   border-bottom: 2px solid var(--text);
   font-size: 0.875rem;
 }
+hr {
+  border: 0;
+  border-top: 1px solid var(--rule);
+}

@@ -136,3 +136,7 @@ dialog::backdrop {
   padding: 8px 8px 24px;
   background: var(--ground);
 }
+
+button.icon {
+  padding: 0;
+}

@@ -1,0 +1,38 @@
+/* Holds its room while the server works out the next preview, so the buttons stay put. */
+.consequences {
+  display: grid;
+  align-content: start;
+  gap: 8px;
+  min-height: 9rem;
+}
+.consequences summary {
+  padding: 10px 4px;
+  font-weight: 700;
+  cursor: pointer;
+}
+.consequences summary .quiet {
+  font-weight: 400;
+  white-space: nowrap;
+}
+.consequences details p {
+  padding: 0 0 8px 22px;
+  font-size: 0.875rem;
+}
+
+.suggestions {
+  padding: 4px;
+  border-radius: 12px;
+  list-style: none;
+  background: var(--raised);
+}
+.suggestions button {
+  flex-wrap: wrap;
+  justify-content: flex-start;
+  gap: 0 10px;
+  width: 100%;
+  border-radius: 8px;
+  text-align: left;
+}
+.suggestions .quiet {
+  font-weight: 400;
+}

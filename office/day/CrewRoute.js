@@ -1,0 +1,61 @@
+import { Smartphone } from 'lucide-react';
+import { counted, english } from '../../src/utils/words/english.js';
+import { authorOf, workloadLine } from '../../src/utils/words/stops.js';
+import { photosOnPhones } from '../stops/photos.js';
+import { Tick } from '../stops/Selection.js';
+import { StopEntry } from '../stops/StopEntry.js';
+import { SortableRoute } from './SortableRoute.js';
+import { useDayView } from './useDayView.js';
+
+/** @import { CrewDay, OfficeStop } from '../../src/utils/rules/schedule.js' */
+
+/** @param {{ stops: OfficeStop[] }} props */
+function StillOnPhones({ stops }) {
+  const photos = photosOnPhones(stops);
+  const authors = new Map(photos.map((photo) => [photo.authorId, authorOf(english, photo)]));
+  return [...authors].map(([id, name]) => {
+    const count = photos.filter(({ authorId }) => authorId === id).length;
+    return (
+      <p key={id} className="fact">
+        <Smartphone /> {`${counted(count, 'photo')} still on ${name}'s phone`}
+      </p>
+    );
+  });
+}
+
+/** @param {{ crew: CrewDay }} props */
+export function CrewRoute({ crew }) {
+  const { date, show, filter } = useDayView();
+  const stops = crew.stops.filter(filter.keeps);
+  const removed = show === 'to-do' ? [] : crew.removedStops.filter(filter.keeps);
+  if (stops.length + removed.length === 0) return null;
+  return (
+    <section aria-label={crew.name}>
+      <div className="route-title">
+        <Tick stops={stops} label={`Tick all of ${crew.name}`} />
+        <h2>{crew.name}</h2>
+        <p className="grow">{workloadLine(english, crew.stops)}</p>
+        <StillOnPhones stops={[...crew.stops, ...crew.removedStops]} />
+      </div>
+      {show ? (
+        <ol className="route">
+          {stops.map((stop) => (
+            <StopEntry key={stop.id} stop={stop} station={stop.sequence} />
+          ))}
+        </ol>
+      ) : (
+        <SortableRoute crew={crew} date={date} />
+      )}
+      {removed.length > 0 && (
+        <>
+          <p className="notice caution">Work on stops that were removed from this route</p>
+          <ul className="route">
+            {removed.map((stop) => (
+              <StopEntry key={stop.id} stop={stop} />
+            ))}
+          </ul>
+        </>
+      )}
+    </section>
+  );
+}

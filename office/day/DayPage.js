@@ -1,0 +1,145 @@
+import { CloudRain, Download, Plus, X } from 'lucide-react';
+import { Link } from 'react-router';
+import { counted } from '../../src/utils/words/english.js';
+import { AddStopDialog } from '../actions/AddStopDialog.js';
+import { DownloadDialog } from '../actions/DownloadDialog.js';
+import { PushWeekDialog } from '../actions/PushWeekDialog.js';
+import { useRead } from '../api/queries.js';
+import { useCrews } from '../api/schedule.js';
+import { fullDate } from '../dates.js';
+import { showDialog } from '../parts/DialogHost.js';
+import { Notice } from '../parts/Notice.js';
+import { Loaded, Page } from '../parts/Page.js';
+import { Selection, Tick } from '../stops/Selection.js';
+import { CrewRoute } from './CrewRoute.js';
+import { CrewStrip } from './CrewStrip.js';
+import { DayPicker } from './DayPicker.js';
+import { FirstSteps } from './FirstSteps.js';
+import { FILTERS, useDayView } from './useDayView.js';
+import { useSteadyRow } from './useSteadyRow.js';
+import './day.css';
+
+/**
+ * @import { CrewDay } from '../../src/utils/rules/schedule.js'
+ * @typedef {{ crews: CrewDay[], deletionRequests: { state: string }[] }} Day
+ */
+
+/** @param {{ crewId: string }} props */
+function DayActions({ crewId }) {
+  const { date, today } = useDayView();
+  const firstOpen = date < today ? today : date;
+  return (
+    <div className="actions end grow">
+      <button className="plain" onClick={() => showDialog(<DownloadDialog date={date} />)}>
+        <Download /> Download
+      </button>
+      <button onClick={() => showDialog(<PushWeekDialog date={firstOpen} crewId={crewId} />)}>
+        <CloudRain /> Push the week
+      </button>
+      <button
+        className="next"
+        onClick={() => showDialog(<AddStopDialog date={firstOpen} crewId={crewId} />)}
+      >
+        <Plus /> Add a stop
+      </button>
+    </div>
+  );
+}
+
+/** @param {{ crews: CrewDay[] }} props */
+function Board({ crews }) {
+  const { crew: crewId, filter, linkTo } = useDayView();
+  const shown = crews.filter(({ id }) => !crewId || id === crewId);
+  const stops = shown.flatMap((crew) => crew.stops).filter(filter.keeps);
+  const isWholeDay = !crewId && !filter.key;
+  const tickAll = isWholeDay ? 'Tick the whole day' : 'Tick all shown';
+  return (
+    <Selection stops={stops}>
+      <CrewStrip crews={crews} />
+      <div className="board-tools actions">
+        <Tick stops={stops} label={tickAll}>
+          {tickAll}
+        </Tick>
+        {crewId && (
+          <Link className="button plain" to={linkTo({ crew: '' })} preventScrollReset>
+            <X /> Show every crew
+          </Link>
+        )}
+        <nav className="filters" aria-label="Stops to show">
+          {FILTERS.map(({ key, name }) => (
+            <Link
+              key={key}
+              to={linkTo({ show: key })}
+              aria-current={key === filter.key}
+              preventScrollReset
+            >
+              {name}
+            </Link>
+          ))}
+        </nav>
+      </div>
+      {shown.map((crew) => (
+        <CrewRoute key={crew.id} crew={crew} />
+      ))}
+      {stops.length === 0 && !isWholeDay && <p className="empty">No stops in this view.</p>}
+    </Selection>
+  );
+}
+
+/** @param {{ requests: Day['deletionRequests'] }} props */
+function OpenDeletionRequests({ requests }) {
+  const open = requests.filter(({ state }) => state === 'open').length;
+  if (open === 0) return null;
+  return (
+    <Notice tone="caution">
+      <p>
+        {`${counted(open, 'data deletion request')} to answer, under `}
+        <Link to="/office/people">People</Link>.
+      </p>
+    </Notice>
+  );
+}
+
+export function DayPage() {
+  const { date, crew } = useDayView();
+  /** @type {import('@tanstack/react-query').UseQueryResult<Day>} */
+  const day = useRead(`/day?date=${date}`);
+  const { crews: allCrews = [], hasStops } = useCrews().data ?? {};
+  const likelyCrew = allCrews.find(({ id }) => id === crew || allCrews.length === 1);
+  useSteadyRow();
+
+  if (hasStops === false && allCrews.length === 0) {
+    return (
+      <Page title="Two steps to your first route" narrow>
+        <FirstSteps />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={fullDate(date)}
+      actions={
+        <>
+          <DayPicker />
+          <DayActions crewId={likelyCrew?.id ?? ''} />
+        </>
+      }
+    >
+      <FirstSteps />
+      <Loaded read={day}>
+        {({ crews, deletionRequests }) => (
+          <>
+            <OpenDeletionRequests requests={deletionRequests} />
+            {crews.length > 0 ? (
+              <Board key={date} crews={crews} />
+            ) : (
+              <p className="empty">
+                No stops on this day. Add one, or <Link to="/office/sheet">load a sheet</Link>.
+              </p>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
