@@ -1,26 +1,44 @@
 /** Who is asking. Crew and role always come from the account as it is now, never from the request. */
-import { userById } from '../data/accounts.js';
-import { holderOf } from '../data/tokens.js';
-import { Refusal } from '../Refusal.js';
+import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
+import { accountsWhere } from '../data/accounts.js';
+import { issueToken, LIFETIME_S, noteSeen, revokeToken, sessionHolding } from '../data/tokens.js';
+import { Refusal, refuse } from '../Refusal.js';
 
 /**
- * @import { FastifyRequest } from 'fastify'
+ * @import { FastifyReply, FastifyRequest } from 'fastify'
  * @import { User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../data/business.js'
- * @import { TokenKind } from '../data/tokens.js'
+ * @import { Session, TokenKind } from '../data/tokens.js'
+ * @typedef {{ user: User, session: Session }} Caller
  */
 
-export const OFFICE_COOKIE = 'office';
+const SEEN_EVERY_MS = 60_000;
+const APP_VERSION = /^[\w.+-]{1,32}$/;
 
-/** @type {WeakMap<FastifyRequest, User>} */
+// The office page holds a cookie, because images and event streams cannot carry a header.
+const OFFICE_COOKIE = 'office';
+const COOKIE = /** @type {const} */ ({ path: '/api/office', httpOnly: true, sameSite: 'strict' });
+
+/** @type {WeakMap<FastifyRequest, Caller>} */
 const callers = new WeakMap();
 
-/** @param {Business} business @param {TokenKind} kind @param {string} token */
-export function userHolding(business, kind, token) {
-  const userId = holderOf(business, kind, token);
-  const user = userId && userById(business, userId);
-  if (!user) throw new Refusal('unauthorized', 'Your session has ended. Sign in again.');
-  return user;
+/**
+ * @param {Business} business
+ * @param {TokenKind} kind
+ * @param {string} token
+ * @param {boolean} [handIn] Admits an account that ended within the week, with no crew or rights.
+ * @returns {Caller}
+ */
+export function callerHolding(business, kind, token, handIn = false) {
+  const session = sessionHolding(business, kind, token);
+  if (!session) throw refuse('sessionEnded');
+  const [account] = accountsWhere(business, 'users.id = ?', session.userId);
+  const endedAt = account.deactivatedAt ?? account.erasedAt;
+  if (endedAt === null) return { user: account.user, session };
+  if (handIn && business.now() < endedAt + HAND_IN_MS) {
+    return { user: { ...account.user, crewId: null, crewName: null, isAdmin: false }, session };
+  }
+  throw refuse(account.erasedAt === null ? 'accountDeactivated' : 'accountErased');
 }
 
 /** @param {User} user */
@@ -30,32 +48,76 @@ export function requireAdmin(user) {
 }
 
 /**
+ * @param {Business} business
+ * @param {FastifyRequest} request
+ * @param {Session} session
+ */
+function notePhone(business, request, { id, seenAt }) {
+  if (seenAt !== null && Math.abs(business.now() - seenAt) < SEEN_EVERY_MS) return;
+  const version = request.headers['x-app-version'];
+  try {
+    noteSeen(business, id, APP_VERSION.exec(`${version ?? ''}`)?.[0] ?? null);
+  } catch (error) {
+    // A full disk must not keep a crew from reading its route.
+    request.log.warn(error);
+  }
+}
+
+/**
  * A hook that turns strangers away before their request's body is read.
  * @param {Business} business
- * @param {{ acceptRefresh?: boolean, office?: boolean }} [options]
+ * @param {object} [options]
+ * @param {boolean} [options.office] For administrators, who may use the office's cookie.
+ * @param {boolean} [options.handIn] For routes that only take work in. They accept a refresh token.
  */
-export function signedIn(business, { acceptRefresh = false, office = false } = {}) {
-  /** @param {FastifyRequest} request */
-  function identify(request) {
-    const [scheme, token = ''] = request.headers.authorization?.split(' ') ?? [];
-    if (office && !scheme)
-      return userHolding(business, 'office', request.cookies[OFFICE_COOKIE] ?? '');
-    return userHolding(
-      business,
-      acceptRefresh && scheme === 'Refresh' ? 'refresh' : 'access',
-      token,
-    );
-  }
+export function signedIn(business, { office = false, handIn = false } = {}) {
   /** @param {FastifyRequest} request */
   return async (request) => {
-    const user = identify(request);
-    callers.set(request, office ? requireAdmin(user) : user);
+    const [scheme, token = ''] = request.headers.authorization?.split(' ') ?? [];
+    const kind = handIn && scheme === 'Refresh' ? 'refresh' : 'access';
+    const caller =
+      office && !scheme
+        ? callerHolding(business, 'office', request.cookies[OFFICE_COOKIE] ?? '')
+        : callerHolding(business, kind, token, handIn);
+    if (office) requireAdmin(caller.user);
+    else notePhone(business, request, caller.session);
+    callers.set(request, caller);
   };
 }
 
 /** @param {FastifyRequest} request */
-export function callerOf(request) {
-  const user = callers.get(request);
-  if (!user) throw new Error(`${request.routeOptions.url} lacks the signedIn hook.`);
-  return user;
+function identified(request) {
+  const caller = callers.get(request);
+  if (!caller) throw new Error(`${request.routeOptions.url} lacks the signedIn hook.`);
+  return caller;
+}
+
+/** @param {FastifyRequest} request */
+export const callerOf = (request) => identified(request).user;
+
+/**
+ * The hash of the phone's refresh token, or of the office's cookie.
+ * @param {FastifyRequest} request
+ */
+export const sessionOf = (request) => identified(request).session.id;
+
+/**
+ * Signs a browser in to the office page, and gives the reply.
+ * @param {Business} business
+ * @param {FastifyReply} reply
+ * @param {User} user
+ */
+export function startOfficeSession(business, reply, user) {
+  const token = issueToken(business, 'office', requireAdmin(user).id);
+  reply.setCookie(OFFICE_COOKIE, token, { ...COOKIE, secure: 'auto', maxAge: LIFETIME_S.office });
+  return { user };
+}
+
+/**
+ * @param {Business} business
+ * @param {FastifyReply} reply
+ */
+export function endOfficeSession(business, reply) {
+  revokeToken(business, reply.request.cookies[OFFICE_COOKIE] ?? '');
+  reply.clearCookie(OFFICE_COOKIE, COOKIE);
 }

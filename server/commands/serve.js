@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
-import { listUsers } from '../data/accounts.js';
-import { openDataFolder } from './dataFolder.js';
+import { issueSetupLink } from '../data/invitations.js';
+import { LINK_DAYS } from '../data/links.js';
+import { lockDataFolder, openDataFolder } from './dataFolder.js';
+import { publicOrigin } from './publicUrl.js';
 
 const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
 
@@ -27,6 +29,7 @@ export async function listen(business, { host, port, ...options }) {
     });
   }
   console.log(`App:    ${origin}/\nOffice: ${origin}/office`);
+  return origin;
 }
 
 /** @param {{ data: string, host: string, port: number, cert?: string, key?: string }} options */
@@ -38,9 +41,17 @@ export async function serve({ data, host, port, cert, key }) {
       `Plain HTTP is for loopback only. To listen on ${host}, pass --cert and --key.`,
     );
   }
+  const address = publicOrigin(process.env.PUBLIC_URL);
+  if (!lockDataFolder(data)) {
+    throw new Error(`Another server, or a restore, is using ${data}. Stop that one first.`);
+  }
   const business = openDataFolder(data, { create: true });
-  await listen(business, { host, port, tls });
-  if (listUsers(business).length === 0) {
-    console.log('There is no account yet. Add one with "lawn-care-crew user add".');
+  const origin = await listen(business, { host, port, tls });
+  const setup = issueSetupLink(business);
+  if (setup) {
+    console.log(`
+There is no administrator yet. This link makes the first one. It works once, for ${LINK_DAYS} days,
+and until then each start prints a new one.
+Setup:  ${address ?? origin}${setup.path}`);
   }
 }

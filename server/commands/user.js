@@ -1,9 +1,20 @@
 import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
-import { addUser, changeUser, eraseUser, listUsers, userByEmail } from '../data/accounts.js';
+import { renderANSI } from 'uqr';
+import { addUser, changeUser, eraseUser, userByEmail } from '../data/accounts.js';
+import { listCrews, nameKey } from '../data/crews.js';
+import { inviteUser, resetPassword } from '../data/invitations.js';
+import { LINK_DAYS } from '../data/links.js';
+import { listPeople } from '../data/people.js';
+import { revokeAllTokens } from '../data/tokens.js';
 import { withDataFolder } from './dataFolder.js';
+import { publicOrigin } from './publicUrl.js';
 
-/** @typedef {{ data: string, role?: 'member' | 'lead', admin?: boolean }} Options */
+/**
+ * @import { Business } from '../data/business.js'
+ * @typedef {{ data: string }} Options
+ * @typedef {Options & { role?: 'member' | 'lead', admin?: boolean, newCrew?: boolean }} AccountOptions
+ */
 
 /** Never from an argument, which other users and the shell's history could see. */
 async function readPassword() {
@@ -17,34 +28,147 @@ export function describeUser({ email, displayName, crewName, role, isAdmin }) {
   return `${email.padEnd(20)} ${displayName}, ${crew}${isAdmin ? ', administrator' : ''}`;
 }
 
-/** @param {string} email @param {Options & { name: string, crew?: string }} options */
-export async function add(email, { data, ...account }) {
-  const password = await readPassword();
+/** @param {import('../data/people.js').Person} person */
+function describePerson(person) {
+  const [phone] = person.phones;
+  const facts = [
+    describeUser(person),
+    !person.active && 'deactivated',
+    !person.hasPassword && (person.linkExpiresAt ? 'invited' : 'no password'),
+    phone?.seenAt && `last synced ${phone.seenAt.replace(/T(\d+:\d+).*/, ' $1')} UTC`,
+    phone?.appVersion && `app ${phone.appVersion}`,
+  ];
+  return facts.filter(Boolean).join(', ');
+}
+
+/**
+ * Once there is a schedule, a crew that it lacks is most likely a typo. Before then, accounts may
+ * be added ahead of the first sheet.
+ * @template Result
+ * @param {Business} business
+ * @param {{ crew?: string | null, newCrew?: boolean }} choice
+ * @param {() => Result | Promise<Result>} save
+ */
+async function mindingTypos(business, { crew, newCrew }, save) {
+  const names = listCrews(business).map(({ name }) => name);
+  if (!crew || names.some((name) => nameKey(name) === nameKey(crew))) return save();
+  if (!newCrew && business.db.all('SELECT 1 FROM stops LIMIT 1').length > 0) {
+    throw new Error(
+      `There is no crew called ${crew}. The crews are: ${names.join(', ')}. To start it, add --new-crew.`,
+    );
+  }
+  const result = await save();
+  const others = names.length > 0 ? ` The others are: ${names.join(', ')}.` : '';
+  console.error(`Started a new crew, ${crew}.${others}`);
+  return result;
+}
+
+/**
+ * @param {import('../data/links.js').Link} link
+ * @param {string | undefined} origin
+ */
+function printLink({ path }, origin) {
+  console.log(`They choose their password at this link. It works once, for ${LINK_DAYS} days.`);
+  console.log(`${origin ?? ''}${path}`);
+  if (!origin) console.error("Put your server's address in front of it, or pass --url next time.");
+  else if (process.stdout.isTTY) console.log(renderANSI(origin + path, { border: 2 }));
+}
+
+/**
+ * @param {string} email
+ * @param {AccountOptions & { name: string, crew?: string, invite?: boolean, url?: string }} options
+ */
+export async function add(email, { data, invite, url, ...options }) {
+  const origin = invite ? publicOrigin(url) : undefined;
+  const password = invite ? null : await readPassword();
+  const account = { ...options, email };
   await withDataFolder(data, { create: true }, async (business) => {
-    console.log(`Added ${describeUser(await addUser(business, { ...account, email, password }))}`);
+    const { user, link } = await mindingTypos(business, options, async () =>
+      password === null
+        ? inviteUser(business, account)
+        : { user: await addUser(business, { ...account, password }), link: null },
+    );
+    console.log(`Added ${describeUser(user)}`);
+    if (link) printLink(link, origin);
   });
 }
 
 /** @param {Options} options */
 export const list = ({ data }) =>
   withDataFolder(data, { create: false }, (business) => {
-    console.log(listUsers(business).map(describeUser).join('\n') || 'There is no account yet.');
+    console.log(listPeople(business).map(describePerson).join('\n') || 'There is no account yet.');
   });
 
-/** @param {string} email @param {Options & { name?: string, crew?: string | false, password?: boolean }} options */
-export async function change(email, { data, ...changes }) {
-  if (Object.keys(changes).length === 0) throw new Error('Say what to change; see --help.');
-  const password = changes.password ? await readPassword() : undefined;
-  const crew = changes.crew === false ? null : changes.crew;
+/**
+ * @param {string} email
+ * @param {AccountOptions & { name?: string, login?: string, crew?: string | false, password?: boolean }} options
+ */
+export async function change(email, { data, newCrew, ...options }) {
+  if (Object.keys(options).length === 0) throw new Error('Say what to change; see --help.');
+  const password = options.password ? await readPassword() : undefined;
+  const crew = options.crew === false ? null : options.crew;
   await withDataFolder(data, { create: false }, async (business) => {
-    const user = await changeUser(business, email, { ...changes, crew, password });
+    const user = await mindingTypos(business, { crew, newCrew }, () =>
+      changeUser(business, email, { ...options, email: options.login, crew, password }),
+    );
     console.log(`Changed ${describeUser(user)}`);
   });
 }
 
-/** @param {string} email @param {Options} options */
-export const remove = (email, { data }) =>
+/**
+ * @param {string} email
+ * @param {Options & { url?: string }} options
+ */
+export const reset = (email, { data, url }) =>
   withDataFolder(data, { create: false }, (business) => {
-    eraseUser(business, userByEmail(business, email).id);
+    const origin = publicOrigin(url);
+    const { user, link } = resetPassword(business, userByEmail(business, email).id);
+    console.log(`Reset the password of ${user.displayName}.`);
+    printLink(link, origin);
+  });
+
+/**
+ * @param {string} email
+ * @param {Options} options
+ */
+export const signOut = (email, { data }) =>
+  withDataFolder(data, { create: false }, (business) => {
+    const { id, displayName } = userByEmail(business, email);
+    revokeAllTokens(business, id);
+    console.log(`Signed ${displayName} out everywhere. Their password still works.`);
+  });
+
+/**
+ * @param {string} email
+ * @param {Options} options
+ */
+export const deactivate = (email, { data }) =>
+  withDataFolder(data, { create: false }, async (business) => {
+    const { displayName } = await changeUser(business, email, { active: false });
+    console.log(`Deactivated ${displayName}. Their name stays on their work.`);
+  });
+
+/**
+ * @param {string} email
+ * @param {Options} options
+ */
+export const reactivate = (email, { data }) =>
+  withDataFolder(data, { create: false }, async (business) => {
+    console.log(`Reactivated ${describeUser(await changeUser(business, email, { active: true }))}`);
+  });
+
+/**
+ * @param {string} email
+ * @param {Options} options
+ */
+export const remove = (email, { data }) =>
+  withDataFolder(data, { create: false }, async (business) => {
+    const purged = await eraseUser(business, userByEmail(business, email).id);
     console.log(`Erased ${email}. Their work stays, unattributed.`);
+    if (!purged) {
+      console.error(
+        "Another program is reading the database, so the name is still in the database's files. " +
+          'The server clears it once that read ends, or at its next start.',
+      );
+    }
   });

@@ -18,10 +18,12 @@ const DEAD_LINKS = ['linkInvalid', 'linkUsed', 'linkExpired'];
 
 /** @param {{ title: string, above?: string | null }} props */
 function Title({ title, above }) {
-  const { preferences } = useServices();
+  const { preferences, toasts } = useServices();
+  /** @param {'en' | 'es'} language */
+  const choose = (language) => preferences.choose({ language }).catch(toasts.showError);
   return (
     <PageTitle above={above} title={title}>
-      <LanguageSwitch tone="header" onChange={preferences.setLanguage} />
+      <LanguageSwitch tone="header" onChange={choose} />
     </PageTitle>
   );
 }

@@ -1,4 +1,4 @@
-/** Format 2's people: ended accounts, and what is known of each phone. */
+/** Format 2's people: ended accounts, one-time links, and what is known of each phone. */
 
 /** @param {import('../database.js').Database} db */
 export function migrate(db) {
@@ -10,6 +10,17 @@ export function migrate(db) {
     ALTER TABLE tokens ADD COLUMN seen_at INTEGER;
     ALTER TABLE tokens ADD COLUMN app_version TEXT;
     ALTER TABLE tokens ADD COLUMN push_token TEXT;
+    CREATE INDEX tokens_by_user ON tokens (user_id);
+
+    -- A spent or ended link keeps its row, so that whoever opens it is told which it is.
+    CREATE TABLE links (
+      hash TEXT PRIMARY KEY,
+      kind TEXT NOT NULL,
+      user_id TEXT REFERENCES users,
+      expires_at INTEGER NOT NULL,
+      used_at INTEGER
+    ) STRICT;
+    CREATE INDEX links_by_user ON links (user_id);
 
     CREATE TABLE identities (
       issuer TEXT NOT NULL,
