@@ -1,23 +1,29 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { TabBar } from './src/components/TabBar.js';
+import { screenChanged } from './src/components/Tap.js';
 import { ThemeProvider } from './src/components/theme.js';
 import { AccountScreen } from './src/screens/AccountScreen.js';
 import { CameraScreen } from './src/screens/CameraScreen.js';
+import { CrashScreen } from './src/screens/CrashScreen.js';
 import { DayScreen } from './src/screens/DayScreen.js';
 import { NoteScreen } from './src/screens/NoteScreen.js';
 import { OpeningScreen } from './src/screens/OpeningScreen.js';
+import { PhotoScreen } from './src/screens/PhotoScreen.js';
 import { SignInScreen } from './src/screens/SignInScreen.js';
 import { SkipScreen } from './src/screens/SkipScreen.js';
 import { StopDetailScreen } from './src/screens/StopDetailScreen.js';
 import { SyncQueueScreen } from './src/screens/SyncQueueScreen.js';
 import { TodayScreen } from './src/screens/TodayScreen.js';
 import { WeekScreen } from './src/screens/WeekScreen.js';
+import { problemOf } from './src/utils/rules/failure.js';
 import { CrewContext, ServicesContext, useServices } from './src/utils/state/hooks.js';
 
 /** @import { Routes } from './src/utils/state/routes.js' */
@@ -29,6 +35,8 @@ const Stack = /** @type {typeof createNativeStackNavigator<Routes>} */ (
 
 // Screens draw their own titles, which wrap and scroll when text is large.
 const SCREEN_OPTIONS = { headerShown: false };
+// These can refuse to be left, and iOS is reported to freeze on a sheet that a swipe back raises.
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
 function Tabs() {
   return (
@@ -40,41 +48,54 @@ function Tabs() {
   );
 }
 
-function CurrentScreen() {
-  const { session } = useServices();
-  const state = useStore(session.store);
-
-  if (state.phase === 'signedOut') return <SignInScreen expired={state.expired} />;
-  if (state.phase !== 'signedIn') {
-    const problem = state.phase === 'unopenable' ? state.reason : undefined;
-    return <OpeningScreen problem={problem} onRetry={session.open} />;
-  }
+/** @param {{ crew: import('./src/utils/sync/crewSync.js').CrewSync }} props */
+function CrewScreens({ crew }) {
   return (
-    <CrewContext value={state.crew}>
-      <NavigationContainer documentTitle={{ enabled: false }}>
+    <CrewContext value={crew}>
+      <NavigationContainer documentTitle={{ enabled: false }} onStateChange={screenChanged}>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="StopDetail" component={StopDetailScreen} />
-          <Stack.Screen name="Camera" component={CameraScreen} />
-          <Stack.Screen name="Note" component={NoteScreen} />
-          <Stack.Screen name="Skip" component={SkipScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+          <Stack.Group screenOptions={NO_SWIPE_BACK}>
+            <Stack.Screen name="Camera" component={CameraScreen} />
+            <Stack.Screen name="Note" component={NoteScreen} />
+            <Stack.Screen name="Skip" component={SkipScreen} />
+          </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
     </CrewContext>
   );
 }
 
+function CurrentScreen() {
+  const { session } = useServices();
+  const state = useStore(session.store);
+  useEffect(screenChanged, [state.phase]);
+
+  if (state.phase === 'opening') return <OpeningScreen onRetry={session.open} />;
+  if (state.phase === 'unopenable')
+    return <OpeningScreen problem={state.problem} onRetry={session.open} />;
+  if (state.phase === 'signedOut')
+    return <SignInScreen ending={state.problem} waiting={state.waiting} />;
+  return <CrewScreens crew={state.crew} />;
+}
+
 /** @param {{ services: import('./src/utils/state/services.js').Services }} props */
 export default function App({ services }) {
+  /** @param {unknown} error */
+  const noteCrash = (error) => services.session.log.note('crash', problemOf(error));
   return (
     <ServicesContext value={services}>
       <ThemeProvider textScale={services.device.textScale}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar barStyle="light-content" />
-            <CurrentScreen />
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={noteCrash}>
+              <CurrentScreen />
+            </ErrorBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </ThemeProvider>

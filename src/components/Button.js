@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { MAIN_ACTION_SIZE, PRESSED, ROUND, TOUCH_SIZE, useLargeText, useTheme } from './theme.js';
+import { MAIN_ACTION_SIZE, ROUND, TOUCH_SIZE, useLargeText, useTheme } from './theme.js';
 
 /**
  * @param {object} props
@@ -19,16 +20,14 @@ export function Button({ label, onPress, tone = 'plain', icon, main, disabled, s
   const isFilled = disabled || tone === 'next' || tone === 'strong';
   const largeText = useLargeText();
   return (
-    <Pressable
-      role="button"
+    <Tap
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
         { backgroundColor: ground, borderColor: isFilled ? ground : text },
         { minHeight: main ? MAIN_ACTION_SIZE : TOUCH_SIZE },
-        pressed && PRESSED,
         style,
       ]}
     >
@@ -36,7 +35,7 @@ export function Button({ label, onPress, tone = 'plain', icon, main, disabled, s
       <Text kind="strong" tone={shown} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -2,7 +2,10 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLargeText } from './theme.js';
 
-/** Buttons side by side, or stacked when text is large. @param {{ children: import('react').ReactNode }} props */
+/**
+ * Buttons side by side, or stacked when text is large.
+ * @param {{ children: import('react').ReactNode }} props
+ */
 export function ButtonRow({ children }) {
   const stacked = useLargeText();
   return (

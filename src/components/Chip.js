@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_WORDS } from '../utils/rules/words.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { ROUND, useTheme } from './theme.js';
@@ -7,7 +7,7 @@ import { ROUND, useTheme } from './theme.js';
 /** @typedef {{ label: string, icon: import('./Icon.js').IconName, tone: import('./theme.js').Tone }} ChipProps */
 
 /** @param {ChipProps} props */
-function Chip({ label, icon, tone }) {
+export function Chip({ label, icon, tone }) {
   const { text, ground } = useTheme().tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: ground, borderColor: text }]}>
@@ -26,21 +26,27 @@ const STATUS_LOOKS = /** @type {const} */ ({
 });
 
 /** @param {{ status: import('../utils/rules/snapshot.js').Status }} props */
-export const StatusChip = ({ status }) => (
-  <Chip label={STATUS_WORDS[status]} {...STATUS_LOOKS[status]} />
-);
+export function StatusChip({ status }) {
+  const { t } = useTranslation();
+  return <Chip label={t(`status.${status}`)} {...STATUS_LOOKS[status]} />;
+}
 
 const UPLOAD_LOOKS = /** @type {const} */ ({
-  queued: { label: 'Queued', icon: 'clock', tone: 'caution' },
-  uploading: { label: 'Uploading', icon: 'upload', tone: 'raised' },
-  uploaded: { label: 'Uploaded', icon: 'check', tone: 'done' },
-  failed: { label: 'Failed', icon: 'warning', tone: 'danger' },
+  queued: { icon: 'clock', tone: 'caution' },
+  uploading: { icon: 'upload', tone: 'raised' },
+  uploaded: { icon: 'check', tone: 'done' },
+  failed: { icon: 'warning', tone: 'danger' },
+  /** Still on a crewmate's phone. */
+  elsewhere: { icon: 'clock', tone: 'raised' },
 });
 
 /** @typedef {keyof typeof UPLOAD_LOOKS} UploadState */
 
 /** @param {{ state: UploadState }} props */
-export const UploadChip = ({ state }) => <Chip {...UPLOAD_LOOKS[state]} />;
+export function UploadChip({ state }) {
+  const { t } = useTranslation();
+  return <Chip label={t(`upload.${state}`)} {...UPLOAD_LOOKS[state]} />;
+}
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,11 +1,14 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button.js';
+import { screenChanged, Tap } from './Tap.js';
 import { Text } from './Text.js';
 import { GUTTER, ROUND, useTheme } from './theme.js';
 
 /**
- * Cancel lies lowest, where the second tap of a double tap would land.
+ * A question at the bottom edge. Cancel lies lowest, nearest the thumb.
  * @param {object} props
  * @param {string} props.question
  * @param {string} [props.detail]
@@ -15,8 +18,14 @@ import { GUTTER, ROUND, useTheme } from './theme.js';
  * @param {() => void} props.onClose Called on either answer.
  */
 export function ConfirmSheet({ question, detail, confirmLabel, destructive, onConfirm, onClose }) {
+  const { t } = useTranslation();
   const { ground } = useTheme().tones.plain;
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    screenChanged();
+    return screenChanged;
+  }, []);
+
   function confirm() {
     onClose();
     onConfirm();
@@ -30,14 +39,22 @@ export function ConfirmSheet({ question, detail, confirmLabel, destructive, onCo
       onRequestClose={onClose}
     >
       <View style={styles.backdrop}>
-        <Pressable
+        <Tap
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
           style={[styles.outside, { minHeight: insets.top + GUTTER }]}
         />
         <View
-          style={[styles.sheet, { backgroundColor: ground, paddingBottom: insets.bottom + 10 }]}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: ground,
+              paddingBottom: insets.bottom + 10,
+              paddingLeft: insets.left + GUTTER,
+              paddingRight: insets.right + GUTTER,
+            },
+          ]}
         >
           <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
             <Text kind="heading" role="heading">
@@ -51,7 +68,7 @@ export function ConfirmSheet({ question, detail, confirmLabel, destructive, onCo
             tone={destructive ? 'danger' : 'next'}
             onPress={confirm}
           />
-          <Button main label="Cancel" onPress={onClose} />
+          <Button main label={t('action.cancel')} onPress={onClose} />
         </View>
       </View>
     </Modal>
@@ -64,7 +81,6 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     gap: 12,
-    padding: GUTTER,
     paddingTop: 24,
     borderTopLeftRadius: ROUND,
     borderTopRightRadius: ROUND,

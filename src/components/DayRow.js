@@ -1,10 +1,12 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { longDate } from '../utils/rules/dates.js';
-import { workloadLine } from '../utils/rules/words.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { workloadLine } from '../utils/words/stops.js';
+import { longDate } from '../utils/words/times.js';
 import { Icon } from './Icon.js';
 import { Station } from './Station.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { GUTTER, PRESSED } from './theme.js';
+import { GUTTER } from './theme.js';
 
 /**
  * @param {object} props
@@ -16,15 +18,12 @@ import { GUTTER, PRESSED } from './theme.js';
  * @param {() => void} props.onPress
  */
 export function DayRow({ date, stops, fetching, isToday, isLast, onPress }) {
-  const title = isToday ? `Today, ${longDate(date)}` : longDate(date);
-  const notFetched = fetching ? 'Loading…' : "Couldn't load";
-  const workload = stops ? workloadLine(stops) : notFetched;
+  const { t } = useTranslation();
+  const title = isToday ? t('week.today', { date: longDate(t, date) }) : longDate(t, date);
+  const notFetched = fetching ? t('week.loading') : t('week.notLoaded');
+  const workload = stops ? workloadLine(t, stops) : notFetched;
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && PRESSED]}
-    >
+    <Tap onPress={onPress} style={styles.row}>
       <Station
         label={`${Number(date.slice(-2))}`}
         tone={isToday ? 'next' : 'plain'}
@@ -37,7 +36,7 @@ export function DayRow({ date, stops, fetching, isToday, isLast, onPress }) {
       <View style={styles.arrow}>
         <Icon name="forward" size={18} />
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,23 +1,55 @@
-import { useController } from 'react-hook-form';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { TEXT_MAX_CHARACTERS } from '../utils/rules/limits.js';
 import { characterCount } from '../utils/rules/operations.js';
+import { problemText } from '../utils/words/problems.js';
+import { ScrollToContext } from './Page.js';
 import { Text, useTextStyle } from './Text.js';
 import { MAIN_ACTION_SIZE, useTheme } from './theme.js';
 
-/** @typedef {{ label: string, name: string, control: import('react-hook-form').Control<any, any, any> }} FieldProps */
+/**
+ * @typedef {object} FieldProps
+ * @property {string} label
+ * @property {string} [hint]
+ * @property {string} name
+ * @property {import('react-hook-form').Control<any, any, any>} control
+ */
 
-/** @param {{ label: string, error?: string, children: import('react').ReactNode }} props */
-export function Labelled({ label, error, children }) {
+/**
+ * A field's label and error. The error stands above the field, where no keyboard covers it, and a
+ * refused form scrolls to its first one.
+ * @param {FieldProps & { children: import('react').ReactNode }} props
+ */
+export function Labelled({ label, hint, name, control, children }) {
+  const { t } = useTranslation();
+  const { errors, submitCount } = useFormState({ control });
+  const code = errors[name]?.message;
+  const box = useRef(/** @type {View | null} */ (null));
+  const scrollTo = useContext(ScrollToContext);
+
+  const showIfFirstError = useEffectEvent(() => {
+    if (Object.keys(errors)[0] === name && box.current) scrollTo(box.current);
+  });
+  useEffect(() => showIfFirstError(), [submitCount]);
+
   return (
-    <View style={styles.field}>
-      <Text kind="strong">{label}</Text>
-      {children}
-      {!!error && (
+    <View ref={box} style={styles.field}>
+      <View>
+        <Text kind="strong">{label}</Text>
+        {!!hint && (
+          <Text kind="caption" tone="quiet">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {typeof code === 'string' && (
         <Text kind="strong" tone="danger" role="alert">
-          {error}
+          {problemText(t, { code })}
         </Text>
       )}
+      {children}
     </View>
   );
 }
@@ -33,14 +65,16 @@ export function useBoxStyle(invalid) {
  * A multiline field counts its characters. It never cuts pasted text; the form's rule says why not.
  * @param {FieldProps & import('react-native').TextInputProps} props
  */
-export function Field({ label, name, control, ...input }) {
+export function Field({ label, hint, name, control, ...input }) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ name, control });
   const count = characterCount(field.value);
   return (
-    <Labelled label={label} error={fieldState.error?.message}>
+    <Labelled label={label} hint={hint} name={name} control={control}>
       <TextInput
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={hint}
         value={field.value}
         onChangeText={field.onChange}
         maxFontSizeMultiplier={2}
@@ -57,7 +91,7 @@ export function Field({ label, name, control, ...input }) {
           tone={count > TEXT_MAX_CHARACTERS ? 'danger' : 'quiet'}
           style={styles.count}
         >
-          {`${count} of ${TEXT_MAX_CHARACTERS}`}
+          {t('form.length', { length: count, limit: TEXT_MAX_CHARACTERS })}
         </Text>
       )}
     </Labelled>

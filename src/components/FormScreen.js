@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { Button } from './Button.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { Notice } from './Notice.js';
@@ -15,6 +16,7 @@ import { Screen } from './Screen.js';
  * @param {import('react').ReactNode} props.children
  */
 export function FormScreen({ frame, form, title, customerName, submitLabel, children }) {
+  const { t } = useTranslation();
   const footer = (
     <>
       {!!form.failure && (
@@ -33,8 +35,8 @@ export function FormScreen({ frame, form, title, customerName, submitLabel, chil
       {form.leaving && (
         <ConfirmSheet
           destructive
-          question="Discard what you entered?"
-          confirmLabel="Discard"
+          question={t('form.discardQuestion')}
+          confirmLabel={t('action.discard')}
           onConfirm={form.leaving.discard}
           onClose={form.leaving.stay}
         />

@@ -18,7 +18,7 @@ import call from 'lucide-react-native/icons/phone';
 import route from 'lucide-react-native/icons/route';
 import share from 'lucide-react-native/icons/share';
 import skip from 'lucide-react-native/icons/skip-forward';
-import add from 'lucide-react-native/icons/square-plus';
+import addToHome from 'lucide-react-native/icons/square-plus';
 import note from 'lucide-react-native/icons/sticky-note';
 import remove from 'lucide-react-native/icons/trash';
 import warning from 'lucide-react-native/icons/triangle-alert';
@@ -29,7 +29,7 @@ import { useTheme } from './theme.js';
 
 const SHAPES = {
   account,
-  add,
+  addToHome,
   back,
   call,
   camera,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { GUTTER, useTheme } from './theme.js';
+import { GUTTER, useLargeText, useTheme } from './theme.js';
 
 /**
  * A band of colour with something that must be read.
@@ -9,30 +9,27 @@ import { GUTTER, useTheme } from './theme.js';
  * @param {string} props.children
  * @param {import('./theme.js').Tone} props.tone
  * @param {import('./Icon.js').IconName} [props.icon]
- * @param {boolean} [props.compact] For a band that stays on screen.
+ * @param {boolean} [props.compact] For a band that runs from edge to edge.
+ * @param {import('react').ReactNode} [props.action] A button that answers it.
  */
-export function Notice({ children, tone, icon = 'warning', compact }) {
+export function Notice({ children, tone, icon = 'warning', compact, action }) {
   const { ground } = useTheme().tones[tone];
+  const needsTheWidth = useLargeText() && !compact;
   return (
-    <View
-      role="alert"
-      style={[styles.notice, !compact && styles.roomy, { backgroundColor: ground }]}
-    >
-      <Icon name={icon} tone={tone} size={20} />
-      <Text kind={compact ? 'label' : 'strong'} tone={tone}>
-        {children}
-      </Text>
+    <View style={[styles.notice, !compact && styles.roomy, { backgroundColor: ground }]}>
+      <View role="alert" style={styles.words}>
+        {!needsTheWidth && <Icon name={icon} tone={tone} size={20} />}
+        <Text kind={compact ? 'label' : 'strong'} tone={tone}>
+          {children}
+        </Text>
+      </View>
+      {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
-  },
+  notice: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  words: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   roomy: { paddingVertical: 12, borderRadius: 12 },
 });

@@ -1,74 +1,56 @@
-import { useEffect, useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { PHASE_WORDS } from '../utils/rules/words.js';
-import { UploadChip } from './Chip.js';
-import { Icon } from './Icon.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { dotted } from '../utils/words/stops.js';
+import { Chip, UploadChip } from './Chip.js';
 import { Section } from './Page.js';
+import { Thumbnail } from './Picture.js';
+import { SideScroll } from './SideScroll.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { useTheme } from './theme.js';
 
-/** @typedef {(photoId: string) => Promise<string>} LoadThumbnail */
-
-/** @param {{ id: string, label: string, load: LoadThumbnail, offline: boolean }} props */
-function Thumbnail({ id, label, load, offline }) {
-  const [uri, setUri] = useState('');
-  const { ground } = useTheme().tones.raised;
-  // Another phone's photo needs signal: it shows as an icon, and is tried again when signal returns.
-  useEffect(() => {
-    if (!uri) load(id).then(setUri, () => {});
-  }, [id, load, offline, uri]);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.frame, { backgroundColor: ground }]}
-    >
-      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : <Icon name="camera" />}
-    </View>
-  );
-}
+/** @import { Photo } from '../utils/rules/snapshot.js' */
 
 /**
  * @param {object} props
  * @param {import('../utils/rules/operations.js').Phase} props.phase
- * @param {{ id: string, state: import('./Chip.js').UploadState }[]} props.photos
- * @param {LoadThumbnail} props.loadThumbnail
+ * @param {Photo[]} props.photos
+ * @param {(photo: Photo) => import('./Chip.js').UploadState} props.stateOf
+ * @param {import('./Picture.js').LoadPicture} props.loadThumbnail
  * @param {boolean} props.offline
+ * @param {(photoId: string) => void} props.onOpen
  * @param {import('react').ReactNode} props.children The button that adds one.
  */
-export function PhotoRow({ phase, photos, loadThumbnail, offline, children }) {
+export function PhotoRow({ phase, photos, stateOf, loadThumbnail, offline, onOpen, children }) {
+  const { t } = useTranslation();
+  const count = photos.length;
+  const failed = photos.filter((photo) => stateOf(photo) === 'failed').length;
   return (
-    <Section title={PHASE_WORDS[phase]}>
-      {photos.length > 0 && (
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.strip}>
-          {photos.map(({ id, state }, n) => (
-            <View key={id} style={styles.photo}>
+    <Section
+      title={dotted(t(`phase.${phase}`), count > 0 && t('photo.count', { count }))}
+      aside={
+        failed > 0 && (
+          <Chip label={t('upload.failedCount', { count: failed })} icon="warning" tone="danger" />
+        )
+      }
+    >
+      {count > 0 && (
+        <SideScroll>
+          {photos.map((photo, n) => (
+            <Tap key={photo.id} onPress={() => onOpen(photo.id)} style={styles.photo}>
               <Thumbnail
-                id={id}
-                label={`${PHASE_WORDS[phase]} photo ${n + 1}`}
+                id={photo.id}
+                label={t(`photo.name.${phase}`, { number: n + 1 })}
                 load={loadThumbnail}
-                offline={offline}
+                chance={`${offline} ${photo.received}`}
               />
-              <UploadChip state={state} />
-            </View>
+              <UploadChip state={stateOf(photo)} />
+            </Tap>
           ))}
-        </ScrollView>
+        </SideScroll>
       )}
-      {children || (photos.length === 0 && <Text>No photos</Text>)}
+      {children || (count === 0 && <Text>{t('photo.none')}</Text>)}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { gap: 10, paddingBottom: 4 },
-  photo: { gap: 4 },
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 112,
-    height: 84,
-    borderRadius: 12,
-    overflow: 'hidden',
-  },
-});
+const styles = StyleSheet.create({ photo: { gap: 4 } });

@@ -1,54 +1,62 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dateAndTime } from '../utils/rules/dates.js';
-import { PHASE_WORDS } from '../utils/rules/words.js';
+import { operationName } from '../utils/words/operations.js';
+import { problemText } from '../utils/words/problems.js';
+import { dotted } from '../utils/words/stops.js';
+import { dateAndTime } from '../utils/words/times.js';
 import { Button } from './Button.js';
+import { ButtonRow } from './ButtonRow.js';
 import { UploadChip } from './Chip.js';
 import { ProgressBar } from './ProgressBar.js';
 import { Text } from './Text.js';
 import { GUTTER, useTheme } from './theme.js';
-
-const RECORD_WORDS = {
-  complete: 'Completion',
-  undo: 'Undone completion',
-  skip: 'Skip',
-  note: 'Note',
-  deletionRequest: 'Data deletion request',
-};
 
 /**
  * @param {object} props
  * @param {import('../utils/sync/outbox.js').Entry} props.entry
  * @param {number | undefined} props.sentFraction
  * @param {(id: string) => unknown} props.onRetry
+ * @param {(id: string) => unknown} props.onDiscard
  */
-function Row({ entry: { operation, customerName, state, reason }, sentFraction, onRetry }) {
+function Row({ entry, sentFraction, onRetry, onDiscard }) {
+  const { t } = useTranslation();
   const { ground } = useTheme().tones.raised;
-  const title =
-    operation.type === 'photo'
-      ? `${PHASE_WORDS[operation.phase]} photo`
-      : RECORD_WORDS[operation.type];
-  const sending = sentFraction === undefined ? 'queued' : 'uploading';
+  const { operation, customerName, problem } = entry;
+  const title = operationName(t, operation);
+  const isFailed = entry.state === 'failed';
+  const isUploading = sentFraction !== undefined;
+  const retry = () => onRetry(operation.id);
   return (
     <View style={[styles.row, { borderColor: ground }]}>
       <View style={styles.title}>
         <Text kind="heading">{title}</Text>
-        <UploadChip state={state === 'failed' ? 'failed' : sending} />
+        <UploadChip state={isFailed ? 'failed' : isUploading ? 'uploading' : 'queued'} />
       </View>
       <Text kind="caption" tone="quiet">
-        {[customerName, dateAndTime(operation.tappedAt)].filter(Boolean).join(' · ')}
+        {dotted(customerName, dateAndTime(t, operation.tappedAt))}
       </Text>
       {operation.type === 'note' && <Text>{operation.text}</Text>}
-      {sentFraction !== undefined && (
-        <ProgressBar label={`${title} upload`} fraction={sentFraction} />
+      {isUploading && (
+        <ProgressBar label={t('queue.progress', { what: title })} fraction={sentFraction} />
       )}
-      {state === 'failed' && (
-        <>
-          <Text kind="strong" tone="danger">
-            {reason}
-          </Text>
-          <Button label="Retry" onPress={() => onRetry(operation.id)} />
-        </>
+      {problem && !isUploading && (
+        <Text kind="strong" tone={isFailed ? 'danger' : 'caution'}>
+          {problemText(t, problem)}
+        </Text>
+      )}
+      {problem && !isUploading && !isFailed && (
+        <Button label={t('queue.sendNow')} onPress={retry} />
+      )}
+      {isFailed && (
+        <ButtonRow>
+          <Button
+            label={t('action.discard')}
+            tone="danger"
+            onPress={() => onDiscard(operation.id)}
+          />
+          <Button label={t('queue.retry')} onPress={retry} />
+        </ButtonRow>
       )}
     </View>
   );

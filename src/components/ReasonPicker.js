@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { SKIP_REASONS } from '../utils/rules/operations.js';
@@ -8,7 +9,6 @@ import { Icon } from './Icon.js';
 import { useTextStyle } from './Text.js';
 import { TOUCH_SIZE } from './theme.js';
 
-const ITEMS = SKIP_REASONS.map((reason) => ({ label: reason, value: reason }));
 // The library's TouchableOpacity drops `role` on a phone.
 const BUTTON = /** @type {const} */ ({ accessibilityRole: 'button' });
 const TALLER_THAN_ANY_LIST = 2000;
@@ -17,29 +17,30 @@ const ArrowDown = () => <Icon name="down" />;
 const ArrowUp = () => <Icon name="up" />;
 const Tick = () => <Icon name="check" />;
 
-/** The list opens whole within the page, so there is no second scroll area to hit in gloves. @param {import('./Field.js').FieldProps} props */
-export function ReasonPicker({ label, name, control }) {
-  const { field, fieldState } = useController({ name, control });
+/**
+ * The list opens whole within the page, so there is no second scroll area to hit in gloves.
+ * @param {import('./Field.js').FieldProps & { decides: string }} props
+ *   `decides` names the field whose rule depends on the reason, and is checked again with it.
+ */
+export function ReasonPicker({ label, name, control, decides }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ name, control, rules: { deps: decides } });
   const [open, setOpen] = useState(false);
   const box = useBoxStyle(fieldState.invalid);
   return (
-    <Labelled label={label} error={fieldState.error?.message}>
+    <Labelled label={label} name={name} control={control}>
       <DropDownPicker
-        items={ITEMS}
+        items={SKIP_REASONS.map((value) => ({ value, label: t(`skipReason.${value}`) }))}
         open={open}
         setOpen={setOpen}
         onOpen={Keyboard.dismiss}
         value={field.value ?? null}
         setValue={(update) => field.onChange(update(field.value))}
-        placeholder="Choose a reason"
+        placeholder={t('skip.choose')}
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         maxHeight={TALLER_THAN_ANY_LIST}
-        props={{
-          ...BUTTON,
-
-          'aria-expanded': open,
-        }}
+        props={{ ...BUTTON, 'aria-expanded': open }}
         itemProps={BUTTON}
         style={box}
         textStyle={useTextStyle('body', 'plain')}

@@ -1,10 +1,12 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon.js';
 import { Notice } from './Notice.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { GUTTER, PRESSED, TOUCH_SIZE, useTheme } from './theme.js';
+import { GUTTER, TOUCH_SIZE, useTheme } from './theme.js';
 import { Toast } from './Toast.js';
 
 /** @import { ReactNode } from 'react' */
@@ -21,32 +23,33 @@ import { Toast } from './Toast.js';
  * @param {import('../utils/state/toasts.js').Toast[]} [props.toasts]
  */
 export function Screen({ children, footer, topAction, onBack, aboveTabs, offline, toasts = [] }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const ground = { backgroundColor: tones.plain.ground };
+  const clearance = {
+    paddingBottom: aboveTabs ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View style={[styles.fill, ground, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+    <View style={[styles.fill, ground, clearance]}>
       <View style={{ backgroundColor: tones.header.ground, paddingTop: insets.top }}>
         {onBack && (
           <View style={styles.topBar}>
-            <Pressable
-              role="button"
-              aria-label="Back"
-              onPress={onBack}
-              style={({ pressed }) => [styles.back, pressed && PRESSED]}
-            >
+            <Tap aria-label={t('action.back')} onPress={onBack} style={styles.back}>
               <Icon name="back" tone="header" size={20} />
               <Text kind="label" tone="header">
-                Back
+                {t('action.back')}
               </Text>
-            </Pressable>
+            </Tap>
             {topAction}
           </View>
         )}
       </View>
       {offline && (
         <Notice compact tone="caution" icon="offline">
-          Offline — changes will sync.
+          {t('offline')}
         </Notice>
       )}
       <View style={styles.fill}>{children}</View>
@@ -62,8 +65,26 @@ export function Screen({ children, footer, topAction, onBack, aboveTabs, offline
   );
 }
 
+/**
+ * A title in the top bar, for a screen whose picture needs the room.
+ * @param {{ title: string, above?: string }} props
+ */
+export function TopTitle({ title, above }) {
+  return (
+    <View style={styles.fill}>
+      <Text kind="label" tone="header" style={styles.right}>
+        {above}
+      </Text>
+      <Text kind="barTitle" tone="header" role="heading" style={styles.right}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  right: { textAlign: 'right' },
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',

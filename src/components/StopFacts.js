@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clockTime, timeWindow } from '../utils/rules/dates.js';
-import { authorOf, statusLine } from '../utils/rules/words.js';
+import { authorOf, dotted, skipLine, statusLine } from '../utils/words/stops.js';
+import { timeSeenFrom, timeWindow } from '../utils/words/times.js';
 import { StatusChip } from './Chip.js';
 import { Section } from './Page.js';
 import { Text } from './Text.js';
@@ -8,58 +9,70 @@ import { useTheme } from './theme.js';
 
 /** @import { Stop } from '../utils/rules/snapshot.js' */
 
-/** What a crew needs to know on arriving. @param {{ stop: Stop }} props */
-export function StopFacts({ stop }) {
+/**
+ * @param {object} props
+ * @param {Stop['notes']} props.notes
+ * @param {string} props.date The visit's.
+ */
+export function Notes({ notes, date }) {
+  const { t } = useTranslation();
+  return notes.map((note) => (
+    <View key={note.id}>
+      <Text kind="strong">{note.text}</Text>
+      <Text kind="caption" tone="quiet">
+        {`${authorOf(t, note)}, ${timeSeenFrom(t, note.at, date)}`}
+      </Text>
+    </View>
+  ));
+}
+
+/**
+ * What a crew needs to know on arriving.
+ * @param {{ stop: Stop, skipAction: import('react').ReactNode }} props
+ */
+export function StopFacts({ stop, skipAction }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
-  const minutes = stop.estMinutes === null ? '' : ` · ${stop.estMinutes} min`;
+  const { estMinutes: minutes, accessNotes, notes } = stop;
   return (
     <>
       <View style={styles.status}>
         <StatusChip status={stop.status} />
         <Text kind="caption" tone="quiet">
-          {statusLine(stop) ?? ''}
+          {statusLine(t, stop)}
         </Text>
       </View>
-      {!!stop.skipReason && (
-        <Section title="Skip reason">
-          <Text>{stop.skipReason}</Text>
+      {stop.skip && (
+        <Section title={t('stop.skipReason')}>
+          <Text>{skipLine(t, stop.skip)}</Text>
+          {skipAction}
         </Section>
       )}
-      {!!stop.accessNotes && (
-        <View style={[styles.access, { backgroundColor: tones.raised.ground }]}>
-          <Section title="Gate and access">
-            <Text kind="strong">{stop.accessNotes}</Text>
-          </Section>
+      {(!!accessNotes || notes.length > 0) && (
+        <View style={[styles.atTheGate, { backgroundColor: tones.raised.ground }]}>
+          {!!accessNotes && (
+            <Section title={t('stop.access')}>
+              <Text kind="strong">{accessNotes}</Text>
+            </Section>
+          )}
+          {notes.length > 0 && (
+            <Section title={t('stop.notes')}>
+              <Notes notes={notes} date={stop.date} />
+            </Section>
+          )}
         </View>
       )}
-      <Section title={timeWindow(stop) + minutes}>
-        <Text kind="heading">{stop.services.join(' · ') || 'No services listed'}</Text>
+      <Section
+        title={dotted(timeWindow(t, stop), minutes !== null && t('route.minutes', { minutes }))}
+      >
+        <Text kind="heading">{dotted(...stop.services) || t('stop.noServices')}</Text>
         {!!stop.instructions && <Text>{stop.instructions}</Text>}
       </Section>
     </>
   );
 }
 
-/** @param {{ notes: Stop['notes'], children: import('react').ReactNode }} props */
-export function StopNotes({ notes, children }) {
-  if (notes.length === 0 && !children) return null;
-  return (
-    <Section title="Crew notes">
-      {notes.map((note) => (
-        <View key={note.id} style={styles.note}>
-          <Text>{note.text}</Text>
-          <Text kind="caption" tone="quiet">
-            {`${authorOf(note)}, ${clockTime(note.at)}`}
-          </Text>
-        </View>
-      ))}
-      {children}
-    </Section>
-  );
-}
-
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  access: { padding: 12, borderRadius: 12 },
-  note: { paddingBottom: 6 },
+  atTheGate: { gap: 14, padding: 12, borderRadius: 12 },
 });

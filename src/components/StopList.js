@@ -1,4 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { problemText } from '../utils/words/problems.js';
 import { Button } from './Button.js';
 import { Message } from './Message.js';
 import { StopRow } from './StopRow.js';
@@ -18,13 +20,18 @@ const keyOf = (stop) => stop.id;
  * @param {(stopId: string) => void} props.onOpen
  */
 export function StopList({ day, header, whenEmpty, nextStopId, onOpen }) {
-  const { stops, fetching, fetchError, refetch } = day;
+  const { t } = useTranslation();
+  const { stops, failedStopIds, fetching, readProblem, refetch } = day;
   const notFetched =
-    fetching && !fetchError ? (
-      <Message title="Loading stops…" />
+    fetching && !readProblem ? (
+      <Message title={t('route.loading')} />
     ) : (
-      <Message icon="warning" title="Couldn't load this day." detail={fetchError}>
-        <Button main label="Try again" disabled={fetching} onPress={refetch} />
+      <Message
+        icon="warning"
+        title={t('route.notLoaded')}
+        detail={readProblem && problemText(t, readProblem)}
+      >
+        <Button main label={t('action.tryAgain')} onPress={refetch} />
       </Message>
     );
   return (
@@ -40,6 +47,7 @@ export function StopList({ day, header, whenEmpty, nextStopId, onOpen }) {
           stop={item}
           isLast={index + 1 === stops?.length}
           isNext={item.id === nextStopId}
+          hasFailedWork={failedStopIds.includes(item.id)}
           onOpen={onOpen}
         />
       )}

@@ -1,33 +1,37 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { timeWindow } from '../utils/rules/dates.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { photosIn } from '../utils/rules/stops.js';
-import { StatusChip } from './Chip.js';
+import { dotted } from '../utils/words/stops.js';
+import { timeWindow } from '../utils/words/times.js';
+import { Chip, StatusChip } from './Chip.js';
 import { Station } from './Station.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { GUTTER, PRESSED, useTheme } from './theme.js';
+import { GUTTER, useTheme } from './theme.js';
 
 /**
  * @param {object} props
  * @param {import('../utils/rules/snapshot.js').Stop} props.stop
  * @param {boolean} props.isLast
  * @param {boolean} props.isNext
+ * @param {boolean} [props.hasFailedWork]
  * @param {(stopId: string) => void} props.onOpen
  */
-function Row({ stop, isLast, isNext, onOpen }) {
+function Row({ stop, isLast, isNext, hasFailedWork, onOpen }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   const { sequence, customerName, streetLine, services, status } = stop;
-  const work = [timeWindow(stop), services.join(', ')].filter(Boolean).join(' · ');
-  const photos = `${photosIn(stop, 'before').length} before · ${photosIn(stop, 'after').length} after`;
+  const work = dotted(timeWindow(t, stop), services.join(', '));
+  const photos = t('today.photoCounts', {
+    before: photosIn(stop, 'before').length,
+    after: photosIn(stop, 'after').length,
+  });
+  const noteCount = stop.notes.length + (stop.lastVisit?.notes.length ?? 0);
   return (
-    <Pressable
-      role="button"
+    <Tap
       onPress={() => onOpen(stop.id)}
-      style={({ pressed }) => [
-        styles.row,
-        isNext && { backgroundColor: tones.raised.ground },
-        pressed && PRESSED,
-      ]}
+      style={[styles.row, isNext && { backgroundColor: tones.raised.ground }]}
     >
       <Station
         label={`${sequence}`}
@@ -35,7 +39,7 @@ function Row({ stop, isLast, isNext, onOpen }) {
         isLast={isLast}
       />
       <View style={styles.words}>
-        {isNext && <Text kind="caption">NEXT STOP</Text>}
+        {isNext && <Text kind="caption">{t('today.nextMark')}</Text>}
         <Text kind="heading">{customerName}</Text>
         <Text>{streetLine}</Text>
         <Text kind="caption" tone="quiet">
@@ -43,12 +47,16 @@ function Row({ stop, isLast, isNext, onOpen }) {
         </Text>
         <View style={styles.state}>
           <StatusChip status={status} />
+          {hasFailedWork && <Chip label={t('today.notSent')} icon="warning" tone="danger" />}
+          {noteCount > 0 && (
+            <Chip label={t('today.notes', { count: noteCount })} icon="note" tone="caution" />
+          )}
           <Text kind="caption" tone="quiet">
             {photos}
           </Text>
         </View>
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 10,
+    rowGap: 4,
     marginTop: 4,
   },
 });

@@ -1,35 +1,43 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { MAIN_ACTION_SIZE, PRESSED, ROUND, useTheme } from './theme.js';
+import { MAIN_ACTION_SIZE, ROUND, useTheme } from './theme.js';
 
 /** @type {Record<string, import('./Icon.js').IconName>} */
 const ICONS = { Today: 'route', Week: 'week', Account: 'account' };
 
-/** Taller than the stock bar, and it grows with the text. @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+/**
+ * Taller than the stock bar, and it grows with the text.
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
+ */
 export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
+  const clearance = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { backgroundColor: tones.raised.ground, paddingBottom: insets.bottom }]}
-    >
+    <View role="tablist" style={[styles.bar, { backgroundColor: tones.raised.ground }, clearance]}>
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         return (
-          <Pressable
+          <Tap
             key={key}
             role="tab"
-            aria-label={name}
+            aria-label={t(`tab.${name}`)}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
-            style={({ pressed }) => [styles.tab, pressed && PRESSED]}
+            style={styles.tab}
           >
             <View style={[styles.pill, selected && { backgroundColor: tones.strong.ground }]}>
               <Icon name={ICONS[name]} tone={selected ? 'strong' : 'raised'} size={22} />
             </View>
-            <Text kind="label">{name}</Text>
-          </Pressable>
+            <Text kind="label">{t(`tab.${name}`)}</Text>
+          </Tap>
         );
       })}
     </View>

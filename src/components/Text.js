@@ -5,13 +5,17 @@ import { useTheme } from './theme.js';
 const KINDS = /** @type {const} */ ({
   title: { size: 26, weight: '800', maxScale: 1.4 },
   heading: { size: 19, weight: '700', maxScale: 1.8 },
+  barTitle: { size: 19, weight: '700', maxScale: 1.15 },
   body: { size: 17, weight: '400', maxScale: 2 },
   strong: { size: 17, weight: '700', maxScale: 2 },
   caption: { size: 14, weight: '600', maxScale: 2 },
   label: { size: 15, weight: '700', maxScale: 1.3 },
 });
 
-/** @param {keyof typeof KINDS} kind @param {import('./theme.js').Tone} tone */
+/**
+ * @param {keyof typeof KINDS} kind
+ * @param {import('./theme.js').Tone} tone
+ */
 export function useTextStyle(kind, tone) {
   const { tones, textScale } = useTheme();
   const { size, weight, maxScale } = KINDS[kind];

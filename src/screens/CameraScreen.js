@@ -1,116 +1,139 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/Button.js';
 import { ButtonRow } from '../components/ButtonRow.js';
 import { Message } from '../components/Message.js';
 import { Notice } from '../components/Notice.js';
 import { Page } from '../components/Page.js';
-import { Screen } from '../components/Screen.js';
-import { Text } from '../components/Text.js';
+import { Thumbnail } from '../components/Picture.js';
+import { Screen, TopTitle } from '../components/Screen.js';
+import { GUTTER } from '../components/theme.js';
 import { useCameraAccess, Viewfinder } from '../components/Viewfinder';
-import { PHOTOS_PER_PHASE } from '../utils/rules/limits.js';
+import { PHOTOS_PER_PHASE as limit } from '../utils/rules/limits.js';
 import { photosIn } from '../utils/rules/stops.js';
-import { messageOf, PHASE_WORDS, PHOTO_LIMIT_REACHED } from '../utils/rules/words.js';
 import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
-import { useStop } from '../utils/state/useStop.js';
+import { useHandOff } from '../utils/state/useHandOff.js';
+import { useLeaveAfter } from '../utils/state/useLeaveAfter.js';
+import { useStopInHand } from '../utils/state/useStop.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Camera'>} props */
 export function CameraScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { stopId, phase } = route.params;
   const crew = useCrewSync();
-  const { device, toasts } = useServices();
-  const stop = useStop(stopId);
+  const { device, session, toasts } = useServices();
+  const { openSettings } = useHandOff();
+  const stop = useStopInHand(stopId);
   const access = useCameraAccess();
   const viewfinder = useRef(/** @type {{ capture: () => Promise<string> } | null} */ (null));
-  const [ready, setReady] = useState(false);
-  const [fault, setFault] = useState('');
+  const [camera, setCamera] = useState(/** @type {'stopped' | 'running' | 'broken'} */ ('stopped'));
   const { busy, run } = useAction();
+  // Leaving stops the camera, which would drop a photo that is still being taken.
+  useLeaveAfter(busy);
 
-  const count = stop ? photosIn(stop, phase).length : 0;
-  const isFull = count >= PHOTOS_PER_PHASE;
-  const isLive = access === 'granted' && !fault;
+  const photos = stop ? photosIn(stop, phase) : [];
+  const lastShot = photos[photos.length - 1];
+  const isFull = photos.length >= limit;
+  const state = camera === 'broken' ? camera : access;
 
   async function takePhoto() {
-    if (!viewfinder.current) return;
-    await crew.addPhoto(stopId, phase, await viewfinder.current.capture());
+    const capture = await viewfinder.current?.capture().catch(() => null);
+    if (!capture) return toasts.warn(t('camera.notTaken'));
+    await crew.addPhoto(stopId, phase, capture);
     device.signalSuccess();
   }
 
-  /** @param {unknown} error */
-  function fail(error) {
-    setReady(false);
-    setFault(messageOf(error));
+  function fail() {
+    session.log.note('cameraFailed');
+    setCamera('broken');
   }
 
-  const counter = (
-    <Text kind="heading" tone="header" role="heading">
-      {`${PHASE_WORDS[phase]} · ${count} of ${PHOTOS_PER_PHASE}`}
-    </Text>
+  const title = (
+    <TopTitle
+      above={stop?.customerName}
+      title={t('camera.counter', { phase: t(`phase.${phase}`), number: photos.length, limit })}
+    />
   );
   const footer = (
     <>
       {isFull && (
         <Notice compact tone="caution">
-          {PHOTO_LIMIT_REACHED}
+          {t('problems.photoLimit', { limit })}
         </Notice>
       )}
       <ButtonRow>
-        <Button main label="Done" onPress={navigation.goBack} />
-        {isLive && (
+        <Button main label={t('camera.done')} onPress={navigation.goBack} />
+        {state === 'granted' && (
           <Button
             main
             tone="next"
-            label="Take photo"
+            label={t('camera.take')}
             icon="camera"
-            disabled={!ready || busy || isFull}
+            disabled={camera !== 'running' || busy || isFull}
             onPress={() => run(takePhoto)}
           />
         )}
-        {access === 'denied' && (
+        {state === 'denied' && (
+          <Button main tone="next" label={t('camera.openSettings')} onPress={openSettings} />
+        )}
+        {state === 'broken' && (
           <Button
             main
             tone="next"
-            label="Open settings"
-            onPress={() => device.openSettings().catch(toasts.showError)}
+            label={t('action.tryAgain')}
+            onPress={() => setCamera('stopped')}
           />
         )}
-        {!!fault && <Button main tone="next" label="Try again" onPress={() => setFault('')} />}
       </ButtonRow>
     </>
   );
 
   return (
-    <Screen {...useFrame()} topAction={counter} footer={footer}>
-      {isLive ? (
-        <Viewfinder
-          ref={viewfinder}
-          onReady={() => setReady(true)}
-          onError={fail}
-          style={styles.viewfinder}
-        />
+    <Screen {...useFrame()} topAction={title} footer={footer}>
+      {state === 'granted' ? (
+        <>
+          <Viewfinder
+            ref={viewfinder}
+            onReady={() => setCamera('running')}
+            onStopped={() => setCamera((was) => (was === 'broken' ? was : 'stopped'))}
+            onError={fail}
+            style={styles.viewfinder}
+          />
+          {lastShot && (
+            <Thumbnail
+              id={lastShot.id}
+              label={t('camera.lastShot')}
+              load={crew.thumbnailUri}
+              style={styles.lastShot}
+            />
+          )}
+        </>
       ) : (
         <Page>
-          {access === 'asking' && <Message title="Starting the camera…" />}
-          {access === 'denied' && (
+          {state === 'asking' ? (
+            <Message title={t('camera.starting')} />
+          ) : (
             <Message
               icon="camera"
-              title="Camera access is off"
-              detail="Before and after photos need the camera. Allow it in settings, then come back."
+              title={t(`camera.trouble.${state}.title`)}
+              detail={t(`camera.trouble.${state}.detail`)}
             />
           )}
-          {access === 'missing' && (
-            <Message
-              icon="camera"
-              title="No camera found"
-              detail="You can still complete the stop."
-            />
-          )}
-          {!!fault && <Message icon="warning" title="The camera stopped" detail={fault} />}
         </Page>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ viewfinder: { flex: 1, backgroundColor: 'black' } });
+const styles = StyleSheet.create({
+  viewfinder: { flex: 1, backgroundColor: 'black' },
+  lastShot: {
+    position: 'absolute',
+    left: GUTTER,
+    bottom: GUTTER,
+    borderWidth: 3,
+    borderColor: 'white',
+  },
+});

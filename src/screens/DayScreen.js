@@ -1,25 +1,40 @@
+import { useTranslation } from 'react-i18next';
 import { Message } from '../components/Message.js';
-import { PageTitle } from '../components/Page.js';
+import { Page, PageTitle } from '../components/Page.js';
+import { StaleNotice } from '../components/RouteNotices.js';
 import { Screen } from '../components/Screen.js';
 import { StopList } from '../components/StopList.js';
-import { longDate } from '../utils/rules/dates.js';
-import { workloadLine } from '../utils/rules/words.js';
 import { useFrame } from '../utils/state/hooks.js';
-import { useDay } from '../utils/state/useDay.js';
+import { useDay, useFreshness } from '../utils/state/useDay.js';
+import { workloadLine } from '../utils/words/stops.js';
+import { longDate } from '../utils/words/times.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Day'>} props */
 export function DayScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
   const day = useDay(params.date);
+  const freshness = useFreshness();
+  const hasLeftThePhone = !day.stops && params.date < freshness.today;
+  const header = (
+    <>
+      <PageTitle above={day.stops && workloadLine(t, day.stops)} title={longDate(t, params.date)} />
+      <StaleNotice {...freshness} />
+    </>
+  );
   return (
     <Screen {...useFrame()}>
-      <StopList
-        day={day}
-        header={
-          <PageTitle above={day.stops && workloadLine(day.stops)} title={longDate(params.date)} />
-        }
-        whenEmpty={<Message icon="route" title="No stops scheduled on this day." />}
-        onOpen={(stopId) => navigation.navigate('StopDetail', { stopId, readOnly: true })}
-      />
+      {hasLeftThePhone ? (
+        <Page title={header}>
+          <Message icon="week" title={t('week.dayOver')} />
+        </Page>
+      ) : (
+        <StopList
+          day={day}
+          header={header}
+          whenEmpty={<Message icon="route" title={t('week.emptyDay')} />}
+          onOpen={(stopId) => navigation.navigate('StopDetail', { stopId, readOnly: true })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,28 +1,28 @@
+import { useTranslation } from 'react-i18next';
 import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { Text } from '../components/Text.js';
 import { noteForm } from '../utils/rules/operations.js';
-import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
+import { useFrame } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
+import { useStopWork } from '../utils/state/useStopWork.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Note'>} props */
-export function NoteScreen({ route: { params } }) {
-  const crew = useCrewSync();
-  const { toasts } = useServices();
-  const form = useStopForm(noteForm, { text: '' }, async ({ text }) => {
-    await crew.addNote(params.stopId, text);
-    toasts.show({ message: 'Note saved' });
-  });
+export function NoteScreen({ route }) {
+  const { t } = useTranslation();
+  const { stopId, customerName } = route.params;
+  const { addNote } = useStopWork(stopId);
+  const form = useStopForm(noteForm, { stopId, textField: 'text' }, ({ text }) => addNote(text));
   return (
     <FormScreen
       frame={useFrame()}
       form={form}
-      title="Add a note"
-      customerName={params.customerName}
-      submitLabel="Save note"
+      title={t('note.title')}
+      customerName={customerName}
+      submitLabel={t('note.save')}
     >
-      <Field multiline autoFocus label="Note" name="text" control={form.control} />
-      <Text tone="quiet">Your crew and the office can read it.</Text>
+      <Field multiline autoFocus label={t('note.label')} name="text" control={form.control} />
+      <Text tone="quiet">{t('note.readers')}</Text>
     </FormScreen>
   );
 }

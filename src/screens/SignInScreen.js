@@ -1,16 +1,24 @@
+import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { Field } from '../components/Field.js';
+import { LanguageSwitch } from '../components/LanguageSwitch.js';
 import { Notice } from '../components/Notice.js';
 import { Page, PageTitle } from '../components/Page.js';
 import { RouteMark } from '../components/RouteMark.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { signInForm } from '../utils/rules/operations.js';
-import { useServices } from '../utils/state/hooks.js';
+import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
 import { useSchemaForm } from '../utils/state/useSchemaForm.js';
+import { problemText } from '../utils/words/problems.js';
 
-/** @param {{ expired: boolean }} props */
-export function SignInScreen({ expired }) {
+/**
+ * @param {object} props
+ * @param {import('../utils/rules/problems.js').Problem | null} props.ending Why the last session ended.
+ * @param {number} props.waiting How many unsent items this phone holds.
+ */
+export function SignInScreen({ ending, waiting }) {
+  const { t } = useTranslation();
   const { session } = useServices();
   const { control, submit, setFocus, busy, failure } = useSchemaForm(
     signInForm,
@@ -19,9 +27,10 @@ export function SignInScreen({ expired }) {
   );
 
   const title = (
-    <PageTitle title="Lawn Care Crew">
-      <Text tone="header">Use the account that your office gave you.</Text>
+    <PageTitle title={t('appName')}>
+      <Text tone="header">{t('signIn.intro')}</Text>
       <RouteMark />
+      <LanguageSwitch tone="header" onChange={useChooseLanguage()} />
     </PageTitle>
   );
   const footer = (
@@ -34,7 +43,7 @@ export function SignInScreen({ expired }) {
       <Button
         main
         tone="next"
-        label={busy ? 'Signing in…' : 'Sign in'}
+        label={busy ? t('signIn.busy') : t('signIn.submit')}
         disabled={busy}
         onPress={submit}
       />
@@ -43,13 +52,15 @@ export function SignInScreen({ expired }) {
   return (
     <Screen footer={footer}>
       <Page isForm title={title}>
-        {expired && (
-          <Notice tone="caution">
-            Your session has ended. Sign in again to send any work that is waiting.
+        {ending && <Notice tone="caution">{problemText(t, ending)}</Notice>}
+        {waiting > 0 && (
+          <Notice tone="caution" icon="upload">
+            {t('signIn.waiting', { count: waiting })}
           </Notice>
         )}
         <Field
-          label="Email"
+          label={t('signIn.email')}
+          hint={t('signIn.emailHint')}
           name="email"
           control={control}
           inputMode="email"
@@ -61,7 +72,7 @@ export function SignInScreen({ expired }) {
           onSubmitEditing={() => setFocus('password')}
         />
         <Field
-          label="Password"
+          label={t('signIn.password')}
           name="password"
           control={control}
           secureTextEntry

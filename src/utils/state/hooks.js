@@ -40,6 +40,21 @@ export const useUnsent = () =>
   }));
 
 /**
+ * A choice that this phone remembers, and the way to change it.
+ * @template {keyof import('./preferences.js').Preferences} Name
+ * @param {Name} name
+ */
+export function usePreference(name) {
+  const { preferences, toasts } = useServices();
+  const value = useStore(preferences.store, (chosen) => chosen[name]);
+  /** @param {typeof value} choice */
+  const choose = (choice) => preferences.choose({ [name]: choice }).catch(toasts.showError);
+  return /** @type {const} */ ([value, choose]);
+}
+
+export const useChooseLanguage = () => usePreference('language')[1];
+
+/**
  * The props of a signed-in `Screen`. Messages show on the screen in front, wherever they began.
  * @param {string} [stopId] The stop on screen.
  */

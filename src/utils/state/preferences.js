@@ -1,6 +1,7 @@
 /** What was chosen on this phone. It belongs to no user, and outlasts a sign-out. */
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { notSaved } from '../rules/failure.js';
 import { parseJson } from '../rules/json.js';
 
 const KEY = 'preferences';
@@ -29,7 +30,7 @@ export function createPreferences(storage) {
      */
     async choose(choice) {
       store.setState(choice);
-      await storage.setMany({ [KEY]: JSON.stringify(store.getState()) });
+      await storage.setMany({ [KEY]: JSON.stringify(store.getState()) }).catch(notSaved);
     },
   };
 }

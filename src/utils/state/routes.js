@@ -5,9 +5,11 @@
  *   Day: { date: string },
  *   StopDetail: { stopId: string, readOnly?: boolean },
  *   Camera: { stopId: string, phase: import('../rules/operations.js').Phase },
+ *   Photo: { stopId: string, photoId: string, readOnly?: boolean },
  *   Note: { stopId: string, customerName: string },
  *   Skip: { stopId: string, customerName: string },
  *   SyncQueue: undefined,
+ *   ChangePassword: undefined,
  * }} Routes
  */
 

@@ -1,14 +1,22 @@
+import i18next from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { messageOf } from '../rules/words.js';
+import { problemOf } from '../rules/failure.js';
+import { problemText } from '../words/problems.js';
 
 const PLAIN_MS = 4_000;
 const ERROR_MS = 10_000;
 
 /**
- * @typedef {{ message: string, isError?: boolean, undo?: () => unknown, stopId?: string }} Content
- * @typedef {Content & { id: number, dismiss: () => void }} Toast
+ * @typedef {object} Content
+ * @property {string} message
+ * @property {boolean} [isError]
+ * @property {() => unknown} [undo]
+ * @property {string} [stopId]
+ * @property {() => void} [onGone]
  */
+
+/** @typedef {Content & { id: number, dismiss: () => void }} Toast */
 
 /**
  * One Undo at a time, so that quick completions cannot fill the screen: the one for the stop on
@@ -37,6 +45,7 @@ export function createToasts(clock) {
     const cancelTimer = clock.after(ms, dismiss);
     function dismiss() {
       cancelTimer();
+      content.onGone?.();
       store.setState((toasts) => toasts.filter((toast) => toast.id !== id), true);
     }
     for (const toast of store.getState()) if (!toast.undo) toast.dismiss();
@@ -45,11 +54,15 @@ export function createToasts(clock) {
     return dismiss;
   }
 
+  /** @param {string} message */
+  const warn = (message) => void show({ message, isError: true }, ERROR_MS);
+
   return {
     store,
     show,
+    warn,
     /** @param {unknown} error */
-    showError: (error) => void show({ message: messageOf(error), isError: true }, ERROR_MS),
+    showError: (error) => warn(problemText(i18next.t, problemOf(error))),
     clear: () => store.getState().forEach((toast) => toast.dismiss()),
   };
 }

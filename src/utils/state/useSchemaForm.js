@@ -1,6 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { messageOf } from '../rules/words.js';
+import { useTranslation } from 'react-i18next';
+import { problemOf } from '../rules/failure.js';
+import { problemText } from '../words/problems.js';
 import { useAction } from './useAction.js';
 
 /**
@@ -11,21 +14,29 @@ import { useAction } from './useAction.js';
  * @param {(values: Values) => Promise<unknown>} save
  */
 export function useSchemaForm(schema, defaultValues, save) {
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit, setFocus, setValue, subscribe } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { busy, run } = useAction();
-  const checkAndSave = handleSubmit((values) =>
-    save(values).catch((error) => setError('root', { message: messageOf(error) })),
+  const [problem, setProblem] = useState(
+    /** @type {import('../rules/problems.js').Problem | null} */ (null),
   );
+  const { busy, run } = useAction();
+
+  function checkAndSave() {
+    setProblem(null);
+    return handleSubmit((values) => save(values).catch((error) => setProblem(problemOf(error))))();
+  }
 
   return {
     control,
     submit: () => run(checkAndSave),
     setFocus,
+    setValue,
+    subscribe,
     busy,
-    failure: formState.errors.root?.message,
+    failure: problem && problemText(t, problem),
     isDirty: formState.isDirty,
   };
 }

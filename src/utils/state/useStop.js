@@ -1,15 +1,37 @@
 import { useSync } from './hooks.js';
 
-/** Undefined once the stop has left the route. @param {string} stopId */
+/**
+ * Undefined once the stop has left the route.
+ * @param {string} stopId
+ */
 export const useStop = (stopId) => useSync(({ stopsById }) => stopsById.get(stopId));
 
 /**
- * The state of each of a stop's photos that the server does not have yet, by id.
+ * Also gives a stop that has just left the route, so that work in hand can be finished.
  * @param {string} stopId
- * @returns {Record<string, 'queued' | 'uploading' | 'failed' | undefined>}
  */
-export const useUnsentPhotos = (stopId) =>
-  useSync(({ unsent, uploading }) =>
+export const useStopInHand = (stopId) =>
+  useSync(({ stopsById, goneStops }) => stopsById.get(stopId) ?? goneStops.get(stopId));
+
+/**
+ * A stop's work that will not be sent unless someone acts.
+ * @param {string} stopId
+ */
+export const useFailedWork = (stopId) =>
+  useSync(({ unsent }) =>
+    unsent.filter(
+      ({ state, operation }) =>
+        state === 'failed' && 'stopId' in operation && operation.stopId === stopId,
+    ),
+  );
+
+/**
+ * Tells how far each of a stop's photos has got.
+ * @param {string} stopId
+ */
+export function useUploadState(stopId) {
+  /** @type {Record<string, 'queued' | 'uploading' | 'failed' | undefined>} */
+  const onThisPhone = useSync(({ unsent, uploading }) =>
     Object.fromEntries(
       unsent
         .filter(({ operation }) => operation.type === 'photo' && operation.stopId === stopId)
@@ -19,3 +41,6 @@ export const useUnsentPhotos = (stopId) =>
         ]),
     ),
   );
+  /** @param {import('../rules/snapshot.js').Photo} photo */
+  return ({ id, received }) => onThisPhone[id] ?? (received === 'full' ? 'uploaded' : 'elsewhere');
+}

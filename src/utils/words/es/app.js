@@ -10,7 +10,7 @@ export default {
     gotIt: 'Entendido',
   },
   offline: 'Sin señal. Los cambios se enviarán después.',
-  countOf: '{{number}} de {{limit}}',
+  noApp: 'Ninguna app de este teléfono puede hacer eso.',
   tab: {
     Today: 'Hoy',
     Week: 'Semana',
@@ -80,6 +80,8 @@ export default {
     uploading: 'Enviando',
     uploaded: 'Enviada',
     failed: 'Falló',
+    failedCount_one: '{{count}} falló',
+    failedCount_other: '{{count}} fallaron',
     elsewhere: 'En camino',
   },
   route: {
@@ -94,7 +96,6 @@ export default {
     loading: 'Cargando paradas…',
     notLoaded: 'No se pudo cargar este día.',
     staleSince: 'Ruta sin actualizar desde: {{time}}',
-    stale: 'No se pudo actualizar la ruta.',
   },
   opening: {
     wait: 'Abriendo…',
@@ -106,6 +107,7 @@ export default {
   },
   log: {
     share: 'Compartir el registro',
+    name: 'Registro de Lawn Care Crew',
     about: 'Para quien te ayude con un problema. No trae contraseñas ni códigos de portón.',
   },
   language: {
@@ -113,7 +115,8 @@ export default {
   },
   signIn: {
     intro: 'Usa la cuenta que te dio la oficina.',
-    name: 'Correo, usuario o teléfono',
+    email: 'Correo',
+    emailHint: 'O tu usuario o número de teléfono',
     password: 'Contraseña',
     submit: 'Entrar',
     busy: 'Entrando…',
@@ -129,12 +132,9 @@ export default {
     photoCounts: '{{before}} antes · {{after}} después',
     notes_one: '{{count}} nota',
     notes_other: '{{count}} notas',
-    lastVisitNote: 'Nota de la última visita',
-    needsLook: 'No se aceptó',
+    notSent: 'No se envió',
     unsent_one: '{{count}} sin enviar',
     unsent_other: '{{count}} sin enviar',
-    failed_one: '{{count}} falló',
-    failed_other: '{{count}} fallaron',
     view: 'Ver la ruta como',
     list: 'Lista',
     map: 'Mapa',
@@ -165,11 +165,10 @@ export default {
     noServices: 'Sin servicios anotados',
     notes: 'Notas de la cuadrilla',
     addNote: 'Nota',
-    customer: 'Cliente',
+    customerPhone: 'Teléfono del cliente',
     call: 'Llamar',
     text: 'Mensaje',
     lastVisit: 'Última visita',
-    lastVisitNotes: 'Notas de la última visita',
     lastVisitPhoto: 'Foto de después de la última visita',
     noAfterPhoto: 'No hay foto de después. ¿Terminar de todos modos?',
     completeAnyway: 'Terminar sin foto',
@@ -177,16 +176,19 @@ export default {
     completionUndone: 'La parada vuelve a estar pendiente',
     skipped: 'Parada saltada',
     unskipped: 'La parada regresó a la ruta',
-    refused: 'No se aceptó: {{what}}. {{why}}',
+    refused: '{{what}}: no se envió. {{why}}',
     overruled: {
       completed: 'La marcaste como terminada, pero cambió. {{change}}',
       skipped: 'La saltaste, pero cambió. {{change}}',
       scheduled: 'La regresaste a la ruta, pero cambió. {{change}}',
     },
-    noApp: 'Ninguna app de este teléfono puede hacer eso.',
   },
   photo: {
     none: 'Sin fotos',
+    more: 'Más fotos',
+    loading: 'Cargando la foto…',
+    notLoaded: 'Esta foto todavía no está aquí.',
+    notLoadedDetail: 'Se verá cuando ya se haya enviado y este teléfono tenga señal.',
     count_one: '{{count}} foto',
     count_other: '{{count}} fotos',
     add: {
@@ -212,7 +214,6 @@ export default {
     removed: 'Se quitó la foto',
     gone: 'Esta foto ya no está en la parada.',
     previewOnly: 'Esta es una vista pequeña. La foto completa no está disponible por ahora.',
-    limit: 'Llegaste al límite de {{limit}}',
   },
   camera: {
     counter: '{{phase}} · {{number}} de {{limit}}',
@@ -220,19 +221,29 @@ export default {
     done: 'Listo',
     lastShot: 'Última foto tomada',
     starting: 'Abriendo la cámara…',
-    denied: 'La cámara no tiene permiso',
-    deniedDetail:
-      'Las fotos de antes y después necesitan la cámara. Dale permiso en los ajustes y regresa.',
+    trouble: {
+      denied: {
+        title: 'La cámara no tiene permiso',
+        detail:
+          'Las fotos de antes y después necesitan la cámara. Dale permiso en los ajustes y regresa.',
+      },
+      missing: {
+        title: 'No se encontró la cámara',
+        detail: 'Aun así puedes terminar la parada.',
+      },
+      broken: {
+        title: 'La cámara se detuvo',
+        detail: 'Cierra otras apps que la usen y vuelve a intentar.',
+      },
+    },
     openSettings: 'Abrir ajustes',
-    allowInBrowser: 'Dale permiso a la cámara en los ajustes del sitio, en este navegador.',
-    missing: 'No se encontró la cámara',
-    missingDetail: 'Aun así puedes terminar la parada.',
-    stopped: 'La cámara se detuvo',
-    stoppedDetail: 'Cierra otras apps que la usen y vuelve a intentar.',
+    allowByHand:
+      'Dale permiso a la cámara en los ajustes del teléfono, o en los del navegador para este sitio.',
     notTaken: 'No se tomó la foto. Vuelve a intentar.',
   },
   form: {
     discardQuestion: '¿Descartar lo que escribiste?',
+    length: '{{length}} de {{limit}}',
   },
   note: {
     title: 'Agregar una nota',
@@ -286,14 +297,15 @@ export default {
     crew: 'Cuadrilla',
     noCrew: 'Ninguna',
     role: 'Puesto',
+    access: 'Tu cuenta',
     version: 'Versión {{version}}',
     signOut: 'Cerrar sesión',
+    signOutQuestion: '¿Cerrar sesión ahora?',
     signOutAnyway: 'Sí, cerrar sesión',
     signOutUnsent_one: '¿Cerrar sesión con {{count}} cambio sin enviar?',
     signOutUnsent_other: '¿Cerrar sesión con {{count}} cambios sin enviar?',
     signOutUnsentDetail:
       'El trabajo sin enviar se queda en este teléfono y se envía cuando la app esté abierta y haya señal.',
-    signOutOffline: '¿Cerrar sesión sin señal?',
     signOutOfflineDetail: 'Para volver a entrar necesitas señal. Mientras, no verás tu ruta.',
     deletion: 'Pedir que borren mis datos',
     deletionQuestion: '¿Pedir a la oficina que borre tus datos?',

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button.js';
+import { ButtonRow } from '../components/ButtonRow.js';
+import { ConfirmSheet } from '../components/ConfirmSheet.js';
+import { FullPhoto } from '../components/FullPhoto.js';
+import { Message } from '../components/Message.js';
+import { Page } from '../components/Page.js';
+import { Screen, TopTitle } from '../components/Screen.js';
+import { mayMendPhoto, photosIn } from '../utils/rules/stops.js';
+import { useCrewSync, useFrame, useSync } from '../utils/state/hooks.js';
+import { useAction } from '../utils/state/useAction.js';
+import { useStop } from '../utils/state/useStop.js';
+import { useStopWork } from '../utils/state/useStopWork.js';
+import { authorOf } from '../utils/words/stops.js';
+import { timeSeenFrom } from '../utils/words/times.js';
+
+/** @param {import('../utils/state/routes.js').ScreenProps<'Photo'>} props */
+export function PhotoScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { stopId, photoId, readOnly } = route.params;
+  const frame = useFrame(stopId);
+  const crew = useCrewSync();
+  const stop = useStop(stopId);
+  const { user, today } = useSync((state) => ({ user: state.user, today: state.today }));
+  const work = useStopWork(stopId);
+  const { run } = useAction();
+  const [asking, setAsking] = useState(false);
+  const photo = stop?.photos.find(({ id }) => id === photoId);
+
+  if (!stop || !photo) {
+    return (
+      <Screen {...frame}>
+        <Page>
+          <Message icon="camera" title={t('photo.gone')} />
+        </Page>
+      </Screen>
+    );
+  }
+
+  const otherPhase = photo.phase === 'before' ? 'after' : 'before';
+  const number = photosIn(stop, photo.phase).indexOf(photo) + 1;
+  const name = t(`photo.name.${photo.phase}`, { number });
+
+  async function remove() {
+    await work.removePhoto(photoId);
+    navigation.goBack();
+  }
+
+  const footer = !readOnly && mayMendPhoto(stop, photo, user, today) && (
+    <ButtonRow>
+      <Button main tone="danger" label={t('photo.remove')} onPress={() => setAsking(true)} />
+      <Button
+        main
+        label={t(`photo.moveTo.${otherPhase}`)}
+        onPress={() => run(() => work.movePhoto(photoId, otherPhase))}
+      />
+    </ButtonRow>
+  );
+  const taken = `${authorOf(t, photo)}, ${timeSeenFrom(t, photo.at, stop.date)}`;
+  return (
+    <Screen {...frame} topAction={<TopTitle title={name} above={taken} />} footer={footer}>
+      <FullPhoto
+        id={photoId}
+        label={name}
+        loadThumbnail={crew.thumbnailUri}
+        loadPhoto={crew.photoUri}
+        chance={`${frame.offline} ${photo.received}`}
+      />
+      {asking && (
+        <ConfirmSheet
+          destructive
+          question={t('photo.removeQuestion')}
+          detail={t('photo.removeDetail')}
+          confirmLabel={t('photo.removeConfirm')}
+          onConfirm={() => run(remove)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { openContact } from '../device/contact.js';
+import { shareText } from '../device/sharing';
+import { useServices } from './hooks.js';
+
+/** Hands something to another app, and says so when the phone has none for it. */
+export function useHandOff() {
+  const { t } = useTranslation();
+  const { device, session, toasts } = useServices();
+  const noApp = () => toasts.warn(t('noApp'));
+  return {
+    /** @param {import('../rules/snapshot.js').Stop} stop */
+    navigate: (stop) => device.openDirections(stop).catch(noApp),
+
+    /** @param {Parameters<typeof openContact>} call */
+    contact: (...call) => openContact(...call).catch(noApp),
+
+    openSettings: () => device.openSettings().catch(() => toasts.warn(t('camera.allowByHand'))),
+
+    shareLog: async () => shareText(t('log.name'), await session.log.text()).catch(noApp),
+  };
+}
