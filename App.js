@@ -12,8 +12,11 @@ import { screenChanged } from './src/components/Tap.js';
 import { ThemeProvider } from './src/components/theme.js';
 import { AccountScreen } from './src/screens/AccountScreen.js';
 import { CameraScreen } from './src/screens/CameraScreen.js';
+import { ChangePasswordScreen } from './src/screens/ChangePasswordScreen.js';
 import { CrashScreen } from './src/screens/CrashScreen.js';
 import { DayScreen } from './src/screens/DayScreen.js';
+import { InstallScreen } from './src/screens/InstallScreen.js';
+import { InvitationScreen } from './src/screens/InvitationScreen.js';
 import { NoteScreen } from './src/screens/NoteScreen.js';
 import { OpeningScreen } from './src/screens/OpeningScreen.js';
 import { PhotoScreen } from './src/screens/PhotoScreen.js';
@@ -25,6 +28,8 @@ import { TodayScreen } from './src/screens/TodayScreen.js';
 import { WeekScreen } from './src/screens/WeekScreen.js';
 import { problemOf } from './src/utils/rules/failure.js';
 import { CrewContext, ServicesContext, useServices } from './src/utils/state/hooks.js';
+import { useInvitationToken } from './src/utils/state/invitation.js';
+import { useInstallGuide } from './src/utils/state/useInstallGuide.js';
 
 /** @import { Routes } from './src/utils/state/routes.js' */
 
@@ -63,6 +68,7 @@ function CrewScreens({ crew }) {
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="Note" component={NoteScreen} />
             <Stack.Screen name="Skip" component={SkipScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
@@ -73,11 +79,15 @@ function CrewScreens({ crew }) {
 function CurrentScreen() {
   const { session } = useServices();
   const state = useStore(session.store);
-  useEffect(screenChanged, [state.phase]);
+  const invitation = useInvitationToken();
+  const guide = useInstallGuide();
+  useEffect(screenChanged, [state.phase, invitation, guide.shown]);
 
   if (state.phase === 'opening') return <OpeningScreen onRetry={session.open} />;
   if (state.phase === 'unopenable')
     return <OpeningScreen problem={state.problem} onRetry={session.open} />;
+  if (invitation) return <InvitationScreen key={invitation} token={invitation} />;
+  if (guide.shown) return <InstallScreen onContinue={guide.dismiss} />;
   if (state.phase === 'signedOut')
     return <SignInScreen ending={state.problem} waiting={state.waiting} />;
   return <CrewScreens crew={state.crew} />;

@@ -6,16 +6,16 @@ import { Page, PageTitle } from './Page.js';
 import { Screen } from './Screen.js';
 
 /**
- * The frame of a form about one stop.
+ * The frame of a form on a screen of its own.
  * @param {object} props
  * @param {Omit<Parameters<typeof Screen>[0], 'children'>} props.frame
- * @param {import('../utils/state/useStopForm.js').StopForm} props.form
+ * @param {import('../utils/state/useScreenForm.js').ScreenForm} props.form
  * @param {string} props.title
- * @param {string} props.customerName
+ * @param {string} props.about Whose stop or account it is.
  * @param {string} props.submitLabel
  * @param {import('react').ReactNode} props.children
  */
-export function FormScreen({ frame, form, title, customerName, submitLabel, children }) {
+export function FormScreen({ frame, form, title, about, submitLabel, children }) {
   const { t } = useTranslation();
   const footer = (
     <>
@@ -29,7 +29,7 @@ export function FormScreen({ frame, form, title, customerName, submitLabel, chil
   );
   return (
     <Screen {...frame} footer={footer}>
-      <Page isForm title={<PageTitle above={customerName} title={title} />}>
+      <Page isForm title={<PageTitle above={about} title={title} />}>
         {children}
       </Page>
       {form.leaving && (

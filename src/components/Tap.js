@@ -10,7 +10,7 @@ let lastTap = null;
 
 /** Call it when a screen or a sheet comes or goes: a slow change catches a late second tap too. */
 export function screenChanged() {
-  if (lastTap) lastTap = { ...lastTap, control: null, since: performance.now() };
+  if (lastTap) lastTap = { ...lastTap, control: null, since: globalThis.performance.now() };
 }
 
 /**
@@ -21,7 +21,7 @@ export function screenChanged() {
 function fallsThrough(control, { pageX: x, pageY: y, detail } = {}) {
   // A keyboard or a screen reader presses no spot. A browser marks that with a click count of 0.
   if (x === undefined || y === undefined || detail === 0) return false;
-  const now = performance.now();
+  const now = globalThis.performance.now();
   if (
     lastTap &&
     lastTap.control !== control &&

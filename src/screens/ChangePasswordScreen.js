@@ -6,7 +6,7 @@ import { NewPasswordField } from '../components/NewPasswordField.js';
 import { Text } from '../components/Text.js';
 import { changePasswordForm } from '../utils/rules/passwords.js';
 import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
-import { useStopForm } from '../utils/state/useStopForm.js';
+import { useScreenForm } from '../utils/state/useScreenForm.js';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function ChangePasswordScreen() {
   const { toasts } = useServices();
   const login = useSync(({ user }) => user.email);
   const empty = { currentPassword: '', password: '' };
-  const form = useStopForm(changePasswordForm, empty, async (data) => {
+  const form = useScreenForm(changePasswordForm, empty, async (data) => {
     await crew.call(z.object({}), { method: 'POST', url: '/auth/password', data });
     toasts.show({ message: t('entry.passwordChanged') });
   });
@@ -23,7 +23,7 @@ export function ChangePasswordScreen() {
       frame={useFrame()}
       form={form}
       title={t('entry.changePassword')}
-      customerName={login}
+      about={login}
       submitLabel={t('entry.savePassword')}
     >
       <Field

@@ -18,7 +18,7 @@ export function NoteScreen({ route }) {
       frame={useFrame()}
       form={form}
       title={t('note.title')}
-      customerName={customerName}
+      about={customerName}
       submitLabel={t('note.save')}
     >
       <Field multiline autoFocus label={t('note.label')} name="text" control={form.control} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { BusinessSignIn } from '../components/BusinessSignIn.js';
 import { Button } from '../components/Button.js';
 import { Field } from '../components/Field.js';
 import { LanguageSwitch } from '../components/LanguageSwitch.js';
@@ -9,6 +10,7 @@ import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { signInForm } from '../utils/rules/operations.js';
 import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
+import { useBusinessSignIn } from '../utils/state/useBusinessSignIn.js';
 import { useSchemaForm } from '../utils/state/useSchemaForm.js';
 import { problemText } from '../utils/words/problems.js';
 
@@ -81,6 +83,7 @@ export function SignInScreen({ ending, waiting }) {
           enterKeyHint="go"
           onSubmitEditing={submit}
         />
+        <BusinessSignIn {...useBusinessSignIn()} />
       </Page>
     </Screen>
   );

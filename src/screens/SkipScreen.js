@@ -19,7 +19,7 @@ export function SkipScreen({ route }) {
       frame={useFrame()}
       form={form}
       title={t('skip.title')}
-      customerName={customerName}
+      about={customerName}
       submitLabel={t('skip.submit')}
     >
       <ReasonPicker

@@ -9,6 +9,20 @@ const FAKE_CAMERA = ['--use-fake-device-for-media-stream', '--deny-permission-pr
 let launching;
 after(async () => (await launching)?.close());
 
+/**
+ * The app drops a tap that comes hard on another at the same spot, and a test taps faster than any
+ * person. So the page's stopwatch skips a second before each click, unless `window.hasty` is set.
+ */
+export const tapDeliberately = (pageOrContext) =>
+  pageOrContext.addInitScript(() => {
+    function skipASecond() {
+      if (window.hasty) return;
+      const now = performance.now.bind(performance);
+      performance.now = () => now() + 1_000;
+    }
+    addEventListener('click', skipASecond, true);
+  });
+
 export async function openPage(t, url, { beforeLoad, ...options }) {
   const browser = await (launching ??= launchChromium(FAKE_CAMERA));
   const context = await browser.newContext(options);
@@ -19,6 +33,7 @@ export async function openPage(t, url, { beforeLoad, ...options }) {
     assert.deepEqual(errors, []);
   });
   const page = await context.newPage();
+  await tapDeliberately(context);
   await beforeLoad?.(page);
   await page.goto(url);
 

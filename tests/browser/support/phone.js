@@ -14,6 +14,33 @@ export async function openPhone(t, { origin }, who, options) {
     openTab: (name) => page.getByRole('tab', { name }).click(),
     setOffline: (offline) => page.context().setOffline(offline),
 
+    /** Two real touches on one spot, the second `afterMs` after the first, and once `until` is there. */
+    async doubleTap(target, { afterMs = 150, until } = {}) {
+      await target.click({ trial: true });
+      const { x, y, width, height } = await target.boundingBox();
+      const touch = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+      // The page's stopwatch stands still, so a slow machine cannot stretch the gap.
+      const setStopwatch = (ms) =>
+        page.evaluate((ahead) => {
+          const time = performance.now() + ahead;
+          window.runningStopwatch ??= performance.now.bind(performance);
+          window.hasty = true;
+          performance.now = () => time;
+        }, ms);
+
+      await setStopwatch(1_000);
+      await touch();
+      await until?.waitFor();
+      await setStopwatch(afterMs);
+      await touch();
+      await page.evaluate(() => {
+        const running = window.runningStopwatch;
+        performance.now = () => running() + 5_000;
+        window.runningStopwatch = undefined;
+        window.hasty = false;
+      });
+    },
+
     /** From Stop detail, and back to it. */
     async takePhotos(phase, count = 1) {
       await tap(`Add ${phase} photo`);
