@@ -66,7 +66,9 @@ export async function copyPhotos(from, to) {
     return file;
   }
   const files = await photoFilesIn(from);
-  const copied = await pLimit(COPIES_AT_ONCE).map(files, (file) => copy(file).catch(nullIfMissing));
+  const limit = pLimit(COPIES_AT_ONCE);
+  const copies = files.map((file) => limit(copy, file).catch(nullIfMissing));
+  const copied = await Promise.all(copies).finally(limit.clearQueue);
   return copied.filter((file) => file !== null);
 }
 

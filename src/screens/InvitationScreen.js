@@ -9,7 +9,7 @@ import { Page, PageTitle, Section } from '../components/Page.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
 import { choosePasswordForm } from '../utils/rules/passwords.js';
-import { useServices } from '../utils/state/hooks.js';
+import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
 import { leadsToOffice, useInvitation } from '../utils/state/invitation.js';
 import { useSchemaForm } from '../utils/state/useSchemaForm.js';
 import { problemText } from '../utils/words/problems.js';
@@ -18,12 +18,9 @@ const DEAD_LINKS = ['linkInvalid', 'linkUsed', 'linkExpired'];
 
 /** @param {{ title: string, above?: string | null }} props */
 function Title({ title, above }) {
-  const { preferences, toasts } = useServices();
-  /** @param {'en' | 'es'} language */
-  const choose = (language) => preferences.choose({ language }).catch(toasts.showError);
   return (
     <PageTitle above={above} title={title}>
-      <LanguageSwitch tone="header" onChange={choose} />
+      <LanguageSwitch tone="header" onChange={useChooseLanguage()} />
     </PageTitle>
   );
 }

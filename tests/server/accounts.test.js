@@ -234,11 +234,7 @@ for (const [code, end] of Object.entries(ENDINGS)) {
   });
 }
 
-test('an erasure does not wait for a reader, and the name leaves the files when it ends', async (t) => {
-  const server = await startServer(t);
-  const [member, admin] = [await signedInAs(server, 'member'), await signedInAs(server, 'admin')];
-  await member.send('deletionRequest');
-  const [{ id }] = (await admin.request('GET', '/office/people')).body.deletionRequests;
+async function readInAnotherProcess(t, server) {
   const holdRead = `const db = new (require('libsql'))(process.argv[1]);
     db.exec('BEGIN; SELECT count(*) FROM users');
     console.log('reading');
@@ -247,10 +243,30 @@ test('an erasure does not wait for a reader, and the name leaves the files when 
   const reader = spawn(process.execPath, ['-e', holdRead, file]);
   t.after(() => reader.kill());
   await once(reader.stdout, 'data');
+  return reader;
+}
+
+test('an erasure does not wait for a reader, and the name leaves the files when it ends', async (t) => {
+  const server = await startServer(t);
+  const [member, admin] = [await signedInAs(server, 'member'), await signedInAs(server, 'admin')];
+  await member.send('deletionRequest');
+  const [{ id }] = (await admin.request('GET', '/office/people')).body.deletionRequests;
+  const reader = await readInAnotherProcess(t, server);
 
   const erased = await admin.request('PUT', `/office/deletion-requests/${id}/done`);
   assert.deepEqual(erased.body, { purged: false });
   assert.equal(outcomeOf(await refresh(server, member)), 'accountErased');
+
+  reader.kill();
+  await until(() => !/Test Member|member@example/.test(databaseBytes(server)));
+});
+
+test('the server finishes an erasure that a reader kept the command line from finishing', async (t) => {
+  const server = await startServer(t);
+  const reader = await readInAnotherProcess(t, server);
+
+  const removed = runCommand(['user', 'remove', emailOf('member'), '--data', server.business.dir]);
+  assert.match(removed.stderr, /the name is still in the database's files/);
 
   reader.kill();
   await until(() => !/Test Member|member@example/.test(databaseBytes(server)));

@@ -33,7 +33,12 @@ const idParams = z.object({ id: z.string() });
 const idOf = ({ params }) => valid(idParams, params).id;
 
 /** @type {import('../../app.js').Routes} */
-export async function peopleRoutes(app, { business }) {
+export async function peopleRoutes(app, { business, changes }) {
+  // `user remove` may have ended before another program's read let it finish an erasure.
+  const purge = () => void business.db.purge().catch((error) => app.log.error(error));
+  changes.watch((batch) => batch.some(({ date }) => date === '') && purge());
+  purge();
+
   /** @param {FastifyRequest} request */
   const personOf = (request) => existingUser(business, idOf(request));
 
