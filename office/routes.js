@@ -2,6 +2,8 @@ import { CrewsPage } from './CrewsPage.js';
 import { DayPage } from './day/DayPage.js';
 import { Frame } from './Frame.js';
 import { NotDonePage } from './NotDonePage.js';
+import { PeoplePage } from './people/PeoplePage.js';
+import { SetupPage } from './people/SetupPage.js';
 import { Crashed, NotFound } from './Problems.js';
 
 /** @type {import('react-router').RouteObject[]} */
@@ -14,7 +16,9 @@ export const routes = [
       { index: true, Component: DayPage },
       { path: 'not-done', Component: NotDonePage },
       { path: 'crews', Component: CrewsPage },
+      { path: 'people', Component: PeoplePage },
       { path: '*', Component: NotFound },
     ],
   },
+  { path: '/office/setup', Component: SetupPage, ErrorBoundary: Crashed },
 ];

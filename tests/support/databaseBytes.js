@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-const PRINT = 'for (const file of process.argv.slice(1)) process.stdout.write(fs.readFileSync(file))';
+const PRINT =
+  'for (const file of process.argv.slice(1)) process.stdout.write(fs.readFileSync(file))';
 
 /**
  * All that the database's files hold, free pages and write-ahead log included. Another process
