@@ -19,26 +19,6 @@ export const shortDate = (date) =>
 /** @param {string} timestamp */
 export const dateAndTime = (timestamp) => moment(timestamp).format('MMM D, YYYY, h:mm A');
 
-/**
- * A time, with its date unless it falls on `date`.
- * @param {string} timestamp
- * @param {string} date
- */
-export const timeOn = (timestamp, date) =>
-  localDate(Date.parse(timestamp)) === date
-    ? moment(timestamp).format('h:mm A')
-    : dateAndTime(timestamp);
-
-/** @param {{ windowStart: string | null, windowEnd: string | null }} stop */
-export function timeWindow({ windowStart, windowEnd }) {
-  const [from, to] = [windowStart, windowEnd].map(
-    (time) => time && moment.utc(time, 'HH:mm').format('h:mm A'),
-  );
-  if (from && to) return `${from} – ${to}`;
-  if (from) return `From ${from}`;
-  return to ? `By ${to}` : '';
-}
-
 const useClock = create(() => ({ today: localDate(Date.now()) }));
 setInterval(() => useClock.setState({ today: localDate(Date.now()) }), CLOCK_CHECK_MS);
 

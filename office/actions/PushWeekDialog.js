@@ -4,7 +4,7 @@ import { DateField } from '../parts/DateField.js';
 import { CrewField } from './CrewField.js';
 import { PreviewDialog } from './PreviewDialog.js';
 
-/** @param {{ date: string, crewId: string }} props */
+/** @param {{ date: string, crewId: string }} shown */
 export function PushWeekDialog(shown) {
   const today = useToday();
   const [from, setFrom] = useState(shown.date);

@@ -13,7 +13,7 @@ import { showDialog } from '../parts/DialogHost.js';
 
 const TicksContext = createContext(/** @type {Ticks} */ ({ ids: new Set(), tick() {} }));
 
-/** @param {{ stops: OfficeStop[], onDone: () => void }} props */
+/** @param {{ stops: OfficeStop[], onDone: () => void }} chosen */
 function ActionBar(chosen) {
   const unfinished = chosen.stops.some(({ status }) => status !== 'completed');
   return createPortal(
