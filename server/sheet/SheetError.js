@@ -2,12 +2,14 @@
 export class SheetError extends Error {
   /**
    * @param {string} message
-   * @param {{ needsDateOrder?: boolean }} [options]
+   * @param {{ needsDateOrder?: boolean, needsColumns?: boolean }} [remedy]
    */
-  constructor(message, { needsDateOrder = false } = {}) {
+  constructor(message, { needsDateOrder = false, needsColumns = false } = {}) {
     super(message);
     this.name = 'SheetError';
     /** True when the sheet is refused because day and month cannot be told apart. */
     this.needsDateOrder = needsDateOrder;
+    /** True when choosing a field's column would mend it. */
+    this.needsColumns = needsColumns;
   }
 }

@@ -1,13 +1,14 @@
 import moment from 'moment';
 import { CellError } from './cells/CellError.js';
 import { dateReadings, notADate } from './cells/dates.js';
+import { RowFields } from './RowFields.js';
 import { SheetError } from './SheetError.js';
 import { place, quoted } from './wording.js';
 
 /**
  * @import { DateOrder, Readings } from './cells/dates.js'
+ * @import { Mapping } from './mapping.js'
  * @import { Row } from './readRows.js'
- * @import { NamedColumn } from './wording.js'
  */
 
 /** @typedef {Readings & { text: string, place: string }} DateCell */
@@ -48,17 +49,16 @@ function orderShownBy(cells) {
 /**
  * Reads every date of a sheet in the same order of day and month.
  * @param {Row[]} rows
- * @param {NamedColumn[]} dateColumns
+ * @param {Mapping} mapping
  * @param {DateOrder} [statedOrder]
  * @returns {(text: string) => string}
  */
-export function dateReaderFor(rows, dateColumns, statedOrder) {
+export function dateReaderFor(rows, mapping, statedOrder) {
   /** @type {Map<string, DateCell>} */
   const distinct = new Map();
   for (const row of rows) {
-    for (const column of dateColumns) {
-      const text = row.cells[column.index];
-      if (text && !distinct.has(text)) {
+    for (const { column, text } of new RowFields(row, mapping).filled('date')) {
+      if (!distinct.has(text)) {
         distinct.set(text, { text, place: place(row.number, column), ...dateReadings(text) });
       }
     }

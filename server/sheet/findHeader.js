@@ -1,92 +1,92 @@
-import { CsvError } from 'csv-parse/sync';
 import { isDate } from './cells/dates.js';
-import { COLUMNS, recogniseColumns, REQUIRED_KINDS } from './columns.js';
-import { eachCsvRow } from './csv.js';
-import { HEADER_WITHIN_ROWS, MAX_COLUMNS, MAX_ROW_BYTES } from './limits.js';
+import { REQUIRED_FIELDS } from './fields.js';
+import { HEADER_WITHIN_ROWS, MAX_COLUMNS } from './limits.js';
+import { headerKey, mapColumns, unusedColumns } from './mapping.js';
 import { checkColumnCount } from './rowShape.js';
 import { SheetError } from './SheetError.js';
 
 /**
- * @typedef {object} Header
- * @property {number} number its row, as a spreadsheet numbers it
- * @property {number} endOffset the first byte below it
- * @property {string} delimiter
- * @property {string[]} names
- * @property {import('./columns.js').Column[]} columns
+ * @import { Choices, Mapping } from './mapping.js'
+ * @import { Row } from './readRows.js'
  */
-
-const DELIMITERS = [',', ';', '\t', '|'];
-
-/** @param {Header} header */
-const missingKinds = ({ columns }) =>
-  REQUIRED_KINDS.filter((kind) => !columns.some((column) => column.kind === kind));
 
 /**
- * @param {Buffer} csv
- * @param {string} delimiter
+ * One way to see a file as rows: CSV under one delimiter, or one tab of a workbook.
+ * @typedef {object} Table
+ * @property {Row[]} topRows
+ * @property {(header: Row, onRow: (row: Row) => void) => void} eachRowBelow
+ * @property {string} [delimiter]
+ * @property {string} [tab]
+ * @property {Set<number>} [hiddenRows]
  */
-function candidates(csv, delimiter) {
-  /** @type {Header[]} */
-  const found = [];
-  try {
-    eachCsvRow(
-      csv.subarray(0, MAX_ROW_BYTES),
-      delimiter,
-      ({ cells, index, endOffset }) => {
-        const columns = recogniseColumns(cells.slice(0, MAX_COLUMNS));
-        found.push({ number: index + 1, endOffset, delimiter, names: cells, columns });
-      },
-      HEADER_WITHIN_ROWS,
-    );
-  } catch (error) {
-    // Expected with the wrong delimiter. With the right one, reading the rows reports it.
-    if (!(error instanceof CsvError)) throw error;
-  }
-  return found;
-}
+
+/** @typedef {{ table: Table, row: Row, mapping: Mapping }} Header */
+
+/**
+ * @typedef {object} ColumnOptions
+ * @property {Choices} [columns]
+ * @property {Map<string, Choices>} [remembered] Earlier choices, by header key.
+ */
+
+/** @param {Row} row */
+const filledCells = ({ cells }) => cells.filter(Boolean).length;
+
+/** @param {Header} header */
+const faults = ({ mapping }) => mapping.missing.length + mapping.unknown.length;
+
+/** @param {Header} header */
+const namesFields = ({ mapping }) => mapping.columns.length - unusedColumns(mapping).length >= 2;
+
+/**
+ * A header in words that we do not know, which the owner can still match to the fields.
+ * @param {Header} header
+ */
+const looksLikeNames = ({ row }) => filledCells(row) >= 3 && !row.cells.some(isDate);
 
 /**
  * Sorting a sheet can move its header down among the stops, which must not pass for a title.
- * @param {Header} row
  * @param {Header} header
  */
-const isStopAbove = (row, header) =>
-  row.delimiter === header.delimiter &&
-  row.number < header.number &&
-  row.names.filter(Boolean).length >= REQUIRED_KINDS.length &&
-  header.columns.some(({ kind, index }) => kind === 'date' && isDate(row.names[index] ?? ''));
+const stopAbove = ({ table, row, mapping }) =>
+  table.topRows.find(
+    (above) =>
+      above.number < row.number &&
+      filledCells(above) >= REQUIRED_FIELDS.length &&
+      mapping.byField.date.some(({ index }) => isDate(above.cells[index] ?? '')),
+  );
 
 /**
- * The header is the first row, under any delimiter, that names the required columns.
- * @param {Buffer} csv
- * @returns {Header}
+ * The header is the first row, of any table, that names the required fields, or else the nearest.
+ * @param {Table[]} tables
+ * @param {ColumnOptions} options
+ * @returns {Header & { otherTabs: string[] }} `otherTabs` also have a usable header.
  */
-export function findHeader(csv) {
-  const topRows = DELIMITERS.flatMap((delimiter) => candidates(csv, delimiter));
-  const [header] = topRows
-    .filter(({ columns }) => columns.length >= 2)
-    .sort((a, b) => missingKinds(a).length - missingKinds(b).length);
-
+export function findHeader(tables, { columns, remembered }) {
+  const candidates = tables.flatMap((table) =>
+    table.topRows.map((row) => {
+      const names = row.cells.slice(0, MAX_COLUMNS);
+      const choices = { ...remembered?.get(headerKey(names)), ...columns };
+      return { table, row, mapping: mapColumns(names, choices) };
+    }),
+  );
+  const [header] = [
+    ...candidates.filter(namesFields).sort((a, b) => faults(a) - faults(b)),
+    ...candidates.filter(looksLikeNames).sort((a, b) => filledCells(b.row) - filledCells(a.row)),
+  ];
   if (!header) {
     throw new SheetError(
       `No header was found in the first ${HEADER_WITHIN_ROWS} rows. Put a row that names the ` +
-        'columns Date, Crew, Customer and Address above the stops, and save as "CSV UTF-8".',
+        'columns Date, Crew, Customer and Address above the stops, and save as .xlsx or "CSV UTF-8".',
     );
   }
-  checkColumnCount(header.number, header.names);
-  const missing = missingKinds(header).map((kind) => COLUMNS[kind].names[0]);
-  if (missing.length > 0) {
-    throw new SheetError(
-      `Row ${header.number}: the header has no ${missing.join(' or ')} column. ` +
-        'Add what is missing, or give that name to the column that holds it.',
-    );
-  }
-  const stray = topRows.find((row) => isStopAbove(row, header));
+  checkColumnCount(header.row);
+  const stray = stopAbove(header);
   if (stray) {
     throw new SheetError(
       `Row ${stray.number} looks like a stop, but the header is below it, in row ` +
-        `${header.number}. Move the header to the top.`,
+        `${header.row.number}. Move the header to the top.`,
     );
   }
-  return header;
+  const usable = candidates.filter((one) => one.table !== header.table && faults(one) === 0);
+  return { ...header, otherTabs: [...new Set(usable.flatMap(({ table }) => table.tab ?? []))] };
 }

@@ -1,112 +1,205 @@
-import { groupByKind } from './columns.js';
-import { checkCrewDaySizes } from './crewDaySize.js';
+import { nameKey } from '../data/crews.js';
+import { readOrder } from './cells/numbers.js';
+import { checkCrewDaySize } from './crewDaySize.js';
 import { dateReaderFor } from './dateOrder.js';
-import { findHeader } from './findHeader.js';
-import { SHEET_MAX_BYTES } from './limits.js';
-import { readRows } from './readRows.js';
+import { fieldName } from './fields.js';
+import { unusedColumns } from './mapping.js';
+import { noticesFor } from './notices.js';
+import { openCsv } from './openSheet.js';
 import { readStop } from './readStop.js';
 import { RowFields } from './RowFields.js';
 import { shapeCheckFor } from './rowShape.js';
+import { reasonToLeaveOut } from './rowStatus.js';
 import { SheetError } from './SheetError.js';
-import { columnLetter, excerpt } from './wording.js';
+import { excerpt, quoted } from './wording.js';
 
 /**
- * @import { Header } from './findHeader.js'
+ * @import { Visit } from '../../src/utils/rules/schedule.js'
+ * @import { DateOrder } from './cells/dates.js'
+ * @import { Field } from './fields.js'
+ * @import { Sheet } from './openSheet.js'
  * @import { Row } from './readRows.js'
  */
 
 /**
  * Missing text is ''.
  * @typedef {object} SheetStop
+ * @property {number} row
+ * @property {string | null} stopId
  * @property {string} date YYYY-MM-DD
  * @property {string} crew
  * @property {string} customerName
  * @property {string} streetLine
- * @property {string} addressLine the street line with city, state and zip
+ * @property {string} addressLine The street line with city, state and zip.
  * @property {number | null} lat
  * @property {number | null} lng
+ * @property {string} phone
  * @property {string | null} windowStart HH:mm
  * @property {string | null} windowEnd HH:mm
  * @property {string[]} services
  * @property {number | null} estMinutes
  * @property {string} instructions
  * @property {string} accessNotes
+ * @property {Record<string, string>} extras The cells of the columns that no field uses.
+ */
+
+/**
+ * A row that the sheet itself marks as done or called off.
+ * @typedef {object} LeftOutRow
+ * @property {number} row
+ * @property {string} reason
+ * @property {SheetStop | null} stop Null where the row cannot be read, which is no fault here.
  */
 
 const BAD_ROWS_LISTED = 5;
-/** Excel hides this line, so it must not count as a row. */
-const SEPARATOR_HINT = /^"?sep=.*\n/i;
 
-/** @param {Uint8Array} bytes */
-function decode(bytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+/** @param {Sheet} sheet */
+function checkUsable({ headerRow, mapping: { columns, missing, unknown }, rows }) {
+  if (unknown.length > 0) {
     throw new SheetError(
-      'The file is not UTF-8 text. In Excel choose Save As, then "CSV UTF-8"; ' +
-        'in Google Sheets choose File, Download, then "Comma-separated values".',
+      `The sheet has no column ${unknown.map(quoted).join(' or ')}. Its header, in row ` +
+        `${headerRow.number}, has ${columns.map(({ label }) => excerpt(label)).join(', ')}.`,
     );
+  }
+  if (missing.length > 0) {
+    throw new SheetError(
+      `Row ${headerRow.number}: the header has no ${missing.map(fieldName).join(' or ')} column. ` +
+        'Add what is missing, or choose the column that holds it.',
+      { needsColumns: true },
+    );
+  }
+  if (rows.length === 0) {
+    throw new SheetError(
+      `The sheet has no stops. Add them below the header, row ${headerRow.number}.`,
+    );
+  }
+}
+
+/**
+ * @template Value
+ * @param {() => Value} read
+ */
+function valueOrRefusal(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof SheetError) return error;
+    throw error;
   }
 }
 
 /**
  * Reads on past a bad row, so that several can be fixed at once.
  * @param {Row[]} rows
- * @param {(row: Row) => SheetStop} read
+ * @param {(row: Row) => void} read
  */
-function readAll(rows, read) {
-  const stops = [];
-  /** @type {string[]} */
-  const problems = [];
+function readEach(rows, read) {
+  /** @type {SheetError[]} */
+  const refusals = [];
   for (const row of rows) {
-    try {
-      stops.push(read(row));
-    } catch (error) {
-      if (!(error instanceof SheetError)) throw error;
-      const listIsFull = problems.length === BAD_ROWS_LISTED;
-      problems.push(listIsFull ? 'Later rows have problems too.' : error.message);
-      if (listIsFull) break;
-    }
+    const refusal = valueOrRefusal(() => read(row));
+    if (refusal && refusals.push(refusal) > BAD_ROWS_LISTED) break;
   }
-  if (problems.length > 0) throw new SheetError(problems.join('\n'));
-  return stops;
+  if (refusals.length === 0) return;
+  const lines = refusals.map(({ message }, n) =>
+    n < BAD_ROWS_LISTED ? message : 'Later rows have problems too.',
+  );
+  throw new SheetError(lines.join('\n'), refusals[0]);
 }
 
 /**
- * @param {Row[]} rows
- * @param {Header} header
+ * Each crew's day follows the order column, with unnumbered stops last, and takes up the same
+ * places in the list as before.
+ * @param {SheetStop[]} stops
+ * @param {number[]} orders One for each stop.
  */
-const ignoredColumns = (rows, { names, columns }) =>
-  names.flatMap((name, index) => {
-    if (columns.some((column) => column.index === index)) return [];
-    if (name) return [excerpt(name)];
-    return rows.some(({ cells }) => cells[index]) ? [`unnamed column ${columnLetter(index)}`] : [];
+function inRouteOrder(stops, orders) {
+  /** @type {Map<string, number[]>} */
+  const routes = new Map();
+  stops.forEach(({ date, crew }, place) => {
+    const key = date + nameKey(crew);
+    const places = routes.get(key) ?? [];
+    places.push(place);
+    routes.set(key, places);
   });
+  const ordered = [...stops];
+  for (const places of routes.values()) {
+    checkCrewDaySize(places.map((place) => stops[place]));
+    places
+      .toSorted((a, b) => orders[a] - orders[b])
+      .forEach((place, n) => (ordered[places[n]] = stops[place]));
+  }
+  return ordered;
+}
 
 /**
- * Reads a whole route sheet, or throws a SheetError.
- * @param {Uint8Array} bytes
- * @param {{ dates?: import('./cells/dates.js').DateOrder }} [options]
- * @returns {{ stops: SheetStop[], ignoredColumns: string[] }} the stops in sheet order
+ * What the sheet has no column for, and so says nothing about.
+ * @param {Sheet['mapping']} mapping
+ * @param {SheetStop[]} stops
  */
-export function readSheet(bytes, { dates } = {}) {
-  if (bytes.length > SHEET_MAX_BYTES) {
-    throw new SheetError(
-      `The file is larger than ${SHEET_MAX_BYTES / 2 ** 20} MB. Split it into several files.`,
-    );
-  }
-  const csv = Buffer.from(decode(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, ''));
-  const header = findHeader(csv);
-  const rows = readRows(csv, header);
+function absentFields({ byField }, stops) {
+  const has = (/** @type {Field[]} */ ...fields) =>
+    fields.some((field) => byField[field].length > 0);
+  const hasTimes =
+    has('window', 'windowStart', 'windowEnd') || stops.some((stop) => stop.windowStart);
+  /** @type {[keyof Visit, boolean][]} */
+  const present = [
+    ['windowStart', hasTimes],
+    ['windowEnd', hasTimes],
+    ['services', has('services')],
+    ['estMinutes', has('minutes', 'hours')],
+    ['instructions', has('instructions')],
+    ['accessNotes', has('accessNotes')],
+  ];
+  return present.flatMap(([name, isThere]) => (isThere ? [] : [name]));
+}
 
-  const columnsByKind = groupByKind(header.columns);
-  const readDate = dateReaderFor(rows, columnsByKind.get('date') ?? [], dates);
-  const checkShape = shapeCheckFor(rows, header);
-  const stops = readAll(rows, (row) => {
+/**
+ * Reads all of a sheet's stops, or throws a SheetError.
+ * @param {Sheet} sheet
+ * @param {{ dates?: DateOrder }} options
+ */
+export function readStops(sheet, { dates }) {
+  checkUsable(sheet);
+  const { mapping, rows } = sheet;
+  const unused = unusedColumns(mapping).filter(
+    ({ index, name }) => name || rows.some(({ cells }) => cells[index]),
+  );
+  const readDate = dateReaderFor(rows, mapping, dates);
+  const checkShape = shapeCheckFor(sheet);
+
+  /** @type {SheetStop[]} */
+  const stops = [];
+  /** @type {number[]} */
+  const orders = [];
+  /** @type {LeftOutRow[]} */
+  const leftOutRows = [];
+  readEach(rows, (row) => {
     checkShape(row);
-    return readStop(new RowFields(row, columnsByKind), readDate);
+    const fields = new RowFields(row, mapping);
+    const read = () => readStop(fields, readDate, unused);
+    const reason = reasonToLeaveOut(fields);
+    if (reason) {
+      const stop = valueOrRefusal(read);
+      leftOutRows.push({ row: row.number, reason, stop: stop instanceof SheetError ? null : stop });
+    } else {
+      stops.push(read());
+      orders.push(fields.optional('order', readOrder) ?? Number.MAX_VALUE);
+    }
   });
-  checkCrewDaySizes(stops, rows);
 
-  return { stops, ignoredColumns: ignoredColumns(rows, header) };
+  return {
+    stops: inRouteOrder(stops, orders),
+    leftOutRows,
+    absentFields: absentFields(mapping, stops),
+    ignoredColumns: unused.map(({ label }) => excerpt(label)),
+    notices: noticesFor(sheet, stops),
+  };
 }
+
+/**
+ * Reads a route sheet in CSV, or throws a SheetError.
+ * @param {Uint8Array} bytes
+ * @param {{ dates?: DateOrder } & import('./findHeader.js').ColumnOptions} [options]
+ */
+export const readSheet = (bytes, options = {}) => readStops(openCsv(bytes, options), options);

@@ -1,33 +1,19 @@
 import { readLatitude, readLongitude } from './cells/coordinates.js';
+import { dateReadings, splitDateAndTime } from './cells/dates.js';
 import { readHoursAsMinutes, readMinutes } from './cells/durations.js';
-import { readLine, readNote, readStreet, readZip, splitServices } from './cells/text.js';
+import { readPhone } from './cells/numbers.js';
+import { readLine, readNote, splitServices } from './cells/text.js';
 import { readEndOfWindow, readStartOfWindow, readTime } from './cells/times.js';
+import { comparable } from './fields.js';
+import { readAddress } from './readAddress.js';
 
 /**
- * @import { RowFields } from './RowFields.js'
+ * @import { Column } from './mapping.js'
  * @import { SheetStop } from './readSheet.js'
+ * @import { RowFields } from './RowFields.js'
  */
 
-/** A spreadsheet takes their zip codes for numbers and drops the zero. */
-const STATES_WITH_LEADING_ZERO = /^(CT|MA|ME|NH|NJ|PR|RI|VI|VT)$/i;
-
-/**
- * @param {(string | null)[]} parts
- * @param {string} separator
- */
-const joinFilled = (parts, separator) => parts.filter(Boolean).join(separator);
-
-/** @param {RowFields} fields */
-function address(fields) {
-  const street = fields.required('street', readStreet);
-  const streetLine = joinFilled([street, fields.optional('street2', readStreet)], ', ');
-  const city = fields.optional('city', readLine);
-  const state = fields.optional('state', readLine) ?? '';
-  const zip = fields.optional('zip', readZip) ?? '';
-  const lostZero = STATES_WITH_LEADING_ZERO.test(state) && /^\d{3,4}$/.test(zip);
-  const region = joinFilled([state, lostZero ? zip.padStart(5, '0') : zip], ' ');
-  return { streetLine, addressLine: joinFilled([streetLine, city, region], ', ') };
-}
+const SHORTEST_DATE = '1/1/27'.length;
 
 /** @param {RowFields} fields */
 function position(fields) {
@@ -44,14 +30,31 @@ function position(fields) {
   return { lat, lng };
 }
 
-/** @param {RowFields} fields */
-function timeWindow(fields) {
-  const windowStart = fields.agreed([
-    ...fields.all('windowStart', readTime),
-    ...fields.all('window', readStartOfWindow),
-  ]);
+/**
+ * Reads a time that may come with a date. A job that ends on another day has no end on this one.
+ * @param {string} date
+ */
+const timeOn = (date) => (/** @type {string} */ text) => {
+  if (text.length < SHORTEST_DATE) return readTime(text);
+  const { day, time } = splitDateAndTime(text);
+  const { mdy, dmy } = dateReadings(day);
+  if (!mdy && !dmy) return readTime(text);
+  return time && (mdy === date || dmy === date) ? readTime(time) : null;
+};
+
+/**
+ * @param {RowFields} fields
+ * @param {string} date
+ */
+function timeWindow(fields, date) {
+  const windowStart =
+    fields.agreed([
+      ...fields.all('windowStart', timeOn(date)),
+      ...fields.all('window', readStartOfWindow),
+    ]) ??
+    fields.optional('date', (text) => (splitDateAndTime(text).time ? timeOn(date)(text) : null));
   const windowEnd = fields.agreed([
-    ...fields.all('windowEnd', readTime),
+    ...fields.all('windowEnd', timeOn(date)),
     ...fields.all('window', readEndOfWindow),
   ]);
   if (windowStart && windowEnd && windowEnd < windowStart) {
@@ -66,36 +69,64 @@ function timeWindow(fields) {
 /**
  * Text from a further column keeps that column's name, as "0417" means little without "Gate code".
  * @param {RowFields} fields
- * @param {'instructions' | 'accessNotes'} kind
+ * @param {'instructions' | 'accessNotes'} field
  */
-function note(fields, kind) {
-  const firstColumn = fields.columns(kind)[0];
+function note(fields, field) {
+  const firstColumn = fields.mapping.byField[field][0];
   return fields
-    .all(kind, readNote)
+    .all(field, readNote)
     .filter(({ text }, index, notes) => notes.findIndex((other) => other.text === text) === index)
     .map(({ column, text }) => (column === firstColumn ? text : `${column.name}: ${text}`))
     .join('\n');
 }
 
+/** @param {RowFields} fields */
+function services(fields) {
+  const listed = fields.all('services', readNote).flatMap(({ column, text }) =>
+    // An invoice's line carries its quantity, which says nothing when it is one.
+    splitServices(
+      comparable(column.name) === 'lineitems' ? text.replace(/ \(1(\.0+)?\)/g, '') : text,
+    ),
+  );
+  return [...new Set(listed)];
+}
+
 /**
  * @param {RowFields} fields
  * @param {(text: string) => string} readDate
+ * @param {Column[]} unusedColumns
  * @returns {SheetStop}
  */
-export const readStop = (fields, readDate) => ({
-  date: fields.required('date', readDate),
-  crew: fields.required('crew', readLine),
-  customerName: fields.required('customer', readLine),
-  ...address(fields),
-  ...position(fields),
-  ...timeWindow(fields),
-  services: [
-    ...new Set(fields.all('services', readNote).flatMap(({ text }) => splitServices(text))),
-  ],
-  estMinutes: fields.agreed([
-    ...fields.all('minutes', readMinutes),
-    ...fields.all('hours', readHoursAsMinutes),
-  ]),
-  instructions: note(fields, 'instructions'),
-  accessNotes: note(fields, 'accessNotes'),
-});
+export function readStop(fields, readDate, unusedColumns) {
+  const { number, cells } = fields.row;
+  const date = fields.required('date', readDate);
+  const crew = fields.required('crew', readLine);
+  const customerName = fields.required('customer', readLine);
+  const { streetLine, addressLine } = readAddress(fields);
+  const { lat, lng } = position(fields);
+  const { windowStart, windowEnd } = timeWindow(fields, date);
+  return {
+    row: number,
+    stopId: fields.optional('stopId', readLine),
+    date,
+    crew,
+    customerName,
+    streetLine,
+    addressLine,
+    lat,
+    lng,
+    phone: fields.all('phone', readPhone)[0]?.value ?? '',
+    windowStart,
+    windowEnd,
+    services: services(fields),
+    estMinutes: fields.agreed([
+      ...fields.all('minutes', readMinutes),
+      ...fields.all('hours', readHoursAsMinutes),
+    ]),
+    instructions: note(fields, 'instructions'),
+    accessNotes: note(fields, 'accessNotes'),
+    extras: Object.fromEntries(
+      unusedColumns.map(({ index, label }) => [label, cells[index] ?? '']),
+    ),
+  };
+}

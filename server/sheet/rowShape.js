@@ -1,19 +1,19 @@
 import { isDate } from './cells/dates.js';
-import { REQUIRED_KINDS } from './columns.js';
+import { REQUIRED_FIELDS } from './fields.js';
 import { MAX_COLUMNS } from './limits.js';
 import { SheetError } from './SheetError.js';
 import { columnLetter, count, place } from './wording.js';
 
 /**
- * @import { Header } from './findHeader.js'
+ * @import { Sheet } from './openSheet.js'
  * @import { Row } from './readRows.js'
  */
 
-/** @param {number} rowNumber @param {string[]} cells */
-export function checkColumnCount(rowNumber, cells) {
+/** @param {Row} row */
+export function checkColumnCount({ number, cells }) {
   if (cells.length > MAX_COLUMNS) {
     throw new SheetError(
-      `Row ${rowNumber} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
+      `Row ${number} has more than ${count(MAX_COLUMNS)} columns. Delete the unused ones.`,
     );
   }
 }
@@ -24,7 +24,7 @@ export function checkColumnCount(rowNumber, cells) {
  * @param {string} delimiter
  */
 function holdsRows(cell, delimiter) {
-  if (!cell.includes('\n') || cell.split(delimiter).length < REQUIRED_KINDS.length) return false;
+  if (!cell.includes('\n') || cell.split(delimiter).length < REQUIRED_FIELDS.length) return false;
   return cell
     .split('\n')
     .flatMap((line) => line.split(delimiter))
@@ -33,11 +33,13 @@ function holdsRows(cell, delimiter) {
 
 /**
  * Makes the check that a row's cells lie under the right column names.
- * @param {Row[]} rows
- * @param {Header} header
+ * @param {Sheet} sheet
  * @returns {(row: Row) => void}
  */
-export function shapeCheckFor(rows, { names, delimiter }) {
+export function shapeCheckFor({ rows, headerRow: { cells: names }, delimiter }) {
+  // A workbook's cells cannot shift.
+  if (!delimiter) return () => {};
+
   // Some exports end every row with a delimiter. On a few rows only, it means shifted cells.
   const narrowest = rows.reduce((least, row) => Math.min(least, row.cells.length), Infinity);
   const maxWidth = Math.max(names.length, narrowest);

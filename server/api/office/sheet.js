@@ -1,2 +1,84 @@
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { localDate } from '../../../src/utils/rules/dates.js';
+import { parseJson } from '../../../src/utils/rules/json.js';
+import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
+import { questionsText, summaryOf } from '../../import/planText.js';
+import { runInWorker } from '../../import/runInWorker.js';
+import { Refusal, valid } from '../../Refusal.js';
+
+const FILE_TYPES = [
+  'text/csv',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/octet-stream',
+];
+
+const sheetQuery = z.object({
+  dates: z.enum(['mdy', 'dmy']).optional(),
+  column: z.preprocess((given) => [given ?? []].flat(), z.array(z.string())),
+  leftOut: z.enum(['keep', 'cancel']).optional(),
+  similar: z.enum(['same', 'new']).optional(),
+  today: z.iso.date().optional(),
+  preview: z.stringbool().default(false),
+  plan: z.string().optional(),
+});
+
+/** A form carries answers to single questions, which may be too many for a query. */
+const sheetForm = z.object({
+  sheet: z.instanceof(Buffer, {
+    error: 'Send the file as text/csv, or in the form field "sheet".',
+  }),
+  answers: z
+    .preprocess(
+      (given) => (typeof given === 'string' ? parseJson(given) : given),
+      z.record(z.string(), z.enum(['keep', 'cancel', 'same', 'new'])),
+    )
+    .default({}),
+});
+
+const REMEDIES = {
+  similar: 'Send it again with similar=same or similar=new.',
+  leftOut: 'Send it again with leftOut=keep or leftOut=cancel.',
+};
+
+const STALE = {
+  code: 'stalePlan',
+  message: 'Nothing was loaded: the schedule changed after this plan was made. Check the new plan.',
+};
+
 /** @type {import('../../app.js').Routes} */
-export async function sheetRoutes() {}
+export async function sheetRoutes(app, { business }) {
+  app.addContentTypeParser(FILE_TYPES, { parseAs: 'buffer' }, (_request, sheet, done) =>
+    done(null, { sheet }),
+  );
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { files: 1, fields: 1, fileSize: SHEET_MAX_BYTES, fieldSize: SHEET_MAX_BYTES },
+  });
+
+  app.put('/office/sheet', { bodyLimit: SHEET_MAX_BYTES }, async (request, reply) => {
+    const query = valid(sheetQuery, request.query);
+    const form = valid(sheetForm, { .../** @type {object} */ (request.body) });
+    const { plan, ...reading } = await runInWorker({
+      bytes: form.sheet,
+      task: query.preview ? 'plan' : 'load',
+      dir: business.dir,
+      dates: query.dates,
+      columns: query.column,
+      answers: { leftOut: query.leftOut, similar: query.similar, each: form.answers },
+      today: query.today ?? localDate(business.now()),
+      planId: query.plan,
+    });
+
+    if (reading.problem && !query.preview) {
+      throw new Refusal(reading.problem.code, reading.problem.message);
+    }
+    if (!plan) return reading;
+    const result = { ...reading, ...plan, summary: summaryOf(plan) };
+    if (plan.loaded || query.preview) return result;
+    const error = plan.stale
+      ? STALE
+      : { code: 'openQuestions', message: questionsText(plan, REMEDIES) };
+    return reply.code(409).send({ error, ...result });
+  });
+}

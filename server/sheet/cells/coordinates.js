@@ -1,8 +1,7 @@
 import { CellError } from './CellError.js';
 import { meansNoValue } from './text.js';
 
-/** Exports put an apostrophe before a minus sign so that it is not taken for a formula. */
-const DEGREES = /^'?([-+−]?)(\d{1,3}(?:[.,]\d+)?(?:e[-+]?\d\d?)?) ?°? ?([NSEW]?)$/i;
+const DEGREES = /^([-+−]?)(\d{1,3}(?:[.,]\d+)?(?:e[-+]?\d\d?)?) ?°? ?([NSEW]?)$/i;
 
 /** @param {{ name: string, limit: number, hemispheres: string, example: string }} axis */
 const coordinateReader =

@@ -2,12 +2,18 @@ import moment from 'moment';
 import { CellError } from './CellError.js';
 
 /** @typedef {'mdy' | 'dmy'} DateOrder */
-/** @typedef {Record<DateOrder, string | null>} Readings YYYY-MM-DD under each order, if valid. */
+/**
+ * YYYY-MM-DD under each order, if valid.
+ * @typedef {Record<DateOrder, string | null>} Readings
+ */
 
 const LONGEST_DATE = 50;
 const MONTHS = moment.localeData('en').months();
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
-const MIDNIGHT = /(?:T|,? )(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)? ?AM)$/i;
+const WITH_TIME =
+  /^(.*?\d)(?:T|,? (?:at )?)(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]\.?m\.?)?|\d\d? ?[ap]m) ?(Z|UTC|GMT|[-+]\d\d:?\d\d|[ECMP][SD]T)?$/i;
+const MIDNIGHT = /^(0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM)$/i;
+const UNIVERSAL_TIME = /^(Z|UTC|GMT|[-+]00:?00)$/i;
 
 const YEAR_FIRST = /^(?<year>\d{4})[-/. ]+(?<month>\d\d?|[a-z]+)[-/. ]+(?<day>\d\d?)$/i;
 const COMPACT = /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/;
@@ -17,7 +23,10 @@ const EITHER_ORDER = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 /** 27-03-15 may as well begin with its year. */
 const YEAR_AT_EITHER_END = /^[23]\d-\d\d-\d\d$/;
 
-/** @param {string} month its number, or at least three letters of its English name */
+/**
+ * Takes a month's number, or at least three letters of its English name.
+ * @param {string} month
+ */
 function monthIndex(month) {
   if (/^\d/.test(month)) return Number(month) - 1;
   if (month.length < 3) return -1;
@@ -32,15 +41,24 @@ function calendarDate({ year, month, day }) {
 }
 
 /**
+ * A date and time are taken as written, whatever their zone. Midnight stands for no time. Any
+ * other time in UTC stays with its date and is refused, as the business's own day is unknown.
+ * @param {string} text
+ */
+export function splitDateAndTime(text) {
+  const [, day, time, zone = ''] = (text.length <= LONGEST_DATE && WITH_TIME.exec(text)) || [];
+  if (day && MIDNIGHT.test(time)) return { day, time: null };
+  return day && !UNIVERSAL_TIME.test(zone) ? { day, time } : { day: text, time: null };
+}
+
+/**
  * @param {string} text
  * @returns {Readings}
  */
 export function dateReadings(text) {
-  if (text.length > LONGEST_DATE || YEAR_AT_EITHER_END.test(text)) return { mdy: null, dmy: null };
-  const bare = text
-    .replace(WEEKDAY, '')
-    .replace(MIDNIGHT, '')
-    .replace(/(?<=\d)(st|nd|rd|th)\b/i, '');
+  const { day } = splitDateAndTime(text);
+  if (day.length > LONGEST_DATE || YEAR_AT_EITHER_END.test(day)) return { mdy: null, dmy: null };
+  const bare = day.replace(WEEKDAY, '').replace(/(?<=\d)(st|nd|rd|th)\b/i, '');
 
   const [, first, second, year] = EITHER_ORDER.exec(bare) ?? [];
   if (year) {
@@ -60,13 +78,16 @@ export function dateReadings(text) {
 /** @param {string} text */
 export const isDate = (text) => Object.values(dateReadings(text)).some(Boolean);
 
-/** @param {string} text which neither order can read */
+/**
+ * The refusal of text that neither order can read.
+ * @param {string} text
+ */
 export function notADate(text) {
   if (/^\d{5}$/.test(text)) {
     return new CellError("is a spreadsheet's day number. Format the column as dates.");
   }
-  if (/\d:\d\d/.test(text)) {
-    return new CellError('holds a time. Keep the date alone, and put the time in Window start.');
+  if (UNIVERSAL_TIME.test(WITH_TIME.exec(text.slice(0, LONGEST_DATE))?.[3] ?? '')) {
+    return new CellError('is in UTC, so it may be another day here. Export it in local time.');
   }
   return new CellError('is not a date. Write year, month and day, as in 2027-03-15.');
 }

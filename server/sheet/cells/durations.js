@@ -3,12 +3,14 @@ import { meansNoValue } from './text.js';
 
 const MAX_MINUTES = 24 * 60;
 
-// Two decimals at most, since "1,200" may be a thousand and two hundred.
-const NUMBER = /^\d{1,4}(?:[.,]\d\d?)?$|^\d(?:[.,]\d+)?e\+?\d\d?$/i;
+const NUMBER = /^(?=[.,]?\d)\d{0,4}(?:[.,]\d+)?(?:e[-+]?\d\d?)?$/i;
+const THOUSANDS = /^[1-9][.,]\d{3}$/;
+// Fewer than this, with a fraction, are more likely hours.
+const FEWEST_ROUNDED_MINUTES = 10;
 // Under ten hours, since "20:00" may be minutes and seconds.
 const CLOCK = /^0?(\d):([0-5]\d)(?::00)?$/;
 const WITH_UNITS =
-  /^(?:(\d{0,2}[.,]?\d{1,2}) ?(?:h|hrs?|hours?)\.? ?)?(?:(\d{1,4}) ?(?:m|mins?|minutes?)?\.?)?$/i;
+  /^(?:(\d{0,2}[.,]\d+|\d{1,2}) ?(?:h|hrs?|hours?)\.? ?)?(?:(\d{1,4}) ?(?:m|mins?|minutes?)?\.?)?$/i;
 
 const decimal = (digits = '0') => Number(digits.replace(',', '.'));
 
@@ -17,7 +19,12 @@ const decimal = (digits = '0') => Number(digits.replace(',', '.'));
  * @param {'minutes' | 'hours'} unit of a number that names none
  */
 function minutesIn(text, unit) {
-  if (NUMBER.test(text)) return unit === 'hours' ? Math.round(decimal(text) * 60) : decimal(text);
+  if (NUMBER.test(text)) {
+    const number = decimal(text);
+    if (unit === 'hours') return Math.round(number * 60);
+    if (THOUSANDS.test(text)) return NaN;
+    return number < FEWEST_ROUNDED_MINUTES ? number : Math.round(number);
+  }
   const match = CLOCK.exec(text) ?? WITH_UNITS.exec(text);
   return match ? Math.round(decimal(match[1]) * 60) + decimal(match[2]) : NaN;
 }
@@ -29,7 +36,8 @@ const durationReader = (unit) => (/** @type {string} */ text) => {
   if (!Number.isInteger(minutes) || minutes > MAX_MINUTES) {
     throw new CellError('is not a duration of up to a day. Write it as 45 min, 1:30 or 1.5 h.');
   }
-  return minutes;
+  // Exports fill an hours column with 0.00 where nobody entered any.
+  return minutes === 0 && unit === 'hours' ? null : minutes;
 };
 
 export const readMinutes = durationReader('minutes');

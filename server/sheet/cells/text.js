@@ -10,18 +10,25 @@ const LIST_SEPARATOR = /[;|\n]/;
 /** The commas of "1,5 yd" and "Mulch (brown, 3 yd)" do not end an item. */
 const ITEM_BETWEEN_COMMAS = /(?:\([^()]*\)|\d,(?=\d)|[^,])+/g;
 
+/** Exports, ours included, put an apostrophe before text that would be taken for a formula. */
+const ESCAPED_FORMULA = /^'+[-=+@＝＋－＠]/;
+/** Exports write ="0417" so that a spreadsheet keeps the zero. */
+const FORMULA_OF_TEXT = /^="([^"]*)"$/;
+
 /**
- * Makes text that looks the same be the same.
+ * Makes text that looks the same be the same, and gives back what was protected from spreadsheets.
  * @param {string} cell
  */
-export const tidy = (cell) =>
-  /[^ -~]/.test(cell)
+export function tidy(cell) {
+  const plain = /[^ -~]/.test(cell)
     ? cell
         .normalize()
         .replace(/[\u200B\uFEFF]/g, '')
         .replace(/\p{Zs}/gu, ' ')
         .trim()
     : cell.trim();
+  return ESCAPED_FORMULA.test(plain) ? plain.slice(1) : plain.replace(FORMULA_OF_TEXT, '$1');
+}
 
 /**
  * Whether a cell for a number or a time says that there is none.

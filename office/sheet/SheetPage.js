@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { ErrorNotice, Notice } from '../parts/Notice.js';
+import { Page } from '../parts/Page.js';
+import { SheetDraft } from './SheetDraft.js';
+import './sheet.css';
+
+/** @import { SheetPlan } from '../../src/utils/rules/sheet.js' */
+
+/** @typedef {{ number: number, name: string, file: Blob }} Upload */
+
+let uploads = 0;
+
+/**
+ * Takes a copy, so that the sheet that is loaded is the one that was previewed.
+ * @param {File} file
+ * @returns {Promise<Upload>}
+ */
+async function copyOf(file) {
+  if (file.size > SHEET_MAX_BYTES) {
+    const limit = `${SHEET_MAX_BYTES / 2 ** 20} MB`;
+    throw new Error(`${file.name} was not loaded. It is over the limit of ${limit}.`);
+  }
+  return { number: ++uploads, name: file.name, file: new Blob([await file.arrayBuffer()]) };
+}
+
+/** @param {{ loaded: SheetPlan }} props */
+function Result({ loaded: { summary, days, newCrews } }) {
+  return (
+    <Notice tone="done">
+      <p>{summary}</p>
+      <p className="actions">
+        <Link className="button" to={days[0] ? `/office?date=${days[0].date}` : '/office'}>
+          See the routes
+        </Link>
+        {newCrews.length > 0 && (
+          <Link className="button" to="/office/people">
+            Add the crews’ people
+          </Link>
+        )}
+      </p>
+    </Notice>
+  );
+}
+
+export function SheetPage() {
+  const [state, setState] = useState(
+    /** @type {{ upload?: Upload, loaded?: SheetPlan, error?: unknown }} */ ({}),
+  );
+  const { upload, loaded, error } = state;
+
+  /** @param {File | undefined} file */
+  const open = (file) =>
+    file &&
+    copyOf(file).then(
+      (copy) => setState({ upload: copy }),
+      (reason) => setState({ error: reason }),
+    );
+
+  const picker = (
+    <label className={upload || loaded ? 'button' : 'button next'}>
+      Upload a route sheet
+      <input
+        className="unseen"
+        type="file"
+        accept=".csv,.tsv,.txt,.xlsx"
+        onChange={async ({ currentTarget: input }) => {
+          await open(input.files?.[0]);
+          // So that the same file, once mended, can be chosen again.
+          input.value = '';
+        }}
+      />
+    </label>
+  );
+
+  return (
+    <Page title="Route sheet" narrow actions={upload && picker}>
+      <ErrorNotice error={error} />
+      {loaded && <Result loaded={loaded} />}
+      {upload ? (
+        <SheetDraft
+          key={upload.number}
+          name={upload.name}
+          file={upload.file}
+          onLoaded={(plan) => setState({ loaded: plan })}
+          onDiscard={() => setState({})}
+        />
+      ) : (
+        <section className="sheet-start">
+          <h2>Load stops from Excel, Google Sheets or another product</h2>
+          <p>
+            A CSV or .xlsx file with one stop a row, and columns for the date, crew, customer and
+            address. You see what it will change before anything does.
+          </p>
+          {picker}
+        </section>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+/** The owner's choice of columns, remembered for each header. */
+import { headerKey } from '../sheet/mapping.js';
+
+/** @import { Business } from '../data/business.js' */
+
+/**
+ * @param {Business} business
+ * @returns {Map<string, import('../sheet/mapping.js').Choices>}
+ */
+export const rememberedColumns = ({ db }) =>
+  new Map(
+    db
+      .all('SELECT header_key, columns FROM sheet_layouts')
+      .map((layout) => [layout.header_key, JSON.parse(layout.columns)]),
+  );
+
+/**
+ * @param {Business} business
+ * @param {import('../sheet/mapping.js').Mapping} mapping
+ */
+export function rememberColumns({ db }, { columns, choices }) {
+  if (Object.keys(choices).length === 0) return;
+  db.run(
+    'INSERT OR REPLACE INTO sheet_layouts (header_key, columns) VALUES (?, ?)',
+    headerKey(columns.map(({ name }) => name)),
+    JSON.stringify(choices),
+  );
+}
