@@ -5,6 +5,7 @@ import { NotDonePage } from './NotDonePage.js';
 import { PeoplePage } from './people/PeoplePage.js';
 import { SetupPage } from './people/SetupPage.js';
 import { Crashed, NotFound } from './Problems.js';
+import { SheetPage } from './sheet/SheetPage.js';
 
 /** @type {import('react-router').RouteObject[]} */
 export const routes = [
@@ -17,6 +18,7 @@ export const routes = [
       { path: 'not-done', Component: NotDonePage },
       { path: 'crews', Component: CrewsPage },
       { path: 'people', Component: PeoplePage },
+      { path: 'sheet', Component: SheetPage },
       { path: '*', Component: NotFound },
     ],
   },

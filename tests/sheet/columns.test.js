@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { COLUMNS, recogniseColumns } from '../../server/sheet/columns.js';
+import { FIELDS, meaningOf } from '../../server/sheet/fields.js';
+import { headerKey, parseChoices } from '../../server/sheet/mapping.js';
+import { describeLayout, openCsv } from '../../server/sheet/openSheet.js';
 import { lines, read, refusalOf, sheetWith, stopWith } from './sample.js';
 
 test("reads another product's column names", () => {
@@ -13,6 +15,10 @@ test("reads another product's column names", () => {
   assert.deepEqual(ignoredColumns, []);
   assert.deepEqual(stops, [
     {
+      row: 2,
+      stopId: null,
+      phone: '',
+      extras: {},
       date: '2027-03-15',
       crew: 'North',
       customerName: 'Ada Example',
@@ -31,8 +37,8 @@ test("reads another product's column names", () => {
 });
 
 test('no name means two columns', () => {
-  for (const [kind, { names, vague = [] }] of Object.entries(COLUMNS)) {
-    for (const name of [...names, ...vague]) assert.equal(recogniseColumns([name])[0].kind, kind);
+  for (const [field, { names, vague = [] }] of Object.entries(FIELDS)) {
+    for (const name of [...names, ...vague]) assert.equal(meaningOf(name).field, field);
   }
 });
 
@@ -56,6 +62,7 @@ const TWO_COLUMNS = [
   [{ Client: 'Ada Example' }, 'customerName', 'Ada Example'],
   [{ Customer: '', Client: 'Bo Example' }, 'customerName', 'Bo Example'],
   [{ Minutes: '90', Hours: '1.5' }, 'estMinutes', 90],
+  [{ Minutes: '45', Hours: '1.2' }, 'estMinutes', 45],
   [{ Services: 'Mow; Edge', Tasks: 'Edge; Blow' }, 'services', ['Mow', 'Edge', 'Blow']],
   [{ Instructions: 'Bag it', Notes: 'Bag it' }, 'instructions', 'Bag it'],
   [{ Access: 'Side gate', 'Gate code': '0417' }, 'accessNotes', 'Side gate\nGate code: 0417'],
@@ -71,6 +78,117 @@ test('refuses two columns that mean the same and disagree', () => {
   assert.equal(
     refusalOf(sheetWith({ Client: 'Bo Example' })).message,
     'Row 2, column C (Customer): "Ada Example" differs from "Bo Example" in column E (Client), ' +
-      'which means the same. Delete or rename one of the two columns.',
+      'which means the same. Choose one of the two columns.',
   );
+});
+
+test('keeps the unused columns, each under a name of its own', () => {
+  const { stops } = read(
+    lines(
+      'Date,Crew,Customer,Address,Price,Price,,__proto__,PO',
+      '2027-03-15,North,Ada Example,12 Sample St,$45.00,$50.00,x,y',
+    ),
+  );
+  assert.deepEqual(Object.entries(stops[0].extras), [
+    ['Price', '$45.00'],
+    ['Price (column F)', '$50.00'],
+    ['unnamed column G', 'x'],
+    ['__proto__', 'y'],
+    ['PO', ''],
+  ]);
+});
+
+test('says which fields the sheet has no column for', () => {
+  assert.deepEqual(read(sheetWith({ Window: '', Hours: '', Notes: '' })).absentFields, [
+    'services',
+    'accessNotes',
+  ]);
+});
+
+const choosing = (...texts) => ({ columns: parseChoices(texts) });
+
+const CHOSEN = {
+  'joins two columns for one field': [
+    { First: 'Bo', Last: 'Example' },
+    ['Customer=First', 'customer=last'],
+    { customerName: 'Bo Example', extras: { Customer: 'Ada Example' } },
+  ],
+  'joins a date and a time': [
+    { At: '8:00 AM' },
+    ['Date=Date', 'Date=At'],
+    { date: '2027-03-15', windowStart: '08:00' },
+  ],
+  'lists joined services': [
+    { Front: 'Mow', Back: 'Rake' },
+    ['Services=Front', 'Services=Back'],
+    { services: ['Mow', 'Rake'] },
+  ],
+  'lets one column serve two fields': [
+    { Job: 'Hedges' },
+    ['Services=Job', 'Instructions=Job'],
+    { services: ['Hedges'], instructions: 'Hedges' },
+  ],
+  'lets the address name the customer too': [
+    {},
+    ['Customer=Address'],
+    { customerName: '12 Sample St', streetLine: '12 Sample St' },
+  ],
+  'takes a column from the field that its name suggested': [
+    { Duration: '2', Notes: 'Gate 0417' },
+    ['Hours=Duration', 'Access notes=Notes'],
+    { estMinutes: 120, instructions: '', accessNotes: 'Gate 0417' },
+  ],
+  'gives a field no column': [
+    { Notes: 'Owes $90' },
+    ['Instructions='],
+    { instructions: '', extras: { Notes: 'Owes $90' } },
+  ],
+};
+
+for (const [name, [cells, choices, expected]] of Object.entries(CHOSEN)) {
+  test(`the owner's choice ${name}`, () => {
+    const stop = stopWith(cells, choosing(...choices));
+    assert.deepEqual(stop, { ...stop, ...expected });
+  });
+}
+
+test('refuses a choice of an unknown column or field, and names those that there are', () => {
+  assert.equal(
+    refusalOf(sheetWith({}), choosing('Customer=Client Name')).message,
+    'The sheet has no column "Client Name". Its header, in row 1, has Date, Crew, Customer, Address.',
+  );
+  for (const text of ['Colour=Crew', 'Customer']) {
+    assert.throws(() => parseChoices([text]), /names no field\..* The fields are Date, Crew, /);
+  }
+});
+
+const IN_SPANISH = lines(
+  'Rutas de marzo',
+  'Fecha;Cuadrilla;Cliente;Domicilio',
+  '2027-03-15;Norte;Ada Example;12 Sample St',
+  '2027-03-15;Norte;Bo Example;40 Sample St',
+);
+const SPANISH_NAMES = ['Date=Fecha', 'Crew=Cuadrilla', 'Customer=Cliente', 'Address=Domicilio'];
+
+test('a header of unknown names is offered with samples, and read once they are chosen', () => {
+  const { columns } = describeLayout(openCsv(Buffer.from(IN_SPANISH), {}));
+
+  assert.deepEqual(columns.slice(1, 3), [
+    { label: 'Cuadrilla', samples: ['Norte'] },
+    { label: 'Cliente', samples: ['Ada Example', 'Bo Example'] },
+  ]);
+  assert.equal(refusalOf(IN_SPANISH).needsColumns, true);
+  assert.equal(read(IN_SPANISH, choosing(...SPANISH_NAMES)).stops[1].customerName, 'Bo Example');
+});
+
+test('remembered choices hold for their own header, until a new choice replaces one', () => {
+  const key = headerKey(['Fecha', 'Cuadrilla', 'Cliente', 'Domicilio']);
+  const remembered = new Map([[key, parseChoices(SPANISH_NAMES)]]);
+
+  assert.equal(read(IN_SPANISH, { remembered }).stops[0].crew, 'Norte');
+  assert.equal(
+    read(IN_SPANISH, { remembered, ...choosing('Crew=Cliente') }).stops[0].crew,
+    'Ada Example',
+  );
+  assert.equal(stopWith({ Cuadrilla: 'Sur' }, { remembered }).crew, 'North');
 });

@@ -57,7 +57,7 @@ const REFUSED = [
   [['3/15/2027', '16/3/2027'], undefined, /^Row 2, .* month first\. Row 3, .* day first\./],
   [['3/15/2027'], 'dmy', /^Row 2, column A \(Date\): "3\/15\/2027" is not a date with the day/],
   [['46461'], undefined, /day number\. Format the column as dates/],
-  [['2027-03-15T23:00:00-06:00'], undefined, /holds a time/],
+  [['2027-03-16T05:00:00Z'], undefined, /is in UTC, so it may be another day here/],
 ];
 
 for (const [texts, dates, message] of REFUSED) {
@@ -71,5 +71,22 @@ for (const [texts, dates, message] of REFUSED) {
 for (const text of ['2027-02-29', '2027-15-03', '27-03-15', '3/15', '1 Ju 2027', '0227-03-15']) {
   test(`${text} is not a date`, () => {
     assert.match(refusalOf(sheetWith({ Date: text })).message, /is not a date\. Write year/);
+  });
+}
+
+const WITH_TIMES = [
+  [{ Date: '2027-03-15T23:00:00-06:00' }, ['23:00', null]],
+  [{ Date: '3/15/2027 8:00 AM', 'Scheduled end': '3/15/2027 1:30 PM' }, ['08:00', '13:30']],
+  [{ Date: 'Mar 15, 2027, 8:00am EDT' }, ['08:00', null]],
+  [{ Date: '2027-03-15 08:00', 'Window start': '09:00' }, ['09:00', null]],
+  [{ Date: '2027-03-15 00:00:00', End: '2027-03-15' }, [null, null]],
+  [{ Date: '2027-03-15 14:00', End: '2027-03-17 09:00' }, ['14:00', null]],
+  [{ Start: '2027-03-15 07:30:00', End: '2027-03-15 08:15:00' }, ['07:30', '08:15']],
+];
+
+for (const [cells, window] of WITH_TIMES) {
+  test(`takes the day and the window from ${JSON.stringify(cells)}`, () => {
+    const { date, windowStart, windowEnd } = stopWith(cells);
+    assert.deepEqual([date, windowStart, windowEnd], ['2027-03-15', ...window]);
   });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { lines, read, REQUIRED_HEADER, REQUIRED_ROW, toCsv } from './sample.js';
+import { lines, read, REQUIRED_HEADER, REQUIRED_ROW, toCsv, visitsOf } from './sample.js';
 
 const CELLS_BY_COLUMN = {
   Date: ['2027-03-15', '2027-03-16'],
@@ -27,6 +27,9 @@ const CLEAN = toCsv(TABLE);
 
 const STOPS = [
   {
+    stopId: null,
+    phone: '',
+    extras: {},
     date: '2027-03-15',
     crew: 'North',
     customerName: 'Example, Ada',
@@ -42,6 +45,9 @@ const STOPS = [
     accessNotes: 'Gate 0417',
   },
   {
+    stopId: null,
+    phone: '',
+    extras: {},
     date: '2027-03-16',
     crew: 'Équipe Sud',
     customerName: 'José Muñoz',
@@ -88,7 +94,8 @@ const LAYOUTS = {
 
 for (const [layout, text] of Object.entries(LAYOUTS)) {
   test(`reads a sheet with ${layout}`, () => {
-    assert.deepEqual(read(text), { stops: STOPS, ignoredColumns: [] });
+    const sheet = read(text);
+    assert.deepEqual([visitsOf(sheet), sheet.ignoredColumns, sheet.notices], [STOPS, [], []]);
   });
 }
 
@@ -97,8 +104,11 @@ test('keeps an inch mark in a cell without quotes', () => {
   assert.equal(stops[0].instructions, 'Cut at 3.5" or 4"');
 });
 
+/** As our own download protects text from spreadsheets. */
+const escaped = (text) => text.trim().replace(/^'*[=+\-@]/, "'$&");
+
 test('any text comes back as typed, under any delimiter, line end and column order', () => {
-  const unit = fc.constantFrom(...'ab é漢🌱,;|"\'\\#=\t\n');
+  const unit = fc.constantFrom(...'ab é漢🌱,;|"\'\\#=+-@\t\n');
   const notes = fc.array(fc.string({ unit, maxLength: 30 }), { minLength: 1, maxLength: 5 });
   const format = fc.record({
     delimiter: fc.constantFrom(',', ';', '\t', '|'),
@@ -109,10 +119,10 @@ test('any text comes back as typed, under any delimiter, line end and column ord
   fc.assert(
     fc.property(notes, format, order, (texts, csvFormat, names) => {
       const rows = texts.map((text) =>
-        names.map((name) => (name === 'Access notes' ? text : CELLS_BY_COLUMN[name][0])),
+        names.map((name) => (name === 'Access notes' ? escaped(text) : CELLS_BY_COLUMN[name][0])),
       );
       assert.deepEqual(
-        read(toCsv([names, ...rows], csvFormat)).stops,
+        visitsOf(read(toCsv([names, ...rows], csvFormat))),
         texts.map((text) => ({ ...STOPS[0], accessNotes: text.trim() })),
       );
     }),

@@ -5,13 +5,13 @@ import { lines, refusalOf, REQUIRED_HEADER, REQUIRED_ROW as ROW } from './sample
 const HEADER = `${REQUIRED_HEADER},Instructions,Access notes`;
 const ACCENTED = lines(HEADER, '2027-03-15,North,José Example,12 Sample St');
 const NO_CREW = '2027-03-15,,Ada Example,12 Sample St';
-const START_OF_A_WORKBOOK = [0x50, 0x4b, 0x03, 0x04, 0x14, 0x00, 0x08, 0x00, 0xa4, 0x9b];
+const START_OF_AN_XLS_FILE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1];
 
 const REFUSED = {
   'Latin-1': [Buffer.from(ACCENTED, 'latin1'), /not UTF-8.*"CSV UTF-8"/],
   'UTF-16': [Buffer.from(`\uFEFF${ACCENTED}`, 'utf16le'), /not UTF-8.*"CSV UTF-8"/],
   'UTF-16 without its mark': [Buffer.from(lines(HEADER, ROW), 'utf16le'), /"CSV UTF-8"/],
-  'an Excel workbook': [START_OF_A_WORKBOOK, /not UTF-8.*"CSV UTF-8"/],
+  'an old or password-protected workbook': [START_OF_AN_XLS_FILE, /not UTF-8.*"CSV UTF-8"/],
   'an empty file': ['', /^No header was found/],
   'stops without a header': [ROW, /^No header was found/],
   'a header without stops': [HEADER, /^The sheet has no stops/],

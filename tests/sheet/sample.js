@@ -8,6 +8,9 @@ export const REQUIRED_ROW = '2027-03-15,North,Ada Example,12 Sample St';
 
 export const read = (text, options) => readSheet(Buffer.from(text), options);
 
+/** What a sheet says of its stops, without the rows that they came from. */
+export const visitsOf = ({ stops }) => stops.map(({ row, ...stop }) => stop);
+
 export const lines = (...rows) => rows.join('\n');
 
 /** Writes rows of cells as CSV, with quotes only where they are needed. */

@@ -30,7 +30,7 @@ const sheetForm = z.object({
   }),
   answers: z
     .preprocess(
-      (given) => (typeof given === 'string' ? parseJson(given) : given),
+      (given) => (typeof given === 'string' ? parseJson(z.unknown(), given) : given),
       z.record(z.string(), z.enum(['keep', 'cancel', 'same', 'new'])),
     )
     .default({}),
