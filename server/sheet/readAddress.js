@@ -6,7 +6,7 @@ const STATES_WITH_LEADING_ZERO =
   /^(CT|MA|ME|NH|NJ|PR|RI|VI|VT|Connecticut|Massachusetts|Maine|New (Hampshire|Jersey)|Rhode Island|Vermont)$/i;
 const COUNTRY = /,? (USA?|United States|Canada)$/i;
 /** What may follow the city: a state, a zip or both. */
-const REGION = /^(,? [a-z][a-z. ]*?)??(,? (\d{5}(-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d))?$/i;
+const REGION = /^(?:,? ([a-z][a-z. ]*?))??(?:,? (\d{5}(?:-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d))?$/i;
 
 /**
  * @param {(string | null)[]} parts
@@ -29,23 +29,23 @@ const beginsWithStreet = (whole, street) =>
   /^([, ]|$)/.test(whole.slice(street.length));
 
 /**
- * Where the city begins in a whole address. "12 Lake Washington" in Washington has none.
+ * Takes a whole address apart at its city. Without a comma before the city or a zip after it, the
+ * name belongs to the street: "12 Dayton Ct" in Dayton.
  * @param {string} text
  * @param {string} city
- * @param {string} state
- * @returns {{ street: string, region: string } | null}
  */
-function splitAtCity(text, city, state) {
+function splitAtCity(text, city) {
   const lowerCase = text.toLowerCase();
   const name = ` ${city.toLowerCase()}`;
-  // The city may have its state's name, as New York has.
   for (let at = lowerCase.indexOf(name); at > 0; at = lowerCase.indexOf(name, at + 1)) {
-    const rest = text.slice(at + name.length).replace(COUNTRY, '');
-    const match = REGION.exec(rest);
+    const [region, state = '', zip = ''] =
+      REGION.exec(text.slice(at + name.length).replace(COUNTRY, '')) ?? [];
     const afterComma = text[at - 1] === ',';
-    const isCertain = match?.[2] || (state && endsWith(rest, ` ${state}`));
-    if (match && (isCertain || (afterComma && /^(,|$)/.test(rest)))) {
-      return { street: text.slice(0, afterComma ? at - 1 : at), region: rest.replace(/^,? /, '') };
+    if (
+      zip ||
+      (afterComma && (region === '' || /^(, [A-Z][a-z]+|,? [A-Z]{2})$/.test(region ?? '')))
+    ) {
+      return { street: text.slice(0, afterComma ? at - 1 : at), state, zip };
     }
   }
   return null;
@@ -58,13 +58,9 @@ function splitAtCity(text, city, state) {
  * @param {string} zip
  */
 function withRegion(text, state, zip) {
-  const bare = text.replace(COUNTRY, '');
-  const [, ownZip] = / (\d{5})(?:-\d{4})?$/.exec(bare) ?? [];
-  const beforeZip = bare.replace(/ [\d-]{5,10}$/, '');
-  const hasState = state && endsWith(beforeZip, `, ${state}`);
-  if (ownZip && (hasState || zip.startsWith(ownZip))) return text;
-  if (hasState) return joinFilled([bare, zip], ' ');
-  return joinFilled([text, joinFilled([state, zip], ' ')], ', ');
+  const [, before, ownZip] = /^(.*) (\d{5})(?:-\d{4})?$/.exec(text.replace(COUNTRY, '')) ?? [];
+  const isWhole = ownZip && (zip ? zip.startsWith(ownZip) : endsWith(before, ` ${state}`));
+  return isWhole ? text : joinFilled([text, joinFilled([state, zip], ' ')], ', ');
 }
 
 /** @param {import('./RowFields.js').RowFields} fields */
@@ -78,13 +74,12 @@ export function readAddress(fields) {
   const lostZero = STATES_WITH_LEADING_ZERO.test(state) && /^\d{3,4}$/.test(digits);
   const zip = lostZero ? digits.padStart(5, '0') : digits;
 
-  const whole = city ? splitAtCity(written, city, state) : null;
+  const whole = city ? splitAtCity(written, city) : null;
   const street = whole?.street ?? written;
   // A unit of digits alone may only look like the end of "100 Route 4".
   const hasUnit = unit && endsWith(street, /^\d+$/.test(unit) ? `, ${unit}` : ` ${unit}`);
   const streetLine = joinFilled([street, hasUnit ? null : unit], ', ');
-  // Where the columns have both state and zip, the whole address has nothing to add.
-  const ownRegion = state && zip ? null : (whole?.region ?? null);
-  const place = joinFilled([streetLine, city, ownRegion], ', ');
-  return { streetLine, addressLine: withRegion(place, state, zip) };
+  const place = joinFilled([streetLine, city], ', ');
+  const addressLine = withRegion(place, state || (whole?.state ?? ''), zip || (whole?.zip ?? ''));
+  return { streetLine, addressLine };
 }
