@@ -1,6 +1,7 @@
 import { useWrite } from './api/queries.js';
 import { request } from './api/request.js';
 import { sessionStarted, useSession } from './api/session.js';
+import { BusinessSignIn } from './BusinessSignIn.js';
 import { Doorstep } from './parts/Doorstep.js';
 import { Field } from './parts/Field.js';
 import { ErrorNotice, Notice } from './parts/Notice.js';
@@ -40,6 +41,7 @@ export function SignIn() {
         <button className="next" aria-busy={signIn.isPending}>
           Sign in
         </button>
+        <BusinessSignIn />
       </form>
     </Doorstep>
   );
