@@ -23,9 +23,8 @@ export const tapDeliberately = (pageOrContext) =>
     addEventListener('click', skipASecond, true);
   });
 
-export async function openPage(t, url, { beforeLoad, ...options }) {
-  const browser = await (launching ??= launchChromium(FAKE_CAMERA));
-  const context = await browser.newContext(options);
+export async function openPage(t, url, { beforeLoad, context, ...options }) {
+  context ??= await (await (launching ??= launchChromium(FAKE_CAMERA))).newContext(options);
   const errors = [];
   context.on('weberror', (error) => errors.push(error.error()));
   t.after(async () => {

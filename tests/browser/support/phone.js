@@ -1,6 +1,10 @@
 import { openPage } from './pages.js';
 
-const PHONE = { viewport: { width: 390, height: 780 }, hasTouch: true, permissions: ['camera'] };
+export const PHONE = {
+  viewport: { width: 390, height: 780 },
+  hasTouch: true,
+  permissions: ['camera'],
+};
 
 /** Signed in as `who`, unless that is null. */
 export async function openPhone(t, { origin }, who, options) {

@@ -7,7 +7,6 @@ export default {
   notListed: 'Can’t find it? Open this page in Safari.',
   stay: 'Continue in the browser',
   otherTab: 'Lawn Care Crew is open in another tab. Close that one to use it here.',
-  allowCamera: "Allow the camera in your browser's settings for this site, by the address bar.",
   businessAccount: 'Sign in with your business account',
   signInLapsed: 'This sign-in has expired or was already used. Go back to the app and start again.',
 };

@@ -7,8 +7,6 @@ export default {
   notListed: '¿No lo encuentras? Abre esta página en Safari.',
   stay: 'Seguir en el navegador',
   otherTab: 'Lawn Care Crew está abierta en otra pestaña. Ciérrala para usar la app aquí.',
-  allowCamera:
-    'Permite la cámara en los ajustes del navegador para este sitio, junto a la barra de direcciones.',
   businessAccount: 'Entrar con tu cuenta de la empresa',
   signInLapsed: 'Este inicio de sesión venció o ya se usó. Regresa a la app y empieza de nuevo.',
 };

@@ -1,0 +1,5 @@
+import { installChromiumIfMissing } from './chromium.js';
+import { installProgramsIfMissing } from './programs.js';
+
+installChromiumIfMissing();
+installProgramsIfMissing();

@@ -1,0 +1,55 @@
+/**
+ * The engine of an iPhone's browser. Its automation keeps storage in memory, so this loads the page
+ * again where the Chromium tests restart the browser. The camera is WebKit's own test pattern.
+ */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { credentialsOf } from '../support/business.js';
+import { until } from '../support/until.js';
+import { restartableServer } from './support/installed.js';
+import { openWebKit } from './support/webkit.js';
+
+const skip = process.platform !== 'linux' && 'WebKitGTK runs on Linux only';
+
+test(
+  'sign-in, an offline start, a stored photo and a completion in WebKit',
+  { skip },
+  async (t) => {
+    const server = await restartableServer(t);
+    const browser = await openWebKit(t);
+    const { email, password } = credentialsOf('member');
+    async function startAgain() {
+      await browser.open('about:blank');
+      await browser.open(server.origin);
+    }
+
+    await browser.open(server.origin);
+    await browser.type('@autocomplete="username"', email);
+    await browser.type('@type="password"', password);
+    await browser.tap('Sign in');
+    await browser.sees('0 of 3 done');
+    await browser.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+    await server.stop();
+
+    await startAgain();
+    await browser.tap('Next stop');
+    await browser.tap('Add after photo');
+    await browser.tap('Take photo');
+    await browser.sees('After · 1 of 10');
+    await browser.tap('Done');
+    await browser.tap('Complete');
+    await browser.sees('2 unsent');
+
+    await startAgain();
+    await browser.sees('1 of 3 done');
+    await browser.tap('2 unsent');
+    await until(() =>
+      browser.evaluate(() => document.querySelector('img[src^="blob:"]')?.naturalWidth === 320),
+    );
+    await server.start();
+
+    await browser.sees('Everything is sent.');
+    const { status, photos } = server.stop('Alder Court');
+    assert.deepEqual([status, photos[0].received, photos[0].width], ['completed', 'full', 1920]);
+  },
+);
