@@ -6,6 +6,7 @@ import { ConfirmSheet } from '../components/ConfirmSheet.js';
 import { CustomerContact } from '../components/CustomerContact.js';
 import { LastVisit } from '../components/LastVisit.js';
 import { Message } from '../components/Message.js';
+import { Notice } from '../components/Notice.js';
 import { Page, PageTitle } from '../components/Page.js';
 import { PhotoRow } from '../components/PhotoRow.js';
 import { Screen } from '../components/Screen.js';
@@ -46,8 +47,8 @@ export function StopDetailScreen({ navigation, route }) {
     );
   }
 
-  // The office can move a stop to a later day while it is open here.
-  const readOnly = route.params.readOnly || stop.date > today;
+  const wasMoved = !route.params.readOnly && stop.date > today;
+  const readOnly = route.params.readOnly || wasMoved;
   const isOpen = !readOnly && stop.status === 'scheduled';
   const isLeading = !readOnly && user.role === 'lead';
   const { customerName } = stop;
@@ -98,6 +99,11 @@ export function StopDetailScreen({ navigation, route }) {
   return (
     <Screen {...frame} footer={footer} topAction={skip}>
       <Page title={title}>
+        {wasMoved && (
+          <Notice tone="caution" icon="week">
+            {t('stop.moved')}
+          </Notice>
+        )}
         <StopTrouble
           stop={stop}
           userId={user.id}

@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listDeletionRequests } from '../../server/data/work.js';
-import { addDays, longDate } from '../../src/utils/rules/dates.js';
+import { addDays } from '../../src/utils/rules/dates.js';
+import { english } from '../../src/utils/words/english.js';
+import { longDate } from '../../src/utils/words/times.js';
 import { startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
 import { openOffice } from './support/office.js';
@@ -160,7 +162,7 @@ test('9. Week view', async (t) => {
     ...yards(9, { day: 7, Minutes: 30 }),
   ];
   const server = await startServer(t, { rows });
-  const day = (n) => longDate(addDays(server.today, n));
+  const day = (n) => longDate(english, addDays(server.today, n));
   const phone = await openPhone(t, server, 'lead');
   await phone.sees('No stops scheduled today.');
   await phone.setOffline(true);

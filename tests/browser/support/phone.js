@@ -1,3 +1,5 @@
+import { emailOf, PASSWORD } from '../../support/business.js';
+import { wordsIn } from '../../support/words.js';
 import { openPage } from './pages.js';
 
 export const PHONE = {
@@ -6,23 +8,31 @@ export const PHONE = {
   permissions: ['camera'],
 };
 
-/** Signed in as `who`, unless that is null. */
+/** Signed in as `who`, unless that is null. `say` gives the words of the page's `locale`. */
 export async function openPhone(t, { origin }, who, options) {
   const base = await openPage(t, origin, { ...PHONE, ...options });
-  const { page, tap, sees, button } = base;
+  const { page, tap, sees, button, field } = base;
+  const say = wordsIn(options?.locale?.startsWith('es') ? 'es' : 'en');
   const phone = {
     ...base,
-    rows: () => page.getByRole('button', { name: /\d+ before · \d+ after/ }),
+    say,
+    async signIn(name, password = PASSWORD) {
+      await field(say('signIn.email')).fill(name.includes('@') ? name : emailOf(name));
+      await field(say('signIn.password')).fill(password);
+      await tap(say('signIn.submit'));
+    },
+    rows: () => page.getByRole('button', { name: /\d+ (before|antes) · \d+ / }),
     row: (customer) => phone.rows().filter({ hasText: customer }),
     openStop: (customer) => phone.row(customer).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
+    choose: (name) => page.getByRole('radio', { name }).click(),
     setOffline: (offline) => page.context().setOffline(offline),
 
     /** Two real touches on one spot, the second `afterMs` after the first, and once `until` is there. */
-    async doubleTap(target, { afterMs = 150, until } = {}) {
+    async doubleTap(target, { afterMs = 150, until, across = 0.5 } = {}) {
       await target.click({ trial: true });
       const { x, y, width, height } = await target.boundingBox();
-      const touch = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+      const touch = () => page.touchscreen.tap(x + width * across, y + height / 2);
       // The page's stopwatch stands still, so a slow machine cannot stretch the gap.
       const setStopwatch = (ms) =>
         page.evaluate((ahead) => {
@@ -47,40 +57,41 @@ export async function openPhone(t, { origin }, who, options) {
 
     /** From Stop detail, and back to it. */
     async takePhotos(phase, count = 1) {
-      await tap(`Add ${phase} photo`);
-      const counter = page.getByRole('heading', { name: /· \d+ of 10/ });
-      const [label, , taken] = (await counter.textContent()).split(' ');
-      for (let n = 1; n <= count; n++) {
-        await tap('Take photo');
-        await sees(`${label} · ${Number(taken) + n} of 10`);
+      await tap(say(`photo.add.${phase}`));
+      const counter = page.getByRole('heading', { name: /· \d+ \w+ 10$/ });
+      const taken = Number((await counter.textContent()).match(/\d+/));
+      for (let number = taken + 1; number <= taken + count; number++) {
+        await tap(say('camera.take'));
+        await sees(say('camera.counter', { phase: say(`phase.${phase}`), number, limit: 10 }));
       }
-      await tap('Done');
+      await tap(say('camera.done'));
+      await counter.waitFor({ state: 'detached' });
     },
 
     /** From Stop detail, for a stop without an after photo. */
     async completeAnyway() {
-      await tap('Complete');
-      await tap('Complete anyway');
-      await button('Complete').waitFor({ state: 'detached' });
+      await tap(say('stop.complete'));
+      await tap(say('stop.completeAnyway'));
+      await button(say('stop.complete')).waitFor({ state: 'detached' });
     },
 
     async skip(reason, details = '') {
-      await tap('Skip');
-      await tap('Choose a reason');
+      await tap(say('stop.skip'));
+      await tap(say('skip.choose'));
       await tap(reason);
-      await base.field('Details').fill(details);
-      await tap('Skip stop');
+      await field(say('skip.details')).fill(details);
+      await tap(say('skip.submit'));
     },
 
     async addNote(words) {
-      await tap('Note');
-      await base.field('Note').fill(words);
-      await tap('Save note');
+      await tap(say('stop.addNote'));
+      await field(say('note.label')).fill(words);
+      await tap(say('note.save'));
     },
   };
   if (who) {
     await phone.signIn(who);
-    await page.getByRole('tab', { name: 'Today' }).waitFor();
+    await page.getByRole('tab', { name: say('tab.Today') }).waitFor();
   }
   return phone;
 }

@@ -154,6 +154,7 @@ export default {
     erasedAuthor: 'Erased account',
     gone: 'This stop is no longer on your route.',
     goneDetail: 'Work already saved on it still reaches the office.',
+    moved: 'This stop was moved to another day.',
     navigate: 'Navigate',
     complete: 'Complete',
     toToday: "Today's stops",

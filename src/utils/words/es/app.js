@@ -155,6 +155,7 @@ export default {
     erasedAuthor: 'Cuenta borrada',
     gone: 'Esta parada ya no está en tu ruta.',
     goneDetail: 'El trabajo que ya guardaste en ella sí llega a la oficina.',
+    moved: 'Esta parada se pasó a otro día.',
     navigate: 'Cómo llegar',
     complete: 'Terminar',
     toToday: 'Paradas de hoy',

@@ -1,0 +1,52 @@
+/** Things that happen to a phone from outside: the office, the clock and a failing server. */
+import { crewIdFor } from '../../../server/data/crews.js';
+import { placeStop } from '../../../server/data/placements.js';
+import { addDays } from '../../../src/utils/rules/dates.js';
+import { jpeg, signedInAs } from '../../support/apiClient.js';
+import { businessHelpers, startServer } from '../../support/business.js';
+
+const DAY_MS = 86_400_000;
+
+/** Puts a stop at the end of a crew's route, `day` days from today. */
+export function moveStop({ business, today, stop }, name, { crew = 'Oak', day = 0 }) {
+  const placement = { crewId: crewIdFor(business, crew), date: addDays(today, day) };
+  business.db.transaction(() => placeStop(business, stop(name).id, placement));
+}
+
+/** A server whose crew Elm was at the first row's property a week ago, with a note and a photo. */
+export async function serverWithLastVisit(t, rows) {
+  let daysAgo = 7;
+  const server = await startServer(t, {
+    now: () => Date.now() - daysAgo * DAY_MS,
+    rows: [{ ...rows[0], Crew: 'Elm' }],
+  });
+  const visit = server.stop(rows[0].Customer);
+  const other = await signedInAs(server, 'other');
+  await other.upload(visit, await jpeg(1, 640, 480), { phase: 'after' });
+  await other.send('note', visit, { text: 'Sprinkler head broken, dog out back' });
+  await other.send('complete', visit);
+  daysAgo = 0;
+  const now = { ...server, ...businessHelpers(server.business) };
+  now.load(rows);
+  return now;
+}
+
+/** A server and a phone's options that share a clock, which stands at five minutes to midnight. */
+export async function beforeMidnight(t) {
+  let ahead = new Date().setHours(23, 55, 0, 0) - Date.now();
+  const now = () => Date.now() + ahead;
+  return {
+    server: await startServer(t, { now }),
+    options: { beforeLoad: (page) => page.clock.install({ time: now() }) },
+    async passMinutes({ page }, minutes) {
+      ahead += minutes * 60_000;
+      await page.clock.fastForward(minutes * 60_000);
+    },
+  };
+}
+
+/** Fails the phone's reads from now on, the poll that it is holding included. */
+export async function failReads(server, status) {
+  await server.setFault({ path: '/api/changes', status });
+  server.business.db.run('UPDATE stops SET sequence = sequence + 100');
+}
