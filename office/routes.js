@@ -6,6 +6,10 @@ import { PeoplePage } from './people/PeoplePage.js';
 import { SetupPage } from './people/SetupPage.js';
 import { Crashed, NotFound } from './Problems.js';
 import { SheetPage } from './sheet/SheetPage.js';
+import { ExportPage } from './records/ExportPage.js';
+import { ProofPage } from './records/ProofPage.js';
+import { PropertyPage } from './records/PropertyPage.js';
+import { SearchPage } from './records/SearchPage.js';
 
 /** @type {import('react-router').RouteObject[]} */
 export const routes = [
@@ -19,6 +23,10 @@ export const routes = [
       { path: 'crews', Component: CrewsPage },
       { path: 'people', Component: PeoplePage },
       { path: 'sheet', Component: SheetPage },
+      { path: 'search', Component: SearchPage },
+      { path: 'properties/:id', Component: PropertyPage },
+      { path: 'visits/:id', Component: ProofPage },
+      { path: 'export', Component: ExportPage },
       { path: '*', Component: NotFound },
     ],
   },

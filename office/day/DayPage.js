@@ -10,6 +10,7 @@ import { fullDate } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
+import { FindPositions } from '../positions/FindPositions.js';
 import { Selection, Tick } from '../stops/Selection.js';
 import { CrewRoute } from './CrewRoute.js';
 import { CrewStrip } from './CrewStrip.js';
@@ -126,6 +127,7 @@ export function DayPage() {
       }
     >
       <FirstSteps />
+      <FindPositions />
       <Loaded read={day}>
         {({ crews, deletionRequests }) => (
           <>

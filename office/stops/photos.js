@@ -2,12 +2,12 @@ import { API } from '../api/request.js';
 
 /** @import { Photo, Stop } from '../../src/utils/rules/snapshot.js' */
 
-/** @param {Photo} photo */
+/** @param {Pick<Photo, 'id'>} photo */
 export const thumbnailUrl = ({ id }) => `${API}/photos/${id}/thumbnail`;
 
 /**
  * The best picture that the server has.
- * @param {Photo} photo
+ * @param {Pick<Photo, 'id' | 'received'>} photo
  */
 export const photoUrl = (photo) =>
   photo.received === 'full' ? `${API}/photos/${photo.id}` : thumbnailUrl(photo);

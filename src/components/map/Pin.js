@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PIN_ROOM } from '../../utils/rules/geography.js';
 import { Icon } from '../Icon.js';
+import { Tap } from '../Tap.js';
 import { Text } from '../Text.js';
-import { PRESSED, useTheme } from '../theme.js';
+import { useTheme } from '../theme.js';
 
 const SIZE = 38;
 const BADGE_SIZE = 20;
@@ -32,15 +33,14 @@ export function Pin({ stop, isNext, onOpen }) {
     borderColor: tones[isNext ? 'plain' : tone].text,
   };
   return (
-    <Pressable
-      role="button"
+    <Tap
       aria-label={t('map.pin', {
         number: stop.sequence,
         name: stop.customerName,
         state: t(`map.state.${state}`),
       })}
       onPress={() => onOpen(stop.id)}
-      style={({ pressed }) => [styles.target, pressed && PRESSED]}
+      style={styles.target}
     >
       <View style={[styles.station, isNext && styles.next, colors]}>
         <Text kind="label" tone={tone} numberOfLines={1}>
@@ -52,7 +52,7 @@ export function Pin({ stop, isNext, onOpen }) {
           <Icon name={badge} tone={tone} size={12} />
         </View>
       )}
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -17,8 +17,7 @@ const RADIANS = Math.PI / 180;
 /** The room that a pin takes: a touch target, and a little air. */
 export const PIN_ROOM = 48;
 const PIN_GAP_SOUGHT = PIN_ROOM + 2;
-const SPREAD_ROUNDS = 300;
-const GOLDEN_ANGLE = 2.4;
+const SPREAD_ROUNDS = 500;
 
 /** @param {Stop} stop */
 export const hasPosition = ({ lat, lng }) => lat !== null && lng !== null;
@@ -99,7 +98,7 @@ export function viewOf(positions, { width, height }) {
  * @param {number} count
  * @param {number} width
  */
-export const heightForPins = (count, width) => Math.ceil((count * PIN_ROOM ** 2 * 1.5) / width);
+export const heightForPins = (count, width) => Math.ceil((count * PIN_ROOM ** 2 * 1.6) / width);
 
 /**
  * Nudges pins apart until each can be read and tapped, and keeps them inside a box around 0, 0.
@@ -107,11 +106,7 @@ export const heightForPins = (count, width) => Math.ceil((count * PIN_ROOM ** 2 
  * @param {Size} box
  */
 export function spread(points, { width, height }) {
-  // Pins at one place, or in one straight row, need a direction in which to part.
-  const pins = points.map(({ x, y }, n) => ({
-    x: x + Math.cos(n * GOLDEN_ANGLE) / 100,
-    y: y + Math.sin(n * GOLDEN_ANGLE) / 100,
-  }));
+  const pins = points.map((point) => ({ ...point }));
   for (let round = 0, crowded = true; crowded && round < SPREAD_ROUNDS; round++) {
     crowded = false;
     for (const [n, pin] of pins.entries()) {
@@ -120,7 +115,9 @@ export function spread(points, { width, height }) {
         const gap = Math.hypot(pin.x - other.x, pin.y - other.y);
         if (gap >= PIN_ROOM) continue;
         crowded = true;
-        const angle = gap > 0 ? Math.atan2(pin.y - other.y, pin.x - other.x) : n + round;
+        // Without a wobble, pins at one place or along an edge would stay in one row.
+        const wobble = Math.sin(n + m + round) / 4;
+        const angle = Math.atan2(pin.y - other.y, pin.x - other.x) + wobble;
         const step = (PIN_GAP_SOUGHT - gap) / 2;
         nudge(pin, angle, step);
         nudge(other, angle, -step);

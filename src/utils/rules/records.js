@@ -3,6 +3,7 @@ import moment from 'moment';
 import { z } from 'zod';
 
 export const SEARCH_MAX_CHARACTERS = 200;
+export const PAST_DAYS_AT_FIRST = 5;
 export const PAST_DAYS_MAX = 400;
 export const POSITIONS_PER_REQUEST = 100;
 
@@ -28,12 +29,12 @@ export const exportFileName = ({ from, to }) => `visits-${from}-to-${to}.csv`;
  * @typedef {Property & Pick<Stop, 'services' | 'accessNotes'> & { lastDate: string | null }} Match
  * @typedef {{ properties: Match[], more: boolean }} Matches
  *
- * @typedef {Stop & { crewId: string, crewName: string, propertyId: string }} Visit
+ * @typedef {import('./schedule.js').OfficeStop} Visit
  * @typedef {{ property: Property, coming: Visit[], past: Visit[], more: boolean }} PropertyRecord
  *
  * @typedef {Pick<Stop['photos'][number], 'id' | 'phase' | 'at' | 'received'>} ProofPhoto
  * @typedef {Pick<Visit, 'propertyId' | 'customerName' | 'addressLine' | 'date' | 'services' |
- *   'status' | 'completedAt' | 'crewName'> & { photos: ProofPhoto[] }} Proof
+ *   'status' | 'completedAt'> & { crewName: string, photos: ProofPhoto[] }} Proof
  *
  * @typedef {object} Positions
  * @property {boolean} available False for a business without Mapbox.

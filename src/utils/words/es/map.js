@@ -18,9 +18,9 @@ export default {
   pin: 'Parada {{number}}, {{name}}, {{state}}',
   state: {
     next: 'siguiente parada',
-    scheduled: 'programada',
+    scheduled: 'pendiente',
     completed: 'terminada',
-    skipped: 'omitida',
+    skipped: 'saltada',
   },
   twoFingers: 'Usa dos dedos para mover el mapa',
   zoomWithKey: 'Mantén {{key}} y desplázate para acercar',

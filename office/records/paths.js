@@ -1,0 +1,2 @@
+/** @param {string} id */
+export const propertyPath = (id) => `/office/properties/${encodeURIComponent(id)}`;

@@ -1,0 +1,68 @@
+.matches {
+  padding: 0;
+  list-style: none;
+}
+.matches a {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 16px;
+  padding: 10px 12px;
+  border-bottom: 1px solid var(--rule);
+  text-decoration: none;
+}
+.matches a:hover {
+  background: var(--raised);
+}
+.matches strong {
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+
+.visits-title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  justify-content: space-between;
+  gap: 8px 16px;
+}
+
+.proof-facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 32px;
+}
+.proof-facts dd {
+  font-weight: 700;
+}
+.proof-phases {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 20px;
+}
+.proof-phases h3 {
+  margin-bottom: 8px;
+  padding-bottom: 4px;
+  border-bottom: 4px solid var(--text);
+}
+.proof-photos {
+  display: grid;
+  gap: 8px;
+}
+.proof-photos figure {
+  min-width: 0;
+  break-inside: avoid;
+}
+/* Nothing is cropped, since the edge of a yard may be what is disputed. */
+.proof-photos :is(img, p) {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  object-fit: contain;
+  text-align: center;
+  background: var(--raised);
+}
+.proof-photos figcaption {
+  font-size: 0.75rem;
+}
