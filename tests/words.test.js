@@ -69,10 +69,12 @@ test('every key that the code asks for is there', () => {
 });
 
 test('every key is used', () => {
-  const isUsed = (key) =>
-    key.startsWith('problems.')
-      ? new RegExp(`\\b${key.slice('problems.'.length)}\\b`).test(source)
-      : asked.some(({ pattern }) => pattern.test(key)) || source.includes(`'${key}'`);
+  function isUsed(key) {
+    const name = key.split('.').pop();
+    if (key.startsWith('problems.')) return new RegExp(`\\b${name}\\b`).test(source);
+    const isReadDirectly = source.includes(`'${key}'`) || source.includes(`es.${name}`);
+    return isReadDirectly || asked.some(({ pattern }) => pattern.test(key));
+  }
   assert.deepEqual(
     [...keys].filter((key) => !isUsed(key)),
     [],

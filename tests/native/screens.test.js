@@ -1,10 +1,13 @@
 /** The whole app, with its native device modules, against a real server. */
 import { spawn } from 'node:child_process';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
-import * as dates from '../../src/utils/rules/dates.js';
+import { localDate } from '../../src/utils/rules/dates.js';
 import { startServices } from '../../src/utils/state/services.js';
+import * as times from '../../src/utils/words/times.js';
 import { phone } from './phone.js';
 
 const PATIENT = { timeout: 20_000 };
@@ -70,7 +73,7 @@ async function stopsOnServer() {
     await fetch(`${device.serverUrl}/api/auth/sign-in`, signIn)
   ).json();
   const read = { headers: { authorization: `Bearer ${accessToken}` } };
-  const url = `${device.serverUrl}/api/days?from=${dates.localDate(Date.now())}`;
+  const url = `${device.serverUrl}/api/days?from=${localDate(Date.now())}`;
   return (await (await fetch(url, read)).json()).days[0].stops;
 }
 
@@ -203,14 +206,156 @@ test('a completion re-renders its own row and no other', async () => {
   await tap(/Old Mill Library/);
   await tap('Complete');
   // Each render of a stop formats its time window.
-  const timeWindow = jest.spyOn(dates, 'timeWindow');
+  const timeWindow = jest.spyOn(times, 'timeWindow');
 
   await tap('Complete anyway');
   await tap("Today's stops");
   await sees('1 of 8 done');
 
-  expect(new Set(timeWindow.mock.calls.map(([stop]) => stop.customerName))).toEqual(
+  expect(new Set(timeWindow.mock.calls.map(([, stop]) => stop.customerName))).toEqual(
     new Set(['Old Mill Library']),
   );
   timeWindow.mockRestore();
+});
+
+test('the shutter is dead while the camera is interrupted or stopped', async () => {
+  await openFirstStop();
+  await tap('Add before photo');
+  const shutter = (disabled) =>
+    screen.findByRole('button', { name: 'Take photo', disabled }, PATIENT);
+  await shutter(false);
+
+  phone.camera.interrupt();
+  fireEvent.press(await shutter(true));
+  phone.camera.endInterruption();
+  await shutter(false);
+  phone.system.setAppState('background');
+  fireEvent.press(await shutter(true));
+  phone.system.setAppState('active');
+  await tap('Take photo');
+
+  await sees('Before · 1 of 10');
+  expect(phone.camera.captures).toHaveLength(1);
+});
+
+test('Done, pressed twice in mid-capture, keeps the photo and leaves only the camera', async () => {
+  await openFirstStop();
+  await tap('Add before photo');
+  let release;
+  phone.camera.shutterLag = new Promise((resolve) => (release = resolve));
+  await tap('Take photo');
+
+  await tap('Done');
+  await tap('Done');
+  expect(phone.camera.running).toBe(true);
+  release();
+
+  await sees('Before · 1 photo');
+  await sees('Uploaded');
+  expect(phone.camera.running).toBe(false);
+});
+
+test('a camera that fails to start can be tried again', async () => {
+  phone.camera.startError = new Error('In use by another app');
+  await openFirstStop();
+  await tap('Add before photo');
+  await sees('The camera stopped');
+  phone.camera.startError = null;
+
+  await tap('Try again');
+  await tap('Take photo');
+
+  expect(await sees('Before · 1 of 10')).toHaveLength(1);
+});
+
+test.each(['Note', 'Skip'])(
+  '%s cannot be swiped back, which would raise its sheet',
+  async (name) => {
+    await openFirstStop();
+    const swipeable = () =>
+      screen.UNSAFE_getAllByType('RNSScreen').map(({ props }) => props.gestureEnabled !== false);
+
+    await tap(name);
+
+    await sees(/^0 of 500$/);
+    expect(swipeable().pop()).toBe(false);
+  },
+);
+
+test('screens, sheets and the tab bar keep clear of a notch at the side', async () => {
+  const upright = useSafeAreaInsets.getMockImplementation();
+  const insets = { top: 0, bottom: 0, left: 47, right: 23 };
+  useSafeAreaInsets.mockImplementation(() => insets);
+  const clearanceOf = (element) => {
+    const { paddingLeft = 0, paddingRight = 0 } = StyleSheet.flatten(element.props.style) ?? {};
+    return paddingLeft >= insets.left && paddingRight >= insets.right;
+  };
+  const isClear = (element) =>
+    !!element && element.type !== 'Modal' && (clearanceOf(element) || isClear(element.parent));
+  try {
+    await openFirstStop();
+    await tap('Complete');
+    expect(isClear((await sees('Complete anyway'))[0])).toBe(true);
+    await tap('Cancel');
+    expect(isClear((await sees('Navigate'))[0])).toBe(true);
+    await tap('Back');
+    expect(isClear((await sees('Week'))[0])).toBe(true);
+  } finally {
+    useSafeAreaInsets.mockImplementation(upright);
+  }
+});
+
+test('a second touch on the spot of Complete does not answer the question that it raised', async () => {
+  await openFirstStop();
+  const stopwatch = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const touch = async (name) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      nativeEvent: { pageX: 280, pageY: 700 },
+    });
+
+  await touch('Complete');
+  await touch('Cancel');
+  expect(screen.getByText('Complete anyway')).toBeTruthy();
+  stopwatch.mockReturnValue(1_000);
+  await touch('Cancel');
+
+  stopwatch.mockRestore();
+  await waitFor(() => expect(screen.queryByText('Complete anyway')).toBeNull());
+});
+
+test("the app follows the phone's language, until another is chosen", async () => {
+  phone.system.locale = 'es-MX';
+  launch();
+  await sees('Contraseña');
+
+  await tap('English', 'radio');
+  await sees('Password');
+  await quit();
+  launch();
+
+  expect(await sees('Password')).toHaveLength(1);
+});
+
+test("Call and Text open the phone's own apps, or say that there is none", async () => {
+  await openFirstStop();
+  const number = (await stopsOnServer())[0].phone.replace(/\D/g, '');
+
+  await tap('Call');
+  await tap('Text');
+
+  expect(phone.system.openedUrls).toEqual([`tel:${number}`, `sms:${number}`]);
+  phone.system.opensLinks = false;
+  await tap('Call');
+  await sees('No app on this phone can do that.');
+});
+
+test('Account hands the log to the share sheet', async () => {
+  await openFirstStop();
+  await tap('Back');
+  await tap('Account', 'tab');
+
+  await tap('Share the log');
+
+  await waitFor(() => expect(phone.system.shared).toHaveLength(1));
+  expect(phone.system.shared[0]).not.toMatch(/Gate code|Heron Pond/);
 });

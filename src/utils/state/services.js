@@ -16,6 +16,7 @@ export function startServices() {
 
   // One user's messages, and their Undo, are not for the next.
   session.store.subscribe((state, before) => state.phase !== before.phase && toasts.clear());
+  speak(null);
   preferences.store.subscribe(({ language }) => speak(language));
 
   preferences.load().catch(() => session.log.note('preferencesUnreadable'));
