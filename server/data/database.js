@@ -58,15 +58,24 @@ function connect(file) {
     return result;
   }
 
-  /** Empties the write-ahead log into the main file, unless another process is in the way. */
-  function emptyLog() {
+  /**
+   * Fails at once, where it would wait for another process.
+   * @template Result
+   * @param {() => Result} work
+   */
+  function unlessLocked(work) {
     sqlite.exec('PRAGMA busy_timeout = 0');
     try {
-      const [{ busy }] = /** @type {any[]} */ (prepared('PRAGMA wal_checkpoint(TRUNCATE)').all());
-      return busy === 0;
+      return work();
     } finally {
       sqlite.exec(`PRAGMA busy_timeout = ${LOCK_WAIT_MS}`);
     }
+  }
+
+  /** Empties the write-ahead log into the main file, unless another process is in the way. */
+  function emptyLog() {
+    const [result] = unlessLocked(() => prepared('PRAGMA wal_checkpoint(TRUNCATE)').all());
+    return /** @type {{ busy: number }} */ (result).busy === 0;
   }
 
   async function emptyLogSoon() {
@@ -74,6 +83,8 @@ function connect(file) {
   }
 
   return {
+    unlessLocked,
+
     /**
      * @param {string} sql
      * @param {Parameter[]} parameters

@@ -34,7 +34,7 @@ export function photoContract(test, harness) {
         const progress = [];
         if (given.abort === 'before') aborter.abort();
         const reply = await photoFilesOf('ana').upload({
-          fileName: 'p.jpg',
+          files: [{ field: 'photo', name: 'p.jpg' }],
           url: given.url,
           headers: { 'X-Token': 'secret' },
           fields: { id: 'p', lat: '0', note: 'Zoë' },

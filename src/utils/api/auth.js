@@ -1,34 +1,27 @@
-/** Signing in and out, and keeping a session's access token fresh. */
+/** Keeps a session's requests authorised, and notices when the session has ended. */
 import { z } from 'zod';
-import { Failure, kindOf } from '../rules/failure.js';
+import { Failure, kindOf, problemOf } from '../rules/failure.js';
+import { POLL_HOLD_MS } from '../rules/limits.js';
 import { userSchema } from '../rules/snapshot.js';
 
-/** @import { Transport } from './transport.js' */
+/** @typedef {<Value>(send: (authorization: string) => Promise<Value>) => Promise<Value>} Authorized */
 
-const EXPIRY_MARGIN_MS = 30_000;
+// A token must outlast the poll that it is sent with.
+const EXPIRY_MARGIN_MS = POLL_HOLD_MS + 30_000;
 
 const accessSchema = z.object({ accessToken: z.string(), expiresIn: z.number() });
-const signedInSchema = accessSchema.extend({ refreshToken: z.string(), user: userSchema });
-
-/** @param {Transport} transport @param {{ email: string, password: string }} data */
-export async function signIn({ request, expect }, data) {
-  return expect(signedInSchema, await request({ method: 'POST', url: '/auth/sign-in', data }));
-}
-
-/** Never fails: signing out must work without signal. @param {Transport} transport @param {string} refreshToken */
-export function revoke({ request }, refreshToken) {
-  request({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } });
-}
+export const signedInSchema = accessSchema.extend({ refreshToken: z.string(), user: userSchema });
 
 /**
  * @param {object} options
- * @param {Transport} options.transport
+ * @param {import('./transport.js').Transport} options.transport
  * @param {import('../rules/clock.js').Clock} options.clock
  * @param {string} options.refreshToken
  * @param {z.infer<typeof accessSchema>} [options.access] From a sign-in just made.
- * @param {() => void} options.onExpired Called when, and only when, a refresh is refused.
+ * @param {(problem: import('../rules/problems.js').Problem) => unknown} options.onEnded
+ *   Called when, and only when, the refresh token itself is refused.
  */
-export function createAuthorizer({ transport, clock, refreshToken, access, onExpired }) {
+export function createAuthorizer({ transport, clock, refreshToken, access, onEnded }) {
   let bearer = '';
   let staleAt = -Infinity;
   /** @type {Promise<void> | null} */
@@ -41,38 +34,58 @@ export function createAuthorizer({ transport, clock, refreshToken, access, onExp
   }
   if (access) hold(access);
 
-  // The refresh token is not replaced on use, so a lost reply costs nothing.
-  function refresh() {
-    refreshing ??= transport
-      .request({ method: 'POST', url: '/auth/refresh', data: { refreshToken } })
-      .then((reply) => transport.expect(accessSchema, reply))
-      .then(hold, (error) => {
-        if (kindOf(error) === 'signedOut') onExpired();
-        throw error;
-      })
-      .finally(() => (refreshing = null));
-    return refreshing;
+  /**
+   * @param {unknown} error
+   * @returns {never}
+   */
+  function noticeEnd(error) {
+    if (kindOf(error) === 'signedOut') onEnded(problemOf(error));
+    throw error;
   }
 
+  // The refresh token is not replaced on use, so a lost reply costs nothing.
+  const refresh = () =>
+    (refreshing ??= transport
+      .call(accessSchema, { method: 'POST', url: '/auth/refresh', data: { refreshToken } })
+      .then(hold, noticeEnd)
+      .finally(() => (refreshing = null)));
+
   /**
-   * Runs `send` with an Authorization header, and once more after a refresh if it meets a 401.
-   * @template Value
-   * @param {(authorization: string) => Promise<Value>} send
-   * @param {{ urgent?: boolean }} [options] An urgent request does not wait for a refresh.
+   * Sends with the access token while that is good, and in another way when it is not.
+   * @param {Authorized} otherwise
+   * @returns {Authorized}
    */
-  return async function authorized(send, { urgent = false } = {}) {
-    const isStale = clock.now() >= staleAt;
-    if (isStale && !urgent) await refresh();
-    const used = isStale && urgent ? `Refresh ${refreshToken}` : bearer;
+  const withAccessOr = (otherwise) => async (send) => {
+    const used = bearer;
     try {
-      return await send(used);
+      if (clock.now() < staleAt) return await send(used);
     } catch (error) {
       if (kindOf(error) !== 'signedOut') throw error;
+      if (used === bearer) staleAt = -Infinity;
     }
-    if (used === bearer || clock.now() >= staleAt) await refresh();
-    return send(bearer).catch((error) => {
-      // The session has just proved to be alive, so a second 401 is the server's trouble.
-      throw kindOf(error) === 'signedOut' ? new Failure('busy', error.message) : error;
-    });
+    return otherwise(send);
+  };
+
+  return {
+    refresh,
+    revoke: () =>
+      transport.call(z.object({}), {
+        method: 'POST',
+        url: '/auth/sign-out',
+        data: { refreshToken },
+      }),
+
+    authorized: withAccessOr(async (send) => {
+      if (clock.now() >= staleAt) await refresh();
+      return send(bearer).catch((error) => {
+        // The session has just proved to be alive, so a second 401 is the server's trouble.
+        throw kindOf(error) === 'signedOut' ? new Failure('busy', problemOf(error)) : error;
+      });
+    }),
+
+    /** Work waits for no refresh, and an account that has ended may still hand it in. */
+    handingIn: withAccessOr((send) => send(`Refresh ${refreshToken}`).catch(noticeEnd)),
   };
 }
+
+/** @typedef {ReturnType<typeof createAuthorizer>} Authorizer */

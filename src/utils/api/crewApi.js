@@ -1,67 +1,126 @@
 /** The calls of a signed-in crew member. Each resolves only on a reply that proves its result. */
 import { z } from 'zod';
 import { utcTimestamp } from '../rules/dates.js';
-import { snapshotSchema } from '../rules/snapshot.js';
+import { POLL_HOLD_MS } from '../rules/limits.js';
+import { problemSchema, withoutEnglish } from '../rules/problems.js';
+import { changesSchema } from '../rules/snapshot.js';
 
-/** @import { PhotoOperation, RecordOperation } from '../rules/operations.js' */
+/**
+ * @import { Operation, PhotoOperation, TapContext } from '../rules/operationTable.js'
+ * @typedef {{ context: TapContext }} WithContext
+ */
 
-const resultsSchema = z.object({
-  results: z.array(z.object({ id: z.string(), refusal: z.string().nullable() })),
-});
-const thumbnailSchema = z.object({ dataUri: z.string().startsWith('data:image/jpeg;base64,') });
+const HELD_STALL_MS = POLL_HOLD_MS + 10_000;
+
+const resultSchema = problemSchema
+  .partial()
+  .extend({ id: z.string(), refusal: z.string().nullable() });
+const pictureSchema = z.object({ dataUri: z.string().startsWith('data:image/jpeg;base64,') });
+
+/** @param {{ id: string }[]} operations */
+const resultsNaming = (operations) =>
+  z
+    .object({ results: z.array(resultSchema) })
+    .refine(
+      ({ results }) =>
+        results.length === operations.length &&
+        results.every(({ id }, n) => id === operations[n].id),
+    );
 
 /**
  * @param {object} options
  * @param {import('./transport.js').Transport} options.transport
- * @param {ReturnType<typeof import('./auth.js').createAuthorizer>} options.authorized
+ * @param {import('./auth.js').Authorizer} options.authorizer
  * @param {import('../device/contracts.js').PhotoFiles['upload']} options.uploader
  * @param {import('../rules/clock.js').Clock} options.clock
  */
-export function createCrewApi({ transport, authorized, uploader, clock }) {
-  const { request, expect } = transport;
+export function createCrewApi({ transport, authorizer, uploader, clock }) {
+  const { authorized, handingIn } = authorizer;
   const sentAt = () => utcTimestamp(clock.now());
 
-  /** @template Value @param {z.ZodType<Value>} schema @param {string} url */
-  const read = (schema, url) =>
-    authorized(async (authorization) =>
-      expect(schema, await request({ url, headers: { authorization } })),
+  /**
+   * @template Value
+   * @param {z.ZodType<Value>} schema
+   * @param {import('./transport.js').Call} config
+   */
+  const call = (schema, config) =>
+    authorized((authorization) =>
+      transport.call(schema, { ...config, headers: { authorization } }),
     );
 
   return {
+    call,
     isReachable: transport.isReachable,
 
-    /** @param {string} from */
-    fetchWeek: (from) => read(snapshotSchema, `/days?from=${from}`),
+    /**
+     * @param {{ today: string, after?: string, hold: boolean }} params
+     * @param {AbortSignal} signal
+     */
+    fetchChanges: (params, signal) =>
+      call(changesSchema, {
+        url: '/changes',
+        params,
+        signal,
+        stallMs: params.hold ? HELD_STALL_MS : undefined,
+      }),
 
-    /** @param {string} photoId */
-    fetchThumbnail: async (photoId) =>
-      (await read(thumbnailSchema, `/photos/${photoId}/thumbnail.json`)).dataUri,
+    /**
+     * @param {string} photoId
+     * @param {'thumbnail' | 'photo'} size
+     */
+    fetchPicture: async (photoId, size) =>
+      (await call(pictureSchema, { url: `/photos/${photoId}/${size}.json` })).dataUri,
 
-    /** Gives one result for each operation, in order. @param {RecordOperation[]} operations */
+    /**
+     * Gives each operation's refusal or null, in order. `operations` is asked at each sending,
+     * since what it says of the clock must hold at that moment.
+     * @param {() => (Operation & WithContext)[]} operations
+     */
     async sendRecords(operations) {
-      const namesEvery = resultsSchema.refine(
-        ({ results }) =>
-          results.length === operations.length &&
-          results.every(({ id }, n) => id === operations[n].id),
-      );
-      /** @param {string} authorization */
-      const send = async (authorization) => {
-        const data = { sentAt: sentAt(), operations };
+      const { results } = await handingIn((authorization) => {
+        const data = { operations: operations(), sentAt: sentAt() };
         const config = { method: 'POST', url: '/operations', headers: { authorization }, data };
-        return expect(namesEvery, await request(config));
-      };
-      return (await authorized(send, { urgent: true })).results;
+        return transport.call(resultsNaming(data.operations), config);
+      });
+      return results.map(({ refusal, code = 'refused', params }) =>
+        refusal === null ? null : withoutEnglish({ code, params, message: refusal }),
+      );
     },
 
-    /** @param {PhotoOperation} photo @param {string} fileName @param {(fraction: number) => void} onProgress */
-    sendPhoto({ id, stopId, phase, tappedAt, size }, fileName, onProgress) {
-      const receipt = z.object({ id: z.literal(id), size: z.literal(size) });
-      return authorized(async (authorization) => {
-        const fields = { id, stopId, phase, takenAt: tappedAt, sentAt: sentAt() };
-        const upload = { url: '/photos', headers: { authorization }, fields, fileName, onProgress };
-        return expect(receipt, await transport.upload(uploader, upload));
-      });
-    },
+    /**
+     * @param {() => (Operation & WithContext)[]} photos
+     * @param {(photoId: string) => string} fileOf
+     */
+    sendPreviews: (photos, fileOf) =>
+      handingIn((authorization) => {
+        const operations = photos();
+        return transport.upload(resultsNaming(operations), uploader, {
+          url: '/previews',
+          headers: { authorization },
+          fields: { batch: JSON.stringify({ operations, sentAt: sentAt() }) },
+          files: operations.map(({ id }) => ({ field: id, name: fileOf(id) })),
+          onProgress() {},
+        });
+      }),
+
+    /**
+     * @param {() => PhotoOperation & WithContext} photo
+     * @param {string} fileName
+     * @param {(fraction: number) => void} onProgress
+     */
+    sendPhoto: (photo, fileName, onProgress) =>
+      handingIn((authorization) => {
+        const { id, stopId, phase, tappedAt, size, context } = photo();
+        const receipt = z.object({ id: z.literal(id), size: z.literal(size) });
+        const times = { takenAt: tappedAt, sentAt: sentAt() };
+        return transport.upload(receipt, uploader, {
+          url: '/photos',
+          headers: { authorization },
+          fields: { id, stopId, phase, ...times, context: JSON.stringify(context) },
+          files: [{ field: 'photo', name: fileName }],
+          onProgress,
+        });
+      }),
   };
 }
 

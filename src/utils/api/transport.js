@@ -3,110 +3,147 @@ import axios from 'axios';
 import { z } from 'zod';
 import { Failure } from '../rules/failure.js';
 import { parseJson } from '../rules/json.js';
-import { UNREACHABLE } from '../rules/words.js';
+import { WIRE_VERSION } from '../rules/limits.js';
+import { problemSchema, withoutEnglish } from '../rules/problems.js';
 
 const PROBE_STALL_MS = 8_000;
 const REQUEST_STALL_MS = 20_000;
 // Progress is blind to bytes that wait in the socket's buffer, and on one bar they wait long.
 const UPLOAD_STALL_MS = 60_000;
+const MAY_PASS = [408, 426, 429];
 
 const healthSchema = z.object({ service: z.literal('lawn-care-crew') });
-const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+const errorSchema = z.object({ error: problemSchema.required({ message: true }) });
 
 /**
+ * @import { PhotoFiles, Upload } from '../device/contracts.js'
  * @typedef {{ status: number, body: any }} Reply
+ * @typedef {import('axios').AxiosRequestConfig & { stallMs?: number, signal?: AbortSignal }} Call
  */
 
 /**
  * @param {object} options
  * @param {string} options.serverUrl
+ * @param {string} options.appVersion
  * @param {import('../rules/clock.js').Clock} options.clock
  * @param {import('axios').AxiosAdapter} [options.adapter] Replaces the platform's HTTP stack.
  */
-export function createTransport({ serverUrl, clock, adapter }) {
+export function createTransport({ serverUrl, appVersion, clock, adapter }) {
   const baseURL = `${serverUrl}/api`;
-  const http = axios.create({ baseURL, adapter, responseType: 'text', validateStatus: null });
+  const headers = { 'x-app-version': appVersion, 'x-wire-version': `${WIRE_VERSION}` };
+  const http = axios.create({
+    baseURL,
+    adapter,
+    headers,
+    responseType: 'text',
+    validateStatus: null,
+  });
 
   /**
    * Gives up when nothing has moved for `stallMs`, however long the whole takes.
    * @param {number} stallMs
    * @param {(signal: AbortSignal, moved: () => void) => Promise<Reply>} start
+   * @param {AbortSignal} [unwanted]
    * @returns {Promise<Reply | null>}
    */
-  async function untilStalled(stallMs, start) {
+  async function untilStalled(stallMs, start, unwanted) {
     const controller = new AbortController();
+    const abort = () => controller.abort();
     let cancelTimer = () => {};
     let finished = false;
     const moved = () => {
       cancelTimer();
-      if (!finished) cancelTimer = clock.after(stallMs, () => controller.abort());
+      if (!finished) cancelTimer = clock.after(stallMs, abort);
     };
     moved();
+    if (unwanted?.aborted) abort();
+    unwanted?.addEventListener('abort', abort);
     const reply = await start(controller.signal, moved).catch(() => null);
     finished = true;
     cancelTimer();
     return reply;
   }
 
-  /** @param {import('axios').AxiosRequestConfig} config */
-  const request = (config, stallMs = REQUEST_STALL_MS) =>
-    untilStalled(stallMs, async (signal, moved) => {
-      const watch = { signal, onUploadProgress: moved, onDownloadProgress: moved };
-      const { status, data } = await http.request({ ...config, ...watch });
-      return { status, body: data };
-    });
+  /** @param {Call} call */
+  const request = ({ stallMs = REQUEST_STALL_MS, ...config }) =>
+    untilStalled(
+      stallMs,
+      async (signal, moved) => {
+        const watch = { signal, onUploadProgress: moved, onDownloadProgress: moved };
+        const { status, data } = await http.request({ ...config, ...watch });
+        return { status, body: data };
+      },
+      config.signal,
+    );
 
   /** True only if our own server answers; a Wi-Fi login page does not count. */
   async function isReachable() {
-    const reply = await request({ url: '/health' }, PROBE_STALL_MS);
+    const reply = await request({ url: '/health', stallMs: PROBE_STALL_MS });
     return parseJson(healthSchema, reply?.body) !== null;
   }
 
   /** @param {Reply | null} reply */
   async function failureOf(reply) {
     const error = parseJson(errorSchema, reply?.body)?.error;
-    if (!reply || !error) {
-      // Not our server's words, so only the server can tell whether this request was at fault.
-      return (await isReachable())
-        ? new Failure('busy', 'The server did not answer in time.')
-        : new Failure('offline', UNREACHABLE);
+    if (reply && error) {
+      const mayPass = reply.status >= 500 || MAY_PASS.includes(reply.status);
+      const kind = reply.status === 401 ? 'signedOut' : mayPass ? 'busy' : 'refused';
+      return new Failure(kind, withoutEnglish(error));
     }
-    if (reply.status === 401) return new Failure('signedOut', error.message);
-    const mayPass = reply.status >= 500 || reply.status === 408 || reply.status === 429;
-    return new Failure(mayPass ? 'busy' : 'refused', error.message);
+    // Not our server's words, so only the server can tell whether this request was at fault.
+    if (!(await isReachable())) return new Failure('offline', { code: 'unreachable' });
+    if (!reply) return new Failure('busy', { code: 'noAnswer' });
+    if (reply.status === 413) return new Failure('refused', { code: 'proxyTooLarge' });
+    return new Failure('busy', { code: 'strangeAnswer', params: { status: reply.status } });
+  }
+
+  /**
+   * @template Value
+   * @param {z.ZodType<Value>} schema
+   * @param {Reply | null} reply
+   */
+  async function expect(schema, reply) {
+    const value = reply?.status === 200 ? parseJson(schema, reply.body) : null;
+    if (value === null) throw await failureOf(reply);
+    return value;
   }
 
   return {
-    request,
     isReachable,
 
     /**
-     * @param {import('../device/contracts.js').PhotoFiles['upload']} uploader
-     * @param {Omit<import('../device/contracts.js').Upload, 'signal'>} upload
+     * The reply's value if it is a success of the expected shape; throws a Failure otherwise.
+     * @template Value
+     * @param {z.ZodType<Value>} schema
+     * @param {Call} call
      */
-    upload: (uploader, { url, onProgress, ...parts }) =>
-      untilStalled(UPLOAD_STALL_MS, (signal, moved) =>
+    async call(schema, call) {
+      const reply = await request(call);
+      if (call.signal?.aborted) throw new Failure('busy', { code: 'noAnswer' });
+      return expect(schema, reply);
+    },
+
+    /**
+     * As `call`, for files.
+     * @template Value
+     * @param {z.ZodType<Value>} schema
+     * @param {PhotoFiles['upload']} uploader
+     * @param {Omit<Upload, 'signal'>} upload
+     */
+    async upload(schema, uploader, { url, onProgress, ...parts }) {
+      const reply = await untilStalled(UPLOAD_STALL_MS, (signal, moved) =>
         uploader({
           ...parts,
           url: baseURL + url,
+          headers: { ...headers, ...parts.headers },
           signal,
           onProgress(fraction) {
             moved();
             onProgress(fraction);
           },
         }),
-      ),
-
-    /**
-     * The reply's value if it is a success of the expected shape; throws a Failure otherwise.
-     * @template Value
-     * @param {z.ZodType<Value>} schema
-     * @param {Reply | null} reply
-     */
-    async expect(schema, reply) {
-      const value = reply?.status === 200 ? parseJson(schema, reply.body) : null;
-      if (value === null) throw await failureOf(reply);
-      return value;
+      );
+      return expect(schema, reply);
     },
   };
 }

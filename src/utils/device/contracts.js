@@ -18,9 +18,9 @@
  */
 
 /**
- * A multipart POST of text fields, followed by a file as the part `photo`.
+ * A multipart POST of text fields, followed by stored files.
  * @typedef {object} Upload
- * @property {string} fileName
+ * @property {{ field: string, name: string }[]} files
  * @property {string} url
  * @property {Record<string, string>} headers
  * @property {Record<string, string>} fields
@@ -42,17 +42,19 @@
  *   Resolves for every HTTP status. Rejects without a reply, on abort, and for a missing file.
  */
 
-/** @typedef {{ lat: number | null, lng: number | null, addressLine: string }} Destination */
+/** @typedef {{ lat: number | null, lng: number | null, addressLine: string, positionFound?: boolean }} Destination */
 
 /**
  * @typedef {object} Device
  * @property {string} serverUrl An origin, with no slash at its end.
+ * @property {string} appVersion
  * @property {Storage} storage
  * @property {Secrets} secrets
  * @property {(userId: string) => PhotoFiles} photoFilesOf
  * @property {() => string} newId
  * @property {(onChange: (connected: boolean) => void) => () => void} watchNetwork
- * @property {(onForeground: () => void) => () => void} watchForeground
+ * @property {() => boolean} isInFront
+ * @property {(onChange: (inFront: boolean) => void) => () => void} watchForeground
  * @property {() => void} signalSuccess The haptic cue; never throws.
  * @property {(destination: Destination) => Promise<void>} openDirections
  * @property {() => Promise<void>} openSettings Rejects, with words for the user, where it cannot.

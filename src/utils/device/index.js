@@ -1,5 +1,6 @@
+import { version } from '../../../package.json';
 import { openDirections } from './directions.js';
-import { watchForeground } from './foreground.js';
+import { isInFront, watchForeground } from './foreground.js';
 import { signalSuccess } from './haptics.js';
 import { newId } from './ids';
 import { watchNetwork } from './network.js';
@@ -12,11 +13,13 @@ import { storage } from './storage.js';
 /** @type {import('./contracts.js').Device} */
 export const device = {
   serverUrl,
+  appVersion: version,
   storage,
   secrets,
   photoFilesOf,
   newId,
   watchNetwork,
+  isInFront,
   watchForeground,
   signalSuccess,
   openDirections,

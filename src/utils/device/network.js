@@ -17,7 +17,7 @@ export function watchNetwork(onChange) {
     onChange(isConnected);
   });
   // iOS sends no network events to an app in the background.
-  const stopRefreshing = watchForeground(() => NetInfo.refresh());
+  const stopRefreshing = watchForeground((inFront) => inFront && NetInfo.refresh());
   return () => {
     stopListening();
     stopRefreshing();

@@ -63,6 +63,6 @@ export function photoFilesOf(userId) {
 
     uri: async (name) => ((await fs.exists(pathOf(name))) ? `file://${pathOf(name)}` : null),
 
-    upload: (upload) => postFile(pathOf(upload.fileName), upload),
+    upload: (upload) => postFile(pathOf, upload),
   };
 }

@@ -71,9 +71,11 @@ export function photoFilesOf(userId) {
     },
 
     async upload(upload) {
-      const file = await read(upload.fileName);
-      if (!file) throw new Error('The photo is no longer on this device.');
-      return postBlob(file, upload);
+      const blobs = await Promise.all(upload.files.map(({ name }) => read(name)));
+      if (!blobs.every((blob) => blob !== undefined)) {
+        throw new Error('The photo is no longer on this device.');
+      }
+      return postBlob(blobs, upload);
     },
   };
 }

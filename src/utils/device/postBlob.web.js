@@ -1,15 +1,15 @@
 /**
  * Uses XMLHttpRequest because fetch reports no upload progress.
- * @param {Blob} file
+ * @param {Blob[]} blobs One for each of the upload's files.
  * @param {import('./contracts.js').Upload} upload
  * @returns {Promise<{ status: number, body: string }>}
  */
-export function postBlob(file, { fileName, url, headers, fields, signal, onProgress }) {
+export function postBlob(blobs, { files, url, headers, fields, signal, onProgress }) {
   return new Promise((resolve, reject) => {
     signal.throwIfAborted();
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) form.append(name, value);
-    form.append('photo', file, fileName);
+    for (const [n, { field, name }] of files.entries()) form.append(field, blobs[n], name);
 
     const request = new XMLHttpRequest();
     const cancel = () => request.abort();

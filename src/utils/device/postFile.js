@@ -1,17 +1,23 @@
 import BlobUtil from 'react-native-blob-util';
 
 /**
- * @param {string} path
+ * @param {(name: string) => string} pathOf
  * @param {import('./contracts.js').Upload} upload
  */
-export async function postFile(path, { fileName, url, headers, fields, signal, onProgress }) {
+export async function postFile(pathOf, { files, url, headers, fields, signal, onProgress }) {
   // Android would send an empty part in place of a missing file.
-  if (!(await BlobUtil.fs.exists(path))) throw new Error('The photo is no longer on this device.');
+  const found = await Promise.all(files.map(({ name }) => BlobUtil.fs.exists(pathOf(name))));
+  if (found.includes(false)) throw new Error('The photo is no longer on this device.');
   if (signal.aborted) throw new Error('The upload was stopped.');
 
   const request = BlobUtil.fetch('POST', url, headers, [
     ...Object.entries(fields).map(([name, data]) => ({ name, data })),
-    { name: 'photo', filename: fileName, type: 'image/jpeg', data: BlobUtil.wrap(path) },
+    ...files.map(({ field, name }) => ({
+      name: field,
+      filename: name,
+      type: 'image/jpeg',
+      data: BlobUtil.wrap(pathOf(name)),
+    })),
   ]);
   request.uploadProgress((sent, total) => {
     if (total > 0) onProgress(sent / total);

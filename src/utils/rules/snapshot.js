@@ -112,7 +112,8 @@ export const changesSchema = z.object({
  * @typedef {Stop['photos'][number]} Photo
  * @typedef {z.infer<typeof daySchema>} Day
  * @typedef {z.infer<typeof changesSchema>} Changes
- * @typedef {{ user: User, days: Day[], readAt: string | null }} Snapshot
+ * @typedef {{ date: string, stops: { id: string, customerName: string }[] }} SeenRoute
+ * @typedef {{ user: User, days: Day[], readAt: string | null, seenRoute: SeenRoute | null }} Snapshot
  * @typedef {Omit<z.infer<typeof work>, 'id'> & { placement: number }} Stamp
  *   When an operation counts, who made it, and on which placement.
  */

@@ -1,23 +1,30 @@
-/** Who is signed in. Opens that user's sync, and closes it when the session ends. */
-import { z } from 'zod';
+/** Who is signed in. Opens that user's sync, and winds up each session that has ended. */
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { createAuthorizer, revoke, signIn } from '../api/auth.js';
+import { createAuthorizer, signedInSchema } from '../api/auth.js';
 import { createCrewApi } from '../api/crewApi.js';
 import { createTransport } from '../api/transport.js';
-import { parseJson } from '../rules/json.js';
-import { messageOf, NO_CREW } from '../rules/words.js';
+import { Failure, notSaved, problemOf } from '../rules/failure.js';
+import { createClockWatch } from '../sync/clockWatch.js';
 import { openCrewSync } from '../sync/crewSync.js';
-import { readCache, wipeCache, writeCache } from '../sync/routeCache.js';
+import { startHandIn } from '../sync/handIn.js';
+import { createLog } from '../sync/log.js';
+import { countUnsent } from '../sync/outbox.js';
+import { CACHE_PREFIX, readCache, removeUnder, writeCache } from '../sync/routeCache.js';
+import { openVault } from './vault.js';
 
 /**
+ * @import { Problem } from '../rules/problems.js'
+ * @import { Snapshot } from '../rules/snapshot.js'
  * @import { CrewSync } from '../sync/crewSync.js'
+ * @import { HandIn } from '../sync/handIn.js'
+ * @import { Login } from './vault.js'
+ * @typedef {Parameters<typeof createAuthorizer>[0]['access']} Access
  * @typedef {{ phase: 'opening' }
- *   | { phase: 'unopenable', reason: string }
- *   | { phase: 'signedOut', expired: boolean }
+ *   | { phase: 'unopenable', problem: Problem }
+ *   | { phase: 'signedOut', problem: Problem | null, waiting: number }
  *   | { phase: 'signedIn', crew: CrewSync }} SessionState
  */
-
-const secretSchema = z.object({ userId: z.string(), refreshToken: z.string() });
 
 /**
  * @param {object} options
@@ -26,103 +33,186 @@ const secretSchema = z.object({ userId: z.string(), refreshToken: z.string() });
  * @param {import('axios').AxiosAdapter} [options.adapter]
  */
 export function createSession({ device, clock, adapter }) {
-  const { storage, secrets } = device;
-  const transport = createTransport({ serverUrl: device.serverUrl, clock, adapter });
+  const { storage, newId, serverUrl, appVersion } = device;
+  const transport = createTransport({ serverUrl, appVersion, clock, adapter });
+  const clockWatch = createClockWatch({ clock, storage, newId });
+  const log = createLog(clock);
   const store = createStore(() => /** @type {SessionState} */ ({ phase: 'opening' }));
+  /** Sessions begin and end one at a time, so that an outbox never has two owners. */
+  const inTurn = pLimit(1);
+  /** @type {import('./vault.js').Vault} */
+  let vault;
+  /** What stops each thing that is running: the sync, the hand-ins and their watchers. */
+  const running = /** @type {(() => unknown)[]} */ ([]);
+  const handingIn = /** @type {(() => unknown)[]} */ ([]);
+  let isCounting = false;
+
   /** @param {SessionState} state */
-  const show = (state) => store.setState(state, true);
-  /** @type {{ refreshToken: string, close: () => Promise<void> } | null} */
-  let active = null;
+  function show(state) {
+    log.note(state.phase, 'problem' in state ? (state.problem ?? undefined) : undefined);
+    store.setState(state, true);
+  }
+
+  /** @param {(() => unknown)[]} stops */
+  const stopAll = (stops) => Promise.all(stops.splice(0).map((stop) => stop()));
 
   /**
-   * @param {import('../rules/snapshot.js').Snapshot} snapshot
-   * @param {Pick<Parameters<typeof createAuthorizer>[0], 'refreshToken' | 'access'>} tokens
+   * @param {Login} login
+   * @param {(problem: Problem) => unknown} onEnded
+   * @param {Access} [access]
    */
-  async function begin(snapshot, { refreshToken, access }) {
-    const files = device.photoFilesOf(snapshot.user.id);
-    // A late refusal must not end whichever session has begun since.
-    const onExpired = () => active?.refreshToken === refreshToken && end({ expired: true });
-    const authorized = createAuthorizer({ transport, clock, refreshToken, access, onExpired });
-    const crew = await openCrewSync({
+  function toolsFor({ userId, refreshToken }, onEnded, access) {
+    const files = device.photoFilesOf(userId);
+    const authorizer = createAuthorizer({ transport, clock, refreshToken, access, onEnded });
+    const api = createCrewApi({ transport, authorizer, uploader: files.upload, clock });
+    return { authorizer, api, storage, files, clock, clockWatch, log, newId };
+  }
+
+  /**
+   * @param {Login} login
+   * @param {Snapshot} snapshot
+   * @param {Access} [access]
+   */
+  async function begin(login, snapshot, access) {
+    const crew = await openCrewSync(
+      toolsFor(login, (problem) => end(login, problem), access),
       snapshot,
-      api: createCrewApi({ transport, authorized, uploader: files.upload, clock }),
-      storage,
-      files,
-      newId: device.newId,
-      clock,
-    });
-    const unwatch = [
+    );
+    running.push(
       device.watchNetwork(crew.networkChanged),
-      device.watchForeground(crew.catchUp),
-    ];
-    active = {
-      refreshToken,
-      close() {
-        for (const stop of unwatch) stop();
-        return crew.close();
-      },
-    };
+      device.watchForeground((inFront) => {
+        crew.setInFront(inFront);
+        if (inFront) crew.catchUp();
+      }),
+      crew.close,
+    );
+    crew.setInFront(device.isInFront());
     crew.catchUp();
     show({ phase: 'signedIn', crew });
   }
 
-  async function close() {
-    const closing = active;
-    active = null;
-    await closing?.close();
+  /** A user's outbox goes with their newest session, present or departed. */
+  async function resumeHandIns() {
+    await stopAll(handingIn);
+    for (const [n, login] of vault.departed.entries()) {
+      const newer = [vault.present, ...vault.departed.slice(n + 1)];
+      // A refusal takes a round trip, so it cannot come before the hand-in has started.
+      const tools = toolsFor(login, () => handIn.shutOut());
+      /** @type {HandIn} */
+      const handIn = await startHandIn(tools, {
+        userId: newer.some((other) => other?.userId === login.userId) ? null : login.userId,
+        authorizer: tools.authorizer,
+        onProgress: recount,
+        onDone: () =>
+          inTurn(async () => {
+            if (!vault.departed.includes(login)) return;
+            await vault.save(
+              vault.present,
+              vault.departed.filter((other) => other !== login),
+            );
+            await resumeHandIns();
+          }),
+      });
+      handingIn.push(device.watchNetwork(handIn.networkChanged), handIn.close);
+    }
   }
 
-  /** Wipes the tokens and the cached routes. The outbox stays. @param {{ expired: boolean }} why */
-  async function end({ expired }) {
-    try {
-      // Losing the token is what ends the session; after a crash, the next start does the rest.
-      await Promise.all([secrets.clear(), close()]);
-      await wipeCache(storage);
-      show({ phase: 'signedOut', expired });
-    } catch (error) {
-      show({ phase: 'unopenable', reason: messageOf(error) });
-    }
+  /** A burst of progress costs one count. */
+  function recount() {
+    if (isCounting) return;
+    isCounting = true;
+    inTurn(async () => {
+      isCounting = false;
+      if (store.getState().phase !== 'signedOut') return;
+      store.setState({ waiting: await countUnsent(storage) });
+    }).catch((error) => log.note('work not counted', problemOf(error)));
+  }
+
+  /**
+   * Wipes the cached routes. The outbox stays, and is handed in.
+   * @param {Problem | null} problem
+   */
+  async function leave(problem) {
+    const { present, departed } = vault;
+    // Giving up the token is what ends the session; after a crash, the next start does the rest.
+    await Promise.all([present && vault.save(null, [...departed, present]), stopAll(running)]);
+    await removeUnder(storage, CACHE_PREFIX);
+    show({ phase: 'signedOut', problem, waiting: await countUnsent(storage) });
+  }
+
+  /** @param {() => Promise<void>} change */
+  const changeSession = (change) =>
+    inTurn(() =>
+      change()
+        .then(resumeHandIns)
+        .catch((error) => show({ phase: 'unopenable', problem: problemOf(error) })),
+    );
+
+  /**
+   * A late refusal must not end whichever session has begun since.
+   * @param {Login | null} login
+   * @param {Problem | null} problem
+   */
+  const end = (login, problem) =>
+    changeSession(async () => {
+      if (login && vault.present === login) await leave(problem);
+    });
+
+  /**
+   * Signs in through any route that gives the sign-in reply.
+   * @param {string} url
+   * @param {object} data
+   */
+  async function signInWith(url, data) {
+    const reply = await transport.call(signedInSchema, { method: 'POST', url, data });
+    const { user, refreshToken, ...access } = reply;
+    const login = { userId: user.id, refreshToken };
+    await inTurn(async () => {
+      await stopAll(handingIn);
+      try {
+        if (vault.present) await leave(null);
+        if (!user.crewId) throw new Failure('refused', { code: 'noCrew' });
+        const snapshot = { user, days: [], readAt: null, seenRoute: null };
+        await writeCache(storage, snapshot).catch(notSaved);
+        await vault.save(login, vault.departed).catch(notSaved);
+        await begin(login, snapshot, access);
+      } catch (error) {
+        // The session is of no use to its user, but it can still hand in their work.
+        await vault.save(null, [...vault.departed, login]);
+        throw error;
+      } finally {
+        await resumeHandIns();
+      }
+    });
   }
 
   return {
     store,
-    close,
+    log,
+    call: transport.call,
+    signInWith,
+    /** @param {{ email: string, password: string }} credentials */
+    signIn: (credentials) => signInWith('/auth/sign-in', credentials),
+    signOut: () => end(vault.present, null),
+    close: () => inTurn(() => Promise.all([stopAll(running), stopAll(handingIn)])),
 
     /** Resumes the stored session, with or without signal. */
-    async open() {
-      show({ phase: 'opening' });
-      try {
-        const [snapshot, stored] = await Promise.all([readCache(storage), secrets.read()]);
-        const secret = parseJson(secretSchema, stored);
+    open: () =>
+      changeSession(async () => {
+        show({ phase: 'opening' });
+        const [snapshot, opened] = await Promise.all([
+          readCache(storage),
+          openVault(device.secrets),
+          clockWatch.load(),
+          stopAll(running),
+          stopAll(handingIn),
+        ]);
+        vault = opened;
+        const { present } = vault;
         // On iOS the keychain outlives the app, so a token alone is no session.
-        if (secret && snapshot?.user.id === secret.userId) await begin(snapshot, secret);
-        else await end({ expired: false });
-      } catch (error) {
-        show({ phase: 'unopenable', reason: messageOf(error) });
-      }
-    },
-
-    /** Rejects with words for the user. @param {{ email: string, password: string }} credentials */
-    async signIn(credentials) {
-      const { user, refreshToken, ...access } = await signIn(transport, credentials);
-      try {
-        if (!user.crewId) throw new Error(NO_CREW);
-        const snapshot = { user, days: [] };
-        await writeCache(storage, snapshot);
-        await secrets.write(JSON.stringify({ userId: user.id, refreshToken }));
-        await begin(snapshot, { refreshToken, access });
-      } catch (error) {
-        revoke(transport, refreshToken);
-        throw error;
-      }
-    },
-
-    async signOut() {
-      if (!active) return;
-      const { refreshToken } = active;
-      await end({ expired: false });
-      revoke(transport, refreshToken);
-    },
+        if (present && snapshot?.user.id === present.userId) await begin(present, snapshot);
+        else await leave(null);
+      }),
   };
 }
 

@@ -1,105 +1,215 @@
 /** What a crew member can do. Each resolves once the work is safe on the phone, else rejects. */
 import { localTimestamp } from '../rules/dates.js';
+import { Failure, notSaved } from '../rules/failure.js';
 import { PHOTOS_PER_PHASE } from '../rules/limits.js';
-import { decidingChange, photosIn, refusalOf } from '../rules/stops.js';
-import { messageOf, PHOTO_LIMIT_REACHED } from '../rules/words.js';
+import { definitionOf, refusalOf } from '../rules/operationTable.js';
+import { decidingChange, photosIn } from '../rules/stops.js';
 
 /**
  * @import { Phase } from '../rules/operations.js'
  * @import { Stop } from '../rules/snapshot.js'
  * @import { Entry } from './outbox.js'
+ * @typedef {import('zod').infer<typeof import('../rules/operations.js').skipForm>} SkipForm
  */
 
-/** @param {unknown} cause @returns {never} */
-function notSaved(cause) {
-  const advice = 'Not saved. If this phone is full, free some space and try again.';
-  throw new Error(`${advice} (${messageOf(cause)})`, { cause });
-}
+/** @param {import('../rules/problems.js').Problem} problem */
+const refused = (problem) => new Failure('refused', problem);
 
 /**
- * @param {object} options
- * @param {import('./outbox.js').Outbox} options.outbox
- * @param {import('./photoStore.js').PhotoStore} options.photos
- * @param {(operation: Entry['operation']) => void} options.send
- * @param {() => import('./view.js').View} options.view
- * @param {<Result>(task: () => Promise<Result>) => Promise<Result>} options.inTurn
- * @param {() => string} options.newId
- * @param {import('../rules/clock.js').Clock} options.clock
+ * @param {Entry} entry
+ * @returns {Entry}
  */
-export function createActions({ outbox, photos, send, view, inTurn, newId, clock }) {
-  const tap = () => ({ id: newId(), tappedAt: localTimestamp(clock.now()) });
+const discarded = (entry) => ({ ...entry, state: 'discarded' });
 
-  /** @param {string} stopId */
-  function stopOnRoute(stopId) {
-    const stop = view().stopsById.get(stopId);
-    if (!stop) throw new Error('This stop is no longer on your route.');
-    return stop;
-  }
-
-  /** @param {Entry['operation']} operation @param {Stop} [stop] */
-  async function enqueue(operation, stop) {
-    const refusal = stop && 'stopId' in operation && refusalOf(stop, operation, view().user);
-    if (refusal) throw new Error(refusal);
-    await outbox.add(operation, stop?.customerName ?? null).catch(notSaved);
-    send(operation);
-    return operation.id;
+/**
+ * @param {import('./sending.js').Sending} sending
+ * @param {object} options
+ * @param {() => import('./crewSync.js').SyncState} options.view
+ * @param {() => string} options.newId
+ * @param {import('./clockWatch.js').ClockWatch} options.clockWatch
+ */
+export function createActions(
+  { outbox, photos, sender, inTurn, sendAgain },
+  { view, newId, clockWatch },
+) {
+  /**
+   * Notes the moment of a tap, and gives a way to make its entry.
+   * @param {string} [id]
+   */
+  function tap(id = newId()) {
+    const { now, errorMs, era } = clockWatch.look();
+    const known = { clockErrorMs: errorMs, readAt: view().readAt ?? new Date(0).toISOString() };
+    /**
+     * @param {{ type: Entry['operation']['type'] } & Record<string, unknown>} fields
+     * @param {Stop} [stop]
+     */
+    return (fields, stop) => {
+      const operation = /** @type {any} */ ({
+        id,
+        tappedAt: localTimestamp(now),
+        stopId: stop?.id,
+        ...fields,
+      });
+      const code = stop && refusalOf(stop, operation, view().user);
+      if (code) throw refused({ code });
+      const services = fields.type === 'complete' ? stop?.services : undefined;
+      const context = { ...known, placement: stop?.placement, services };
+      return outbox.entryFor({ operation, context, era, customerName: stop?.customerName ?? null });
+    };
   }
 
   /**
-   * Taps take turns, so the second of a double tap sees the first and is not doubled.
+   * Taps take turns, so the second of a double tap sees the first. Gives the operation's id.
+   * @param {() => Entry[]} make The new entry first, then any that are saved with it.
+   */
+  const enqueue = (make) =>
+    inTurn(async () => {
+      const entries = make();
+      await outbox.save(entries);
+      sender.sendNow([]);
+      return entries[0].operation.id;
+    });
+
+  /** @param {Stop | undefined} stop */
+  function found(stop) {
+    if (!stop) throw refused({ code: 'notOnRoute' });
+    return stop;
+  }
+
+  /**
+   * What was begun on a stop can be finished, though the office has moved it meanwhile.
+   * @param {string} stopId
+   */
+  const stopInHand = (stopId) =>
+    found(view().goneStops.get(stopId) ?? view().stopsById.get(stopId));
+
+  /**
+   * @param {string} stopId
+   * @param {Parameters<ReturnType<typeof tap>>[0]} fields
+   */
+  function onStop(stopId, fields) {
+    const entryFor = tap();
+    return enqueue(() => [entryFor(fields, stopInHand(stopId))]);
+  }
+
+  /**
    * @param {string} stopId
    * @param {{ type: 'complete' } | { type: 'skip' } & SkipForm} change
    */
   function changeStatus(stopId, change) {
-    const tapped = tap();
-    return inTurn(async () => {
-      const stop = stopOnRoute(stopId);
-      if (stop.status !== 'scheduled') throw new Error(`This stop is already ${stop.status}.`);
-      const follows = decidingChange(stop.changes)?.id ?? null;
-      return enqueue({ ...change, ...tapped, stopId, follows }, stop);
+    const entryFor = tap();
+    return enqueue(() => {
+      const stop = found(view().stopsById.get(stopId));
+      if (stop.status === 'completed') throw refused({ code: 'alreadyCompleted' });
+      if (stop.status === 'skipped') throw refused({ code: 'alreadySkipped' });
+      // It takes the place of refused ones, which a retry would otherwise record beside it.
+      const replaced = outbox
+        .all()
+        .filter(
+          ({ state, operation }) =>
+            state === 'failed' &&
+            definitionOf(operation)?.changesStatus &&
+            'stopId' in operation &&
+            operation.stopId === stopId,
+        );
+      const follows = decidingChange(stop)?.id ?? null;
+      return [entryFor({ ...change, follows }, stop), ...replaced.map(discarded)];
     });
   }
 
-  /** @param {Entry['operation']} operation @param {Stop} [stop] */
-  const enqueueInTurn = (operation, stop) => inTurn(() => enqueue(operation, stop));
-
   return {
-    /** Gives the completion's id, for Undo. @param {string} stopId */
+    /** @param {string} stopId */
     complete: (stopId) => changeStatus(stopId, { type: 'complete' }),
 
-    /** @param {string} stopId @param {SkipForm} form */
+    /** @type {(stopId: string, form: SkipForm) => Promise<string>} */
     skip: (stopId, form) => changeStatus(stopId, { type: 'skip', ...form }),
 
-    /** @param {string} stopId @param {string} completionId */
-    undo: async (stopId, completionId) =>
-      enqueueInTurn({ type: 'undo', ...tap(), stopId, completionId }, stopOnRoute(stopId)),
+    /** @type {(stopId: string, completionId: string) => Promise<string>} */
+    undo: (stopId, completionId) => onStop(stopId, { type: 'undo', completionId }),
 
-    /** @param {string} stopId @param {string} text */
-    addNote: async (stopId, text) =>
-      enqueueInTurn({ type: 'note', ...tap(), stopId, text }, stopOnRoute(stopId)),
-
-    requestDeletion: () => enqueueInTurn({ type: 'deletionRequest', ...tap() }),
-
-    /** @param {string} stopId @param {Phase} phase @param {string} capture */
-    async addPhoto(stopId, phase, capture) {
-      const stop = stopOnRoute(stopId);
-      if (photosIn(stop, phase).length >= PHOTOS_PER_PHASE) throw new Error(PHOTO_LIMIT_REACHED);
-      const tapped = tap();
-      return photos.whileArriving(tapped.id, async (save) => {
-        const saved = await save(capture).catch(notSaved);
-        return enqueueInTurn({ type: 'photo', ...tapped, stopId, phase, ...saved }, stop);
+    /**
+     * Takes back every skip that stands, since two leads may each have made one.
+     * @param {string} stopId
+     */
+    unskip(stopId) {
+      const entryFor = tap();
+      return enqueue(() => {
+        const stop = stopInHand(stopId);
+        if (stop.status !== 'skipped') throw refused({ code: 'notASkip' });
+        return stop.changes
+          .filter(
+            ({ status, undone, placement }) =>
+              status === 'skipped' && !undone && placement === stop.placement,
+          )
+          .map(({ id }, n) => (n === 0 ? entryFor : tap())({ type: 'unskip', skipId: id }, stop));
       });
     },
 
-    /** @param {string} id A failed entry. */
-    retry: (id) =>
+    /** @type {(stopId: string, text: string) => Promise<string>} */
+    addNote: (stopId, text) => onStop(stopId, { type: 'note', text }),
+
+    /** @type {(stopId: string, phase: Phase, capture: string) => Promise<string>} */
+    async addPhoto(stopId, phase, capture) {
+      const stop = stopInHand(stopId);
+      if (photosIn(stop, phase).length >= PHOTOS_PER_PHASE) {
+        throw refused({ code: 'photoLimit', params: { limit: PHOTOS_PER_PHASE } });
+      }
+      const id = newId();
+      const entryFor = tap(id);
+      return photos.whileArriving(id, async (save) => {
+        const saved = await save(capture).catch(notSaved);
+        return enqueue(() => [entryFor({ type: 'photo', phase, ...saved }, stop)]);
+      });
+    },
+
+    /** @type {(stopId: string, photoId: string) => Promise<string>} */
+    removePhoto: (stopId, photoId) => onStop(stopId, { type: 'removePhoto', photoId }),
+
+    /** @type {(stopId: string, photoId: string, phase: Phase) => Promise<string>} */
+    setPhotoPhase: (stopId, photoId, phase) => onStop(stopId, { type: 'setPhase', photoId, phase }),
+
+    requestDeletion() {
+      const entryFor = tap();
+      return enqueue(() => [entryFor({ type: 'deletionRequest' })]);
+    },
+
+    /** @param {string} id */
+    retry: (id) => sendAgain(({ operation }) => operation.id === id),
+
+    retryAll: () => sendAgain(() => true),
+
+    /**
+     * Gives up a failed entry, and whatever amends it.
+     * @param {string} id
+     */
+    discard: (id) =>
       inTurn(async () => {
         const entry = outbox.get(id);
         if (entry?.state !== 'failed') return;
-        await outbox.save([{ ...entry, state: 'queued', reason: null }]).catch(notSaved);
-        send(entry.operation);
+        const amendments = outbox
+          .all()
+          .filter(
+            ({ state, operation }) =>
+              state === 'failed' && definitionOf(operation)?.target?.(operation) === id,
+          );
+        const changed = [entry, ...amendments].map(discarded);
+        if (entry.recorded && 'stopId' in entry.operation) {
+          // The office has its record, and would wait for the photo for ever.
+          const removal = tap()({
+            type: 'removePhoto',
+            stopId: entry.operation.stopId,
+            photoId: id,
+          });
+          changed.push({
+            ...removal,
+            context: entry.context,
+            era: entry.era,
+            customerName: entry.customerName,
+          });
+        }
+        await outbox.save(changed);
+        photos.release(id);
+        sender.sendNow([]);
       }),
   };
 }
-
-/** @typedef {import('zod').infer<typeof import('../rules/operations.js').skipForm>} SkipForm */

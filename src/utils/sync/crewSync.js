@@ -1,166 +1,195 @@
-/** Ties one signed-in user's outbox, sender and cached week together, and reports their state. */
-import pLimit from 'p-limit';
+/** Ties one signed-in user's outbox, reader and cached days together, and reports their state. */
 import { createStore } from 'zustand/vanilla';
-import { localDate, msUntilMidnight } from '../rules/dates.js';
-import { kindOf } from '../rules/failure.js';
-import { messageOf } from '../rules/words.js';
+import { cachedDates, localDate, msUntilMidnight } from '../rules/dates.js';
+import { notSaved } from '../rules/failure.js';
+import { ROUTE_REFUSALS } from '../rules/problems.js';
 import { createActions } from './actions.js';
-import { createConnection } from './connection.js';
-import { openOutbox } from './outbox.js';
-import { createPhotoStore } from './photoStore.js';
+import { createDrafts } from './drafts.js';
+import { isUnsent } from './outbox.js';
+import { createPictures } from './pictures.js';
+import { createReader } from './reader.js';
 import { writeCache } from './routeCache.js';
-import { createSender } from './sender.js';
-import { viewOf } from './view.js';
+import { openSending } from './sending.js';
+import { routeAsSeen, routeNewsOf, withChanges } from './snapshots.js';
+import { queueView, stopsView } from './view.js';
 
 /**
- * @typedef {import('./view.js').View & {
+ * @import { Changes, Snapshot, Stop } from '../rules/snapshot.js'
+ * @import { Entry } from './outbox.js'
+ * @typedef {import('./view.js').View & import('./sender.js').SenderState & {
  *   today: string,
  *   online: boolean,
  *   fetching: boolean,
- *   fetchError: string | null,
+ *   readProblem: import('../rules/problems.js').Problem | null,
+ *   readAt: string | null,
+ *   routeNews: ReturnType<typeof routeNewsOf>,
  *   unreadableCount: number,
- *   uploading: Record<string, number | undefined>,
- * }} SyncState `uploading` holds the fraction sent of each photo under way.
+ * }} SyncState
  */
 
 /**
- * @param {object} options
- * @param {import('../rules/snapshot.js').Snapshot} options.snapshot From the cache.
- * @param {import('../api/crewApi.js').CrewApi} options.api
- * @param {import('../device/contracts.js').Storage} options.storage
- * @param {import('../device/contracts.js').PhotoFiles} options.files
- * @param {() => string} options.newId
- * @param {import('../rules/clock.js').Clock} options.clock
+ * @param {import('./sending.js').Tools & { newId: () => string }} tools
+ * @param {Snapshot} snapshot From the cache.
  */
-export async function openCrewSync({ snapshot, api, storage, files, newId, clock }) {
-  const outbox = await openOutbox(storage, snapshot.user.id, showWork);
-  const photos = createPhotoStore(files, outbox);
-  const connection = createConnection({
-    isReachable: api.isReachable,
-    clock,
-    onChange(online) {
+export async function openCrewSync(tools, snapshot) {
+  const { api, storage, clock, clockWatch, newId } = tools;
+  const store = createStore(() => /** @type {SyncState} */ ({}));
+  const { getState, setState: show } = store;
+  /** @type {Snapshot | undefined} */
+  let saved;
+  /** @type {Stop[]} */
+  let gone = [];
+  /** The entries that were unsent at the route's last change, and have not been offered since. */
+  let owedAnOffer = /** @type {Set<string>} */ (new Set());
+  let cancelMidnight = () => {};
+  let closed = false;
+
+  const sending = await openSending(tools, {
+    userId: snapshot.user.id,
+    attended: true,
+    onOutbox() {
+      show(workView());
+      offerAgain();
+    },
+    onSender: (state) =>
+      show({
+        ...state,
+        ...(state.setbacks && queueView(snapshot.user, outbox.all(), state.setbacks)),
+      }),
+    onConnection(online) {
       show({ online });
-      if (online) catchUp();
+      if (online) read();
+      else reader.reconsider();
     },
   });
-  const sender = createSender({
-    outbox,
-    photos,
-    api,
+  const { outbox, photos, connection, sender, inTurn } = sending;
+  const { fetchAhead, ...pictures } = createPictures(tools, sending);
+  const reader = createReader(tools, {
     connection,
-    clock,
-    inTurn,
-    onProgress: showProgress,
+    today: () => getState().today,
+    onChange: show,
+    expect() {
+      // Only what was confirmed before the request left is sure to be in its reply.
+      const included = outbox.all().filter((entry) => !isUnsent(entry));
+      return (changes) => inTurn(() => takeIn(changes, included));
+    },
   });
-  const oneAtATime = pLimit(1);
-  let closed = false;
-  let cancelMidnight = () => {};
-  let newestFetch = 0;
-  let shownFetch = 0;
 
-  const store = createStore(
-    () =>
-      /** @type {SyncState} */ ({
-        ...viewOf(snapshot, outbox.all()),
-        today: localDate(clock.now()),
-        online: true,
-        fetching: false,
-        fetchError: null,
-        unreadableCount: outbox.unreadableIds.size,
-        uploading: {},
-      }),
-  );
-  const { getState, setState: show } = store;
+  const workView = () => ({
+    ...stopsView(snapshot, gone, outbox.all()),
+    ...queueView(snapshot.user, outbox.all(), getState().setbacks ?? {}),
+  });
 
-  function showWork() {
-    show(viewOf(snapshot, outbox.all()));
+  function routeView() {
+    const today = localDate(clock.now());
+    return { today, readAt: snapshot.readAt, routeNews: routeNewsOf(snapshot, today) };
   }
 
-  /** @param {string} photoId @param {number | undefined} fraction */
-  function showProgress(photoId, fraction) {
-    const uploading = { ...getState().uploading, [photoId]: fraction };
-    if (fraction === undefined) delete uploading[photoId];
-    show({ uploading });
+  async function save() {
+    await writeCache(storage, snapshot, saved).catch(notSaved);
+    saved = snapshot;
   }
 
-  /** Runs local writes in order, and none after `close`. @template Result @param {() => Promise<Result>} task */
-  function inTurn(task) {
-    return oneAtATime(() =>
-      closed ? Promise.reject(new Error('Not saved. Sign in again.')) : task(),
+  /**
+   * @param {Changes} changes
+   * @param {Entry[]} included
+   */
+  async function takeIn(changes, included) {
+    const { today, stopsById, goneStops } = getState();
+    const inHand = cachedDates(today).filter((date) => date <= today);
+    snapshot = withChanges(snapshot, changes, today);
+    const present = snapshot.days.flatMap(({ date, stops }) => (date <= today ? stops : []));
+    const presentIds = new Set(present.map(({ id }) => id));
+    gone = [...goneStops.values(), ...stopsById.values()].filter(
+      ({ id, date }) => inHand.includes(date) && !presentIds.has(id),
     );
+    show({ ...workView(), ...routeView() });
+
+    await save();
+    await outbox.remove(included);
+    if (changes.days.length + changes.stops.length > 0) {
+      const named = new Set(changes.stops.map(({ id }) => id));
+      for (const { operation } of outbox.all().filter(isUnsent)) {
+        const isConcerned = 'stopId' in operation && named.has(operation.stopId);
+        if (isConcerned || changes.days.length > 0) owedAnOffer.add(operation.id);
+      }
+      offerAgain();
+    }
+    if (changes.days.length + included.length > 0) await photos.sweep(cachedPhotoIds);
+    fetchAhead(snapshot, today);
+  }
+
+  /** A refusal that the route may have caused, before or while it changed, earns one more try. */
+  function offerAgain() {
+    owedAnOffer = new Set([...owedAnOffer].filter((id) => outbox.get(id)));
+    const due = [...owedAnOffer].filter((id) =>
+      ROUTE_REFUSALS.includes(outbox.get(id)?.problem?.code ?? ''),
+    );
+    if (due.length === 0) return;
+    for (const id of due) owedAnOffer.delete(id);
+    // If this cannot be saved, the entries stay failed, where Retry reaches them.
+    sending.sendAgain(({ operation }) => due.includes(operation.id)).catch(() => {});
   }
 
   function cachedPhotoIds() {
-    const stops = snapshot.days.flatMap((day) => day.stops);
+    const stops = [...snapshot.days.flatMap((day) => day.stops), ...gone];
     return new Set(stops.flatMap((stop) => stop.photos.map(({ id }) => id)));
   }
 
-  async function refetch() {
+  /** Reads now, and again at midnight. */
+  async function read() {
     if (closed) return;
-    const ticket = ++newestFetch;
-    // Only what was confirmed before the request left is sure to be in its reply.
-    const included = outbox.all().filter((entry) => entry.state === 'confirmed');
-    show({ today: localDate(clock.now()), fetching: true });
-    let fetchError = null;
-    try {
-      const fetched = await api.fetchWeek(getState().today);
-      connection.report(true);
-      await inTurn(async () => {
-        if (ticket < shownFetch) return;
-        shownFetch = ticket;
-        snapshot = fetched;
-        showWork();
-        await writeCache(storage, snapshot);
-        await outbox.remove(included);
-      });
-      if (!closed) await photos.sweep(cachedPhotoIds);
-    } catch (error) {
-      if (kindOf(error) === 'offline' && ticket === newestFetch) connection.report(false);
-      fetchError = messageOf(error);
-    }
-    if (ticket === newestFetch) show({ fetching: false, fetchError });
+    show(routeView());
+    cancelMidnight();
+    cancelMidnight = clock.after(msUntilMidnight(clock.now()), read);
+    await reader.wake();
   }
 
-  /** Sends what waits, fetches what is new, and does so again at midnight. */
-  function catchUp() {
-    if (closed) return;
-    sender.sendNow();
-    refetch();
-    cancelMidnight();
-    cancelMidnight = clock.after(msUntilMidnight(clock.now()), catchUp);
-  }
+  show({
+    ...workView(),
+    ...routeView(),
+    online: true,
+    fetching: false,
+    readProblem: null,
+    unreadableCount: outbox.unreadableIds.size,
+    sending: false,
+    uploading: {},
+    setbacks: {},
+  });
 
   return {
-    ...createActions({
-      outbox,
-      photos,
-      send: sender.send,
-      view: getState,
-      inTurn,
-      newId,
-      clock,
-    }),
+    ...createActions(sending, { view: getState, newId, clockWatch }),
+    ...createDrafts(storage, snapshot.user.id, inTurn),
+    ...pictures,
     store,
-    refetch,
-    catchUp,
+    call: api.call,
+    refetch: read,
+    networkChanged: sending.networkChanged,
 
-    /** The system's word on the link. @param {boolean} connected */
-    networkChanged(connected) {
-      if (connected && connection.isOnline()) sender.sendNow();
-      else connection.report(connected);
+    /** Sends what waits, and fetches what is new. */
+    catchUp() {
+      sender.sendNow();
+      read();
     },
 
-    /** This phone's own copy, or else the server's. @param {string} photoId */
-    thumbnailUri: async (photoId) =>
-      (await photos.thumbnailUri(photoId)) ?? api.fetchThumbnail(photoId),
+    /** @param {boolean} inFront */
+    setInFront(inFront) {
+      sender.setInFront(inFront);
+      reader.setInFront(inFront);
+    },
 
-    /** Stops for good. Unsent work stays; thumbnails go with the cached days that they belong to. */
+    seeRouteNews() {
+      snapshot = { ...snapshot, seenRoute: routeAsSeen(snapshot, getState().today) };
+      show(routeView());
+      // If it is not saved now, it is with the next read.
+      return inTurn(save).catch(() => {});
+    },
+
     async close() {
       closed = true;
       cancelMidnight();
-      connection.close();
-      sender.close();
-      await oneAtATime(() => photos.sweep(() => new Set()).catch(() => {}));
+      reader.close();
+      await sending.close();
     },
   };
 }

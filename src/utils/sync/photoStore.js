@@ -1,4 +1,5 @@
 /** Names a photo's two files, and decides when each may go. */
+import { isUnsent } from './outbox.js';
 
 /** @param {string} id */
 export const fileNamesOf = (id) => ({ photo: `${id}.jpg`, thumbnail: `${id}.thumb.jpg` });
@@ -17,7 +18,7 @@ export function createPhotoStore(files, outbox) {
     if (arriving.has(id) || outbox.unreadableIds.has(id)) return true;
     const entry = outbox.get(id);
     if (name === fileNamesOf(id).thumbnail) return entry !== undefined || cachedIds.has(id);
-    return entry !== undefined && entry.state !== 'confirmed';
+    return entry !== undefined && isUnsent(entry);
   }
 
   return {
@@ -45,6 +46,9 @@ export function createPhotoStore(files, outbox) {
       const unneeded = names.filter((name) => !isNeeded(name, cached));
       for (const name of unneeded) await files.remove(name);
     },
+
+    /** @param {string} id */
+    photoUri: (id) => files.uri(fileNamesOf(id).photo),
 
     /** @param {string} id */
     thumbnailUri: (id) => files.uri(fileNamesOf(id).thumbnail),

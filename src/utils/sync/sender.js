@@ -1,18 +1,23 @@
-/** Empties the outbox: all records first, in one request, then photos two at a time. */
-import { kindOf } from '../rules/failure.js';
-import { RECORDS_PER_REQUEST } from '../rules/limits.js';
-import { messageOf } from '../rules/words.js';
+/** Empties the outbox: records, with previews on their heels, and then photos two at a time. */
+import { Failure, kindOf, problemOf } from '../rules/failure.js';
+import { PREVIEWS_PER_REQUEST, RECORDS_PER_REQUEST } from '../rules/limits.js';
+import { createBackoff } from './backoff.js';
 import { fileNamesOf } from './photoStore.js';
 
 /**
- * @import { PhotoOperation, RecordOperation } from '../rules/operations.js'
+ * @import { PhotoOperation } from '../rules/operationTable.js'
+ * @import { Problem } from '../rules/problems.js'
  * @import { Entry } from './outbox.js'
+ * @typedef {object} SenderState
+ * @property {boolean} sending
+ * @property {Record<string, number | undefined>} uploading The fraction sent of each photo under way.
+ * @property {Record<string, Problem | undefined>} setbacks By `RECORDS`, or a photo's id.
  */
 
-const BACKOFF_MS = [5_000, 30_000, 120_000, 600_000];
 const PHOTO_LANES = 2;
-/** Records share one place in the maps below; each photo has its own, under its id. */
-const RECORDS = 'records';
+/** Records share one request, and so do previews; each photo has its own, under its id. */
+export const RECORDS = 'records';
+const PREVIEWS = 'previews';
 
 /**
  * @param {object} options
@@ -21,130 +26,173 @@ const RECORDS = 'records';
  * @param {import('../api/crewApi.js').CrewApi} options.api
  * @param {import('./connection.js').Connection} options.connection
  * @param {import('../rules/clock.js').Clock} options.clock
+ * @param {import('./clockWatch.js').ClockWatch} options.clockWatch
+ * @param {import('./log.js').Log} options.log
+ * @param {boolean} options.attended Whether anyone is there to press Retry.
  * @param {(task: () => Promise<void>) => Promise<void>} options.inTurn
- * @param {(photoId: string, fraction: number | undefined) => void} options.onProgress
+ * @param {(state: Partial<SenderState>) => void} options.onChange
  */
-export function createSender({ outbox, photos, api, connection, clock, inTurn, onProgress }) {
-  /** @type {Set<string>} */
-  const sending = new Set();
-  /** @type {Map<string, number>} */
-  const failures = new Map();
-  /** Each backoff under way, with the way to cancel it. @type {Map<string, () => void>} */
-  const waits = new Map();
+export function createSender(options) {
+  const { outbox, photos, api, connection, clock, clockWatch, log, inTurn, onChange } = options;
+  const backoff = createBackoff(clock, pump);
+  /** Each request under way. One is disturbed if the app has been behind. */
+  const requests = /** @type {Map<string, { disturbed: boolean }>} */ (new Map());
+  /** A preview gets one try, since the photo itself follows. */
+  const previewed = /** @type {Set<string>} */ (new Set());
+  const uploading = /** @type {Map<string, number>} */ (new Map());
+  let inFront = true;
   let closed = false;
 
   function pump() {
-    if (closed || !connection.isOnline() || sending.has(RECORDS)) return;
-    const queued = outbox.all().filter(({ state }) => state === 'queued');
+    if (closed) return;
+    if (connection.isOnline()) startRequests();
+    onChange({ sending: requests.size > 0 });
+  }
 
-    const records = queued.filter(({ operation }) => operation.type !== 'photo');
-    if (records.length > 0 && !waits.has(RECORDS)) {
-      attempt(RECORDS, records.slice(0, RECORDS_PER_REQUEST), sendRecords);
-      return;
-    }
-    for (const entry of queued) {
-      if (sending.size >= PHOTO_LANES) return;
-      const { type, id } = entry.operation;
-      if (type === 'photo' && !sending.has(id) && !waits.has(id)) attempt(id, [entry], sendPhoto);
+  function startRequests() {
+    const queued = outbox.all().filter(({ state }) => state === 'queued');
+    const queuedPhotos = queued.filter(({ operation }) => operation.type === 'photo');
+    const records = queued.filter(({ recorded }) => !recorded);
+    const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
+    attempt(RECORDS, records.slice(0, RECORDS_PER_REQUEST), sendRecords);
+    attempt(PREVIEWS, previews.slice(0, PREVIEWS_PER_REQUEST), sendPreviews);
+    if (requests.has(RECORDS) || requests.has(PREVIEWS)) return;
+    for (const entry of queuedPhotos) {
+      if (requests.size < PHOTO_LANES) attempt(entry.operation.id, [entry], sendPhoto);
     }
   }
+
+  /** @param {Entry} entry */
+  const onWire = ({ operation, context, era }) => ({
+    ...operation,
+    context: { ...context, clockSteady: era === null || era === clockWatch.look().era },
+  });
 
   /** @param {Entry[]} entries */
   async function sendRecords(entries) {
-    const operations = /** @type {RecordOperation[]} */ (entries.map((entry) => entry.operation));
-    const results = await api.sendRecords(operations);
-    await settle(
-      entries,
-      results.map(({ refusal }) => refusal),
-    );
+    const refusals = await api.sendRecords(() => entries.map(onWire));
+    await settle(entries, ({ operation }, n) => {
+      const problem = refusals[n];
+      if (problem) log.note(`${operation.type} refused`, problem);
+      if (problem) return { state: 'failed', problem };
+      return operation.type === 'photo' ? { recorded: true } : { state: 'confirmed' };
+    });
   }
 
   /** @param {Entry[]} entries */
-  async function sendPhoto(entries) {
-    const photo = /** @type {PhotoOperation} */ (entries[0].operation);
-    try {
-      onProgress(photo.id, 0);
-      await api.sendPhoto(photo, fileNamesOf(photo.id).photo, (sent) => onProgress(photo.id, sent));
-      // The file goes only once its confirmation is saved, or a restart would have nothing to send.
-      await settle(entries, [null]);
-      photos.release(photo.id);
-    } finally {
-      onProgress(photo.id, undefined);
-    }
-  }
-
-  /** @param {Entry[]} entries @param {(string | null)[]} reasons Null confirms; a reason fails. */
-  async function settle(entries, reasons) {
-    const settled = entries.map((entry, n) => {
-      const reason = reasons[n];
-      return /** @type {Entry} */ ({
-        ...entry,
-        state: reason === null ? 'confirmed' : 'failed',
-        reason,
+  async function sendPreviews(entries) {
+    await api
+      .sendPreviews(
+        () => entries.map(onWire),
+        (id) => fileNamesOf(id).thumbnail,
+      )
+      .catch((error) => {
+        if (kindOf(error) === 'offline' || kindOf(error) === 'signedOut') throw error;
+        log.note('previews not sent', problemOf(error));
       });
-    });
-    await inTurn(() => outbox.save(settled));
+    for (const { operation } of entries) previewed.add(operation.id);
   }
 
-  /** @param {string} key @param {Entry[]} entries @param {(entries: Entry[]) => Promise<void>} send */
-  async function attempt(key, entries, send) {
-    sending.add(key);
-    try {
-      await send(entries);
-      failures.delete(key);
-    } catch (error) {
-      await recover(key, entries, error);
+  /** @param {Entry[]} entries */
+  async function sendPhoto([entry]) {
+    const { id } = entry.operation;
+    const photo = () => /** @type {PhotoOperation & ReturnType<typeof onWire>} */ (onWire(entry));
+    /** @param {number | null} fraction */
+    function showProgress(fraction) {
+      if (fraction === null) uploading.delete(id);
+      else if (requests.has(id)) uploading.set(id, fraction);
+      onChange({ uploading: Object.fromEntries(uploading) });
     }
-    sending.delete(key);
+    try {
+      showProgress(0);
+      await api.sendPhoto(photo, fileNamesOf(id).photo, showProgress).catch(async (error) => {
+        throw (await photos.photoUri(id)) ? error : new Failure('refused', { code: 'fileMissing' });
+      });
+      // The file goes only once its confirmation is saved, or a restart would have nothing to send.
+      await settle([entry], () => ({ state: 'confirmed' }));
+      if (outbox.get(id)?.state === 'confirmed') photos.release(id);
+    } finally {
+      showProgress(null);
+    }
+  }
+
+  /**
+   * Saves a verdict on each entry that another request has not settled meanwhile.
+   * @param {Entry[]} entries
+   * @param {(entry: Entry, index: number) => Partial<Entry>} verdictOn
+   */
+  const settle = (entries, verdictOn) =>
+    inTurn(() =>
+      outbox.save(
+        entries.flatMap(({ operation }, n) => {
+          const entry = outbox.get(operation.id);
+          return entry?.state === 'queued' ? { ...entry, ...verdictOn(entry, n) } : [];
+        }),
+      ),
+    );
+
+  /**
+   * @param {string} key
+   * @param {Entry[]} entries
+   * @param {(entries: Entry[]) => Promise<void>} send
+   */
+  async function attempt(key, entries, send) {
+    if (entries.length === 0 || requests.has(key) || !backoff.isDue(key)) return;
+    requests.set(key, { disturbed: !inFront });
+    await send(entries).then(
+      () => backoff.forget(key),
+      (error) => recover(key, entries, error),
+    );
+    requests.delete(key);
+    onChange({ setbacks: backoff.problems() });
     pump();
   }
 
-  /** @param {string} key @param {Entry[]} entries @param {unknown} error */
+  /**
+   * @param {string} key
+   * @param {Entry[]} entries
+   * @param {unknown} error
+   */
   async function recover(key, entries, error) {
     const kind = kindOf(error);
+    let problem = problemOf(error);
     if (kind === 'offline') return connection.report(false);
     if (kind === 'signedOut') return close();
+    log.note(key === RECORDS ? 'records not sent' : 'photo not sent', problem);
 
-    const count = (failures.get(key) ?? 0) + 1;
-    failures.set(key, count);
-    if (kind === 'refused' || (key !== RECORDS && count > BACKOFF_MS.length)) {
+    // A request that died while the app was suspended says nothing about the server.
+    const counts = !(problem.code === 'noAnswer' && requests.get(key)?.disturbed);
+    const mayGiveUp = options.attended && key !== RECORDS && counts && problem.code !== 'updateApp';
+    if (kind === 'refused' || (mayGiveUp && backoff.isSpent(key))) {
       try {
-        await settle(
-          entries,
-          entries.map(() => messageOf(error)),
-        );
-        failures.delete(key);
-        return;
-      } catch {
-        // The verdict could not be saved, so the entries are still queued and wait like any other.
+        await settle(entries, () => ({ state: 'failed', problem }));
+        return backoff.forget(key);
+      } catch (unsaved) {
+        // The entries are still queued, and wait like any other.
+        problem = problemOf(unsaved);
       }
     }
-    if (closed) return;
-    const waitMs = BACKOFF_MS[Math.min(count, BACKOFF_MS.length) - 1];
-    waits.set(
-      key,
-      clock.after(waitMs, () => sendNow([key])),
-    );
-  }
-
-  /** Cuts backoffs short: all of them, unless some are named. */
-  function sendNow(keys = [...waits.keys()]) {
-    for (const key of keys) {
-      waits.get(key)?.();
-      waits.delete(key);
-    }
-    pump();
+    if (!closed) backoff.fail(key, problem, { counts });
   }
 
   function close() {
     closed = true;
-    sendNow();
+    backoff.close();
   }
 
   return {
-    sendNow,
     close,
-    /** Sends what was just queued. @param {Entry['operation']} operation */
-    send: ({ type, id }) => sendNow([type === 'photo' ? id : RECORDS]),
+
+    /** @param {string[]} [ids] The entries to send at once. By default, all. */
+    sendNow(ids) {
+      backoff.allowNow(ids && [RECORDS, ...ids]);
+      pump();
+    },
+
+    /** @param {boolean} value */
+    setInFront(value) {
+      inFront = value;
+      if (!inFront) for (const request of requests.values()) request.disturbed = true;
+    },
   };
 }

@@ -1,67 +1,101 @@
 /** What screens show: the snapshot, with the outbox applied on top. */
 import { utcTimestamp } from '../rules/dates.js';
-import { applyOperation } from '../rules/stops.js';
+import { applyOperation } from '../rules/operationTable.js';
+import { isUnsent } from './outbox.js';
+import { RECORDS } from './sender.js';
 
 /**
- * @import { StopOperation } from '../rules/operations.js'
  * @import { Snapshot, Stop, User } from '../rules/snapshot.js'
  * @import { Entry } from './outbox.js'
  */
 
-/** A refused record did not happen. A failed photo is still on the phone. @param {Entry} entry */
-const isApplied = ({ state, operation }) => state !== 'failed' || operation.type === 'photo';
+/**
+ * A refused record did not happen. A failed photo is still on the phone.
+ * @param {Entry} entry
+ */
+const isApplied = ({ state, operation }) =>
+  state !== 'discarded' && (state !== 'failed' || operation.type === 'photo');
 
 /**
  * The last result for each stop of a snapshot. An untouched stop keeps its identity, so that a tap
  * re-renders one row.
- * @type {WeakMap<Stop, { operations: StopOperation[], result: Stop }>}
+ * @type {WeakMap<Stop, { applied: string, result: Stop }>}
  */
 const replays = new WeakMap();
 
-/** @param {Stop} stop @param {StopOperation[]} operations @param {User} user */
-function replay(stop, operations, user) {
+/**
+ * @param {Stop} stop
+ * @param {Entry[]} entries
+ * @param {User} user
+ */
+function replay(stop, entries, user) {
+  const applied = entries.map(({ operation, state }) => operation.id + state).join();
   const last = replays.get(stop);
-  const isSame = (/** @type {StopOperation} */ operation, /** @type {number} */ n) =>
-    operation === last?.operations[n];
-  if (last?.operations.length === operations.length && operations.every(isSame)) return last.result;
+  if (last?.applied === applied) return last.result;
 
   let result = stop;
-  for (const operation of operations) {
-    const at = utcTimestamp(Date.parse(operation.tappedAt));
+  for (const { operation, context } of entries) {
     result = applyOperation(result, operation, {
-      at,
+      at: utcTimestamp(Date.parse(operation.tappedAt) - context.clockErrorMs),
       authorId: user.id,
       authorName: user.displayName,
+      placement: context.placement ?? stop.placement,
     });
   }
-  replays.set(stop, { operations, result });
+  const sent = entries.filter(({ state }) => state === 'confirmed').map((one) => one.operation.id);
+  if (result.photos.some(({ id }) => sent.includes(id))) {
+    const photos = result.photos.map((photo) =>
+      sent.includes(photo.id) ? { ...photo, received: /** @type {const} */ ('full') } : photo,
+    );
+    result = { ...result, photos };
+  }
+  replays.set(stop, { applied, result });
   return result;
 }
 
-/** @param {Snapshot} snapshot @param {Entry[]} entries */
-export function viewOf({ user, days }, entries) {
-  /** @type {Map<string, StopOperation[]>} */
-  const operationsByStop = new Map();
-  for (const { operation } of entries.filter(isApplied)) {
-    if (operation.type === 'deletionRequest') continue;
-    const operations = operationsByStop.get(operation.stopId) ?? [];
-    operations.push(operation);
-    operationsByStop.set(operation.stopId, operations);
+/**
+ * @param {Snapshot} snapshot
+ * @param {Stop[]} gone Stops that left today's route while the app was open.
+ * @param {Entry[]} entries
+ */
+export function stopsView({ user, days }, gone, entries) {
+  /** @type {Map<string, Entry[]>} */
+  const entriesByStop = new Map();
+  for (const entry of entries.filter(isApplied)) {
+    if (!('stopId' in entry.operation)) continue;
+    const { stopId } = entry.operation;
+    entriesByStop.set(stopId, [...(entriesByStop.get(stopId) ?? []), entry]);
   }
+  /** @param {Stop} stop */
+  const shown = (stop) => replay(stop, entriesByStop.get(stop.id) ?? [], user);
+  /** @param {Stop[]} stops */
+  const byId = (stops) => new Map(stops.map((stop) => [stop.id, stop]));
 
-  /** A date that is missing here has not been fetched. @type {Map<string, Stop[]>} */
-  const stopsByDate = new Map(
-    days.map(({ date, stops }) => [
-      date,
-      stops.map((stop) => replay(stop, operationsByStop.get(stop.id) ?? [], user)),
-    ]),
-  );
+  // A date that is missing here has not been fetched.
+  const stopsByDate = new Map(days.map(({ date, stops }) => [date, stops.map(shown)]));
   return {
     user,
     stopsByDate,
-    stopsById: new Map([...stopsByDate.values()].flat().map((stop) => [stop.id, stop])),
-    unsent: entries.filter(({ state }) => state !== 'confirmed'),
+    stopsById: byId([...stopsByDate.values()].flat()),
+    goneStops: byId(gone.map(shown)),
   };
 }
 
-/** @typedef {ReturnType<typeof viewOf>} View */
+/**
+ * @param {User} user
+ * @param {Entry[]} entries
+ * @param {import('./sender.js').SenderState['setbacks']} setbacks
+ */
+export function queueView(user, entries, setbacks) {
+  const unsent = entries.filter(isUnsent).map((entry) => {
+    const problem = setbacks[entry.operation.id] ?? (entry.recorded ? null : setbacks[RECORDS]);
+    return problem && entry.state === 'queued' ? { ...entry, problem } : entry;
+  });
+  const requests = entries.filter(({ operation }) => operation.type === 'deletionRequest');
+  const isSent = user.deletionRequested || requests.some(({ state }) => state === 'confirmed');
+  /** @type {'sent' | 'waiting' | null} */
+  const deletionRequest = isSent ? 'sent' : requests.some(isUnsent) ? 'waiting' : null;
+  return { unsent, deletionRequest };
+}
+
+/** @typedef {ReturnType<typeof stopsView> & ReturnType<typeof queueView>} View */

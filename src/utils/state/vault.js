@@ -1,0 +1,33 @@
+/** The keychain's tokens: the present session's, and those of sessions still to be wound up. */
+import { z } from 'zod';
+import { parseJson } from '../rules/json.js';
+
+const loginSchema = z.object({ userId: z.string(), refreshToken: z.string() });
+const secretSchema = loginSchema.partial().extend({ departed: z.array(loginSchema).default([]) });
+
+/** @typedef {z.infer<typeof loginSchema>} Login */
+
+/** @param {import('../device/contracts.js').Secrets} secrets */
+export async function openVault(secrets) {
+  const stored = parseJson(secretSchema, await secrets.read());
+  const vault = {
+    present: loginSchema.safeParse(stored).data ?? null,
+    departed: stored?.departed ?? [],
+
+    /**
+     * @param {Login | null} present
+     * @param {Login[]} departed
+     */
+    async save(present, departed) {
+      const secret = JSON.stringify({ ...present, departed });
+      if (present) await secrets.write(secret);
+      else if (departed.length === 0) await secrets.clear();
+      // A full phone must still sign out. The tokens then last only while the app runs.
+      else await secrets.write(secret).catch(secrets.clear);
+      Object.assign(vault, { present, departed });
+    },
+  };
+  return vault;
+}
+
+/** @typedef {Awaited<ReturnType<typeof openVault>>} Vault */

@@ -1,3 +1,0 @@
-import { installChromiumIfMissing } from './chromium.js';
-
-installChromiumIfMissing();
