@@ -85,7 +85,7 @@ export async function runJob(job) {
       today,
       planId,
     });
-    if (report.plan.loaded) rememberColumns(business, mapping);
+    if (report.plan?.loaded) rememberColumns(business, mapping);
   } catch (error) {
     report.problem = problemOf(error);
   } finally {

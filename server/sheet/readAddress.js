@@ -9,7 +9,7 @@ const COUNTRY = /,? (USA?|United States|Canada)$/i;
 const REGION = /^(?:,? ([a-z][a-z. ]*?))??(?:,? (\d{5}(?:-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d))?$/i;
 
 /**
- * @param {(string | null)[]} parts
+ * @param {(string | null | undefined)[]} parts
  * @param {string} separator
  */
 const joinFilled = (parts, separator) => parts.filter(Boolean).join(separator);
@@ -52,15 +52,13 @@ function splitAtCity(text, city) {
 }
 
 /**
- * Adds the state and the zip to text that may end with them already.
  * @param {string} text
  * @param {string} state
  * @param {string} zip
  */
-function withRegion(text, state, zip) {
-  const [, before, ownZip] = /^(.*) (\d{5})(?:-\d{4})?$/.exec(text.replace(COUNTRY, '')) ?? [];
-  const isWhole = ownZip && (zip ? zip.startsWith(ownZip) : endsWith(before, ` ${state}`));
-  return isWhole ? text : joinFilled([text, joinFilled([state, zip], ' ')], ', ');
+function endsInRegion(text, state, zip) {
+  const [, before, ownZip] = /^(.*,.*) (\d{5})(?:-\d{4})?$/.exec(text.replace(COUNTRY, '')) ?? [];
+  return ownZip && (zip ? zip.startsWith(ownZip) : endsWith(before, ` ${state}`));
 }
 
 /** @param {import('./RowFields.js').RowFields} fields */
@@ -79,7 +77,11 @@ export function readAddress(fields) {
   // A unit of digits alone may only look like the end of "100 Route 4".
   const hasUnit = unit && endsWith(street, /^\d+$/.test(unit) ? `, ${unit}` : ` ${unit}`);
   const streetLine = joinFilled([street, hasUnit ? null : unit], ', ');
+  // The post's name for a town is not always the one in the City column.
+  if (!whole && endsInRegion(street, state, zip)) return { streetLine, addressLine: streetLine };
+
   const place = joinFilled([streetLine, city], ', ');
-  const addressLine = withRegion(place, state || (whole?.state ?? ''), zip || (whole?.zip ?? ''));
+  const region = joinFilled([state || whole?.state, zip || whole?.zip], ' ');
+  const addressLine = endsInRegion(place, state, zip) ? place : joinFilled([place, region], ', ');
   return { streetLine, addressLine };
 }

@@ -28,7 +28,7 @@ const SPELLINGS = [
   ['Services', 'services', ['Mow', 'Rake, bag'], ['Mow; Rake, bag']],
   ['Services', 'services', ['Sand 1,5 t', 'Mulch (red, 3)'], ['Sand 1,5 t, Mulch (red, 3)']],
   ['Address', 'streetLine', '12 Sample St, Unit 4', ['12 Sample St\nUnit 4']],
-  ['Zip', 'addressLine', '12 Sample St, 70000', ['70000', '70000.0', '70,000']],
+  ['Zip', 'addressLine', '12 Sample St, 70000', ['70000', '70000.0', '70,000', '70 000']],
   ['Crew', 'crew', 'north 2', [' north  2 ', 'north 2\u200B']],
   ['Access notes', 'accessNotes', '0417', ['0417', '="0417"']],
 ];

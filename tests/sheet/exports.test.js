@@ -101,6 +101,7 @@ const ADDRESSES = [
     '1 Sample St',
     '1 Sample St, New York, New York 10001',
   ],
+  [{ ...PARTS, Address: WHOLE_ADDRESS, City: 'Sample Township' }, WHOLE_ADDRESS, WHOLE_ADDRESS],
   // These only look as if they held their own parts.
   [
     { Address: '12 Old Testville', City: 'Testville' },

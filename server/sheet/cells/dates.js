@@ -83,7 +83,7 @@ export const isDate = (text) => Object.values(dateReadings(text)).some(Boolean);
  * @param {string} text
  */
 export function notADate(text) {
-  if (/^\d{5}$/.test(text)) {
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
     return new CellError("is a spreadsheet's day number. Format the column as dates.");
   }
   if (UNIVERSAL_TIME.test(WITH_TIME.exec(text.slice(0, LONGEST_DATE))?.[3] ?? '')) {

@@ -63,7 +63,8 @@ export const readStreet = (text) =>
  * Undoes what a program that took the zip code for a number has added: 70820.0, or 70,820.
  * @param {string} text
  */
-export const readZip = (text) => readLine(text).replace(/^(\d{1,2}),?(\d{3})(?:[.,]0+)?$/, '$1$2');
+export const readZip = (text) =>
+  readLine(text).replace(/^(\d{1,2})[,. ]?(\d{3})(?:[.,]0+)?$/, '$1$2');
 
 /** @param {string} text */
 export const splitServices = (text) =>

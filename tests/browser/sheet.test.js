@@ -1,0 +1,138 @@
+/** The office's Sheet page. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { workbookOf } from '../sheet/workbooks.js';
+import { ROWS, sheetOf, startServer } from '../support/business.js';
+import { openOffice } from './support/office.js';
+
+const [ALDER, BIRCH, CEDAR] = ROWS;
+const FIR = { Customer: 'Fir Lane', Address: '78 Made-up Rd' };
+
+const namesOn = (server) => server.route().map(({ customerName }) => customerName);
+
+async function openSheetPage(t) {
+  const server = await startServer(t);
+  const office = await openOffice(t, server);
+  const { page } = office;
+  const shows = (words) => page.getByText(words).first().waitFor();
+  return {
+    ...office,
+    server,
+    shows,
+    answer: (customer, name) =>
+      page.getByRole('radiogroup', { name: customer }).getByRole('radio', { name }).check(),
+    async load() {
+      await office.tap('Load the sheet');
+      await shows(/^Loaded \d+ stop/);
+    },
+  };
+}
+
+test('the plan is shown and its questions are answered one by one, before anything changes', async (t) => {
+  const office = await openSheetPage(t);
+  const cancelledRow = { Customer: 'Gone Away', Status: 'Canceled' };
+
+  await office.upload(sheetOf([{ ...ALDER, Customer: 'Adler Court' }, FIR, cancelledRow]));
+  await office.sees('Answer 3 questions first.');
+  await office.sees('Row 4: Status is "Canceled"');
+  assert.equal(await office.button('Load the sheet').isDisabled(), true);
+  await office.answer('Adler Court', 'Same stop');
+  await office.answer('Birch Library', 'Keep');
+  await office.answer('Cedar Dental', 'Cancel');
+  await office.shows(/^Would load 2 stops on 1 route: 1 added, .*1 removed/);
+  await office.sees('1 cancelled');
+  await office.checkAccess();
+  assert.deepEqual(namesOn(office.server), ['Alder Court', 'Birch Library', 'Cedar Dental']);
+  await office.load();
+
+  assert.deepEqual(namesOn(office.server).sort(), ['Adler Court', 'Birch Library', 'Fir Lane']);
+  await office.link('See the routes').click();
+  await office.sees('Fir Lane');
+});
+
+test("after someone else's change, the plan is made again, and Cancel all does not reach the new stop", async (t) => {
+  const office = await openSheetPage(t);
+  await office.upload(sheetOf([ALDER]));
+  await office.tap('Cancel all');
+  await office.shows(/^Would load .* 2 removed/);
+
+  office.server.load([ALDER, BIRCH, CEDAR, FIR]);
+  await office.tap('Load the sheet');
+
+  await office.shows(/the schedule changed after this plan was made/);
+  await office.sees('Answer 1 question first.');
+  assert.equal(namesOn(office.server).length, 4);
+  await office.answer('Fir Lane', 'Keep');
+  await office.load();
+  assert.deepEqual(namesOn(office.server), ['Alder Court', 'Fir Lane']);
+});
+
+test("the owner matches a workbook's columns to the fields, once", async (t) => {
+  const office = await openSheetPage(t);
+  const workbookFor = (date, first) =>
+    workbookOf([
+      ['Cuándo', 'Team', 'First', 'Last', 'Street', 'Price'],
+      [date, 'Pine', first, '<b>Example</b>', '5 Sample St', 40],
+    ]);
+
+  await office.upload(await workbookFor('2099-01-05', 'Ada'), 'week.xlsx');
+  await office.shows(/week.xlsx was not loaded.*no Date or Customer column/);
+  await office.choose('Date', 'Cuándo');
+  await office.choose('Customer', 'First');
+  await office.tap('Join another column to Customer');
+  await office.choose('Customer, column 2', 'Last');
+  await office.sees('Ada <b>Example</b>');
+  await office.shows(/This starts 1 new crew: Pine/);
+  await office.checkAccess();
+  await office.load();
+
+  await office.upload(await workbookFor('2099-02-05', 'Bo'), 'next-week.xlsx');
+  await office.sees('Bo <b>Example</b>');
+});
+
+test('a bad sheet names its row and column, and unclear dates are asked about', async (t) => {
+  const office = await openSheetPage(t);
+
+  await office.upload(sheetOf([{ Customer: 'Yard', Latitude: 'north', Longitude: 1 }]));
+  await office.shows(/routes.csv was not loaded.*Row 2.*Latitude/s);
+  await office.upload('Date;Crew;Customer;Address\n01/02/2099;Oak;February Yard;1 Sample St');
+  await office.tap('Day comes first');
+
+  await office.sees('Sunday, Feb 1, 2099');
+  await office.load();
+});
+
+test('a plan of many routes is a short page, which can be narrowed and opened', async (t) => {
+  const office = await openSheetPage(t);
+  const rows = Array.from({ length: 600 }, (_, n) => ({
+    day: 10 + Math.floor(n / 10),
+    Crew: n % 2 ? 'Oak' : 'Elm',
+    Customer: `Yard ${n}`,
+    Address: `${n} Made-up Rd`,
+  }));
+  const routes = office.page.getByRole('region', { name: 'Plan' }).locator('summary');
+
+  await office.upload(sheetOf(rows));
+  await office.button('Show more routes (95 left)').waitFor();
+  await office.choose('Routes of', 'Oak');
+  await office.tap('Show more routes (35 left)');
+  await routes.last().click();
+
+  await office.sees('Yard 599');
+  assert.equal(await routes.count(), 60);
+});
+
+test('a plan that could not be fetched can be tried again, with the answers kept', async (t) => {
+  const office = await openSheetPage(t);
+  await office.upload(sheetOf([ALDER]));
+  await office.sees('Answer 2 questions first.');
+
+  await office.server.setFault({ path: '/api/office/sheet', status: 503 });
+  await office.tap('Keep all');
+  await office.button('Try again').waitFor();
+  assert.equal(await office.button('Load the sheet').isDisabled(), true);
+  await office.server.setFault();
+  await office.tap('Try again');
+
+  await office.shows(/^Would load .* 0 removed/);
+});

@@ -1,0 +1,288 @@
+/** Loading a sheet through the API and the command line. */
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { parse } from 'csv-parse/sync';
+import { demoSheet } from '../../server/commands/demoSheet.js';
+import { readSheet } from '../../server/sheet/readSheet.js';
+import { workbookOf } from '../sheet/workbooks.js';
+import { signedInAs } from '../support/apiClient.js';
+import { ROWS, scratchDir, seedBusiness, sheetOf, startServer } from '../support/business.js';
+import { runCommand } from '../support/commandLine.js';
+import { until } from '../support/until.js';
+
+const [ALDER, BIRCH, CEDAR] = ROWS;
+const FIR = { Customer: 'Fir Lane', Address: '78 Made-up Rd' };
+const AS_SEEDED = ['Alder Court', 'Birch Library', 'Cedar Dental'];
+
+const namesOn = (server) => server.route().map(({ customerName }) => customerName);
+const allStops = ({ business }) => business.db.all('SELECT * FROM stops ORDER BY id');
+const inSpanish = (today, customer) =>
+  `Fecha,Cuadrilla,Cliente,Domicilio\n${today},Pino,${customer},5 Sample St`;
+const SPANISH_NAMES = ['Date=Fecha', 'Crew=Cuadrilla', 'Customer=Cliente', 'Address=Domicilio'];
+
+async function startOffice(t, options) {
+  const server = await startServer(t, options);
+  const admin = await signedInAs(server, 'admin');
+  const put = (body, query = {}) =>
+    admin.request(
+      'PUT',
+      `/office/sheet?${new URLSearchParams(query)}`,
+      body,
+      body instanceof FormData ? {} : { 'content-type': 'text/csv' },
+    );
+  return { ...server, admin, put };
+}
+
+function formOf(sheet, answers) {
+  const form = new FormData();
+  form.set('sheet', new Blob([sheet]));
+  form.set('answers', JSON.stringify(answers));
+  return form;
+}
+
+function fileWith(t, content) {
+  const file = path.join(scratchDir(t), 'routes');
+  writeFileSync(file, content);
+  return file;
+}
+
+test('a sheet that raises no question loads at once, as a workbook too', async (t) => {
+  const office = await startOffice(t);
+  const rows = parse(
+    sheetOf([ALDER, { ...BIRCH, Services: 'Rake' }, CEDAR, { ...FIR, Price: 40 }]),
+  );
+
+  const { status, body } = await office.put(await workbookOf(rows));
+
+  const counts = { stops: 4, routes: 1, added: 1, changed: 1, removed: 0 };
+  assert.deepEqual(body, { ...body, ...counts, newCrews: [], ignoredColumns: ['Price'] });
+  assert.deepEqual([status, namesOn(office)], [200, [...AS_SEEDED, 'Fir Lane']]);
+});
+
+test('nothing loads while a question is open, and the query answers it', async (t) => {
+  const office = await startOffice(t);
+  const before = allStops(office);
+
+  const { status, body } = await office.put(sheetOf([FIR]));
+
+  assert.deepEqual([status, body.error.code, body.questions.length], [409, 'openQuestions', 3]);
+  assert.match(body.error.message, /Alder Court.*Cedar Dental.*leftOut=keep or leftOut=cancel/s);
+  assert.deepEqual(allStops(office), before);
+  assert.equal((await office.put(sheetOf([FIR]), { leftOut: 'keep' })).body.added, 1);
+  assert.deepEqual(namesOn(office).sort(), [...AS_SEEDED, 'Fir Lane']);
+});
+
+test('a preview changes nothing, and its questions can be answered one by one', async (t) => {
+  const office = await startOffice(t);
+  const before = allStops(office);
+  const { id: alderId } = office.stop('Alder Court');
+  const sheet = sheetOf([{ ...ALDER, Customer: 'Adler Court' }]);
+
+  const { questions } = (await office.put(sheet, { preview: true })).body;
+  const wanted = { 'Alder Court': 'same', 'Birch Library': 'keep', 'Cedar Dental': 'cancel' };
+  const answers = Object.fromEntries(
+    questions.map(({ id, stop }) => [id, wanted[stop.customerName]]),
+  );
+  const plan = (await office.put(formOf(sheet, answers), { preview: true })).body;
+  assert.deepEqual([plan.openQuestions, plan.removed, allStops(office)], [0, 1, before]);
+  await office.put(formOf(sheet, answers), { plan: plan.id });
+
+  assert.deepEqual(namesOn(office).sort(), ['Adler Court', 'Birch Library']);
+  assert.equal(office.stop('Adler Court').id, alderId);
+});
+
+test("a plan from before someone else's change is made again, not applied", async (t) => {
+  const office = await startOffice(t);
+  const sheet = sheetOf([ALDER, BIRCH]);
+  const seen = (await office.put(sheet, { preview: true, leftOut: 'cancel' })).body;
+  office.load([ALDER, BIRCH, CEDAR, FIR]);
+
+  const { status, body } = await office.put(sheet, { plan: seen.id, leftOut: 'cancel' });
+
+  assert.deepEqual([status, body.error.code, seen.removed, body.removed], [409, 'stalePlan', 1, 2]);
+  assert.deepEqual(namesOn(office), [...AS_SEEDED, 'Fir Lane']);
+});
+
+test('chosen columns are remembered for that header once a sheet has loaded', async (t) => {
+  const office = await startOffice(t);
+  const chosen = SPANISH_NAMES.map((text) => ['column', text]);
+  const sheet = inSpanish(office.today, 'Ada Example');
+
+  await office.put(sheet, [...chosen, ['preview', 'true']]);
+  const { problem, layout } = (await office.put(sheet, { preview: true })).body;
+  assert.match(problem.message, /no Date or Crew or Customer or Address column/);
+  assert.deepEqual(layout.columns[2], { label: 'Cliente', samples: ['Ada Example'] });
+  await office.put(sheet, chosen);
+
+  const later = await office.put(inSpanish('2099-01-05', 'Bo Example'));
+  assert.equal(later.body.days[0].added[0].customerName, 'Bo Example');
+});
+
+test('bad input gets a clear refusal, and changes nothing', async (t) => {
+  const office = await startOffice(t);
+  const before = allStops(office);
+  const workbook = await workbookOf(parse(sheetOf([FIR])));
+  const tooLarge = 'x'.repeat(10 * 1024 * 1024 + 1);
+  // Few bytes, but a value to keep for each of 250 columns in each row.
+  const names = Array.from({ length: 250 }, (_, n) => `Extra ${n}`);
+  const rows = Array.from(
+    { length: 50_000 },
+    (_, n) => `2099-01-05,Crew ${n % 200},Yard,1 Sample St`,
+  );
+  const tooWide = [`Date,Crew,Customer,Address,${names}`, ...rows].join('\n');
+
+  for (const [body, query, status, message] of [
+    [sheetOf([FIR, { ...BIRCH, Minutes: 'soon' }]), {}, 422, /^Row 3.*Minutes/],
+    [workbook.subarray(0, 900), {}, 422, /^The file is damaged/],
+    [sheetOf([FIR]), { column: 'Customer=Client' }, 422, /no column "Client"/],
+    [sheetOf([FIR]), { leftOut: 'maybe' }, 422, /^leftOut: /],
+    [formOf(sheetOf([FIR]), { any: 'maybe' }), {}, 422, /^answers\.any: /],
+    [new FormData(), {}, 422, /Send the file as text\/csv/],
+    [tooLarge, {}, 413, /^This is over the limit of 10 MB\.$/],
+    [formOf(tooLarge, {}), {}, 413, /^This is over the limit of 10 MB\.$/],
+    [tooWide, {}, 422, /too large to read at once/],
+  ]) {
+    const reply = await office.put(body, query);
+    assert.match(reply.body.error.message, message);
+    assert.equal(reply.status, status);
+  }
+  assert.deepEqual(allStops(office), before);
+});
+
+test('only an administrator can load a sheet', async (t) => {
+  const lead = await signedInAs(await startServer(t), 'lead');
+  const reply = await lead.request('PUT', '/office/sheet', sheetOf([FIR]), {
+    'content-type': 'text/csv',
+  });
+  assert.equal(reply.status, 403);
+});
+
+test('our own download loads back with no change, formula-like text included', async (t) => {
+  const awkward = {
+    Customer: "'=SUM(A1)",
+    Address: '9 Sample St, Unit 4',
+    City: 'Testville',
+    State: 'OH',
+    Zip: '44101',
+    Phone: '+1 614 555 0123',
+    Services: 'Rake, bag;',
+    Instructions: '-Bag it\n-Blow',
+    'Access notes': "''@gate",
+    Price: '$40',
+  };
+  const office = await startOffice(t, { rows: [...ROWS, awkward] });
+  const before = allStops(office);
+  const download = (await office.admin.request('GET', '/office/schedule.csv')).body;
+
+  const { summary } = (await office.put(download)).body;
+
+  assert.equal(summary, 'Loaded 6 stops on 3 routes: 0 added, 0 changed, 0 removed.');
+  assert.deepEqual(allStops(office), before);
+  assert.equal(office.stop('=SUM(A1)').accessNotes, "'@gate");
+});
+
+test('import prints the plan, and without a terminal names the stops and the option', async (t) => {
+  const seeded = await seedBusiness(t);
+  const file = fileWith(t, sheetOf([{ ...ALDER, Customer: 'Adler Court' }, BIRCH, FIR]));
+  const command = ['import', file, '--data', seeded.business.dir];
+
+  const asked = runCommand(command);
+  assert.equal(asked.status, 1);
+  assert.match(asked.stdout, /add +Fir Lane, 78 Made-up Rd/);
+  assert.match(asked.stderr, /Alder Court.*--similar same.*Cedar Dental.*--left-out keep/s);
+
+  const answered = [...command, '--similar', 'same', '--left-out', 'cancel'];
+  assert.match(runCommand([...answered, '--dry-run']).stderr, /cancel +Cedar Dental.*Would load/s);
+  assert.deepEqual(namesOn(seeded), AS_SEEDED);
+
+  assert.match(runCommand(answered).stdout, /cancel +Cedar Dental.*\nLoaded 3 stops on 1 route/s);
+  assert.deepEqual(namesOn(seeded), ['Adler Court', 'Birch Library', 'Fir Lane']);
+});
+
+test('import --column is checked, used and remembered', (t) => {
+  const data = path.join(scratchDir(t), 'data');
+  const command = ['import', fileWith(t, inSpanish('2099-01-05', 'Ada Example')), '--data', data];
+
+  assert.match(runCommand(command).stderr, /--column "Customer=Client Name".*"Fecha", "Cuadrilla"/);
+  const unknown = runCommand([...command, '--column', 'Customer=Nombre']);
+  assert.match(unknown.stderr, /no column "Nombre"/);
+  assert.deepEqual([unknown.status, existsSync(data)], [1, false]);
+
+  const loaded = runCommand([...command, ...SPANISH_NAMES.flatMap((text) => ['--column', text])]);
+  assert.match(loaded.stderr, /Customer is read from "Cliente"/);
+  assert.equal(JSON.parse(runCommand([...command, '--dry-run']).stdout)[0].crew, 'Pino');
+});
+
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+const [DOWN, ENTER, CTRL_C] = ['\u001B[B', '\r', '\u0003'];
+
+/** Runs the command with its pipes passed off as a terminal. */
+function atTerminal(t, args) {
+  const asTerminal = 'data:text/javascript,process.stdin.isTTY = process.stdout.isTTY = true';
+  const child = spawn(process.execPath, ['--import', asTerminal, CLI, ...args]);
+  t.after(() => child.kill());
+  const exited = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  return {
+    async answer(prompt, keys, meanwhile) {
+      await until(() => prompt.test(output));
+      output = '';
+      meanwhile?.();
+      child.stdin.write(keys);
+    },
+    async end() {
+      await until(() => /Loaded \d|error: /.test(output));
+      child.stdin.end();
+      return { status: (await exited)[0], output };
+    },
+  };
+}
+
+test('at a terminal, import asks about each stop', async (t) => {
+  const seeded = await seedBusiness(t);
+  const terminal = atTerminal(t, [
+    'import',
+    fileWith(t, sheetOf([ALDER])),
+    '--data',
+    seeded.business.dir,
+  ]);
+
+  await terminal.answer(/One by one/, ENTER);
+  await terminal.answer(/Birch Library.*Keep it/s, ENTER);
+  await terminal.answer(/Cedar Dental.*Keep it/s, DOWN + ENTER);
+
+  assert.equal((await terminal.end()).status, 0);
+  assert.deepEqual(namesOn(seeded), ['Alder Court', 'Birch Library']);
+});
+
+test('at a terminal, a change meanwhile brings the questions back, and Ctrl+C loads nothing', async (t) => {
+  const seeded = await seedBusiness(t);
+  const terminal = atTerminal(t, [
+    'import',
+    fileWith(t, sheetOf([ALDER])),
+    '--data',
+    seeded.business.dir,
+  ]);
+
+  await terminal.answer(/One by one/, DOWN + DOWN + ENTER, () =>
+    seeded.load([ALDER, BIRCH, CEDAR, FIR]),
+  );
+  await terminal.answer(/changed meanwhile.*Fir Lane.*One by one/s, CTRL_C);
+
+  const { status, output } = await terminal.end();
+  assert.match(output, /error: Nothing was loaded\./);
+  assert.deepEqual([status, namesOn(seeded)], [1, [...AS_SEEDED, 'Fir Lane']]);
+});
+
+test("each of the demo's stops has a position of its own and a fictional phone", () => {
+  const { stops } = readSheet(Buffer.from(demoSheet('2027-03-15')));
+
+  assert.equal(new Set(stops.map(({ lat, lng }) => `${lat} ${lng}`)).size, stops.length);
+  for (const { phone } of stops) assert.match(phone, /555-01\d\d$/);
+});
