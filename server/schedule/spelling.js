@@ -1,17 +1,97 @@
-/** What makes two spellings one property. */
-import { createHash } from 'node:crypto';
+/**
+ * What makes two spellings one property: letter case, accents, spaces, punctuation and the usual
+ * short forms do not count. Keys are stored, so a change here needs a migration.
+ */
+
+const NAME_WORDS = new Map(
+  Object.entries({
+    '&': 'and',
+    company: 'co',
+    corporation: 'corp',
+    incorporated: 'inc',
+    saint: 'st',
+  }),
+);
+
+const STREET_WORDS = new Map(
+  Object.entries({
+    '&': 'and',
+    alley: 'aly',
+    av: 'ave',
+    avenue: 'ave',
+    boulevard: 'blvd',
+    building: 'bldg',
+    circle: 'cir',
+    court: 'ct',
+    cove: 'cv',
+    crescent: 'cres',
+    crossing: 'xing',
+    drive: 'dr',
+    expressway: 'expy',
+    fort: 'ft',
+    freeway: 'fwy',
+    heights: 'hts',
+    highway: 'hwy',
+    lane: 'ln',
+    mount: 'mt',
+    parkway: 'pkwy',
+    place: 'pl',
+    plaza: 'plz',
+    point: 'pt',
+    road: 'rd',
+    route: 'rte',
+    saint: 'st',
+    square: 'sq',
+    str: 'st',
+    street: 'st',
+    terrace: 'ter',
+    trail: 'trl',
+    turnpike: 'tpke',
+
+    north: 'n',
+    south: 's',
+    east: 'e',
+    west: 'w',
+    northeast: 'ne',
+    northwest: 'nw',
+    southeast: 'se',
+    southwest: 'sw',
+
+    apartment: '#',
+    apt: '#',
+    ste: '#',
+    suite: '#',
+    unit: '#',
+  }),
+);
+
+/**
+ * Two numbers stay apart: 1 23rd St is not 123rd St.
+ * @param {string} text
+ * @param {Map<string, string>} shortForms
+ */
+const plain = (text, shortForms) =>
+  (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .match(/[\p{L}\p{M}\p{N}\p{So}]+|[&#]/gu) ?? []
+  )
+    .map((word) => shortForms.get(word) ?? word)
+    .join(' ')
+    .replace(/(?<!\d) | (?!\d)/g, '')
+    .replace(/#+/g, '#');
 
 /** @param {string} text */
-const plain = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+export const streetSpelling = (text) => plain(text, STREET_WORDS);
 
 /** @param {{ customerName: string, streetLine: string }} place */
 export const spellingKey = ({ customerName, streetLine }) =>
-  `${plain(customerName)}|${plain(streetLine.replace(/\bstreet\b/gi, 'st'))}`;
+  [plain(customerName, NAME_WORDS), streetSpelling(streetLine)].join('|');
 
 /** @param {string} key */
-export const propertyIdFor = (key) =>
-  createHash('sha256').update(key).digest('base64url').slice(0, 22);
+export const nameIn = (key) => key.slice(0, key.indexOf('|'));
+
+/** @param {string} key */
+export const streetIn = (key) => key.slice(key.indexOf('|') + 1);

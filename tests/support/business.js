@@ -6,8 +6,8 @@ import { buildApp } from '../../server/app.js';
 import { addUser } from '../../server/data/accounts.js';
 import { openBusiness } from '../../server/data/business.js';
 import { crewIdFor } from '../../server/data/crews.js';
-import { loadSheet } from '../../server/data/loadSheet.js';
 import { onRoute, stopsOfCrew } from '../../server/data/stops.js';
+import { loadSheet } from '../../server/schedule/loadSheet.js';
 import { readSheet } from '../../server/sheet/readSheet.js';
 import { systemClock } from '../../src/utils/rules/clock.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
@@ -75,7 +75,8 @@ export function businessHelpers(business) {
   return {
     business,
     today,
-    load: (rows) => loadSheet(business, readSheet(Buffer.from(sheetOf(rows, today))).stops),
+    load: (rows, answers = { leftOut: 'cancel', similar: 'new' }) =>
+      loadSheet(business, readSheet(Buffer.from(sheetOf(rows, today))), { answers }),
     route: () => onRoute(stored('Oak')).filter(({ date }) => date === today),
     /** A stop as the server has it now, removed or not. */
     stop: (name) =>

@@ -1,101 +1,98 @@
-import { randomUUID } from 'node:crypto';
-import { PassThrough } from 'node:stream';
+import { Readable } from 'node:stream';
 import { z } from 'zod';
-import { utcTimestamp } from '../../../src/utils/rules/dates.js';
-import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
-import { decidingChange } from '../../../src/utils/rules/stops.js';
-import { eraseUser } from '../../data/accounts.js';
+import {
+  addStopForm,
+  crewForm,
+  editStopForm,
+  moveForm,
+  orderForm,
+  placeForm,
+  pushWeekForm,
+  repeatForm,
+  stopsForm,
+  undoForm,
+} from '../../../src/utils/rules/schedule.js';
 import { listCrews } from '../../data/crews.js';
-import { loadSheet } from '../../data/loadSheet.js';
-import { onRoute, removedWithWork, reorderStops, stopById, stopsOfCrew } from '../../data/stops.js';
-import { listDeletionRequests, record } from '../../data/work.js';
+import { listDeletionRequests } from '../../data/work.js';
 import { Refusal, valid } from '../../Refusal.js';
-import { readSheet } from '../../sheet/readSheet.js';
+import { addCrew, renameCrew } from '../../schedule/actions/crews.js';
+import { addStop, correctProperty, editStop } from '../../schedule/actions/edit.js';
+import { cancelStops, moveStops, undoChange } from '../../schedule/actions/move.js';
+import { reorderStops } from '../../schedule/actions/order.js';
+import { perform } from '../../schedule/actions/outcome.js';
+import { pushWeek } from '../../schedule/actions/pushWeek.js';
+import { repeatStops } from '../../schedule/actions/repeat.js';
+import { completeStop, reopenStop } from '../../schedule/actions/status.js';
+import { officeToday } from '../../schedule/calendar.js';
+import { scheduleAsSheet } from '../../schedule/download.js';
+import { crewsOnDay, hasStops, notDone } from '../../schedule/reads.js';
 import { callerOf } from '../callers.js';
 
-// Keeps proxies from closing the stream, and brings in what the command line changed.
-const HEARTBEAT_MS = 15_000;
+/** @import { Office, Result } from '../../schedule/actions/outcome.js' */
 
+const someDay = z.iso.date().optional();
 const dayQuery = z.object({ date: z.iso.date() });
-const sheetQuery = z.object({ dates: z.enum(['mdy', 'dmy']).optional() });
-const orderBody = dayQuery.extend({ crewId: z.string(), stopIds: z.array(z.string()) });
-const idParams = z.object({ id: z.string() });
-
-/**
- * @typedef {import('../../../src/utils/rules/snapshot.js').Stop} Stop
- * @typedef {{ id: string, name: string, stops: Stop[], removedStops: Stop[] }} CrewDay
- * @typedef {ReturnType<typeof listDeletionRequests>[number]} DeletionRequest
- * @typedef {{ date: string, crews: CrewDay[], deletionRequests: DeletionRequest[] }} OfficeDay
- */
+const todayQuery = z.object({ today: someDay });
+const actionQuery = todayQuery.extend({ preview: z.stringbool().optional() });
+const rangeQuery = todayQuery.extend({ from: someDay, to: someDay });
+const idParams = z.object({ id: z.string().default('') });
 
 /**
  * Every write here is a PUT, which no other site's page can send with our cookie.
  * @type {import('../../app.js').Routes}
  */
-export async function scheduleRoutes(app, { business, changes }) {
-  app.addHook('onResponse', async ({ method }, { statusCode }) => {
-    if (method === 'PUT' && statusCode === 200) changes.emit('change');
-  });
-  app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+export async function scheduleRoutes(app, { business }) {
+  /**
+   * @template Form
+   * @param {string} path
+   * @param {z.ZodType<Form>} schema
+   * @param {(office: Office, form: Form, id: string) => Result} act
+   */
+  const action = (path, schema, act) =>
+    app.put(`/office/${path}`, async (request) => {
+      const form = valid(schema, request.body);
+      const { id } = valid(idParams, request.params);
+      const asked = { ...valid(actionQuery, request.query), admin: callerOf(request) };
+      return perform(business, asked, (office) => act(office, form, id));
+    });
 
-  app.get('/office/day', async (request) => {
-    const { date } = valid(dayQuery, request.query);
-    const crews = listCrews(business)
-      .map((crew) => {
-        const stored = stopsOfCrew(business, crew.id, date);
-        return { ...crew, stops: onRoute(stored), removedStops: removedWithWork(stored) };
-      })
-      .filter(({ stops, removedStops }) => stops.length + removedStops.length > 0);
+  action('stops', addStopForm, addStop);
+  action('stops/:id', editStopForm, (office, form, id) => editStop(office, id, form));
+  action('stops/:id/complete', z.unknown(), (office, _, id) => completeStop(office, id));
+  action('stops/:id/reopen', z.unknown(), (office, _, id) => reopenStop(office, id));
+  action('properties/:id', placeForm.partial(), (office, form, id) =>
+    correctProperty(office, id, form),
+  );
+  action('move', moveForm, moveStops);
+  action('cancel', stopsForm, cancelStops);
+  action('undo', undoForm, undoChange);
+  action('repeat', repeatForm, repeatStops);
+  action('push-week', pushWeekForm, pushWeek);
+  action('order', orderForm, reorderStops);
+  action('crews', crewForm, addCrew);
+  action('crews/:id', crewForm, (office, form, id) => renameCrew(office, id, form));
+
+  app.get('/office/day', async ({ query }) => {
+    const { date } = valid(dayQuery, query);
+    const crews = crewsOnDay(business, date);
     return { date, crews, deletionRequests: listDeletionRequests(business) };
   });
 
-  // An event says only that something changed, so a session that has ended learns nothing more.
-  app.get('/office/changes', { compress: false }, async (_request, reply) => {
-    const stream = new PassThrough();
-    const notify = () => stream.writableNeedDrain || stream.write('data: changed\n\n');
-    const heartbeat = setInterval(notify, HEARTBEAT_MS);
-    changes.on('change', notify);
-    reply.raw.once('close', () => {
-      clearInterval(heartbeat);
-      changes.off('change', notify);
-    });
-    notify();
-    return reply.type('text/event-stream').header('x-accel-buffering', 'no').send(stream);
-  });
+  app.get('/office/crews', async () => ({
+    crews: listCrews(business),
+    hasStops: hasStops(business),
+  }));
 
-  app.put('/office/sheet', { bodyLimit: SHEET_MAX_BYTES }, async ({ body, query }) => {
-    if (!(body instanceof Buffer)) throw new Refusal('invalid', 'Send the sheet as text/csv.');
-    const { stops, ignoredColumns } = readSheet(body, valid(sheetQuery, query));
-    return { ...loadSheet(business, stops), ignoredColumns };
-  });
+  app.get('/office/not-done', async ({ query }) =>
+    notDone(business, officeToday(business, valid(todayQuery, query).today)),
+  );
 
-  app.put('/office/order', async (request) => {
-    reorderStops(business, valid(orderBody, request.body));
-    return {};
-  });
-
-  app.put('/office/stops/:id/reopen', async (request) => {
-    const { stop } = stopById(business, valid(idParams, request.params).id);
-    const receivedAt = business.now();
-    const reopen = {
-      type: /** @type {const} */ ('reopen'),
-      id: randomUUID(),
-      stopId: stop.id,
-      tappedAt: utcTimestamp(receivedAt),
-      follows: decidingChange(stop.changes)?.id ?? null,
-    };
-    if (stop.status !== 'scheduled')
-      record(business, reopen, { user: callerOf(request), receivedAt });
-    return {};
-  });
-
-  app.put('/office/deletion-requests/:id/done', async (request) => {
-    const { id } = valid(idParams, request.params);
-    const found = listDeletionRequests(business).find((one) => one.id === id);
-    if (!found) throw new Refusal('notFound', 'The server does not know this deletion request.');
-    eraseUser(business, found.userId);
-    return {};
+  app.get('/office/schedule.csv', async ({ query }, reply) => {
+    const { today, from = officeToday(business, today), to } = valid(rangeQuery, query);
+    if (to && to < from) throw new Refusal('invalid', 'The last day is before the first.');
+    return reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', `attachment; filename="schedule-${from}.csv"`)
+      .send(Readable.from(scheduleAsSheet(business, { from, to }), { objectMode: false }));
   });
 }

@@ -1,7 +1,9 @@
 /** Format 2's schedule: properties, and each stop's placements. */
 import { applyOperation, operationSchema } from '../../../src/utils/rules/operationTable.js';
 import { NO_WORK } from '../../../src/utils/rules/stops.js';
-import { propertyIdFor, spellingKey } from '../../schedule/spelling.js';
+import { idFrom } from '../../schedule/ids.js';
+import { inOtherTowns, searchTextOf } from '../../schedule/places.js';
+import { spellingKey } from '../../schedule/spelling.js';
 
 /** @import { Database } from '../database.js' */
 
@@ -15,9 +17,10 @@ const TABLES = `
     lat REAL,
     lng REAL,
     position_source TEXT,
-    phone TEXT NOT NULL DEFAULT ''
+    phone TEXT NOT NULL DEFAULT '',
+    search_text TEXT NOT NULL DEFAULT ''
   ) STRICT;
-  CREATE INDEX properties_by_spelling ON properties (spelling_key);
+  CREATE UNIQUE INDEX properties_by_spelling ON properties (spelling_key);
 
   -- crew_id, date and status follow from the placement in force and the stop's operations.
   ALTER TABLE stops RENAME COLUMN removed TO cancelled;
@@ -26,6 +29,9 @@ const TABLES = `
   ALTER TABLE stops ADD COLUMN placement INTEGER NOT NULL DEFAULT 1;
   ALTER TABLE stops ADD COLUMN status TEXT NOT NULL DEFAULT 'scheduled';
   CREATE INDEX stops_by_property ON stops (property_id, date);
+  CREATE INDEX stops_by_date ON stops (date);
+  CREATE INDEX moved_stops ON stops (property_id) WHERE placement > 1;
+  CREATE INDEX stops_not_done ON stops (date) WHERE status <> 'completed' AND cancelled = 0;
 
   -- Never deleted, since a phone without signal may still be working on any of them.
   CREATE TABLE placements (
@@ -37,10 +43,23 @@ const TABLES = `
   ) STRICT, WITHOUT ROWID;
   INSERT INTO placements (stop_id, number, crew_id, date) SELECT id, 1, crew_id, date FROM stops;
 
+  -- What the last sheet said of each route, so that the same rows raise no question again.
+  CREATE TABLE sheet_routes (
+    crew_id TEXT NOT NULL REFERENCES crews,
+    date TEXT NOT NULL,
+    digest TEXT NOT NULL,
+    stop_ids TEXT NOT NULL,
+    kept_ids TEXT NOT NULL,
+    PRIMARY KEY (crew_id, date)
+  ) STRICT;
+
+  CREATE TABLE schedule_version (version INTEGER NOT NULL) STRICT;
+  INSERT INTO schedule_version (version) VALUES (0);
+
   CREATE TABLE sheet_layouts (header_key TEXT PRIMARY KEY, columns TEXT NOT NULL) STRICT;
 `;
 
-const PLACE_FIELDS = ['customerName', 'streetLine', 'addressLine', 'lat', 'lng'];
+const PLACE_PARTS = [['customerName'], ['streetLine', 'addressLine'], ['lat', 'lng']];
 
 /**
  * A property takes its latest stop's spelling. A stop that differs keeps its own, and so reads as
@@ -48,21 +67,26 @@ const PLACE_FIELDS = ['customerName', 'streetLine', 'addressLine', 'lat', 'lng']
  * @param {Database} db
  */
 function gatherProperties(db) {
-  /** @type {Map<string, Record<string, any>>} */
+  /** @type {Map<string, any>} */
   const properties = new Map();
   for (const stop of db.all('SELECT id, details FROM stops ORDER BY cancelled, date DESC')) {
     const details = JSON.parse(stop.details);
     const key = spellingKey(details);
-    const property = properties.get(key) ?? { ...details, id: propertyIdFor(key) };
+    const property = properties.get(key) ?? { ...details, id: idFrom(key) };
     if (!properties.has(key)) {
       properties.set(key, property);
       db.run(
-        `INSERT INTO properties (id, spelling_key, customer_name, street_line, address_line, lat, lng)
-        VALUES (?, ?, ?, ?, ?, ?, ?)`,
-        ...[property.id, key, ...PLACE_FIELDS.map((field) => property[field])],
+        `INSERT INTO properties
+          (id, spelling_key, search_text, customer_name, street_line, address_line, lat, lng)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+        ...[property.id, key, searchTextOf(property)],
+        ...PLACE_PARTS.flat().map((field) => property[field]),
       );
     }
-    for (const field of PLACE_FIELDS) if (details[field] === property[field]) delete details[field];
+    const shared = inOtherTowns(details, property)
+      ? []
+      : PLACE_PARTS.filter((part) => part.every((field) => details[field] === property[field]));
+    for (const field of shared.flat()) delete details[field];
     const sql = 'UPDATE stops SET property_id = ?, details = ? WHERE id = ?';
     db.run(sql, property.id, JSON.stringify(details), stop.id);
   }

@@ -147,9 +147,9 @@ export const addressOf = (streetLine, locality) =>
  * @typedef {z.output<typeof visitForm>} Visit
  * @typedef {z.output<typeof undoForm>} Undo
  * @typedef {{ id: string, name: string }} Crew
- * @typedef {Stop & { propertyId: string, crewId: string }} OfficeStop
+ * @typedef {Stop & { propertyId: string, crewId: string, crewName: string }} OfficeStop
  * @typedef {Crew & { stops: OfficeStop[], removedStops: OfficeStop[] }} CrewDay
- * @typedef {OfficeStop & { crewName: string, nextVisit: string | null }} NotDoneStop
+ * @typedef {OfficeStop & { nextVisit: string | null }} NotDoneStop
  * @typedef {{ date: string, crew: string }} Slot
  * @typedef {Slot & { id: string, customerName: string, streetLine: string }} NamedStop
  */

@@ -1,0 +1,134 @@
+/** A sheet's rows, set against the crews and days that they name. */
+import { listCrews, nameKey } from '../../data/crews.js';
+import { Refusal } from '../../Refusal.js';
+import { grouped, readEach } from '../bulk.js';
+import { entriesOnRoutes, routeKey } from '../entries.js';
+import { digestOf, unusedIds } from '../ids.js';
+import { spellingKey } from '../spelling.js';
+
+/**
+ * @import { Crew } from '../../../src/utils/rules/schedule.js'
+ * @import { Business } from '../../data/business.js'
+ * @import { SheetStop } from '../../sheet/readSheet.js'
+ * @import { SheetRoute } from '../edits.js'
+ * @import { Entry, Route } from '../entries.js'
+ */
+
+/**
+ * @typedef {object} Line
+ * @property {SheetStop} row
+ * @property {string} crewId
+ * @property {string} date
+ * @property {string} key Its place's spelling key.
+ * @property {Entry | undefined} entry The stop that it already is.
+ * @property {boolean} undecided Whether a question about it is open.
+ */
+
+/**
+ * @typedef {object} NamedRoute
+ * @property {string} crewId
+ * @property {string} date
+ * @property {Line[]} lines
+ * @property {string} digest Of its rows.
+ * @property {Entry[]} entries Its present stops, in order, cancelled ones too.
+ * @property {Pick<SheetRoute, 'digest' | 'stopIds' | 'keptIds'> | undefined} lastSheet
+ */
+
+const STOP_ID = /^[\w-]{1,64}$/;
+
+/** @param {SheetStop[]} rows */
+function checkStopIds(rows) {
+  /** @type {Map<string, number>} */
+  const seen = new Map();
+  for (const { row, stopId } of rows) {
+    if (!stopId) continue;
+    if (!STOP_ID.test(stopId)) {
+      throw new Refusal('invalid', `Row ${row}: the Stop ID is not one of ours. Clear it.`);
+    }
+    if (seen.has(stopId)) {
+      throw new Refusal(
+        'invalid',
+        `Rows ${seen.get(stopId)} and ${row} have the same Stop ID. Clear it on the row that is a new stop.`,
+      );
+    }
+    seen.set(stopId, row);
+  }
+}
+
+/**
+ * @param {Business} business
+ * @param {SheetStop[]} rows
+ */
+function crewsOf(business, rows) {
+  const known = listCrews(business);
+  const byKey = new Map(known.map((crew) => [nameKey(crew.name), crew]));
+  const spellings = new Set(rows.map(({ crew }) => crew));
+  const unknown = [...grouped(spellings, nameKey)].filter(([key]) => !byKey.has(key));
+  const ids = unusedIds(
+    business.db,
+    'crews',
+    unknown.map(([key]) => key),
+  );
+  const added = unknown.map(([key, [name]], n) => {
+    const crew = { id: ids[n], name };
+    byKey.set(key, crew);
+    return crew;
+  });
+  const bySpelling = new Map(Array.from(spellings, (name) => [name, byKey.get(nameKey(name))]));
+  return {
+    added,
+    names: new Map([...known, ...added].map(({ id, name }) => [id, name])),
+    /** @param {string} name */
+    idOf: (name) => /** @type {Crew} */ (bySpelling.get(name)).id,
+  };
+}
+
+/**
+ * @param {Business} business
+ * @param {SheetStop[]} rows
+ */
+export function readLines(business, rows) {
+  const { db } = business;
+  checkStopIds(rows);
+  const crews = crewsOf(business, rows);
+  /** @type {Line[]} */
+  const lines = rows.map((row) => ({
+    row,
+    crewId: crews.idOf(row.crew),
+    date: row.date,
+    key: spellingKey(row),
+    entry: undefined,
+    undecided: false,
+  }));
+
+  /** @type {Map<string, NamedRoute>} */
+  const byKey = new Map();
+  for (const [key, group] of grouped(lines, routeKey)) {
+    const [{ crewId, date }] = group;
+    const digest = digestOf(group.map(({ row }) => ({ ...row, row: 0 })));
+    byKey.set(key, { crewId, date, lines: group, digest, entries: [], lastSheet: undefined });
+  }
+  const routes = [...byKey.values()];
+  /** @param {Route} route */
+  const named = (route) => /** @type {NamedRoute} */ (byKey.get(routeKey(route)));
+
+  for (const entry of entriesOnRoutes(db, routes)) named(entry).entries.push(entry);
+  const lastSheets = readEach(
+    db,
+    `SELECT crew_id AS crewId, date, digest, stop_ids, kept_ids FROM json_each(?) AS item
+    CROSS JOIN sheet_routes ON crew_id = item.value ->> 0 AND date = item.value ->> 1`,
+    routes.map(({ crewId, date }) => [crewId, date]),
+  );
+  for (const last of lastSheets) {
+    const [stopIds, keptIds] = [JSON.parse(last.stop_ids), JSON.parse(last.kept_ids)];
+    named(last).lastSheet = { digest: last.digest, stopIds, keptIds };
+  }
+  return { lines, routes, newCrews: crews.added, crewNames: crews.names };
+}
+
+/**
+ * What was settled when these very rows were last loaded for this route.
+ * @param {NamedRoute} route
+ */
+export const settledBefore = ({ digest, lastSheet }) =>
+  lastSheet?.digest === digest ? lastSheet : undefined;
