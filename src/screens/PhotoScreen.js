@@ -7,8 +7,9 @@ import { FullPhoto } from '../components/FullPhoto.js';
 import { Message } from '../components/Message.js';
 import { Page } from '../components/Page.js';
 import { Screen, TopTitle } from '../components/Screen.js';
+import { PHOTOS_PER_PHASE as limit } from '../utils/rules/limits.js';
 import { mayMendPhoto, photosIn } from '../utils/rules/stops.js';
-import { useCrewSync, useFrame, useSync } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useStop } from '../utils/state/useStop.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
@@ -21,6 +22,7 @@ export function PhotoScreen({ navigation, route }) {
   const { stopId, photoId, readOnly } = route.params;
   const frame = useFrame(stopId);
   const crew = useCrewSync();
+  const { toasts } = useServices();
   const stop = useStop(stopId);
   const { user, today } = useSync((state) => ({ user: state.user, today: state.today }));
   const work = useStopWork(stopId);
@@ -42,6 +44,11 @@ export function PhotoScreen({ navigation, route }) {
   const number = photosIn(stop, photo.phase).indexOf(photo) + 1;
   const name = t(`photo.name.${photo.phase}`, { number });
 
+  const move = () =>
+    photosIn(stop, otherPhase).length < limit
+      ? run(() => work.movePhoto(photoId, otherPhase))
+      : toasts.warn(t('problems.photoLimit', { limit }));
+
   async function remove() {
     await work.removePhoto(photoId);
     navigation.goBack();
@@ -50,11 +57,7 @@ export function PhotoScreen({ navigation, route }) {
   const footer = !readOnly && mayMendPhoto(stop, photo, user, today) && (
     <ButtonRow>
       <Button main tone="danger" label={t('photo.remove')} onPress={() => setAsking(true)} />
-      <Button
-        main
-        label={t(`photo.moveTo.${otherPhase}`)}
-        onPress={() => run(() => work.movePhoto(photoId, otherPhase))}
-      />
+      <Button main label={t(`photo.moveTo.${otherPhase}`)} onPress={move} />
     </ButtonRow>
   );
   const taken = `${authorOf(t, photo)}, ${timeSeenFrom(t, photo.at, stop.date)}`;

@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { changeUser, userByEmail } from '../../server/data/accounts.js';
 import { revokeAllTokens } from '../../server/data/tokens.js';
 import { emailOf, ROWS } from '../support/business.js';
-import { inspector, optionsFor } from './support/look.js';
+import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openPhone } from './support/phone.js';
 import { failReads, moveStop, serverWithLastVisit } from './support/phoneScenes.js';
 
@@ -21,13 +21,6 @@ const rows = [
     Services: 'Mow; Edge; Blow; Hedges; Leaf clean-up',
   },
 ];
-
-const LOOKS = {
-  390: { width: 390, height: 780 },
-  '320-spanish': { width: 320, height: 568, locale: 'es-MX' },
-  '320-spanish-large-text': { width: 320, height: 568, textScale: 2, locale: 'es-MX' },
-  '390-large-text-dark': { width: 390, height: 780, textScale: 2, colorScheme: 'dark' },
-};
 
 async function signingIn({ phone, server, see, tap, settings }) {
   const { page, say } = phone;

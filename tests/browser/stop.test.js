@@ -128,6 +128,22 @@ test("a member can open a crewmate's photo but not change it; a lead can", async
   await member.sees('Before · 2 photos');
 });
 
+test('a photo cannot be moved into a row that is full', async (t) => {
+  const server = await startServer(t);
+  const lead = await signedInAs(server, 'lead');
+  for (let n = 0; n <= 10; n++) {
+    await lead.upload(server.stop('Alder Court'), await jpeg(n), { phase: n ? 'after' : 'before' });
+  }
+  const phone = await openPhone(t, server, 'lead');
+  await phone.openStop('Alder Court');
+  await openPhoto(phone, 'Before photo 1');
+
+  await phone.tap('Move to After');
+
+  await phone.sees('Limit of 10 reached');
+  await phone.sees('Before photo 1');
+});
+
 test('a skip has Undo for 10 s, and then Back on the route for a lead on that day', async (t) => {
   const { server, options, passMinutes } = await beforeMidnight(t);
   const lead = await openPhone(t, server, 'lead', options);

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { version } from '../../../package.json';
 import { openContact } from '../device/contact.js';
 import { shareText } from '../device/sharing';
 import { useServices } from './hooks.js';
@@ -17,6 +19,7 @@ export function useHandOff() {
 
     openSettings: () => device.openSettings().catch(() => toasts.warn(t('camera.allowByHand'))),
 
-    shareLog: async () => shareText(t('log.name'), await session.log.text()).catch(noApp),
+    shareLog: () =>
+      shareText(t('log.name'), `${version} ${Platform.OS}\n${session.log.text()}`).catch(noApp),
   };
 }

@@ -2,6 +2,13 @@
 import path from 'node:path';
 import axe from 'axe-core';
 
+export const LOOKS = {
+  390: { width: 390, height: 780 },
+  '320-spanish': { width: 320, height: 568, locale: 'es-MX' },
+  '320-spanish-large-text': { width: 320, height: 568, textScale: 2, locale: 'es-MX' },
+  '390-large-text-dark': { width: 390, height: 780, textScale: 2, colorScheme: 'dark' },
+};
+
 export const optionsFor = ({ textScale = 1, colorScheme, locale, ...viewport }) => ({
   viewport,
   colorScheme,

@@ -3,25 +3,12 @@ import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { emailOf, PASSWORD } from '../../support/business.js';
 import { launchChromium } from './chromium.js';
+import { tapDeliberately } from './deliberateTaps.js';
 
 const FAKE_CAMERA = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
 
 let launching;
 after(async () => (await launching)?.close());
-
-/**
- * The app drops a tap that comes hard on another at the same spot, and a test taps faster than any
- * person. So the page's stopwatch skips a second before each click, unless `window.hasty` is set.
- */
-export const tapDeliberately = (pageOrContext) =>
-  pageOrContext.addInitScript(() => {
-    function skipASecond() {
-      if (window.hasty) return;
-      const now = performance.now.bind(performance);
-      performance.now = () => now() + 1_000;
-    }
-    addEventListener('click', skipASecond, true);
-  });
 
 export async function openPage(t, url, { beforeLoad, context, ...options }) {
   context ??= await (await (launching ??= launchChromium(FAKE_CAMERA))).newContext(options);
