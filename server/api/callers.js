@@ -58,7 +58,7 @@ function notePhone(business, request, { id, seenAt }) {
   try {
     noteSeen(business, id, APP_VERSION.exec(`${version ?? ''}`)?.[0] ?? null);
   } catch (error) {
-    // A full disk must not keep a crew from reading its route.
+    // Neither a full disk nor a running import must keep a crew from reading its route.
     request.log.warn(error);
   }
 }

@@ -94,7 +94,7 @@ export function sessionHolding({ db, now }, kind, token) {
 export function noteSeen({ db, now }, sessionId, appVersion) {
   const sql = `
     UPDATE tokens SET seen_at = ?, app_version = coalesce(?, app_version) WHERE hash = ?`;
-  db.run(sql, now(), appVersion, sessionId);
+  db.unlessLocked(() => db.run(sql, now(), appVersion, sessionId));
 }
 
 /**
