@@ -5,7 +5,6 @@ import { Refusal } from '../Refusal.js';
 
 /** @import { Mapbox } from '../../src/utils/rules/drive.js' */
 
-const TIMEOUT_MS = 30_000;
 const QUERY_MAX_CHARACTERS = 256;
 const QUERY_MAX_WORDS = 20;
 
@@ -77,8 +76,9 @@ function refusalFor(status) {
 /**
  * @param {Mapbox} mapbox
  * @param {string[]} addresses
+ * @param {AbortSignal} signal
  */
-async function askBatch({ url, token }, addresses) {
+async function askBatch({ url, token }, addresses, signal) {
   const query = new URLSearchParams({ permanent: 'true', access_token: token });
   const response = await fetch(`${url}/search/geocode/v6/batch?${query}`, {
     method: 'POST',
@@ -92,7 +92,7 @@ async function askBatch({ url, token }, addresses) {
         limit: 1,
       })),
     ),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal,
   }).catch(() => null);
   const batch = batchSchema.safeParse(await response?.json().catch(() => null)).data?.batch;
   if (!response?.ok || batch?.length !== addresses.length) throw refusalFor(response?.status);
@@ -104,10 +104,11 @@ async function askBatch({ url, token }, addresses) {
  * result holds only those of which Mapbox is sure.
  * @param {Mapbox} mapbox
  * @param {string[]} addresses
+ * @param {AbortSignal} signal
  */
-export async function geocode(mapbox, addresses) {
+export async function geocode(mapbox, addresses, signal) {
   const asked = [...new Set(addresses)].filter(mayBeAsked);
-  const batch = asked.length > 0 ? await askBatch(mapbox, asked) : [];
+  const batch = asked.length > 0 ? await askBatch(mapbox, asked, signal) : [];
   /** @type {Map<string, { lat: number, lng: number }>} */
   const found = new Map();
   for (const [n, { features }] of batch.entries()) {

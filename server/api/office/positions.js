@@ -1,2 +1,29 @@
+import pLimit from 'p-limit';
+import { z } from 'zod';
+import { localDate } from '../../../src/utils/rules/dates.js';
+import { POSITIONS_PER_REQUEST } from '../../../src/utils/rules/records.js';
+import { findPositions, missingPositions } from '../../records/positions.js';
+import { Refusal, valid } from '../../Refusal.js';
+import { mapboxOf } from '../../services/mapbox.js';
+
+const todayQuery = z.object({ today: z.iso.date().optional() });
+const findBody = z.object({ propertyIds: z.array(z.string()).max(POSITIONS_PER_REQUEST) });
+
 /** @type {import('../../app.js').Routes} */
-export async function positionRoutes() {}
+export async function positionRoutes(app, { business, env }) {
+  const mapbox = mapboxOf(env);
+  // Two administrators who press at once must not pay twice.
+  const inTurn = pLimit(1);
+
+  app.get('/office/positions', async ({ query }) => {
+    const { today = localDate(business.clock.now()) } = valid(todayQuery, query);
+    if (!mapbox) return { available: false, waiting: [], notFound: [] };
+    return { available: true, ...missingPositions(business, today) };
+  });
+
+  app.put('/office/positions', async ({ body }) => {
+    const { propertyIds } = valid(findBody, body);
+    if (!mapbox) throw new Refusal('conflict', 'The server has no MAPBOX_TOKEN.');
+    return inTurn(() => findPositions(business, mapbox, propertyIds));
+  });
+}

@@ -34,7 +34,7 @@ export const exportFileName = ({ from, to }) => `visits-${from}-to-${to}.csv`;
  *
  * @typedef {Pick<Stop['photos'][number], 'id' | 'phase' | 'at' | 'received'>} ProofPhoto
  * @typedef {Pick<Visit, 'propertyId' | 'customerName' | 'addressLine' | 'date' | 'services' |
- *   'status' | 'completedAt'> & { crewName: string, photos: ProofPhoto[] }} Proof
+ *   'status' | 'completedAt' | 'crewName'> & { photos: ProofPhoto[] }} Proof
  *
  * @typedef {object} Positions
  * @property {boolean} available False for a business without Mapbox.

@@ -1,0 +1,16 @@
+import { pipeline } from 'node:stream/promises';
+import { exportRange } from '../../src/utils/rules/records.js';
+import { visitsCsv } from '../records/visitsCsv.js';
+import { valid } from '../Refusal.js';
+import { withDataFolder } from './dataFolder.js';
+
+/** @param {{ data: string, from: string, to: string }} options */
+export async function exportVisits({ data, from, to }) {
+  const range = valid(exportRange, { from, to });
+  await withDataFolder(data, { create: false }, (business) =>
+    pipeline(visitsCsv(business, range), process.stdout).catch((error) => {
+      // The reader, such as `head`, has had enough.
+      if (error.code !== 'EPIPE') throw error;
+    }),
+  );
+}
