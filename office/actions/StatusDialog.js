@@ -20,10 +20,9 @@ const WORDS = {
 /**
  * @param {object} props
  * @param {import('../../src/utils/rules/schedule.js').OfficeStop} props.stop
- * @param {string} props.crewName
  * @param {keyof typeof WORDS} props.verb
  */
-export function StatusDialog({ stop, crewName, verb }) {
+export function StatusDialog({ stop, verb }) {
   const write = useScheduleWrite(`/stops/${stop.id}/${verb}`);
   const { title, action, detail } = WORDS[verb];
   return (
@@ -34,7 +33,7 @@ export function StatusDialog({ stop, crewName, verb }) {
       onSubmit={() => write.mutate(undefined)}
       onClose={closeDialog}
     >
-      <p className="quiet">{`${stop.streetLine} · ${shortDate(stop.date)} · ${crewName}`}</p>
+      <p className="quiet">{`${stop.streetLine} · ${shortDate(stop.date)} · ${stop.crewName}`}</p>
       <p>{detail}</p>
     </FormDialog>
   );

@@ -30,7 +30,7 @@ function DayActions({ crewId }) {
   const { date, today } = useDayView();
   const firstOpen = date < today ? today : date;
   return (
-    <div className="actions end grow">
+    <div className="actions">
       <button className="plain" onClick={() => showDialog(<DownloadDialog date={date} />)}>
         <Download /> Download
       </button>

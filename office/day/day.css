@@ -72,6 +72,20 @@
   background: var(--ground);
 }
 
+@media (max-width: 36rem) {
+  .strip {
+    grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
+  }
+  .strip .strip-title {
+    display: grid;
+    justify-content: start;
+    gap: 0;
+  }
+  .strip .strip-title span {
+    max-width: none;
+  }
+}
+
 .board-tools {
   margin: -8px 0 -8px 4px;
 }

@@ -1,11 +1,10 @@
 import { Ban, Check, Circle, SkipForward } from 'lucide-react';
 import { Link } from 'react-router';
 import { english } from '../../src/utils/words/english.js';
-import { dotted, statusLine } from '../../src/utils/words/stops.js';
+import { statusLine } from '../../src/utils/words/stops.js';
 import { timeWindow } from '../../src/utils/words/times.js';
 import { EditStopDialog } from '../actions/EditStopDialog.js';
 import { StatusDialog } from '../actions/StatusDialog.js';
-import { useCrews } from '../api/schedule.js';
 import { fullDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Tick } from './Selection.js';
@@ -56,12 +55,12 @@ function StopStatus({ stop }) {
   );
 }
 
-/** @param {{ stop: OfficeStop, crewName: string }} props */
-function StopButtons({ stop, crewName }) {
+/** @param {{ stop: OfficeStop }} props */
+function StopButtons({ stop }) {
   const today = useToday();
   const name = stop.customerName;
   /** @param {'complete' | 'reopen'} verb */
-  const ask = (verb) => showDialog(<StatusDialog stop={stop} crewName={crewName} verb={verb} />);
+  const ask = (verb) => showDialog(<StatusDialog stop={stop} verb={verb} />);
   return (
     <>
       {stop.status !== 'scheduled' && (
@@ -100,11 +99,16 @@ function StopButtons({ stop, crewName }) {
  * @param {ReactNode} [props.children] More buttons.
  */
 export function StopEntry({ stop, dated = false, station, aside, item, children }) {
-  const crewName = useCrews().data?.crews.find(({ id }) => id === stop.crewId)?.name ?? '';
   const offRoute = isOffRoute(stop);
   const heading = dated
     ? { text: fullDate(stop.date), to: `/office?date=${stop.date}` }
     : { text: stop.customerName, to: `/office/properties/${stop.propertyId}` };
+  const facts = [
+    dated ? stop.crewName : stop.streetLine,
+    (stop.windowStart || stop.windowEnd) && timeWindow(english, stop),
+    stop.services.join(', '),
+    stop.estMinutes !== null && `${stop.estMinutes} min`,
+  ];
   return (
     <li {...item} className={`stop ${stop.status} ${item?.className ?? ''}`}>
       {!offRoute && <Tick stops={[stop]} label={`Tick ${heading.text}`} />}
@@ -113,20 +117,13 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
         <h3>
           <Link to={heading.to}>{heading.text}</Link>
         </h3>
-        <p className="quiet">
-          {dotted(
-            dated ? crewName : stop.streetLine,
-            (stop.windowStart || stop.windowEnd) && timeWindow(english, stop),
-            stop.services.join(', '),
-            stop.estMinutes !== null && `${stop.estMinutes}\u00a0min`,
-          )}
-        </p>
+        <p className="quiet">{facts.map((fact, n) => fact && <span key={n}>{fact}</span>)}</p>
         {aside && <p className="quiet">{aside}</p>}
       </div>
       <StopStatus stop={stop} />
       <StopPhotos stop={stop} />
       <div className="stop-buttons">
-        {!offRoute && <StopButtons stop={stop} crewName={crewName} />}
+        {!offRoute && <StopButtons stop={stop} />}
         {children}
       </div>
       <StopRecord stop={stop} />

@@ -130,6 +130,13 @@ button.small.plain {
   display: flex;
   gap: 6px;
 }
+.fact .quiet,
+.stop-who .quiet > span {
+  display: inline-block;
+}
+.stop-who .quiet > span:not(:last-child)::after {
+  content: '\a0·\a0';
+}
 .fact > svg {
   margin-top: 0.125em;
 }
@@ -200,13 +207,19 @@ button.small.plain {
   flex-basis: 6rem;
 }
 
-@container (min-width: 40rem) {
+@container (min-width: 46rem) {
   .stop {
     grid-template:
       'tick station who buttons'
-      'tick station status photos' minmax(72px, auto)
-      'tick station record record'
-      / 44px 48px minmax(0, 1fr) minmax(0, 1fr);
+      'tick station status photos' auto
+      'tick station record photos' 1fr
+      / 44px 48px minmax(0, 1fr) minmax(21.5rem, 0.8fr);
+  }
+  .stop-status {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0 8px;
   }
   .stop-buttons {
     justify-content: flex-end;
@@ -218,13 +231,16 @@ button.small.plain {
     grid-template:
       'tick station who status photos buttons' auto
       'tick station record record photos buttons' 1fr
-      / 44px 48px minmax(0, 4fr) minmax(0, 2.4fr) minmax(0, 3.6fr) 19.5rem;
+      / 44px 48px minmax(0, 4.2fr) minmax(0, 2.3fr) minmax(0, 3.5fr) 21.5rem;
     min-height: 76px;
   }
   .stop-who,
   .stop-status,
   .stop-record {
     padding-right: 16px;
+  }
+  .stop-status {
+    display: block;
   }
   .stop-photos {
     position: absolute;

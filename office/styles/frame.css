@@ -59,6 +59,19 @@ html {
   color: var(--navy);
   background: #ffffff;
 }
+@media (max-width: 64rem) {
+  .top {
+    justify-content: space-between;
+    gap: 0;
+  }
+  .top nav {
+    order: 1;
+    width: 100%;
+  }
+  .top nav a {
+    padding: 0 10px;
+  }
+}
 
 main {
   display: grid;
@@ -80,6 +93,9 @@ main.narrow {
   justify-content: space-between;
   gap: 12px 24px;
   min-height: 44px;
+}
+.page-title > .actions {
+  column-gap: 20px;
 }
 .doorstep {
   width: min(28rem, 100%);
