@@ -47,7 +47,8 @@ function problemOf(error) {
     return { code, message: error.message, needsColumns: error.needsColumns };
   }
   if (!(error instanceof Refusal)) throw error;
-  return { code: 'invalid', message: error.message, needsColumns: false };
+  const code = error.code === 'conflict' ? error.code : 'invalid';
+  return { code, message: error.message, needsColumns: false };
 }
 
 /**

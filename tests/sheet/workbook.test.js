@@ -129,14 +129,20 @@ const plain = await workbookWith({ Notes: 'Bag it' });
 const withNotes = (cell) =>
   edited(plain, FIRST_TAB, (xml) => xml.replace(/<c r="E2".*?<\/c>/, cell));
 
+test("reads a formula's saved result", async () => {
+  const notesOf = async (cell) => (await readAny(withNotes(cell))).stops[0].instructions;
+  assert.equal(await notesOf('<c r="E2"><f>1+2</f><v>3</v></c>'), '3');
+  assert.equal(await notesOf('<c r="E2" t="str"><f>""</f><v></v></c>'), '');
+});
+
 const REFUSED = {
   'a formula error': [
     withNotes('<c r="E2" t="e"><f>A9</f><v>#REF!</v></c>'),
-    /^Row 2, column E .* formula/,
+    /^Row 2, column E .*"#REF!" is a formula/,
   ],
   'a formula that was never worked out': [
     withNotes('<c r="E2"><f>A9</f><v/></c>'),
-    /^Row 2, column E .* formula/,
+    /^Row 2, column E .*"#NO RESULT!"/,
   ],
   'an afternoon typed without PM': [
     await workbookWith({ Start: number(2.5 / 24, 'h:mm') }),

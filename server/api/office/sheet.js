@@ -1,4 +1,5 @@
 import multipart from '@fastify/multipart';
+import { errorCodes } from 'fastify';
 import { z } from 'zod';
 import { localDate } from '../../../src/utils/rules/dates.js';
 import { parseJson } from '../../../src/utils/rules/json.js';
@@ -54,6 +55,13 @@ export async function sheetRoutes(app, { business }) {
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
     limits: { files: 1, fields: 1, fileSize: SHEET_MAX_BYTES, fieldSize: SHEET_MAX_BYTES },
+  });
+
+  // A form's file is over the same limit as a body, and gets the same answer.
+  app.setErrorHandler((error) => {
+    throw error instanceof app.multipartErrors.RequestFileTooLargeError
+      ? new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE()
+      : error;
   });
 
   app.put('/office/sheet', { bodyLimit: SHEET_MAX_BYTES }, async (request, reply) => {

@@ -4,7 +4,10 @@ import { CellError } from './CellError.js';
 
 /** A control character, or the mark left where an earlier program lost a letter. */
 const DAMAGE = /[^\P{Cc}\t\n]|\uFFFD/u;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
+const FORMULA_ERROR =
+  /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|NULL!|SPILL!|CALC!|NO RESULT!)$/;
+/** Stands for a workbook's formula that was saved without its result. */
+export const NO_RESULT = '#NO RESULT!';
 const NO_VALUE = /^([-–—]+|#?n\/?a|none|null|nan|tbd)$/i;
 const LIST_SEPARATOR = /[;|\n]/;
 /** The commas of "1,5 yd" and "Mulch (brown, 3 yd)" do not end an item. */

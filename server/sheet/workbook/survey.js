@@ -6,6 +6,7 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 // @ts-expect-error It ships no types.
 import { Parser } from 'saxen';
+import { NO_RESULT } from '../cells/text.js';
 import { WORKBOOK_MAX_BYTES, WORKBOOK_MAX_CELLS } from '../limits.js';
 import { SheetError } from '../SheetError.js';
 import { count, quoted } from '../wording.js';
@@ -21,7 +22,7 @@ import { count, quoted } from '../wording.js';
  * @property {Set<number>} hiddenRows Numbered from 1.
  * @property {Position[][]} merged The first and last cell of each range.
  * @property {(Position & { digits: number })[]} padded Numbers that show with leading zeros.
- * @property {Position[]} computed Cells that are at fault if they have no value: errors and formulas.
+ * @property {Map<string, string>} failed By address, a formula's error, or that it has no result.
  */
 
 /**
@@ -38,7 +39,7 @@ const CHUNK_BYTES = 65_536;
 const isTrue = (attribute) => attribute === '1' || attribute === 'true';
 
 /** @param {string} address */
-function positionOf(address) {
+export function positionOf(address) {
   const [, letters = '', number] = /^([A-Z]+)(\d+)$/.exec(address) ?? [];
   const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
   return { row: Number(number) - 1, column: column - 1 };
@@ -47,14 +48,16 @@ function positionOf(address) {
 /**
  * @param {Uint8Array | undefined} xml
  * @param {OnTag} onTag
+ * @param {(text: string) => void} [onText]
  */
-function eachTag(xml, onTag) {
+function eachTag(xml, onTag, onText) {
   if (!xml) return;
   const parser = new Parser();
   /** @type {OnTag} */
   const onOpenTag = (name, attributes, unescape) =>
     onTag(name.slice(name.indexOf(':') + 1), attributes, unescape);
   parser.on('openTag', onOpenTag);
+  if (onText) parser.on('text', onText);
   const decoder = new TextDecoder();
   for (let start = 0; start < xml.length; start += CHUNK_BYTES) {
     parser.write(decoder.decode(xml.subarray(start, start + CHUNK_BYTES), { stream: true }));
@@ -91,7 +94,7 @@ function paddingByStyle(xml) {
     if (name === 'cellXfs' || name === 'cellStyleXfs') list = name;
     if (name === 'numFmt' && !list) codes.set(attributes().numFmtId, attributes().formatCode);
     if (name === 'xf' && list === 'cellXfs') {
-      digits.push(/^00+$/.exec(codes.get(attributes().numFmtId))?.[0].length ?? 0);
+      digits.push(/^00+(?=$|;)/.exec(codes.get(attributes().numFmtId))?.[0].length ?? 0);
     }
   });
   return digits;
@@ -103,11 +106,15 @@ function paddingByStyle(xml) {
  */
 function surveyTab(xml, padding) {
   /** @type {Omit<TabSurvey, 'name'>} */
-  const tab = { hiddenRows: new Set(), merged: [], padded: [], computed: [] };
+  const tab = { hiddenRows: new Set(), merged: [], padded: [], failed: new Map() };
   /** @type {Record<string, string>} */
   let cell = {};
   let [rows, columns] = [0, 0];
-  eachTag(xml, (name, attributes) => {
+  let lastTag = '';
+
+  /** @type {OnTag} */
+  function onTag(name, attributes) {
+    lastTag = name;
     if (name === 'c') cell = attributes();
     if (name === 'row' && isTrue(attributes().hidden)) tab.hiddenRows.add(Number(attributes().r));
     if (name === 'mergeCell') tab.merged.push(attributes().ref.split(':').map(positionOf));
@@ -117,10 +124,19 @@ function surveyTab(xml, padding) {
     rows = Math.max(rows, position.row + 1);
     columns = Math.max(columns, position.column + 1);
     // A formula whose result is text may well be empty.
-    if (name === 'f' ? cell.t !== 'str' : cell.t === 'e') tab.computed.push(position);
+    if (name === 'f' && cell.t !== 'str') tab.failed.set(cell.r, NO_RESULT);
     const digits = padding[Number(cell.s)];
     if (digits) tab.padded.push({ ...position, digits });
-  });
+  }
+
+  /** @param {string} text */
+  function onText(text) {
+    if (lastTag !== 'v' || !text.trim()) return;
+    if (cell.t === 'e') tab.failed.set(cell.r, text);
+    else tab.failed.delete(cell.r);
+  }
+
+  eachTag(xml, onTag, onText);
   return { ...tab, cells: rows * columns };
 }
 

@@ -4,7 +4,7 @@ import readWorkbook from 'read-excel-file/node';
 import { tidy } from '../cells/text.js';
 import { HEADER_WITHIN_ROWS } from '../limits.js';
 import { SheetError } from '../SheetError.js';
-import { surveyWorkbook } from './survey.js';
+import { positionOf, surveyWorkbook } from './survey.js';
 
 /**
  * @import { Table } from '../findHeader.js'
@@ -43,13 +43,14 @@ function cellText(value, epochShift) {
  * @param {unknown[][]} grid
  * @param {TabSurvey} survey
  */
-function showAsOnScreen(grid, { padded, computed, merged }) {
+function showAsOnScreen(grid, { padded, failed, merged }) {
   for (const { row, column, digits } of padded) {
     const value = grid[row]?.[column];
     if (Number.isInteger(value)) grid[row][column] = String(value).padStart(digits, '0');
   }
-  for (const { row, column } of computed) {
-    if (grid[row]?.[column] === null) grid[row][column] = '#N/A';
+  for (const [address, text] of failed) {
+    const { row, column } = positionOf(address);
+    if (grid[row]?.[column] === null) grid[row][column] = text;
   }
   // Downwards only: a date merged over its stops holds for each, but a title is no row of values.
   for (const [first, last = first] of merged) {

@@ -10,7 +10,7 @@
 
 /**
  * @typedef {object} SheetProblem
- * @property {'invalid' | 'dateOrderUnclear'} code
+ * @property {'invalid' | 'conflict' | 'dateOrderUnclear'} code
  * @property {string} message
  * @property {boolean} needsColumns Choosing a field's column would mend it.
  */
