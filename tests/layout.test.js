@@ -16,6 +16,8 @@ for (const [filePath, target, allowed] of [
   ['src/utils/rules/x.js', '../api/auth.js', false],
   ['server/x.js', '../src/utils/rules/stops.js', true],
   ['server/x.js', '../src/utils/sync/view.js', false],
+  ['office/x.js', '../src/utils/words/english.js', true],
+  ['office/x.js', '../server/Refusal.js', false],
 ]) {
   test(`ESLint ${allowed ? 'lets' : 'does not let'} ${filePath} import ${target}`, async () => {
     const [{ messages }] = await new ESLint().lintText(`import '${target}';\n`, { filePath });
@@ -26,3 +28,10 @@ for (const [filePath, target, allowed] of [
     );
   });
 }
+
+test('ESLint does not let a screen hold a bare string', async () => {
+  const code = 'export const screen = (Text) => <Text>Hello</Text>;\n';
+  const [{ messages }] = await new ESLint().lintText(code, { filePath: 'src/screens/x.js' });
+
+  assert.deepEqual(messages.map(({ ruleId }) => ruleId), ['no-restricted-syntax']);
+});

@@ -35,8 +35,8 @@ export function standingsAt({ db, now }, user, at, readAt) {
   const former = db.all(sql, user.id).filter(({ crewId, ended_at }) => {
     // A client that does not say what it knew loses nothing by a move to another crew.
     const wasMoved = user.crewId !== null && user.crewId !== crewId;
-    const knewUntil = readAt ? Math.min(at, Date.parse(readAt)) : wasMoved ? 0 : at;
-    return knewUntil < ended_at && (user.crewId ? at : now()) <= ended_at + HAND_IN_MS;
+    const didNotKnow = readAt ? Date.parse(readAt) <= ended_at : wasMoved;
+    return (at < ended_at || didNotKnow) && (user.crewId ? at : now()) <= ended_at + HAND_IN_MS;
   });
   return user.crewId ? [{ crewId: user.crewId, role: user.role }, ...former] : former;
 }

@@ -56,13 +56,14 @@ function judge(business, operation, context, user, at) {
         a.date.localeCompare(b.date) ||
         Number(a.number === stop.placement) - Number(b.number === stop.placement),
     );
-  const placement = begun.find(({ number }) => number === context.placement) ?? begun.at(-1);
-  if (!placement) throw refuse('futureStop');
-
-  const isLead = standings.some((one) => one.crewId === placement.crewId && one.role === 'lead');
-  const role = isLead ? 'lead' : 'member';
-  const refusal = refusalOf({ ...stop, date: placement.date }, operation, { id: user.id, role });
-  if (refusal) throw refuse(refusal);
+  const onScreen = begun.filter(({ number }) => number === context.placement);
+  const verdicts = [...onScreen, ...begun.reverse()].map(({ number, crewId, date }) => {
+    const isLead = standings.some((one) => one.crewId === crewId && one.role === 'lead');
+    const role = isLead ? 'lead' : 'member';
+    return { number, refusal: refusalOf({ ...stop, date }, operation, { id: user.id, role }) };
+  });
+  const placement = verdicts.find(({ refusal }) => !refusal);
+  if (!placement) throw refuse(verdicts[0]?.refusal ?? 'futureStop');
 
   const counting = 'SELECT count(*) AS count FROM operations WHERE stop_id = ?';
   if (business.db.all(counting, stop.id)[0].count >= OPERATIONS_PER_STOP) {

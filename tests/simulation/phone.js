@@ -1,11 +1,11 @@
 /** The app's real session, API client and outbox, on a device that can fill up and be killed. */
 import { randomUUID } from 'node:crypto';
+import axios from 'axios';
 import { createSession } from '../../src/utils/state/session.js';
 import { credentialsOf } from '../support/business.js';
 import { multipart } from '../support/multipart.js';
 import { createRadio, FATES } from './radio.js';
 
-const NEVER = () => new Promise(() => {});
 // Uneven, so that writes which the app does not order itself overtake each other.
 const DISK_DELAYS_MS = [3, 17, 1, 9, 28, 5, 12];
 
@@ -13,18 +13,21 @@ export function createPhone(world) {
   const { clock } = world;
   let diskCalls = 0;
   let running = null;
+  let inFront = true;
+  /** While the app is suspended: what it will do when it resumes. */
+  let frozen = null;
+  let sleptMs = 0;
+  const whenAwake = (action) => (frozen ? frozen.push(action) : action());
 
   /** One run of the app. Once killed, nothing that it began ever calls back. */
   function startProcess() {
     const process = { networkWatchers: new Set(), foregroundWatchers: new Set() };
     const isAlive = () => running === process;
     const whileAlive = (start) =>
-      isAlive()
-        ? start().then(
-            (value) => (isAlive() ? value : NEVER()),
-            (error) => (isAlive() ? Promise.reject(error) : NEVER()),
-          )
-        : NEVER();
+      new Promise((resolve, reject) => {
+        const pass = (settle) => (outcome) => whenAwake(() => isAlive() && settle(outcome));
+        if (isAlive()) start().then(pass(resolve), pass(reject));
+      });
 
     async function read(work) {
       const delay = DISK_DELAYS_MS[diskCalls++ % DISK_DELAYS_MS.length];
@@ -38,7 +41,14 @@ export function createPhone(world) {
         if (--phone.writesUntilKilled === 0) phone.kill();
       });
     const free = (work) => write(work, { needsSpace: false });
-    const exchange = (request) => whileAlive(() => phone.radio.exchange(request));
+    const exchange = (request) =>
+      whileAlive(async () => {
+        const sentAt = clock.now();
+        const reply = await phone.radio.exchange(request);
+        if (frozen) throw new Error('The system closed the socket');
+        if (isAlive()) phone.onReply?.({ ...request, sentAt }, reply);
+        return reply;
+      });
     const watch = (watchers) => (watcher) => {
       watchers.add(watcher);
       return () => watchers.delete(watcher);
@@ -46,6 +56,8 @@ export function createPhone(world) {
 
     const device = {
       serverUrl: '',
+      appVersion: 'test',
+      isInFront: () => inFront,
       newId: () => (phone.lastId = randomUUID()),
       watchNetwork: watch(process.networkWatchers),
       watchForeground: watch(process.foregroundWatchers),
@@ -84,10 +96,10 @@ export function createPhone(world) {
               phone.onRemove?.(name);
               phone.files.delete(folder + name);
             }),
-          async upload({ fileName, fields, headers, ...request }) {
-            const bytes = await read(() => bytesOf(fileName));
-            if (!bytes) throw new Error(`No such file: ${fileName}`);
-            const { type, payload } = multipart(fields, bytes);
+          async upload({ files, fields, headers, ...request }) {
+            const parts = await read(() => files.map(({ field, name }) => [field, bytesOf(name)]));
+            if (parts.some(([, bytes]) => !bytes)) throw new Error('No such file');
+            const { type, payload } = multipart(fields, parts);
             return exchange({
               ...request,
               method: 'POST',
@@ -99,10 +111,10 @@ export function createPhone(world) {
       },
     };
 
-    async function adapter({ method, baseURL, url, headers, data, signal }) {
+    async function adapter({ method, headers, data, signal, ...config }) {
       const request = {
         method,
-        url: baseURL + url,
+        url: axios.getUri(config),
         headers: headers.toJSON(),
         payload: data,
         signal,
@@ -112,7 +124,12 @@ export function createPhone(world) {
     }
     const phoneClock = {
       now: () => clock.now() + phone.clockErrorMs,
-      after: (ms, action) => clock.after(ms, () => void (isAlive() && action())),
+      uptime: () => clock.now() - sleptMs,
+      after(ms, action) {
+        let isWanted = true;
+        const cancel = clock.after(ms, () => void whenAwake(() => isWanted && isAlive() && action()));
+        return () => ((isWanted = false), cancel());
+      },
     };
     return Object.assign(process, {
       session: createSession({ device, clock: phoneClock, adapter }),
@@ -147,12 +164,33 @@ export function createPhone(world) {
 
     kill: () => (running = null),
     launch() {
+      [inFront, frozen] = [true, null];
       running = startProcess();
       phone.onLaunch?.(running.session);
       return running.session.open();
     },
-    foreground: () => running?.foregroundWatchers.forEach((watcher) => watcher()),
-    announce: (connected) => running?.networkWatchers.forEach((watcher) => watcher(connected)),
+    foreground() {
+      const resumed = frozen ?? [];
+      sleptMs += frozen ? clock.now() - frozen.since : 0;
+      [inFront, frozen] = [true, null];
+      running?.foregroundWatchers.forEach((watcher) => watcher(true));
+      for (const action of resumed) action();
+    },
+    background() {
+      inFront = false;
+      running?.foregroundWatchers.forEach((watcher) => watcher(false));
+    },
+    /** Until `foreground`, nothing of the app runs, its sockets die and its uptime stands still. */
+    suspend() {
+      if (frozen) return;
+      phone.background();
+      frozen = Object.assign([], { since: clock.now() });
+    },
+    get isSuspended() {
+      return frozen !== null;
+    },
+    announce: (connected) =>
+      whenAwake(() => running?.networkWatchers.forEach((watcher) => watcher(connected))),
 
     setSignal(connected) {
       phone.radio.fate = connected ? FATES.fine : FATES.requestLost;

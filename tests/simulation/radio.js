@@ -26,12 +26,14 @@ export const FATES = {
   errorAfterCommit: { deliveries: 1, instead: BAD_GATEWAY },
   resentBySystem: { deliveries: 2 },
   arrivesAfterTimeout: { deliveries: 1, lateMs: SLOWEST_MS - ONE_WAY_MS },
+  slowRequest: { deliveries: 1, lateMs: 6_000 },
   slowReply: { deliveries: 1, replyLateMs: 12_000 },
 };
 
 export const answering = (status) => ({ deliveries: 0, instead: ours(status) });
 
-export function createRadio({ clock, app }) {
+export function createRadio(world) {
+  const { clock } = world;
   const radio = {
     /** The fate of every request that no rule claims. */
     fate: FATES.fine,
@@ -67,17 +69,18 @@ export function createRadio({ clock, app }) {
       }
       return new Promise((resolve, reject) => {
         signal.addEventListener('abort', () => reject(new Error('Cancelled')));
-        clock.after(ONE_WAY_MS + lateMs, async () => {
+        async function deliver() {
           let reply;
-          for (let n = 0; n < deliveries; n++) {
-            const { statusCode, body } = await app.inject(request);
-            reply = { status: statusCode, body };
-          }
+          for (let n = 0; n < deliveries; n++) reply = await world.serve(request);
           clock.after(ONE_WAY_MS + replyLateMs, () => {
-            if (instead === RESET) reject(new Error('Network Error'));
-            else if (instead !== SILENCE) resolve(instead ?? reply);
+            // A link that went down while the server held the request carries no reply.
+            const outcome = instead ?? (radio.fate.deliveries === 0 ? radio.fate.instead : reply);
+            if (!outcome || outcome === RESET) reject(new Error('Network Error'));
+            else if (outcome !== SILENCE) resolve(outcome);
           });
-        });
+        }
+        // Not awaited, since the server may hold it.
+        clock.after(ONE_WAY_MS + lateMs, () => void deliver());
       });
     },
   };

@@ -7,6 +7,16 @@ import { setImmediate as afterMicrotasks } from 'node:timers/promises';
 export function createVirtualClock(start) {
   let now = start;
   const events = [];
+  let working = 0;
+  let onIdle = () => {};
+
+  async function settle() {
+    await afterMicrotasks();
+    while (working > 0) {
+      await new Promise((resolve) => (onIdle = resolve));
+      await afterMicrotasks();
+    }
+  }
 
   function after(ms, action) {
     const event = { at: now + Math.max(0, ms), action };
@@ -19,16 +29,22 @@ export function createVirtualClock(start) {
     now = at;
     if (!action) return;
     await action();
-    await afterMicrotasks();
+    await settle();
   }
 
   return {
     now: () => now,
     after,
 
+    /** Time stands still while any real work is under way: +1 begins some, and -1 ends it. */
+    work(change) {
+      working += change;
+      if (working === 0) onIdle();
+    },
+
     async pass(ms) {
       const end = now + ms;
-      await afterMicrotasks();
+      await settle();
       while (events[0]?.at <= end) await runNext();
       now = end;
     },
@@ -38,7 +54,7 @@ export function createVirtualClock(start) {
       const giveUpAt = now + 3_600_000;
       let settled = false;
       promise.catch(() => {}).then(() => (settled = true));
-      await afterMicrotasks();
+      await settle();
       while (!settled) {
         if (!(events[0]?.at <= giveUpAt)) throw new Error('Waited for something that never ends.');
         await runNext();

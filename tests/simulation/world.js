@@ -3,9 +3,12 @@ import assert from 'node:assert/strict';
 import { cpSync } from 'node:fs';
 import { hash } from '@node-rs/argon2';
 import { buildApp } from '../../server/app.js';
+import { makeBackup } from '../../server/backup/makeBackup.js';
+import { restoreBackup } from '../../server/backup/restoreBackup.js';
 import { openBusiness } from '../../server/data/business.js';
 import { issueToken } from '../../server/data/tokens.js';
 import { userByEmail } from '../../server/data/accounts.js';
+import { localDate } from '../../src/utils/rules/dates.js';
 import { jpeg } from '../support/apiClient.js';
 import {
   businessHelpers,
@@ -33,32 +36,60 @@ export async function seedWorld(t, rows) {
   return business.dir;
 }
 
+/** The server waits on its clock only to hold a poll, and that is not work under way. */
+function holdingClock(clock) {
+  function after(ms, action) {
+    let isHeld = true;
+    clock.work(-1);
+    const resume = () => isHeld && ((isHeld = false), clock.work(1));
+    const cancel = clock.after(ms, () => (resume(), action()));
+    return () => (resume(), cancel());
+  }
+  return { now: clock.now, after };
+}
+
 export async function createWorld(t, { seedDir, start = MORNING } = {}) {
-  const dir = scratchDir(t);
-  cpSync(seedDir ?? (await seedWorld(t)), dir, { recursive: true });
   const clock = createVirtualClock(start);
-  const business = openBusiness(dir, clock);
-  const app = await buildApp(business);
-  app.log.level = 'silent';
-  t.after(() => app.close().then(business.db.close));
 
-  const user = (who) => userByEmail(business, emailOf(who));
+  async function startServer(dir) {
+    const business = openBusiness(dir, holdingClock(clock));
+    const app = await buildApp(business);
+    app.log.level = 'silent';
+    t.after(() => app.close().then(business.db.close));
+    Object.assign(world, businessHelpers(business, localDate(start)), { app });
+    world.onServerStart?.();
+  }
+
   const world = {
-    ...businessHelpers(business),
-    app,
     clock,
-    user,
+    user: (who) => userByEmail(world.business, emailOf(who)),
 
-    async office(method, path, payload, headers) {
-      const cookies = { office: issueToken(business, 'office', user('admin').id) };
-      const reply = await app.inject({
-        method,
-        url: `/api/office${path}`,
-        payload,
-        headers,
-        cookies,
-      });
-      assert.equal(reply.statusCode, 200, reply.body);
+    /** Null if the server was replaced before it answered. */
+    async serve(request) {
+      const { app } = world;
+      clock.work(1);
+      const { statusCode, body } = await app.inject(request).finally(() => clock.work(-1));
+      return app === world.app ? { status: statusCode, body } : null;
+    },
+
+    async backUp() {
+      const backup = scratchDir(t);
+      await makeBackup(world.business.dir, backup);
+      return backup;
+    },
+
+    async restore(backup) {
+      const dir = scratchDir(t);
+      await restoreBackup(backup, dir);
+      await startServer(dir);
+    },
+
+    /** A refusal fails the test, unless `mayRefuse`. */
+    async office(method, path, payload, { mayRefuse } = {}) {
+      const cookies = { office: issueToken(world.business, 'office', world.user('admin').id) };
+      const url = `/api/office${path}`;
+      const reply = await world.app.inject({ method, url, payload, cookies });
+      if (!mayRefuse) assert.equal(reply.statusCode, 200, reply.body);
       return reply;
     },
 
@@ -69,6 +100,9 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
       return phone;
     },
   };
+  const dir = scratchDir(t);
+  cpSync(seedDir ?? (await seedWorld(t)), dir, { recursive: true });
+  await startServer(dir);
   return world;
 }
 
@@ -77,19 +111,7 @@ export async function startDay(t) {
   const world = await createWorld(t);
   const phone = await world.phoneOf('lead');
   const picture = await jpeg();
-  const names = [
-    'complete',
-    'undo',
-    'skip',
-    'addNote',
-    'addPhoto',
-    'requestDeletion',
-    'retry',
-    'refetch',
-  ];
-  const act = Object.fromEntries(
-    names.map((name) => [name, (...args) => world.clock.finish(phone.crew[name](...args))]),
-  );
+  const act = new Proxy({}, { get: (_, name) => (...args) => world.clock.finish(phone.crew[name](...args)) });
   const [alder, birch] = world.route().map(({ id }) => id);
   return {
     world,

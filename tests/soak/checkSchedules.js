@@ -5,85 +5,132 @@ import { createWorld, HOUR, MINUTE, MORNING, seedWorld } from '../simulation/wor
 import { jpeg } from '../support/apiClient.js';
 import { emailOf } from '../support/business.js';
 import { withCleanUp } from '../support/withCleanUp.js';
-import { checkPhone, checkServer, watchPhone } from './promises.js';
+import { ROWS } from './officeSteps.js';
+import {
+  checkLeftovers,
+  checkRoute,
+  checkServer,
+  checkWiped,
+  isBeyondReach,
+  officeStops,
+  watchPhone,
+} from './promises.js';
 import { schedules, USERS } from './schedules.js';
-import { createSteps, ROWS } from './steps.js';
+import { createSteps } from './steps.js';
+import { followClock } from './trueClock.js';
 
-const LONGER_THAN_ANY_BACKOFF = 15 * MINUTE;
+const LONGER_THAN_ANY_BACKOFF = 12 * MINUTE;
 
-/** Ends every fault without telling the apps, then has each user take their turn on each phone. */
-async function calmDown(world, phones, steps) {
-  const { clock } = world;
-  steps.freeServer();
-  for (const who of USERS) await changeUser(world.business, emailOf(who), { crew: 'Oak' });
+/** Only a restore can take away what work depends on: an earlier tap, a move, a role or a crew. */
+const canNeverBeSent = (story, { state, operation }) =>
+  state === 'failed' &&
+  story.wasRestored &&
+  (story.wasRearranged || !['complete', 'skip', 'note', 'photo'].includes(operation.type));
+
+/** Ends every fault without telling the apps, and sees them recover by themselves. */
+async function calmDown(world, phones, { story, pickUp }) {
+  story.serverFullUntil = 0;
   for (const phone of phones) {
     Object.assign(phone, { diskFull: false, writesUntilKilled: Infinity });
     phone.radio.heal();
-    if (phone.phase === 'killed') phone.launch();
+    pickUp(phone);
   }
-  await clock.pass(LONGER_THAN_ANY_BACKOFF);
+  await world.clock.pass(LONGER_THAN_ANY_BACKOFF);
 
-  for (const phone of phones) {
-    const stuck = phone.shown?.unsent.filter(
-      ({ state, operation }) => state !== 'failed' || operation.type !== 'photo',
+  const office = await officeStops(world);
+  for (const phone of phones.filter(({ shown }) => shown)) {
+    const isSpentPhoto = ({ operation, problem }) =>
+      operation.type === 'photo' && problem && problem.code !== 'unknownStop';
+    const stuck = phone.shown.unsent.filter(
+      (entry) => entry.state === 'queued' || !(isSpentPhoto(entry) || canNeverBeSent(story, entry)),
     );
-    assert.deepEqual(stuck ?? [], [], 'The queue did not drain by itself');
-    phone.foreground();
-    await clock.pass(1_000);
-    const stays = USERS.find((who) => world.user(who).id === phone.shown?.user.id);
-    for (const who of new Set([stays ?? USERS[0], ...USERS])) {
-      if (who !== stays) {
+    assert.deepEqual(stuck, [], 'The queue did not drain by itself');
+    if (phone.shown.unsent.length === 0) checkRoute(phone, office);
+  }
+}
+
+/** Has each user take their turn on each phone, and deal with what is left in its queue. */
+async function takeTurns(world, phones, story, users) {
+  const { clock } = world;
+  for (const who of users) {
+    await changeUser(world.business, emailOf(who), { crew: 'Oak', active: true });
+  }
+  for (const phone of phones) {
+    for (const who of users) {
+      const { id } = world.user(who);
+      const hasWork = phone.outboxKeys().some((key) => key.includes(id));
+      if (phone.shown?.user.id !== id) {
+        if (!hasWork) continue;
         phone.signedOutOnPurpose = true;
         await clock.finish(phone.session.signOut());
         await phone.signIn(who);
       }
-      for (const { operation } of phone.shown.unsent) {
-        if (operation.type === 'photo') phone.crew.retry(operation.id);
+      // A photo first, and then what was done to it.
+      for (let round = 0; round < 2 && phone.shown.unsent.length > 0; round++) {
+        await clock.finish(phone.crew.retryAll());
+        await clock.pass(10_000);
       }
-      await clock.pass(MINUTE);
+      for (const entry of phone.shown.unsent.filter((one) => canNeverBeSent(story, one))) {
+        await clock.finish(phone.crew.discard(entry.operation.id));
+        await clock.pass(1_000);
+      }
       await clock.finish(phone.crew.refetch());
-      await checkPhone(world, phone);
+      checkLeftovers(phone);
     }
   }
-  for (const phone of phones) {
-    await clock.finish(phone.crew.refetch());
-    await checkPhone(world, phone);
+  await clock.pass(1_000);
+}
+
+async function play(t, schedule, { seedDir, lastNight, picture }) {
+  const start = MORNING + (schedule.startHour - 8) * HOUR;
+  const world = await createWorld(t, { seedDir, start });
+  const users = USERS.map((who) => [who, world.user(who).id]);
+  const steps = createSteps(world, picture, lastNight);
+  const { story } = steps;
+  const violations = new Set();
+  const phones = [];
+  for (const [n, who] of USERS.entries()) {
+    const phone = await world.phoneOf(who);
+    Object.assign(phone, { who, trueClock: followClock(world, phone) });
+    watchPhone(world, phone, story, violations);
+    phone.trueClock.set(schedule.clockErrors[n]);
+    await world.clock.pass(1);
+    phone.foreground();
+    phones.push(phone);
   }
+  await world.clock.pass(500);
+
+  for (const step of schedule.steps) await steps.take(step, phones);
+  assert.deepEqual([...violations], []);
+  await calmDown(world, phones, steps);
+  for (const phone of story.erasedId ? phones : []) {
+    const isReached = !isBeyondReach(story, story.erasedId, phone);
+    if (isReached) checkWiped(phone, story.erasedId);
+  }
+  const remaining = users.filter(([, id]) => id !== story.erasedId).map(([who]) => who);
+  await takeTurns(world, phones, story, remaining);
+
+  const office = await officeStops(world);
+  for (const phone of phones.filter(({ shown }) => shown)) checkRoute(phone, office);
+  await checkServer(world, story, office);
+  assert.deepEqual([...violations], []);
+  return [...story.ledger.values()].filter((tap) => tap.confirmed).length;
 }
 
 /** Rejects with the smallest schedule that breaks a promise. Gives the count of confirmed taps. */
 export function checkSchedules({ seed, count }) {
   return withCleanUp(async (run) => {
-    const [seedDir, picture] = await Promise.all([seedWorld(run, ROWS), jpeg()]);
+    // Last night's backup is from before today's sheet was loaded.
+    const lastNight = await seedWorld(run, ROWS.filter(({ day }) => day < 0));
+    const morning = await createWorld(run, { seedDir: lastNight });
+    morning.load(ROWS);
+    const props = { lastNight, seedDir: await morning.backUp(), picture: await jpeg() };
     let confirmed = 0;
 
-    const play = (schedule) =>
-      withCleanUp(async (t) => {
-        const world = await createWorld(t, {
-          seedDir,
-          start: MORNING + (schedule.startHour - 8) * HOUR,
-        });
-        const steps = createSteps(world, picture);
-        const violations = new Set();
-        const phones = [];
-        for (const [n, who] of USERS.entries()) {
-          const phone = await world.phoneOf(who);
-          Object.assign(phone, { who, clockErrorMs: schedule.clockErrors[n] });
-          watchPhone(world, phone, steps, violations);
-          phone.foreground();
-          phones.push(phone);
-        }
-        await world.clock.pass(500);
-
-        for (const step of schedule.steps) await steps.take(step, phones);
-        assert.deepEqual([...violations], []);
-        await calmDown(world, phones, steps);
-        await checkServer(world, steps.ledger);
-        assert.deepEqual([...violations], []);
-        confirmed += [...steps.ledger.values()].filter((tap) => tap.confirmed).length;
-      });
-
-    await fc.assert(fc.asyncProperty(schedules, play), {
+    const holds = async (schedule) => {
+      confirmed += await withCleanUp((t) => play(t, schedule, props));
+    };
+    await fc.assert(fc.asyncProperty(schedules, holds), {
       seed,
       numRuns: count,
       includeErrorInReport: true,

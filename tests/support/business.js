@@ -68,8 +68,7 @@ export function scratchDir(t) {
   return dir;
 }
 
-export function businessHelpers(business) {
-  const today = localDate(business.now());
+export function businessHelpers(business, today = localDate(business.now())) {
   const stored = (crew) =>
     stopsOfCrew(business, crewIdFor(business, crew), today, addDays(today, 30));
   return {

@@ -1,9 +1,9 @@
 /** The app's real session and outbox in Node, over real HTTP and in real time. */
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import axios from 'axios';
+import { nanoid } from 'nanoid';
 import { systemClock } from '../../src/utils/rules/clock.js';
 import { createSession } from '../../src/utils/state/session.js';
 import { multipart } from './multipart.js';
@@ -24,7 +24,8 @@ export async function startNodePhone(t, serverUrl, credentials) {
   let failedRequests = 0;
   async function counted(request) {
     const reply = await request.catch((error) => {
-      failedRequests += 1;
+      // The app itself cancels a poll, and airplane mode cuts one.
+      if (agent && !axios.isCancel(error)) failedRequests += 1;
       throw error;
     });
     if ((reply.statusCode ?? reply.status) !== 200) failedRequests += 1;
@@ -32,15 +33,17 @@ export async function startNodePhone(t, serverUrl, credentials) {
   }
 
   const photoFiles = {
-    // A capture here is the picture's bytes.
-    async save(bytes, { photo }) {
-      files.set(photo, bytes);
+    // A capture here is the picture's bytes, and its preview's.
+    async save({ bytes, preview }, { photo, thumbnail }) {
+      files.set(photo, bytes).set(thumbnail, preview);
       return { size: bytes.length, width: 1920, height: 1440 };
     },
     list: async () => [...files.keys()],
     remove: async (name) => void files.delete(name),
-    async upload({ url, headers, fields, fileName, signal }) {
-      const { type, payload } = multipart(fields, files.get(fileName));
+    uri: async (name) => (files.has(name) ? `file:///${name}` : null),
+    async upload({ url, headers, fields, signal, ...upload }) {
+      const parts = upload.files.map(({ field, name }) => [field, files.get(name)]);
+      const { type, payload } = multipart(fields, parts);
       const options = {
         method: 'POST',
         agent: liveAgent(),
@@ -54,7 +57,9 @@ export async function startNodePhone(t, serverUrl, credentials) {
   };
   const device = {
     serverUrl,
-    newId: randomUUID,
+    appVersion: 'test',
+    newId: nanoid,
+    isInFront: () => true,
     photoFilesOf: () => photoFiles,
     watchForeground: () => () => {},
     watchNetwork: (watcher) => ((announce = watcher), () => {}),
@@ -81,7 +86,7 @@ export async function startNodePhone(t, serverUrl, credentials) {
   await session.signIn(credentials);
   const { crew } = session.store.getState();
   const shown = crew.store.getState;
-  await until(() => !shown().fetching);
+  await until(() => shown().readAt);
 
   return {
     crew,

@@ -4,6 +4,7 @@ import { Failure, notSaved } from '../rules/failure.js';
 import { PHOTOS_PER_PHASE } from '../rules/limits.js';
 import { definitionOf, refusalOf } from '../rules/operationTable.js';
 import { decidingChange, photosIn } from '../rules/stops.js';
+import { NEVER_READ } from './outbox.js';
 
 /**
  * @import { Phase } from '../rules/operations.js'
@@ -38,7 +39,7 @@ export function createActions(
    */
   function tap(id = newId()) {
     const { now, errorMs, era } = clockWatch.look();
-    const known = { clockErrorMs: errorMs, readAt: view().readAt ?? new Date(0).toISOString() };
+    const { readAt, goneStops } = view();
     /**
      * @param {{ type: Entry['operation']['type'] } & Record<string, unknown>} fields
      * @param {Stop} [stop]
@@ -53,7 +54,9 @@ export function createActions(
       const code = stop && refusalOf(stop, operation, view().user);
       if (code) throw refused({ code });
       const services = fields.type === 'complete' ? stop?.services : undefined;
-      const context = { ...known, placement: stop?.placement, services };
+      // A stop that has left the route is known only from before that read.
+      const knownAt = (stop && goneStops.has(stop.id) ? null : readAt) ?? NEVER_READ;
+      const context = { clockErrorMs: errorMs, readAt: knownAt, placement: stop?.placement, services };
       return outbox.entryFor({ operation, context, era, customerName: stop?.customerName ?? null });
     };
   }

@@ -9,6 +9,7 @@ import { problemSchema } from '../rules/problems.js';
 
 const FORMAT = 2;
 const ROOT = 'outbox/';
+export const NEVER_READ = new Date(0).toISOString();
 
 const entrySchema = z.object({
   format: z.literal(FORMAT),
@@ -33,7 +34,7 @@ const format1 = z.looseObject({ format: z.literal(1), state: z.string() }).trans
       ...entry,
       format: FORMAT,
       // That release did not note what it knew, so it counts as having known nothing new.
-      context: { readAt: new Date(0).toISOString() },
+      context: { readAt: NEVER_READ },
       era: null,
       state: entry.state === 'failed' ? 'queued' : entry.state,
       recorded: false,
