@@ -58,7 +58,7 @@ function notePhone(business, request, { id, seenAt }) {
   try {
     noteSeen(business, id, APP_VERSION.exec(`${version ?? ''}`)?.[0] ?? null);
   } catch (error) {
-    // Neither a full disk nor a running import must keep a crew from reading its route.
+    // A crew reads its route also on a full disk, or while an import holds the write lock.
     request.log.warn(error);
   }
 }

@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { renderANSI } from 'uqr';
 import { addUser, changeUser, eraseUser, userByEmail } from '../data/accounts.js';
-import { listCrews, nameKey } from '../data/crews.js';
+import { crewNamed, listCrews } from '../data/crews.js';
 import { inviteUser, resetPassword } from '../data/invitations.js';
 import { LINK_DAYS } from '../data/links.js';
 import { listPeople } from '../data/people.js';
@@ -51,7 +51,7 @@ function describePerson(person) {
  */
 async function mindingTypos(business, { crew, newCrew }, save) {
   const names = listCrews(business).map(({ name }) => name);
-  if (!crew || names.some((name) => nameKey(name) === nameKey(crew))) return save();
+  if (!crew || crewNamed(business, crew)) return save();
   if (!newCrew && business.db.all('SELECT 1 FROM stops LIMIT 1').length > 0) {
     throw new Error(
       `There is no crew called ${crew}. The crews are: ${names.join(', ')}. To start it, add --new-crew.`,

@@ -45,7 +45,7 @@ test('an invitation shows a name as text, and opens in Spanish without its token
   await office.tap('Add and invite');
   await office.sees('Use an email, a whole phone number, or a user name without spaces');
   await office.field('Email, user name or phone').fill(emailOf('lead'));
-  await office.page.getByLabel('Crew', { exact: true }).selectOption('Oak');
+  await office.choose('Crew', 'Oak');
   await office.tap('Add and invite');
   await office.sees('lead@example.test already has an account.');
   await office.checkAccess();
@@ -167,8 +167,8 @@ test("an edit keeps another administrator's change, and the last administrator s
 
   await office.act('Test Member', 'Edit');
   await changeUser(server.business, emailOf('member'), { name: 'Test Member Renamed' });
-  await office.page.getByLabel('Crew', { exact: true }).selectOption('Elm');
-  await office.page.getByLabel('Role').selectOption('lead');
+  await office.choose('Crew', 'Elm');
+  await office.choose('Role', 'Crew lead');
   await office.tap('Save');
   await office.sees('Saved Test Member Renamed.');
   const { crewName, role } = userByEmail(server.business, emailOf('member'));

@@ -12,6 +12,12 @@ export function migrate(db) {
     ALTER TABLE tokens ADD COLUMN push_token TEXT;
     CREATE INDEX tokens_by_user ON tokens (user_id);
 
+    -- Wakes the poll of a phone that was signed out, so that it drops its routes at once.
+    CREATE TRIGGER phone_signed_out AFTER DELETE ON tokens WHEN OLD.kind = 'refresh' BEGIN
+      INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT coalesce(crew_id, ''), '', '' FROM users WHERE id = OLD.user_id;
+    END;
+
     -- A spent or ended link keeps its row, so that whoever opens it is told which it is.
     CREATE TABLE links (
       hash TEXT PRIMARY KEY,

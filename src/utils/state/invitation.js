@@ -47,7 +47,6 @@ export function useInvitation(token) {
       await session.call(inviteeReply, { method: 'POST', url: '/office/invitation', data });
       return invitationLink.openOffice();
     }
-    if (session.store.getState().phase === 'signedIn') await session.signOut();
     await session.signInWith('/auth/invitation', data).then(invitationLink.close, (error) => {
       if (problemOf(error).code !== 'noCrew') throw error;
       setState({ step: 'savedWithoutCrew' });
