@@ -30,7 +30,7 @@ export function keepOfflineCopy() {
     }
   }
   refresh();
-  watchForeground(refresh);
+  watchForeground((inFront) => inFront && refresh());
   addEventListener('online', refresh);
 }
 

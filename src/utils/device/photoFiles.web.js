@@ -21,14 +21,19 @@ async function shrink(image, longEdge) {
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);
   const file = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });
-  return { file, width, height };
+  // Bytes, because WebKit cannot keep a Blob in IndexedDB in a private session.
+  return { bytes: await file.arrayBuffer(), width, height };
 }
 
 /** @type {import('./contracts.js').Device['photoFilesOf']} */
 export function photoFilesOf(userId) {
   const store = createStore(`lawn-care-crew/photos/${userId}`, 'files');
-  /** @type {(name: string) => Promise<Blob | undefined>} */
-  const read = (name) => get(name, store);
+  /** @param {string} name */
+  async function read(name) {
+    /** @type {ArrayBuffer | Blob | undefined} */
+    const stored = await get(name, store); // A Blob, if 0.1.0 stored it.
+    return stored && new Blob([stored], { type: 'image/jpeg' });
+  }
   /** @param {string} name */
   const urlKey = (name) => `${userId}/${name}`;
 
@@ -38,16 +43,16 @@ export function photoFilesOf(userId) {
         const image = new Image();
         image.src = capture;
         await image.decode();
-        const { file, width, height } = await shrink(image, PHOTO_LONG_EDGE_PX);
+        const { bytes, width, height } = await shrink(image, PHOTO_LONG_EDGE_PX);
         const thumbnail = await shrink(image, THUMBNAIL_LONG_EDGE_PX);
         await setMany(
           [
-            [names.photo, file],
-            [names.thumbnail, thumbnail.file],
+            [names.photo, bytes],
+            [names.thumbnail, thumbnail.bytes],
           ],
           store,
         );
-        return { size: file.size, width, height };
+        return { size: bytes.byteLength, width, height };
       } finally {
         URL.revokeObjectURL(capture);
       }

@@ -22,9 +22,9 @@ export const signInLinks = {
     let timer;
     Linking.getInitialURL().then(onReturn, () => onReturn(null));
     const links = Linking.addEventListener('url', ({ url }) => onReturn(url));
-    const unwatch = watchForeground(() => {
+    const unwatch = watchForeground((inFront) => {
       clearTimeout(timer);
-      timer = setTimeout(() => onReturn(null), LINK_DELAY_MS);
+      if (inFront) timer = setTimeout(() => onReturn(null), LINK_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);

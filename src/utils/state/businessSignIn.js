@@ -89,7 +89,7 @@ export function createBusinessSignIn({ session, device }, links) {
       askIfAvailable();
       const unwatch = [
         device.watchNetwork((connected) => connected && askIfAvailable()),
-        device.watchForeground(askIfAvailable),
+        device.watchForeground((inFront) => inFront && askIfAvailable()),
         links.watch((link) => inTurn(() => comeBack(link))),
       ];
       return () => unwatch.forEach((stop) => stop());
