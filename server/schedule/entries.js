@@ -69,6 +69,9 @@ export const detailsOf = (entry) => JSON.parse(entry.details);
 /** @param {Entry} entry */
 export const isOnRoute = ({ cancelled, status }) => !cancelled || status === 'completed';
 
+/** @param {Entry} entry */
+export const isScheduled = ({ status }) => status === 'scheduled';
+
 /** @param {Route} route */
 export const routeKey = ({ crewId, date }) => `${date} ${crewId}`;
 
@@ -159,7 +162,7 @@ export function entriesMovedBefore(db, keys) {
 /**
  * The visits to each property within some days of a date.
  * @param {Database} db
- * @param {Iterable<{ key: string, date: string }>} visits
+ * @param {{ key: string, date: string }[]} visits
  * @param {number} days
  * @returns {Iterable<Entry>}
  */
@@ -170,7 +173,7 @@ export const entriesNear = (db, visits, days) =>
       SELECT near.id FROM properties AS place JOIN stops AS near ON near.property_id = place.id
       WHERE place.spelling_key = item.value ->> 0 AND near.date
         BETWEEN date(item.value ->> 1, '-${days} days') AND date(item.value ->> 1, '+${days} days'))`),
-    Array.from(visits, ({ key, date }) => [key, date]),
+    new Map(visits.map(({ key, date }) => [key + date, [key, date]])).values(),
   );
 
 /**

@@ -3,7 +3,7 @@ import { scheduleVersion } from '../edits.js';
 import { detailsOf, entriesWhere, isOnRoute, routeKey, sameRoute } from '../entries.js';
 import { digestOf, stopSeed, unusedIds } from '../ids.js';
 import { detailsAfterCorrection } from '../places.js';
-import { changesBetween, newDetails, reasonToPassOver, revise } from './effects.js';
+import { changesBetween, extrasAsJson, newDetails, reasonToPassOver, revise } from './effects.js';
 import { readLines } from './lines.js';
 import { matchLines } from './match.js';
 import { orderRoute } from './order.js';
@@ -14,7 +14,7 @@ import { questionOf } from './questions.js';
  * @import { Answers, Plan, PlanDay, Slot } from '../../../src/utils/rules/schedule.js'
  * @import { Business } from '../../data/business.js'
  * @import { Database } from '../../data/database.js'
- * @import { SheetStop } from '../../sheet/readSheet.js'
+ * @import { LeftOutRow, SheetStop } from '../../sheet/readSheet.js'
  * @import { SheetRoute, StopEdit } from '../edits.js'
  * @import { Property, Route } from '../entries.js'
  * @import { Line, NamedRoute } from './lines.js'
@@ -23,7 +23,7 @@ import { questionOf } from './questions.js';
 /**
  * @typedef {object} Sheet
  * @property {SheetStop[]} stops In route order.
- * @property {Plan['leftOutRows']} [leftOutRows]
+ * @property {LeftOutRow[]} [leftOutRows]
  * @property {string[]} [absentFields] Those that it has no column for, which a known stop keeps.
  */
 
@@ -75,7 +75,7 @@ function draftLine(line, day, { idOf, slotOf, properties, absentFields, edits, l
       date,
       sequence: null,
       details: JSON.stringify(newDetails(line, after)),
-      extras: JSON.stringify(line.row.extras ?? {}),
+      extras: extrasAsJson(Object.entries(line.row.extras)),
       placement: 1,
       cancelled: 0,
       status: 'scheduled',
@@ -221,13 +221,14 @@ const isEventful = ({ added, changed, moved, cancelled, order }) =>
 export function draftSheet(business, sheet, options) {
   const { db } = business;
   const version = scheduleVersion(db);
-  const { lines, routes, newCrews, crewNames } = readLines(business, sheet.stops);
+  const calledOff = sheet.leftOutRows?.flatMap(({ stop }) => stop ?? []) ?? [];
+  const { lines, routes, newCrews, crewNames } = readLines(business, sheet.stops, calledOff);
   routes.sort((a, b) => (routeKey(a) < routeKey(b) ? -1 : 1));
   const doubts = matchLines(db, routes, options);
   /** @param {Route} route */
   const slotOf = ({ crewId, date }) => ({ date, crew: crewNames.get(crewId) ?? '' });
 
-  const leftOutRows = [...(sheet.leftOutRows ?? [])];
+  const leftOutRows = sheet.leftOutRows?.map(({ row, reason }) => ({ row, reason })) ?? [];
   const loading = lines.filter((line) => {
     const { entry, undecided } = line;
     if (!entry || undecided) return !undecided;
@@ -273,7 +274,7 @@ export function draftSheet(business, sheet, options) {
   const plan = {
     id: digestOf([...bases, ...days, ...corrected, ...questions, ...leftOutRows, newCrews]),
     stops: lines.length,
-    routes: routes.length,
+    routes: routes.filter((route) => route.lines.length > 0).length,
     added: count('added'),
     changed: count('changed'),
     moved: count('moved'),

@@ -57,6 +57,10 @@ export const newDetails = (line, property) => ({
   ...ownPlaceOf(line, property),
 });
 
+/** @param {[column: string, text: string][]} cells */
+export const extrasAsJson = (cells) =>
+  JSON.stringify(Object.fromEntries(cells.filter(([, text]) => text)));
+
 /**
  * Why a row can do nothing at all to the stop that it is, if so.
  * @param {Line} line
@@ -96,14 +100,11 @@ export function revise(line, entry, { before, after }, absentFields) {
 
   /** @type {Map<string, string>} */
   const extras = new Map(Object.entries(JSON.parse(entry.extras)));
-  const extraChanges = Object.entries(row.extras ?? {})
+  const extraChanges = Object.entries(row.extras)
     .map(([field, to]) => ({ field, from: extras.get(field) ?? '', to }))
     .filter(({ from, to }) => from !== to);
   const taken = isFinished ? [] : extraChanges;
-  for (const { field, to } of taken) {
-    if (to) extras.set(field, to);
-    else extras.delete(field);
-  }
+  for (const { field, to } of taken) extras.set(field, to);
 
   const shown = { ...after, ...details };
   const refused = isFinished
@@ -125,7 +126,7 @@ export function revise(line, entry, { before, after }, absentFields) {
     rewritten: isRewritten && {
       propertyId: after.id,
       details: JSON.stringify(details),
-      extras: JSON.stringify(Object.fromEntries(extras)),
+      extras: extrasAsJson([...extras]),
     },
   };
 }

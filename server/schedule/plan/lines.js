@@ -7,7 +7,6 @@ import { digestOf, unusedIds } from '../ids.js';
 import { spellingKey } from '../spelling.js';
 
 /**
- * @import { Crew } from '../../../src/utils/rules/schedule.js'
  * @import { Business } from '../../data/business.js'
  * @import { SheetStop } from '../../sheet/readSheet.js'
  * @import { SheetRoute } from '../edits.js'
@@ -29,6 +28,7 @@ import { spellingKey } from '../spelling.js';
  * @property {string} crewId
  * @property {string} date
  * @property {Line[]} lines
+ * @property {Line[]} calledOff Rows that the sheet itself marks as cancelled or done.
  * @property {string} digest Of its rows.
  * @property {Entry[]} entries Its present stops, in order, cancelled ones too.
  * @property {Pick<SheetRoute, 'digest' | 'stopIds' | 'keptIds'> | undefined} lastSheet
@@ -78,35 +78,47 @@ function crewsOf(business, rows) {
   return {
     added,
     names: new Map([...known, ...added].map(({ id, name }) => [id, name])),
-    /** @param {string} name */
-    idOf: (name) => /** @type {Crew} */ (bySpelling.get(name)).id,
+    /**
+     * Empty for a crew that is neither known nor in these rows.
+     * @param {string} name
+     */
+    idOf: (name) => (bySpelling.get(name) ?? byKey.get(nameKey(name)))?.id ?? '',
   };
 }
 
 /**
  * @param {Business} business
  * @param {SheetStop[]} rows
+ * @param {SheetStop[]} calledOffRows
  */
-export function readLines(business, rows) {
+export function readLines(business, rows, calledOffRows) {
   const { db } = business;
   checkStopIds(rows);
   const crews = crewsOf(business, rows);
-  /** @type {Line[]} */
-  const lines = rows.map((row) => ({
+  /** @type {(row: SheetStop) => Line} */
+  const lineOf = (row) => ({
     row,
     crewId: crews.idOf(row.crew),
     date: row.date,
     key: spellingKey(row),
     entry: undefined,
     undecided: false,
-  }));
+  });
+  const lines = rows.map(lineOf);
+  const calledOff = new Set(calledOffRows.map(lineOf).filter(({ crewId }) => crewId));
 
   /** @type {Map<string, NamedRoute>} */
   const byKey = new Map();
-  for (const [key, group] of grouped(lines, routeKey)) {
-    const [{ crewId, date }] = group;
-    const digest = digestOf(group.map(({ row }) => ({ ...row, row: 0 })));
-    byKey.set(key, { crewId, date, lines: group, digest, entries: [], lastSheet: undefined });
+  for (const [key, group] of grouped([...lines, ...calledOff], routeKey)) {
+    byKey.set(key, {
+      crewId: group[0].crewId,
+      date: group[0].date,
+      lines: group.filter((line) => !calledOff.has(line)),
+      calledOff: group.filter((line) => calledOff.has(line)),
+      digest: digestOf(group.map((line) => ({ ...line.row, row: calledOff.has(line) }))),
+      entries: [],
+      lastSheet: undefined,
+    });
   }
   const routes = [...byKey.values()];
   /** @param {Route} route */
