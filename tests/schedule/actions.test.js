@@ -75,14 +75,19 @@ test('an undo leaves the stops that have been dealt with since, and names them',
   assert.deepEqual(namesOf((await office.put('undo', undo)).unchanged), ['Ash', 'Bay']);
   await office.put('undo', cancelled.undo);
 
-  assert.deepEqual([await office.names(), await office.names(0, 'Elm')], [['Cove'], ['Ash', 'Bay']]);
+  assert.deepEqual(
+    [await office.names(), await office.names(0, 'Elm')],
+    [['Cove'], ['Ash', 'Bay']],
+  );
   assert.equal((await office.put('undo', cancelled.undo)).summary, 'Nothing was changed.');
 });
 
 test('bad requests are refused in plain words, and change nothing', async (t) => {
   const full = Array.from({ length: 500 }, (_, n) => yard(`Yard ${n}`, { day: 2 }));
   const office = await openSchedule(t, [yard('Ash'), yard('Bay', { day: -1 }), ...full]);
-  const [[ash], [bay], later] = (await Promise.all([0, -1, 2].map((n) => office.route(n)))).map(idsOf);
+  const [[ash], [bay], later] = (await Promise.all([0, -1, 2].map((n) => office.route(n)))).map(
+    idsOf,
+  );
   const stopIds = [ash];
   const route = { crewId: office.oak, date: day(0) };
 
@@ -144,7 +149,7 @@ test('a reorder made from an outdated list or order is refused', async (t) => {
   assert.deepEqual(await office.names(), ['Cove', 'Bay', 'Ash']);
 });
 
-const onDays = (...days) => days.map((n) => yard(`Day ${n}`, { day: n }));
+const onDays = (...days) => days.map((n) => yard(day(n), { day: n }));
 
 for (const [what, days, form, moves] of [
   ['over a weekend that nobody works', [-1, 0, 1, 2, 3], {}, { 0: 1, 1: 2, 2: 3, 3: 6 }],
@@ -165,7 +170,7 @@ for (const [what, days, form, moves] of [
       Object.entries(moves).map((pair) => pair.map((n) => day(Number(n)))),
     );
     for (const [from, to] of Object.entries(moves)) {
-      assert.equal((await office.names(to)).at(-1), `Day ${from}`);
+      assert.equal((await office.names(to)).at(-1), day(Number(from)));
     }
     await office.put('undo', undo);
     assert.deepEqual(await week(), before);
@@ -188,8 +193,10 @@ test('a repeat makes ordinary stops from today on, and never the same visit twic
   const office = await openSchedule(t, [{ ...ROWS[0], day: -21 }]);
   const [first] = await office.route(-21);
   await office.put(`stops/${first.id}/complete`);
-  const repeat = (everyWeeks) => office.put('repeat', { stopIds: [first.id], everyWeeks, until: day(21) });
-  const counts = () => Promise.all([-7, 0, 7, 14, 21].map(async (n) => (await office.route(n)).length));
+  const repeat = (everyWeeks) =>
+    office.put('repeat', { stopIds: [first.id], everyWeeks, until: day(21) });
+  const counts = () =>
+    Promise.all([-7, 0, 7, 14, 21].map(async (n) => (await office.route(n)).length));
 
   await repeat(2);
   assert.deepEqual(await counts(), [0, 0, 1, 0, 1]);
@@ -215,7 +222,12 @@ test('a stop is added for a known customer, picked or typed, with their gate not
 
   assert.match(warnings[0], /Alder Court has more than one visit/);
   assert.deepEqual(
-    (await office.route(1)).map((one) => [one.propertyId, one.accessNotes, one.estMinutes, one.lat]),
+    (await office.route(1)).map((one) => [
+      one.propertyId,
+      one.accessNotes,
+      one.estMinutes,
+      one.lat,
+    ]),
     [
       [propertyId, 'Gate code 2468', 45, 30.25],
       [propertyId, 'Gate code 2468', null, 30.25],
@@ -225,7 +237,12 @@ test('a stop is added for a known customer, picked or typed, with their gate not
 
 test('an edit is for one visit, or for the later ones too', async (t) => {
   const mow = (n) => yard('Ash', { day: n, Services: 'Mow', Minutes: 30 });
-  const office = await openSchedule(t, [mow(-7), mow(0), mow(7), { ...mow(14), Services: 'Water' }]);
+  const office = await openSchedule(t, [
+    mow(-7),
+    mow(0),
+    mow(7),
+    { ...mow(14), Services: 'Water' },
+  ]);
   const [{ id }] = await office.route();
   const visits = () =>
     Promise.all(
@@ -281,7 +298,11 @@ test('a correction reaches every visit, drops a moved position, and joins a doub
 
 test("Not done holds past days' skipped and unfinished stops, and says when the next visit is", async (t) => {
   const past = ['Ash', 'Bay', 'Cove', 'Dell'].map((name) => yard(name, { day: -2 }));
-  const office = await openSchedule(t, [...past, yard('Ash', { day: 5 }), yard('Elm', { day: -1 })]);
+  const office = await openSchedule(t, [
+    ...past,
+    yard('Ash', { day: 5 }),
+    yard('Elm', { day: -1 }),
+  ]);
   const [, bay, cove, dell] = await office.route(-2);
   await tap(office.lead, 'skip', bay)();
   await tap(office.lead, 'complete', cove)();
@@ -335,7 +356,10 @@ test('the download holds no formula, and loads back with no change', async (t) =
   const result = office.load(file);
 
   const rows = parse(file, { bom: true });
-  assert.deepEqual(rows.flat().filter((cell) => /^[=+@＝-]/.test(cell)), ['-97.75']);
+  assert.deepEqual(
+    rows.flat().filter((cell) => /^[=+@＝-]/.test(cell)),
+    ['-97.75'],
+  );
   assert.deepEqual([result.stops, result.loaded], [ROWS.length + texts.length, true]);
   assert.deepEqual([result.days, result.corrected, result.leftOutRows], [[], [], []]);
   assert.deepEqual(office.everything(), before);

@@ -93,15 +93,19 @@ test('loading any sheet twice changes nothing and asks nothing, and so does its 
     similar: fc.constantFrom('same', 'new'),
   });
 
-  const property = fc.asyncProperty(fc.array(row, { minLength: 1 }), answers, async (rows, given) => {
-    office.load(rows, given);
-    const before = office.everything();
-    for (const sheet of [rows, await office.get(`schedule.csv?from=${day(-1)}`)]) {
-      const again = office.load(sheet);
-      assert.deepEqual([again.loaded, again.days, again.corrected], [true, [], []]);
-      assert.deepEqual(office.everything(), before);
-    }
-  });
+  const property = fc.asyncProperty(
+    fc.array(row, { minLength: 1 }),
+    answers,
+    async (rows, given) => {
+      office.load(rows, given);
+      const before = office.everything();
+      for (const sheet of [rows, await office.get(`schedule.csv?from=${day(-1)}`)]) {
+        const again = office.load(sheet);
+        assert.deepEqual([again.loaded, again.days, again.corrected], [true, [], []]);
+        assert.deepEqual(office.everything(), before);
+      }
+    },
+  );
   await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
 });
 
@@ -231,7 +235,10 @@ test('a Stop ID neither moves finished work nor lends it to another customer', a
 
 test('a row that an export marks as cancelled asks about its stop, and no other', async (t) => {
   const office = await openSchedule(t, [yard('Ash'), yard('Bay')]);
-  const sheet = [yard('Ash', { Status: 'Canceled' }), yard('Cove', { day: 1, Status: 'Scheduled' })];
+  const sheet = [
+    yard('Ash', { Status: 'Canceled' }),
+    yard('Cove', { day: 1, Status: 'Scheduled' }),
+  ];
 
   const { questions, leftOutRows } = office.plan(sheet);
   assert.deepEqual(namesOf(questions.map(({ stop }) => stop)), ['Ash']);

@@ -6,6 +6,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { sheetOf } from '../support/business.js';
+import { withCleanUp } from '../support/withCleanUp.js';
 import { day, idsOf, openSchedule, tap, TUESDAY, yard } from './office.js';
 
 const SEED = Number(process.env.SEED ?? 1);
@@ -21,7 +22,13 @@ const ROW_CHANGES = ['none', 'none', 'none', 'omit', 'day', 'crew', 'time', 'res
 
 const pick = (list, n) => list[n % list.length];
 const some = (list, picks) => [...new Set(picks.map((n) => pick(list, n)))].filter(Boolean);
-const recordOf = (stop) => [stop.status, stop.date, stop.crewName, stop.services, stop.instructions];
+const recordOf = (stop) => [
+  stop.status,
+  stop.date,
+  stop.crewName,
+  stop.services,
+  stop.instructions,
+];
 
 class Week {
   waiting = [];
@@ -62,7 +69,9 @@ class Week {
     const passedOver = new Set(plan.leftOutRows.map(({ row }) => row - 2));
     for (const row of rows.filter((_, n) => !passedOver.has(n))) {
       const where = [row.Instructions, day(row.day), row.Crew].join();
-      const found = after.some((one) => [one.instructions, one.date, one.crewName].join() === where);
+      const found = after.some(
+        (one) => [one.instructions, one.date, one.crewName].join() === where,
+      );
       assert.ok(found, `no stop for ${where}`);
     }
     for (const { id } of plan.days.flatMap(({ moved }) => moved)) this.mayMove.add(id);
@@ -164,7 +173,10 @@ class Week {
     for (const was of before) {
       const now = after.find(({ id }) => id === was.id);
       const label = was.instructions;
-      if (was.status === 'completed' || (was.status === 'skipped' && now && !this.mayMove.has(was.id))) {
+      if (
+        was.status === 'completed' ||
+        (was.status === 'skipped' && now && !this.mayMove.has(was.id))
+      ) {
         assert.deepEqual(now && recordOf(now), recordOf(was), `finished work changed: ${label}`);
       }
       assert.ok(now || this.mayVanish.has(was.id), `${label} vanished unasked`);
@@ -176,7 +188,17 @@ class Week {
   }
 }
 
-const ACTIONS = ['sheet', 'sheet', 'oldSheet', 'move', 'cancel', 'takeBack', 'work', 'work', 'signal'];
+const ACTIONS = [
+  'sheet',
+  'sheet',
+  'oldSheet',
+  'move',
+  'cancel',
+  'takeBack',
+  'work',
+  'work',
+  'signal',
+];
 const steps = fc.array(
   fc.tuple(fc.constantFrom(...ACTIONS), fc.array(fc.nat(999), { minLength: 8, maxLength: 8 })),
   { minLength: 30, maxLength: 30 },
@@ -184,21 +206,18 @@ const steps = fc.array(
 
 test('no visit is doubled, vanishes unasked, changes once finished, or is completed by nobody', async () => {
   let completions = 0;
-  const property = fc.asyncProperty(fc.noBias(steps), async (script) => {
-    const cleanUps = [];
-    try {
-      const rows = ['Ash', 'Bay'].flatMap((name) =>
-        TASKS.map((task) => yard(name, { ...task, Instructions: `${name} ${task.Services}` })),
-      );
-      const week = new Week(await openSchedule({ after: (one) => cleanUps.unshift(one) }, rows));
+  const rows = ['Ash', 'Bay'].flatMap((name) =>
+    TASKS.map((task) => yard(name, { ...task, Instructions: `${name} ${task.Services}` })),
+  );
+  const property = fc.asyncProperty(fc.noBias(steps), (script) =>
+    withCleanUp(async (t) => {
+      const week = new Week(await openSchedule(t, rows));
       for (const [action, picks] of [...script, ['signal']]) await week.step(action, picks);
       const completed = week.stops.filter(({ status }) => status === 'completed');
       assert.deepEqual(idsOf(completed).sort(), [...week.done.keys()].sort());
       completions += completed.length;
-    } finally {
-      for (const cleanUp of cleanUps) await cleanUp();
-    }
-  });
+    }),
+  );
   await fc.assert(property, { seed: SEED, numRuns: WEEKS, endOnFailure: true });
   assert.ok(completions >= WEEKS);
 });

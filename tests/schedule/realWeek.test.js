@@ -68,7 +68,10 @@ test('a mended name is asked about, and then is the same completed stop', async 
 
   assert.deepEqual(corrected, [{ from: 'Jon Smiht, 12 Main St', to: 'Jon Smith, 12 Main St' }]);
   const [after, ...others] = await office.route();
-  assert.deepEqual([after.id, after.customerName, after.status], [stop.id, 'Jon Smith', 'completed']);
+  assert.deepEqual(
+    [after.id, after.customerName, after.status],
+    [stop.id, 'Jon Smith', 'completed'],
+  );
   assert.deepEqual(others, []);
   assert.deepEqual(await office.names(7), ['Jon Smith']);
 });
@@ -84,7 +87,12 @@ test('St for Street is no question, and a stop in hand keeps its photo and note'
 
   assert.deepEqual(questions, []);
   assert.deepEqual(
-    (await office.route()).map((one) => [one.id, one.streetLine, one.photos.length, one.notes.length]),
+    (await office.route()).map((one) => [
+      one.id,
+      one.streetLine,
+      one.photos.length,
+      one.notes.length,
+    ]),
     [[stop.id, '12 North Main Street', 1, 1]],
   );
 });
@@ -186,7 +194,8 @@ test('a move beats a late skip, and a late completion beats a move or a cancella
 
   for (const send of late) await send();
 
-  const states = (stops) => stops.map((one) => [one.customerName, one.status, one.cancelled]).sort();
+  const states = (stops) =>
+    stops.map((one) => [one.customerName, one.status, one.cancelled]).sort();
   assert.deepEqual(states(await office.route(1, 'Elm')), [['Ash', 'scheduled', false]]);
   assert.deepEqual(states(await office.route()), [
     ['Bay', 'completed', false],

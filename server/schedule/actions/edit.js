@@ -171,9 +171,13 @@ function laterVisits({ db }, first, fields) {
  */
 export function editStop(office, stopId, form) {
   const { business } = office;
+  const [seen] = chosenEntries(business.db, [stopId]);
+  const correction = correctProperty(office, seen.propertyId, form, seen);
   const [first] = chosenEntries(business.db, [stopId]);
-  const fields = visitFieldsOf(form, detailsOf(first));
-  const hasVisitFields = Object.keys(fields).length > 0;
+  const changed = visitFieldsOf(form, detailsOf(first));
+  const hasVisitFields = Object.keys(changed).length > 0;
+  // An untouched form, sent for later visits too, can only mean to make them like this one.
+  const fields = hasVisitFields || correction.did ? changed : visitFieldsOf(form);
   const isFinished = first.status !== 'scheduled';
   const reason = `It is ${first.status}, so only its customer's name, address and phone can be corrected.`;
   if (hasVisitFields && isFinished && !form.laterToo) throw new Refusal('conflict', reason);
@@ -194,12 +198,11 @@ export function editStop(office, stopId, form) {
   if (edited.length > 0) {
     changeSchedule(business, { stops: edited.map((entry) => ({ ...entry, kind: 'edit' })) });
   }
-  const correction = correctProperty(office, first.propertyId, form, first);
 
   const unchanged = hasVisitFields && isFinished ? [{ ...stop, reason }] : [];
   if (edited.length === 0) return { ...correction, unchanged, stops: correction.did ? [stop] : [] };
   const also = correction.did ? `, with the customer's details on every visit` : '';
-  const what = `${stopCount(edited.length)} of ${form.customerName ?? stop.customerName}${also}`;
+  const what = `${stopCount(edited.length)} of ${stop.customerName}${also}`;
   return {
     ...correction,
     did: ['change', 'Changed', what],
