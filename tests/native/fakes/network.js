@@ -8,6 +8,9 @@ let connected = true;
 
 /** The phone's link. Requests are real, and only ever go to loopback. */
 export const network = {
+  /** Each request that got a reply, with its own body. */
+  answered: [],
+
   /** @param {boolean | null} value Null is a link that the system cannot judge yet. */
   setConnected(value) {
     connected = value;
@@ -20,6 +23,7 @@ export const network = {
 
   reset() {
     inFlight.forEach((request) => request.destroy(new Error('Test ended')));
+    network.answered = [];
     network.setConnected(true);
   },
 };
@@ -65,6 +69,7 @@ export function exchange({
     request.on('error', reject);
     request.on('response', (response) => {
       const { statusCode: status } = response;
+      network.answered.push({ url, body, status });
       onResponse({ status, headers: response.headers });
       response
         .map((chunk) => {

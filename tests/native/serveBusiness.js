@@ -1,0 +1,11 @@
+// Run by Node itself, since Jest cannot load the server. It stops when its input closes.
+import { startServer } from '../support/business.js';
+
+const cleanUps = [];
+const env = JSON.parse(process.argv[2]);
+const { origin } = await startServer({ after: (cleanUp) => cleanUps.unshift(cleanUp) }, { env });
+console.log(origin);
+
+process.stdin.resume().on('end', async () => {
+  for (const cleanUp of cleanUps) await cleanUp();
+});
