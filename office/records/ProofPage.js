@@ -56,7 +56,7 @@ function ProofSheet({ customerName, addressLine, date, services, status, ...proo
     photos.filter(({ phase }) => phase === wanted),
   );
   // The more photos, the smaller, so that they all fit on one sheet of paper.
-  const across = Math.ceil(Math.sqrt(Math.max(before.length, after.length, 1) / 2.5));
+  const across = Math.ceil(Math.sqrt(Math.max(before.length, after.length, 1) / 2));
   return (
     <>
       {status !== 'completed' && (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Link, useNavigate, useSearchParams } from 'react-router';
 import { SEARCH_MAX_CHARACTERS } from '../../src/utils/rules/records.js';
 import { useRead } from '../api/queries.js';
-import { shortDate } from '../dates.js';
+import { shortDate, useToday } from '../dates.js';
 import { Field } from '../parts/Field.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { propertyPath } from './paths.js';
@@ -15,9 +15,10 @@ export function SearchPage() {
   const [params, setParams] = useSearchParams();
   // The address bar follows a moment later, which would make the caret jump.
   const [typed, setTyped] = useState(params.get('q') ?? '');
+  const today = useToday();
   const query = typed.trim();
   /** @type {import('@tanstack/react-query').UseQueryResult<Matches>} */
-  const read = useRead(`/properties?${new URLSearchParams({ q: query })}`, {
+  const read = useRead(`/properties?${new URLSearchParams({ q: query, today })}`, {
     enabled: query !== '',
     keepPrevious: true,
   });

@@ -29,12 +29,21 @@ export function madeUpRoute(points) {
   return { distance, duration: distance / METERS_PER_SECOND, geometry };
 }
 
+/** A grid of streets with one park. */
 function drawTile({ land, road, park }) {
-  const roads = [40, 168, 296, 424].map((at) => `M${at} 0V512M0 ${at}H512`).join('');
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 512 512">
-    <path d="M0 0H512V512H0" fill="${land}"/><path d="M168 296H296V424H168" fill="${park}"/>
-    <path d="${roads}" stroke="${road}" stroke-width="7"/></svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
+  const patch = (left, top, width, height, background) => ({
+    input: { create: { width, height, channels: 3, background } },
+    left,
+    top,
+  });
+  const roads = [80, 336, 592, 848].flatMap((at) => [
+    patch(at, 0, 14, 1024, road),
+    patch(0, at, 1024, 14, road),
+  ]);
+  return sharp(patch(0, 0, 1024, 1024, land).input)
+    .composite([patch(336, 592, 256, 256, park), ...roads])
+    .png()
+    .toBuffer();
 }
 
 /** A house number and a town make an exact match; "Nowhere" none, and "Vague" a doubtful one. */
@@ -82,10 +91,12 @@ function geocoding({ body }, reply) {
   return { batch: body.map(({ q }) => ({ type: 'FeatureCollection', features: featuresFor(q) })) };
 }
 
+const drawnTiles = {};
+
 async function tiles({ params }, reply) {
   const colors = TILE_COLORS[params.style];
   if (!colors) return reply.code(404).send({ message: 'Style not found' });
-  return reply.type('image/png').send(await drawTile(colors));
+  return reply.type('image/png').send(await (drawnTiles[params.style] ??= drawTile(colors)));
 }
 
 /**

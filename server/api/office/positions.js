@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { localDate } from '../../../src/utils/rules/dates.js';
 import { POSITIONS_PER_REQUEST } from '../../../src/utils/rules/records.js';
 import { findPositions, missingPositions } from '../../records/positions.js';
 import { Refusal, valid } from '../../Refusal.js';
+import { officeToday } from '../../schedule/calendar.js';
 import { mapboxOf } from '../../services/mapbox.js';
 
 const todayQuery = z.object({ today: z.iso.date().optional() });
@@ -16,7 +16,7 @@ export async function positionRoutes(app, { business, env }) {
   const inTurn = pLimit(1);
 
   app.get('/office/positions', async ({ query }) => {
-    const { today = localDate(business.clock.now()) } = valid(todayQuery, query);
+    const today = officeToday(business, valid(todayQuery, query).today);
     if (!mapbox) return { available: false, waiting: [], notFound: [] };
     return { available: true, ...missingPositions(business, today) };
   });

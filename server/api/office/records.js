@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { z } from 'zod';
-import { localDate } from '../../../src/utils/rules/dates.js';
 import {
   exportFileName,
   exportRange,
@@ -12,28 +11,30 @@ import { proofOf, propertyRecord } from '../../records/property.js';
 import { searchProperties } from '../../records/search.js';
 import { visitsCsv } from '../../records/visitsCsv.js';
 import { valid } from '../../Refusal.js';
+import { officeToday } from '../../schedule/calendar.js';
 
 const idParams = z.object({ id: z.string() });
+const someDay = z.iso.date().optional();
+const searchQuery = z.object({ today: someDay, q: z.string().max(SEARCH_MAX_CHARACTERS) });
+const propertyQuery = z.object({
+  today: someDay,
+  until: someDay,
+  days: z.coerce.number().int().min(1).max(PAST_DAYS_MAX).default(PAST_DAYS_AT_FIRST),
+});
 const zoneQuery = z.object({ timeZone: z.string().optional() });
 
 /** @type {import('../../app.js').Routes} */
 export async function recordRoutes(app, { business }) {
-  const today = z.iso.date().default(() => localDate(business.now()));
-  const searchQuery = z.object({ today, q: z.string().max(SEARCH_MAX_CHARACTERS) });
-  const propertyQuery = z.object({
-    today,
-    until: z.iso.date().optional(),
-    days: z.coerce.number().int().min(1).max(PAST_DAYS_MAX).default(PAST_DAYS_AT_FIRST),
+  app.get('/office/properties', async ({ query }) => {
+    const { q, today } = valid(searchQuery, query);
+    return searchProperties(business, q, officeToday(business, today));
   });
 
-  app.get('/office/properties', async (request) => {
-    const query = valid(searchQuery, request.query);
-    return searchProperties(business, query.q, query.today);
+  app.get('/office/properties/:id', async ({ params, query }) => {
+    const { today, ...past } = valid(propertyQuery, query);
+    const { id } = valid(idParams, params);
+    return propertyRecord(business, id, { today: officeToday(business, today), ...past });
   });
-
-  app.get('/office/properties/:id', async ({ params, query }) =>
-    propertyRecord(business, valid(idParams, params).id, valid(propertyQuery, query)),
-  );
 
   app.get('/office/stops/:id/proof', async ({ params }) =>
     proofOf(business, valid(idParams, params).id),
