@@ -109,7 +109,8 @@ export function openFirebase({ FIREBASE_SERVICE_ACCOUNT: path, FIREBASE_URL: sta
 
   /**
    * Every request goes through here, the sign-in library's too, and is read whole in its time.
-   * @type {typeof fetch}
+   * @param {RequestInfo | URL} address
+   * @param {RequestInit} [options]
    */
   async function request(address, options) {
     if (closed) throw new Error('The server is stopping.');

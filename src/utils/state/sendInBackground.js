@@ -1,6 +1,8 @@
 import i18next from 'i18next';
 import { whileSignedIn } from './whileSignedIn.js';
 
+/** @typedef {'idle' | 'sending' | 'stalled'} Activity */
+
 // Time that is given up behind Navigate cannot be had again, so a gap in the signal is waited out.
 const GAP_MS = 120_000;
 
@@ -14,11 +16,11 @@ const GAP_MS = 120_000;
  */
 export function sendInBackground({ session, backgroundTime, clock }) {
   whileSignedIn(session, ({ store }) => {
-    /** @type {'idle' | 'sending' | 'stalled'} */
+    /** @type {Activity} */
     let activity = 'idle';
     let cancelGap = () => {};
 
-    /** @param {typeof activity} next */
+    /** @param {Activity} next */
     function become(next) {
       if (next === activity) return;
       activity = next;
