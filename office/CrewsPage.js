@@ -55,7 +55,6 @@ function MergeDialog({ crew }) {
       <CrewField
         label="Into"
         none="Choose a crew"
-        hint="A merge cannot be undone."
         except={crew.id}
         value={intoId}
         onChange={({ target }) => setIntoId(target.value)}

@@ -27,7 +27,7 @@ function StillOnPhones({ stops }) {
 export function CrewRoute({ crew }) {
   const { date, show, filter } = useDayView();
   const stops = crew.stops.filter(filter.keeps);
-  const removed = show === 'to-do' ? [] : crew.removedStops.filter(filter.keeps);
+  const removed = crew.removedStops.filter(filter.keeps);
   if (stops.length + removed.length === 0) return null;
   return (
     <section aria-label={crew.name}>

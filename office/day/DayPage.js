@@ -52,10 +52,11 @@ function Board({ crews }) {
   const { crew: crewId, filter, linkTo } = useDayView();
   const shown = crews.filter(({ id }) => !crewId || id === crewId);
   const stops = shown.flatMap((crew) => crew.stops).filter(filter.keeps);
+  const removed = shown.flatMap((crew) => crew.removedStops).filter(filter.keeps);
   const isWholeDay = !crewId && !filter.key;
   const tickAll = isWholeDay ? 'Tick the whole day' : 'Tick all shown';
   return (
-    <Selection stops={stops}>
+    <Selection stops={[...stops, ...removed]}>
       <CrewStrip crews={crews} />
       <div className="board-tools actions">
         <Tick stops={stops} label={tickAll}>
@@ -82,7 +83,7 @@ function Board({ crews }) {
       {shown.map((crew) => (
         <CrewRoute key={crew.id} crew={crew} />
       ))}
-      {stops.length === 0 && !isWholeDay && <p className="empty">No stops in this view.</p>}
+      {stops.length + removed.length === 0 && <p className="empty">No stops in this view.</p>}
     </Selection>
   );
 }

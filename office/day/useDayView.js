@@ -11,7 +11,11 @@ import { isWholeDate, useToday } from '../dates.js';
 /** @type {{ key: string, name: string, keeps: (stop: Stop) => boolean }[]} */
 export const FILTERS = [
   { key: '', name: 'All stops', keeps: () => true },
-  { key: 'to-do', name: 'To do', keeps: ({ status }) => status === 'scheduled' },
+  {
+    key: 'to-do',
+    name: 'To do',
+    keeps: ({ status, cancelled }) => status === 'scheduled' && !cancelled,
+  },
   {
     key: 'attention',
     name: 'Skips and notes',

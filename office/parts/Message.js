@@ -4,27 +4,25 @@ import { messageOf } from '../../src/utils/words/english.js';
 import { useWrite } from '../api/queries.js';
 import { Notice } from './Notice.js';
 
-/** @typedef {{ text: string, tone: 'done' | 'danger', undo?: () => Promise<unknown> }} Said */
+/** @typedef {{ text: string, tone: 'done' | 'caution' | 'danger', undo?: () => Promise<unknown> }} Said */
 
 const useMessage = create(() => /** @type {{ said: Said | null }} */ ({ said: null }));
 
 /**
  * @param {string} text
- * @param {Said['undo']} [undo]
+ * @param {Partial<Omit<Said, 'text'>>} [more] An `undo` tells of its own result.
  */
-export const tell = (text, undo) => useMessage.setState({ said: { text, tone: 'done', undo } });
+export const tell = (text, more) => useMessage.setState({ said: { text, tone: 'done', ...more } });
 
 /** @param {unknown} error */
-export const tellFailure = (error) =>
-  useMessage.setState({ said: { text: messageOf(error), tone: 'danger' } });
+export const tellFailure = (error) => tell(messageOf(error), { tone: 'danger' });
 
 export const dismissMessage = () => useMessage.setState({ said: null });
 
 export function Message() {
   const { said } = useMessage();
   const undoing = useWrite((/** @type {() => Promise<unknown>} */ undo) => undo(), {
-    onSuccess: () => tell('Undone.'),
-    onError: tellFailure,
+    onError: (error, undo) => tell(messageOf(error), { tone: 'danger', undo }),
   });
   if (!said) return null;
   const { text, tone, undo } = said;

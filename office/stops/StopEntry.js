@@ -99,7 +99,6 @@ function StopButtons({ stop }) {
  * @param {ReactNode} [props.children] More buttons.
  */
 export function StopEntry({ stop, dated = false, station, aside, item, children }) {
-  const offRoute = isOffRoute(stop);
   const heading = dated
     ? { text: fullDate(stop.date), to: `/office?date=${stop.date}` }
     : { text: stop.customerName, to: `/office/properties/${stop.propertyId}` };
@@ -111,7 +110,7 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
   ];
   return (
     <li {...item} className={`stop ${stop.status} ${item?.className ?? ''}`}>
-      {!offRoute && <Tick stops={[stop]} label={`Tick ${heading.text}`} />}
+      <Tick stops={[stop]} label={`Tick ${heading.text}`} />
       <span className="station">{station}</span>
       <div className="stop-who">
         <h3>
@@ -123,7 +122,7 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
       <StopStatus stop={stop} />
       <StopPhotos stop={stop} />
       <div className="stop-buttons">
-        {!offRoute && <StopButtons stop={stop} />}
+        {!isOffRoute(stop) && <StopButtons stop={stop} />}
         {children}
       </div>
       <StopRecord stop={stop} />
