@@ -1,6 +1,6 @@
 /** Keeps a sheet, however large, from holding up the crews' requests or using up the memory. */
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { MessageChannel, receiveMessageOnPort, Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 
 /** @import { Job, Report } from './job.js' */
@@ -28,16 +28,21 @@ const TOO_LARGE = {
  */
 export const runInWorker = (job) =>
   oneAtATime(async () => {
+    const { port1: reports, port2: port } = new MessageChannel();
     const worker = new Worker(new URL('worker.js', import.meta.url), {
-      workerData: job,
+      workerData: { job, port },
+      transferList: [port],
       resourceLimits: MEMORY,
     });
     try {
-      const [[report]] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
-      return report;
+      // Unpacked only now, so that two copies of a large plan are never in memory together.
+      await once(worker, 'exit');
+      return receiveMessageOnPort(reports)?.message;
     } catch (error) {
       const { code } = /** @type {NodeJS.ErrnoException} */ (error);
       if (code === 'ERR_WORKER_OUT_OF_MEMORY') return TOO_LARGE;
       throw error;
+    } finally {
+      reports.close();
     }
   });

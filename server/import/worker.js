@@ -1,4 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
 import { runJob } from './job.js';
 
-parentPort?.postMessage(await runJob(workerData));
+workerData.port.postMessage(await runJob(workerData.job));
