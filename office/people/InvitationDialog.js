@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { dateAndTime } from '../dates.js';
 import { Dialog } from '../parts/Dialog.js';
+import { closeDialog } from '../parts/DialogHost.js';
 import { Field } from '../parts/Field.js';
 import { Notice } from '../parts/Notice.js';
 import { QrCode } from './QrCode.js';
@@ -8,12 +9,17 @@ import { QrCode } from './QrCode.js';
 const LOOPBACK = ['127.0.0.1', '[::1]', 'localhost'];
 
 /**
+ * The link is shown once, so a double click on the button before must not fall through and close it.
+ * @param {import('react').MouseEvent} event
+ */
+const dropSecondClick = (event) => event.detail > 1 && event.stopPropagation();
+
+/**
  * @param {object} props
  * @param {import('../../server/api/office/people.js').Invitation} props.invitation
- * @param {() => void} props.onClose
- * @param {import('react').ReactNode} props.children Further buttons.
+ * @param {import('react').ReactNode} [props.children] Further buttons.
  */
-export function InvitationDialog({ invitation: { user, link }, onClose, children }) {
+export function InvitationDialog({ invitation: { user, link }, children }) {
   const url = location.origin + link.path;
   const [copyResult, setCopyResult] = useState('');
   const copy = () =>
@@ -23,7 +29,7 @@ export function InvitationDialog({ invitation: { user, link }, onClose, children
     );
 
   return (
-    <Dialog wide title={`Invitation for ${user.displayName}`} onClose={onClose}>
+    <Dialog wide title={`Invitation for ${user.displayName}`} onClose={closeDialog}>
       <div className="invitation">
         <QrCode text={url} label="QR code of the link" />
         <div className="stack">
@@ -44,15 +50,18 @@ export function InvitationDialog({ invitation: { user, link }, onClose, children
           </div>
         </div>
       </div>
+      {!user.crewId && !user.isAdmin && (
+        <Notice tone="caution">They are on no crew. Give them one, or they cannot sign in.</Notice>
+      )}
       {LOOPBACK.includes(location.hostname) && (
         <Notice tone="caution">
           This link opens only on this computer. To invite a phone, open the office page at the
           server’s https address.
         </Notice>
       )}
-      <div className="actions end">
+      <div className="actions end" onClickCapture={dropSecondClick}>
         {children}
-        <button className="next" onClick={onClose}>
+        <button className="next" onClick={closeDialog}>
           Done
         </button>
       </div>

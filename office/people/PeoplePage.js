@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { useRead } from '../api/queries.js';
+import { showDialog } from '../parts/DialogHost.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { DeletionRequests } from './DeletionRequests.js';
-import { InvitationDialog } from './InvitationDialog.js';
 import { AddPersonDialog } from './PersonDialogs.js';
 import { PersonRow } from './PersonRow.js';
 import './people.css';
 
 /**
- * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
+ * @import { PeopleReply } from '../../server/api/office/people.js'
  * @import { Person } from '../../server/data/people.js'
  */
 
@@ -38,11 +37,12 @@ function groupsOf({ people, crews }) {
 export function PeoplePage() {
   /** @type {import('@tanstack/react-query').UseQueryResult<PeopleReply>} */
   const read = useRead('/people');
-  const [adding, setAdding] = useState(/** @type {{ crewId: string | null } | null} */ (null));
-  const [shown, setShown] = useState(/** @type {Invitation & { isNew?: true } | null} */ (null));
+  /** @param {string | null} crewId */
+  const addTo = (crewId) =>
+    showDialog(<AddPersonDialog crews={read.data?.crews ?? []} crewId={crewId} />);
 
   const addButton = (
-    <button className="next" disabled={!read.data} onClick={() => setAdding({ crewId: null })}>
+    <button className="next" disabled={!read.data} onClick={() => addTo(null)}>
       Add someone
     </button>
   );
@@ -58,7 +58,7 @@ export function PeoplePage() {
                 {members.length === 0 && (
                   <p className="actions">
                     Nobody is on this crew yet.
-                    <button className="plain" onClick={() => setAdding({ crewId: id })}>
+                    <button className="plain" onClick={() => addTo(id)}>
                       {`Add someone to ${name}`}
                     </button>
                   </p>
@@ -70,40 +70,14 @@ export function PeoplePage() {
                       person={person}
                       crews={reply.crews}
                       isCaller={person.id === reply.callerId}
-                      onInvited={setShown}
                     />
                   ))}
                 </ul>
               </section>
             ))}
-            {adding && (
-              <AddPersonDialog
-                crews={reply.crews}
-                crewId={adding.crewId}
-                onClose={() => setAdding(null)}
-                onAdded={(invitation) => {
-                  setAdding(null);
-                  setShown({ ...invitation, isNew: true });
-                }}
-              />
-            )}
           </>
         )}
       </Loaded>
-      {shown && (
-        <InvitationDialog invitation={shown} onClose={() => setShown(null)}>
-          {shown.isNew && (
-            <button
-              onClick={() => {
-                setShown(null);
-                setAdding({ crewId: shown.user.crewId });
-              }}
-            >
-              Add another
-            </button>
-          )}
-        </InvitationDialog>
-      )}
     </Page>
   );
 }

@@ -7,9 +7,11 @@ import { english } from '../../src/utils/words/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { FormDialog } from '../parts/Dialog.js';
+import { closeDialog, showDialog } from '../parts/DialogHost.js';
 import { Choice, Field } from '../parts/Field.js';
 import { tell } from '../parts/Message.js';
 import { IdentityFields } from './IdentityFields.js';
+import { InvitationDialog } from './InvitationDialog.js';
 
 const personForm = identityForm.extend({
   crewId: z.string().transform((id) => id || null),
@@ -19,7 +21,7 @@ const personForm = identityForm.extend({
 
 /**
  * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
- * @typedef {{ crews: PeopleReply['crews'], onClose: () => void }} DialogProps
+ * @typedef {{ crews: PeopleReply['crews'] }} DialogProps
  */
 
 /**
@@ -42,7 +44,7 @@ function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialo
   });
 
   return (
-    <FormDialog {...dialog} dirty={isDirty} onSubmit={submit}>
+    <FormDialog {...dialog} dirty={isDirty} onSubmit={submit} onClose={closeDialog}>
       <IdentityFields form={form} />
       <div className="columns">
         <Field
@@ -76,10 +78,17 @@ function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialo
   );
 }
 
-/** @param {DialogProps & { crewId: string | null, onAdded: (invitation: Invitation) => void }} props */
-export function AddPersonDialog({ crewId, onAdded, ...dialog }) {
+/** @param {DialogProps & { crewId: string | null }} props */
+export function AddPersonDialog({ crewId, ...dialog }) {
   const write = useWrite((/** @type {object} */ fields) => request('PUT', '/people', fields), {
-    onSuccess: onAdded,
+    onSuccess(/** @type {Invitation} */ invitation) {
+      const another = <AddPersonDialog {...dialog} crewId={invitation.user.crewId} />;
+      showDialog(
+        <InvitationDialog invitation={invitation}>
+          <button onClick={() => showDialog(another)}>Add another</button>
+        </InvitationDialog>,
+      );
+    },
   });
   return (
     <PersonDialog
@@ -103,7 +112,7 @@ export function EditPersonDialog({ person, ...dialog }) {
     {
       onSuccess({ user }) {
         tell(`Saved ${user.displayName}.`);
-        dialog.onClose();
+        closeDialog();
       },
     },
   );

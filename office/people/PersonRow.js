@@ -1,22 +1,22 @@
-import { useState } from 'react';
 import { english } from '../../src/utils/words/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { dateAndTime } from '../dates.js';
-import { ConfirmButton, ConfirmDialog } from '../parts/ConfirmButton.js';
+import { ConfirmButton } from '../parts/ConfirmButton.js';
+import { showDialog } from '../parts/DialogHost.js';
 import { tell, tellFailure } from '../parts/Message.js';
+import { InvitationDialog } from './InvitationDialog.js';
 import { EditPersonDialog } from './PersonDialogs.js';
 
 /**
- * @import { Invitation, PeopleReply } from '../../server/api/office/people.js'
+ * @import { PeopleReply } from '../../server/api/office/people.js'
  * @import { Person, Phone } from '../../server/data/people.js'
- * @typedef {{ person: Person, onInvited: (invitation: Invitation) => void }} Inviting
  */
 
 /** @param {Phone} phone */
 function phoneLine({ seenAt, appVersion }) {
   if (!seenAt) return 'Signed in, and has not synced yet';
-  return `Synced ${dateAndTime(seenAt)} · ${appVersion ? `version ${appVersion}` : 'version unknown'}`;
+  return `Synced ${dateAndTime(seenAt)} · version\u00a0${appVersion ?? 'unknown'}`;
 }
 
 /** @param {{ person: Person }} props */
@@ -25,7 +25,10 @@ function Access({ person: { active, hasPassword, linkExpiresAt, phones } }) {
   return (
     <div>
       {linkExpiresAt && (
-        <p className="chip caution">{`Invited, until ${dateAndTime(linkExpiresAt)}`}</p>
+        <p className="actions quiet">
+          <span className="chip caution">Invited</span>
+          {`until ${dateAndTime(linkExpiresAt)}`}
+        </p>
       )}
       {!linkExpiresAt && !hasPassword && <p className="chip caution">No password: link expired</p>}
       {phones.map((phone, n) => (
@@ -53,37 +56,20 @@ const resetQuestion = ({ displayName, hasPassword }) =>
         detail: 'The link that they were given before stops working.',
       };
 
-/** @param {Inviting} props */
-function ResetButton({ person, onInvited }) {
-  const [asking, setAsking] = useState(false);
+/** @param {{ person: Person }} props */
+function ResetButton({ person }) {
   const question = resetQuestion(person);
 
   async function reset() {
     const invitation = await request('PUT', `/people/${person.id}/reset`);
-    setAsking(false);
-    onInvited(invitation);
+    showDialog(<InvitationDialog invitation={invitation} />);
   }
 
-  return (
-    <>
-      <button className="plain" onClick={() => setAsking(true)}>
-        {question.label}
-      </button>
-      {asking && (
-        <ConfirmDialog
-          {...question}
-          danger={false}
-          onConfirm={reset}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
+  return <ConfirmButton className="plain" {...question} danger={false} onConfirm={reset} />;
 }
 
-/** @param {Inviting & { crews: PeopleReply['crews'] }} props */
-function ActiveActions({ person, crews, onInvited }) {
-  const [editing, setEditing] = useState(false);
+/** @param {{ person: Person, crews: PeopleReply['crews'] }} props */
+function ActiveActions({ person, crews }) {
   const { id, displayName } = person;
 
   async function signOut() {
@@ -107,7 +93,7 @@ function ActiveActions({ person, crews, onInvited }) {
           onConfirm={signOut}
         />
       )}
-      <ResetButton person={person} onInvited={onInvited} />
+      <ResetButton person={person} />
       <ConfirmButton
         className="plain"
         label="Deactivate"
@@ -115,10 +101,9 @@ function ActiveActions({ person, crews, onInvited }) {
         detail="They can no longer sign in or read a route. Their name stays on their work, and their phone has seven days to send what it still holds. You can reactivate them later."
         onConfirm={deactivate}
       />
-      <button onClick={() => setEditing(true)}>Edit</button>
-      {editing && (
-        <EditPersonDialog person={person} crews={crews} onClose={() => setEditing(false)} />
-      )}
+      <button onClick={() => showDialog(<EditPersonDialog person={person} crews={crews} />)}>
+        Edit
+      </button>
     </>
   );
 }
@@ -136,7 +121,7 @@ function ReactivateButton({ person: { id, displayName } }) {
   );
 }
 
-/** @param {Inviting & { crews: PeopleReply['crews'], isCaller: boolean }} props */
+/** @param {{ person: Person, crews: PeopleReply['crews'], isCaller: boolean }} props */
 export function PersonRow({ isCaller, ...props }) {
   const { person } = props;
   return (

@@ -13,16 +13,18 @@
 }
 .people li {
   display: grid;
-  grid-template-columns: minmax(0, 3fr) minmax(0, 2.5fr) minmax(0, 4fr) 31rem;
+  grid-template-columns: minmax(0, 3fr) 9rem minmax(0, 4fr) 30rem;
   align-items: center;
   gap: 6px 16px;
 }
 .people .actions > .plain {
+  padding-inline: 8px;
+  font-size: 0.875rem;
   text-decoration: underline;
   text-underline-offset: 3px;
 }
 .people li > [role='group'] {
-  column-gap: 2px;
+  column-gap: 4px;
 }
 
 @media (width < 72rem) {
@@ -31,6 +33,8 @@
   }
   .people li > [role='group'] {
     grid-column: 1 / -1;
+    justify-content: flex-start;
+    margin-left: -10px;
   }
 }
 

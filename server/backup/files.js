@@ -52,7 +52,6 @@ export async function photoFilesIn(dir) {
  * A photo's file never changes, so one that `to` holds whole is not copied again.
  * @param {string} from
  * @param {string} to
- * @returns {Promise<string[]>} The files that both folders now hold.
  */
 export async function copyPhotos(from, to) {
   /** @param {string} file */
@@ -63,17 +62,12 @@ export async function copyPhotos(from, to) {
       await fs.mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
       await copyPrivately(source, target);
     }
-    return file;
   }
   const files = await photoFilesIn(from);
   const limit = pLimit(COPIES_AT_ONCE);
   const copies = files.map((file) => limit(copy, file).catch(nullIfMissing));
-  const copied = await Promise.all(copies).finally(limit.clearQueue);
-  return copied.filter((file) => file !== null);
+  await Promise.all(copies).finally(limit.clearQueue);
 }
-
-/** @param {string[]} files */
-export const photoCount = (files) => files.filter((file) => !file.endsWith('.thumb.jpg')).length;
 
 /**
  * @param {string} dir

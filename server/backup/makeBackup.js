@@ -1,6 +1,5 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import Sqlite from 'libsql';
 import { z } from 'zod';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { parseJson } from '../../src/utils/rules/json.js';
@@ -11,18 +10,24 @@ import {
   makePrivateFolder,
   nullIfMissing,
   PHOTOS_FOLDER,
-  photoCount,
   photoFilesIn,
   realPath,
   seal,
 } from './files.js';
+import { businessIdOf, countPhotos, handleOf, photoHandlesIn, query } from './stored.js';
 
 const LABEL_FILE = 'backup.json';
 const UNFINISHED_FILE = 'unfinished.db';
-const BACKUP_ENTRIES = [LABEL_FILE, UNFINISHED_FILE, DATABASE_FILE, PHOTOS_FOLDER];
+const BACKUP_ENTRIES = [
+  LABEL_FILE,
+  UNFINISHED_FILE,
+  `${UNFINISHED_FILE}-journal`,
+  DATABASE_FILE,
+  PHOTOS_FOLDER,
+];
 
 /** `madeAt` is null until the first backup into the folder is whole. */
-const labelSchema = z.object({ of: z.string(), madeAt: z.string().nullable() });
+const labelSchema = z.object({ businessId: z.string().nullable(), madeAt: z.string().nullable() });
 
 /**
  * Null for a folder that `backup` did not make.
@@ -41,23 +46,25 @@ const writeLabel = (dir, label) =>
   fs.writeFile(path.join(dir, LABEL_FILE), JSON.stringify(label), { mode: 0o600, flush: true });
 
 /**
- * Writes over nothing but an earlier backup of the same folder, that no server has since used.
+ * Writes over nothing but an earlier backup of the same business, that no server has since used.
+ * So a server that has lost its data, and started afresh, cannot empty its backup the next night.
  * @param {string} dest
- * @param {string} dataDir
+ * @param {string | null} businessId
  */
-async function claim(dest, dataDir) {
-  if (isWithin(dataDir, dest)) throw new Error('Put the backup outside the data folder.');
+async function claim(dest, businessId) {
   const entries = (await fs.readdir(dest).catch(nullIfMissing)) ?? [];
+  const label = await labelOf(dest);
   const isEarlierBackup =
-    (await labelOf(dest))?.of === dataDir &&
-    entries.every((name) => BACKUP_ENTRIES.includes(name) || name === `${UNFINISHED_FILE}-journal`);
+    label &&
+    [null, businessId].includes(label.businessId) &&
+    entries.every((name) => BACKUP_ENTRIES.includes(name));
   if (entries.length > 0 && !isEarlierBackup) {
     throw new Error(
-      `${dest} holds something other than a backup of this data folder. Name a new or empty folder.`,
+      `${dest} holds something other than a backup of this business. Name a new or empty folder.`,
     );
   }
   await makePrivateFolder(dest);
-  if (!isEarlierBackup) await writeLabel(dest, { of: dataDir, madeAt: null });
+  if (!isEarlierBackup) await writeLabel(dest, { businessId, madeAt: null });
 }
 
 /**
@@ -69,12 +76,7 @@ async function claim(dest, dataDir) {
 async function snapshot(from, to) {
   await fs.rm(`${to}-journal`, { force: true });
   await fs.writeFile(to, '', { mode: 0o600 });
-  const sqlite = new Sqlite(from, { timeout: 10_000 });
-  try {
-    sqlite.prepare('VACUUM INTO ?').run([to]);
-  } finally {
-    sqlite.close();
-  }
+  query(from, 'VACUUM INTO ?', to);
   await seal(to);
 }
 
@@ -85,17 +87,21 @@ async function snapshot(from, to) {
  */
 export async function makeBackup(data, destination) {
   const [dataDir, dest] = await Promise.all([realPath(data), realPath(destination)]);
-  await claim(dest, dataDir);
+  if (isWithin(dataDir, dest)) throw new Error('Put the backup outside the data folder.');
+  const [database, copy] = [path.join(dataDir, DATABASE_FILE), path.join(dest, UNFINISHED_FILE)];
+  const businessId = businessIdOf(database);
+  await claim(dest, businessId);
   const madeAt = utcTimestamp(Date.now());
 
   // A photo is on disk before its row is, so copying the database first leaves none out.
-  await snapshot(path.join(dataDir, DATABASE_FILE), path.join(dest, UNFINISHED_FILE));
-  const files = await copyPhotos(dataDir, dest);
-  await fs.rename(path.join(dest, UNFINISHED_FILE), path.join(dest, DATABASE_FILE));
-  await writeLabel(dest, { of: dataDir, madeAt });
+  await snapshot(database, copy);
+  await copyPhotos(dataDir, dest);
+  const handles = photoHandlesIn(copy);
+  await fs.rename(copy, path.join(dest, DATABASE_FILE));
+  await writeLabel(dest, { businessId, madeAt });
 
-  const present = new Set(files);
-  const erased = (await photoFilesIn(dest)).filter((file) => !present.has(file));
-  for (const file of erased) await fs.rm(path.join(dest, file));
-  return { photos: photoCount(files) };
+  // The database says what was erased. A file that the data folder has merely lost stays here.
+  const files = await photoFilesIn(dest);
+  for (const file of files) if (!handles.has(handleOf(file))) await fs.rm(path.join(dest, file));
+  return countPhotos(handles, files);
 }

@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import Sqlite from 'libsql';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { messageOf } from '../../src/utils/words/english.js';
 import { DATABASE_FILE, openBusiness } from '../data/business.js';
@@ -12,8 +11,9 @@ import {
   makePrivateFolder,
   nullIfMissing,
   PHOTOS_FOLDER,
-  photoCount,
+  photoFilesIn,
 } from './files.js';
+import { countPhotos, photoHandlesIn, query } from './stored.js';
 
 /**
  * @typedef {'erased' | 'deactivated' | 'password' | 'administrator'} Undone
@@ -26,29 +26,17 @@ const STAGING_FOLDER = 'restoring';
 const DATABASE_PARTS = [DATABASE_FILE, `${DATABASE_FILE}-wal`];
 const REPLACED = [...DATABASE_PARTS, `${DATABASE_FILE}-shm`, PHOTOS_FOLDER];
 
-/**
- * Opens the database as it is, with no migration.
- * @param {string} dir
- * @param {string} sql
- * @returns {any[]}
- */
-function read(dir, sql) {
-  const sqlite = new Sqlite(path.join(dir, DATABASE_FILE), { timeout: 10_000 });
-  try {
-    return sqlite.prepare(sql).all();
-  } finally {
-    sqlite.close();
-  }
-}
+/** @param {string} dir */
+const databaseIn = (dir) => path.join(dir, DATABASE_FILE);
 
 /**
  * Null if the folder has no database, or one too damaged to read: a usual reason to restore.
  * @param {string} dir
  */
 function accountRowsIn(dir) {
-  if (!existsSync(path.join(dir, DATABASE_FILE))) return null;
+  if (!existsSync(databaseIn(dir))) return null;
   try {
-    return new Map(read(dir, 'SELECT * FROM users').map((row) => [row.id, row]));
+    return new Map(query(databaseIn(dir), 'SELECT * FROM users').map((row) => [row.id, row]));
   } catch {
     return null;
   }
@@ -82,9 +70,9 @@ async function stageDatabase(source, staging) {
     await copyPrivately(path.join(source, name), path.join(staging, name)).catch(nullIfMissing);
   }
   try {
-    const [{ integrity_check: verdict }] = read(staging, 'PRAGMA integrity_check(1)');
+    const [{ integrity_check: verdict }] = query(databaseIn(staging), 'PRAGMA integrity_check(1)');
     if (verdict !== 'ok') throw new Error(verdict);
-    read(staging, 'SELECT 1 FROM users, stops LIMIT 1');
+    query(databaseIn(staging), 'SELECT 1 FROM users, stops LIMIT 1');
   } catch (error) {
     throw new Error(`The database in ${source} is damaged (${messageOf(error)}). Nothing changed.`);
   }
@@ -135,7 +123,8 @@ export async function restoreBackup(source, dir) {
   await makePrivateFolder(staging);
   try {
     const accounts = await stageDatabase(source, staging);
-    const photos = photoCount(await copyPhotos(source, staging));
+    await copyPhotos(source, staging);
+    const counts = countPhotos(photoHandlesIn(databaseIn(staging)), await photoFilesIn(staging));
     const replacedRows = accountRowsIn(dir);
     const keptIn = await setAside(dir);
     await move([PHOTOS_FOLDER, ...DATABASE_PARTS.toReversed()], staging, dir);
@@ -145,7 +134,7 @@ export async function restoreBackup(source, dir) {
       ...person,
       undone: undoneChanges(row, replacedRows?.get(person.id)),
     }));
-    return { people, photos, keptIn, wasCompared: replacedRows !== null };
+    return { ...counts, people, keptIn, wasCompared: replacedRows !== null };
   } finally {
     await fs.rm(staging, { recursive: true, force: true });
   }

@@ -12,14 +12,20 @@ const UNDONE_WORDS = {
   administrator: 'is an administrator again',
 };
 
+/** @param {number} missing */
+function warnOfMissing(missing) {
+  if (missing > 0) console.error(`warning: no file was found for ${counted(missing, 'photo')}.`);
+}
+
 /**
  * @param {string} dest
  * @param {{ data: string }} options
  */
 export async function backup(dest, { data }) {
   requireBusiness(data);
-  const { photos } = await makeBackup(data, dest);
+  const { photos, missing } = await makeBackup(data, dest);
   console.log(`Backed up the database and ${counted(photos, 'photo')} to ${dest}`);
+  warnOfMissing(missing);
 }
 
 /** @param {Awaited<ReturnType<typeof restoreBackup>>} restored */
@@ -52,6 +58,7 @@ export async function restore(source, { data }) {
   const restored = await restoreBackup(source, data);
   const which = madeAt ? `the backup of ${madeAt}` : source;
   console.log(`Restored ${which}, with ${counted(restored.photos, 'photo')}.`);
+  warnOfMissing(restored.missing);
   if (restored.keptIn) console.log(`The data that it replaced is kept in ${restored.keptIn}`);
   console.log('Every session and open link has ended. Phones send their work after a sign-in.');
   printAccounts(restored);

@@ -30,7 +30,11 @@ test('an empty folder leads to a completed stop, with no command but serve', asy
   await follow('Load a sheet');
   await office.page
     .getByLabel('Upload a route sheet')
-    .setInputFiles({ name: 'routes.csv', mimeType: 'text/csv', buffer: Buffer.from(sheetOf(ROWS)) });
+    .setInputFiles({
+      name: 'routes.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(sheetOf(ROWS)),
+    });
   await office.page.getByRole('button', { name: /^Load / }).click();
   await office.page.getByText(/^Loaded 5 stops/).waitFor();
 

@@ -64,7 +64,10 @@ test('an invitation shows a name as text, and opens in Spanish without its token
   assert.equal(phone.page.url(), `${server.origin}/`);
   assert.ok(!urls.join().includes(link.split('=')[1]));
   await office.tap('Done');
-  await office.row(name).getByText(/^Synced .* version \d/).waitFor();
+  await office
+    .row(name)
+    .getByText(/^Synced .* version\s\d/)
+    .waitFor();
   await office.checkAccess();
 
   await phone.page.goto(link);
@@ -158,7 +161,10 @@ test('Account changes the password, and the phone works on', async (t) => {
   await phone.openStop('Alder Court');
   await phone.completeAnyway();
   await until(() => server.stop('Alder Court').status === 'completed');
-  assert.equal(outcomeOf(await signIn(server, { email: emailOf('member'), password: CHOSEN })), 'ok');
+  assert.equal(
+    outcomeOf(await signIn(server, { email: emailOf('member'), password: CHOSEN })),
+    'ok',
+  );
 });
 
 test("an edit keeps another administrator's change, and the last administrator stays", async (t) => {
@@ -166,7 +172,8 @@ test("an edit keeps another administrator's change, and the last administrator s
   const office = await openPeople(t, server);
 
   await office.act('Test Member', 'Edit');
-  await changeUser(server.business, emailOf('member'), { name: 'Test Member Renamed' });
+  await changeUser(server.business, emailOf('member'), { name: 'Test Member Renamed', crew: null });
+  await office.page.getByRole('region', { name: 'On no crew' }).getByText('Test Member').waitFor();
   await office.choose('Crew', 'Elm');
   await office.choose('Role', 'Crew lead');
   await office.tap('Save');

@@ -102,7 +102,24 @@ test('a backup over an earlier one gains new photos, mends a cut-off one, and dr
   assert.deepEqual(photosIn(dest), photosIn(server.business.dir));
 });
 
-test("a backup writes over nothing but the same folder's own backup", async (t) => {
+test('losing the photos, or the whole folder, does not empty the next backup', async (t) => {
+  const server = await startServer(t);
+  await (await signedInAs(server, 'lead')).upload(server.stop('Alder Court'), await jpeg());
+  const [data, dest] = [newPath(t), newPath(t)];
+  fs.cpSync(server.business.dir, data, { recursive: true });
+  backup(dest, data);
+
+  fs.rmSync(path.join(data, 'photos'), { recursive: true });
+  assert.match(backup(dest, data).stdout, /and 1 photo/);
+  assert.match(backup(newPath(t), data).stderr, /no file was found for 1 photo/);
+
+  fs.rmSync(data, { recursive: true });
+  await serve(t, data);
+  assert.match(backup(dest, data).stderr, /something other than a backup of this business/);
+  assert.match(restore(dest, newPath(t)).stdout, /with 1 photo.*5 accounts/s);
+});
+
+test("a backup writes over nothing but the same business's own backup", async (t) => {
   const [{ business }, { business: other }] = [await seedBusiness(t), await seedBusiness(t)];
   const [documents, othersBackup, inUse] = [scratchDir(t), newPath(t), newPath(t)];
   fs.writeFileSync(path.join(documents, 'invoice.txt'), 'made up');
