@@ -25,7 +25,7 @@ export function Choice({ label, options, value, onChange, tone = 'plain' }) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && { backgroundColor: text }]}
+            style={[styles.option, { borderColor: ground }, chosen && { backgroundColor: text }]}
           >
             <Text kind="label" style={{ color: chosen ? ground : text }}>
               {option.label}
@@ -43,13 +43,14 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     borderWidth: 2,
     borderRadius: ROUND,
-    overflow: 'hidden',
   },
   option: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: TOUCH_SIZE + 12,
     minHeight: TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
+    borderWidth: 3,
+    borderRadius: ROUND,
   },
 });

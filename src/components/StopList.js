@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../utils/words/problems.js';
 import { Button } from './Button.js';
@@ -17,11 +18,17 @@ const keyOf = (stop) => stop.id;
  * @param {import('react').ReactElement} props.header
  * @param {import('react').ReactElement} props.whenEmpty
  * @param {string} [props.nextStopId]
+ * @param {string} [props.news] Whenever this changes to a text, the list scrolls up to its header.
  * @param {(stopId: string) => void} props.onOpen
  */
-export function StopList({ day, header, whenEmpty, nextStopId, onOpen }) {
+export function StopList({ day, header, whenEmpty, nextStopId, news, onOpen }) {
   const { t } = useTranslation();
   const { stops, failedStopIds, fetching, readProblem, refetch } = day;
+  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<any> | null} */ (null));
+  useEffect(() => {
+    if (news) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [news]);
+
   const notFetched =
     fetching && !readProblem ? (
       <Message title={t('route.loading')} />
@@ -36,6 +43,7 @@ export function StopList({ day, header, whenEmpty, nextStopId, onOpen }) {
     );
   return (
     <FlashList
+      ref={list}
       data={stops ?? []}
       keyExtractor={keyOf}
       maintainVisibleContentPosition={LET_ROWS_MOVE}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
@@ -33,6 +34,11 @@ export function TodayScreen({ navigation }) {
   const day = useDay(today);
   const { stops = NO_STOPS } = day;
   const next = stops.find(({ status }) => status === 'scheduled');
+
+  // Far down a long list, nobody would see it.
+  const news = useIsFocused()
+    ? [...routeNews.gained, ...routeNews.lost].map(({ id }) => id).join()
+    : '';
 
   const [mapView, setMapView] = usePreference('mapView');
   const showsMap = mapView && stops.length > 0;
@@ -75,7 +81,7 @@ export function TodayScreen({ navigation }) {
       {showsMap ? (
         <RouteMap {...route} map={map} stops={stops} />
       ) : (
-        <StopList {...route} day={day} whenEmpty={whenEmpty} />
+        <StopList {...route} day={day} news={news} whenEmpty={whenEmpty} />
       )}
     </Screen>
   );

@@ -15,7 +15,7 @@ test('empty fields, a wrong password and an unreachable server each get their ow
   const phone = await openPhone(t, await startServer(t), null);
 
   await phone.tap('Sign in');
-  await phone.sees('Enter your email');
+  await phone.sees(/^Enter your email/);
   await phone.sees('Enter your password');
   await phone.signIn('lead', 'not the password');
   await phone.sees('Email or password is wrong');

@@ -164,7 +164,7 @@ async function troubleSending({ phone, server, see, scrollTo, tap }) {
 
 async function troubleOnThePhone({ phone, server, see, scrollTo, tap }) {
   const { page, say } = phone;
-  moveStop(server, 'Cedar Dental', { day: 2 });
+  await moveStop(server, 'Cedar Dental', { day: 2 });
   await scrollTo(say('action.gotIt'), 'today-news');
   await tap('action.gotIt');
   await failReads(server, 500);
@@ -194,7 +194,7 @@ async function troubleOnThePhone({ phone, server, see, scrollTo, tap }) {
   await tap('stop.completeAnyway');
   await see(say('problems.notSaved'), 'stop-not-saved');
   await page.evaluate(() => void window.makeRoom());
-  moveStop(server, LONG_NAME, { crew: 'Elm' });
+  await moveStop(server, LONG_NAME, { crew: 'Elm' });
   await see(say('stop.gone'), 'stop-removed');
 }
 

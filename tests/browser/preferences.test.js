@@ -60,7 +60,7 @@ test("the switches on Sign-in and Account beat the phone's language, and are rem
   await phone.row('Alder Court').getByText('Pendiente').waitFor();
 
   await phone.page.reload();
-  await phone.sees('0 de 3 terminadas');
+  await phone.sees('0 de 3 hechas');
   await phone.openTab('Cuenta');
   await phone.tap('Cerrar sesión');
   await phone.sees('Contraseña');

@@ -197,7 +197,7 @@ test('a stop that the office moves to tomorrow while it is open can no longer be
   await phone.openStop('Alder Court');
   await phone.button('Complete').waitFor();
 
-  moveStop(server, 'Alder Court', { day: 1 });
+  await moveStop(server, 'Alder Court', { day: 1 });
 
   await phone.sees('This stop was moved to another day.');
   assert.deepEqual(await phone.page.getByRole('button').allTextContents(), [

@@ -1,16 +1,22 @@
 /** Things that happen to a phone from outside: the office, the clock and a failing server. */
+import assert from 'node:assert/strict';
 import { crewIdFor } from '../../../server/data/crews.js';
-import { placeStop } from '../../../server/data/placements.js';
 import { addDays } from '../../../src/utils/rules/dates.js';
 import { jpeg, signedInAs } from '../../support/apiClient.js';
 import { businessHelpers, startServer } from '../../support/business.js';
 
 const DAY_MS = 86_400_000;
 
-/** Puts a stop at the end of a crew's route, `day` days from today. */
-export function moveStop({ business, today, stop }, name, { crew = 'Oak', day = 0 }) {
-  const placement = { crewId: crewIdFor(business, crew), date: addDays(today, day) };
-  business.db.transaction(() => placeStop(business, stop(name).id, placement));
+/** The office moves a stop to the end of a crew's route, `day` days from today. */
+export async function moveStop(server, name, { crew = 'Oak', day = 0 }) {
+  const { status } = await (
+    await signedInAs(server, 'admin')
+  ).request('PUT', '/office/move', {
+    stopIds: [server.stop(name).id],
+    crewId: crewIdFor(server.business, crew),
+    date: addDays(server.today, day),
+  });
+  assert.equal(status, 200);
 }
 
 /** A server whose crew Elm was at the first row's property a week ago, with a note and a photo. */
