@@ -31,7 +31,9 @@ function layoutFaults(touchSize) {
     if (
       element.matches('button, [role=button], [role=tab], [role=radio], input:not([type=file])')
     ) {
-      if (Math.min(box.width, box.height) < touchSize - 0.5) faults.push(`small target: ${name}`);
+      const target = (element.closest('label') ?? element).getBoundingClientRect();
+      if (Math.min(target.width, target.height) < touchSize - 0.5)
+        faults.push(`small target: ${name}`);
     }
     if (![...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE)) continue;
     const offScreen = box.right > innerWidth + 1 && !scrollsSideways(element);
