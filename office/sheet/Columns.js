@@ -79,13 +79,14 @@ export function Columns({ layout, chosen, hasProblem, onChange }) {
     ({ label }) => !fields.some((field) => field.columns.includes(label)),
   );
 
-  // Columns that have our own names, or that the owner chose before, need no second look.
-  const [hasGuesses] = useState(() =>
-    fields.some(
-      (field) =>
-        !field.chosen &&
-        field.columns.some((label) => label.toLowerCase() !== field.name.toLowerCase()),
-    ),
+  // Columns that have our own names, or that the owner has been through, need no second look.
+  const [hasGuesses] = useState(
+    () =>
+      !fields.some((field) => field.chosen) &&
+      (unused.length > 0 ||
+        fields.some((field) =>
+          field.columns.some((label) => label.toLowerCase() !== field.name.toLowerCase()),
+        )),
   );
 
   return (

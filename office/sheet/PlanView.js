@@ -6,7 +6,7 @@ import { Field } from '../parts/Field.js';
 import { Notice } from '../parts/Notice.js';
 import { LongList } from './LongList.js';
 
-/** @import { FieldChange, Plan, PlanDay, PlanStop, Slot } from '../../src/utils/rules/schedule.js' */
+/** @import { FieldChange, PlanDay, PlanStop, Slot } from '../../src/utils/rules/schedule.js' */
 
 /** Up to this many routes are shown with their stops from the start. */
 const ROUTES_OPEN = 4;
@@ -125,21 +125,21 @@ function Routes({ days }) {
   );
 }
 
-/** @param {{ plan: Plan }} props */
-export function PlanView({ plan: { days, corrected, leftOutRows, newCrews, openQuestions } }) {
+/** @param {{ plan: import('../../src/utils/rules/sheet.js').SheetPlan }} props */
+export function PlanView({ plan }) {
+  const { summary, days, corrected, leftOutRows, newCrews, openQuestions } = plan;
   return (
     <section aria-label="Plan">
       <h2>Plan</h2>
-      {newCrews.length > 0 && (
-        <Notice tone="caution">
-          This starts {counted(newCrews.length, 'new crew')}: {newCrews.join(', ')}. Check the
-          spelling.
-        </Notice>
+      {newCrews.length > 0 ? (
+        <Notice tone="caution">{summary} Check that no crew is misspelt.</Notice>
+      ) : (
+        <p>{summary}</p>
       )}
       {days.length > 0 ? (
         <Routes days={days} />
       ) : (
-        <p>{openQuestions > 0 ? 'It depends on your answers.' : 'No route changes.'}</p>
+        <p>{openQuestions > 0 ? 'The rest depends on your answers.' : 'No route changes.'}</p>
       )}
       {corrected.length > 0 && (
         <>

@@ -16,7 +16,8 @@ function statusOf(plan, { isPlanning, isLoading }) {
   if (isPlanning) return 'Making the plan…';
   if (!plan) return 'Nothing has changed.';
   if (plan.openQuestions > 0) return `Answer ${counted(plan.openQuestions, 'question')} first.`;
-  return plan.summary;
+  const cancels = plan.removed > 0 ? ` It cancels ${counted(plan.removed, 'stop')}.` : '';
+  return `Ready to load.${cancels}`;
 }
 
 /** @param {{ name: string, file: Blob, onLoaded: (plan: SheetPlan) => void, onDiscard: () => void }} props */
@@ -53,10 +54,16 @@ export function SheetDraft({ name, file, onLoaded, onDiscard }) {
       )}
       {(asksDateOrder || choices.dates) && (
         <p className="actions">
-          <button aria-pressed={choices.dates === 'mdy'} onClick={() => choose({ dates: 'mdy' })}>
+          <button
+            aria-pressed={choices.dates === 'mdy'}
+            onClick={() => choose({ dates: 'mdy', answers: {} })}
+          >
             Month comes first
           </button>
-          <button aria-pressed={choices.dates === 'dmy'} onClick={() => choose({ dates: 'dmy' })}>
+          <button
+            aria-pressed={choices.dates === 'dmy'}
+            onClick={() => choose({ dates: 'dmy', answers: {} })}
+          >
             Day comes first
           </button>
         </p>

@@ -127,3 +127,24 @@
   font-weight: 700;
   background: var(--ground);
 }
+
+@media (max-width: 40rem) {
+  :is(.sheet-steps, .sheet-foot) :is(p, div).grow {
+    flex-basis: 100%;
+  }
+  .sheet-columns thead {
+    display: none;
+  }
+  .sheet-columns tbody tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) auto;
+    border-bottom: 1px solid var(--rule);
+  }
+  .sheet-columns tbody tr > :is(th, td):nth-child(n) {
+    width: auto;
+    border: 0;
+  }
+  .sheet-columns tbody th {
+    grid-column: span 2;
+  }
+}

@@ -120,7 +120,7 @@ export function unusedColumns({ columns, byField }) {
 }
 
 /**
- * Choices are remembered under this.
+ * Choices are remembered under this. Empty cells at the header's end make no difference.
  * @param {string[]} names
  */
-export const headerKey = (names) => JSON.stringify(names.map(comparable));
+export const headerKey = (names) => names.map(comparable).join().replace(/,+$/, '');

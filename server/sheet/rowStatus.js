@@ -3,7 +3,7 @@ import { meansNoValue } from './cells/text.js';
 import { excerpt, quoted } from './wording.js';
 
 const TO_DO =
-  /^(scheduled|re-?scheduled|pending|upcoming|open|new|active|confirmed|assigned|dispatched|planned|booked|today|late|overdue|in progress|on my way|not started|not done|incomplete|to ?do|y|yes|true|1)$/i;
+  /^(scheduled|pending|upcoming|open|new|active|confirmed|assigned|dispatched|planned|booked|today|late|overdue|in progress|on my way|not started|not done|incomplete|to ?do|y|yes|true|1)$/i;
 const FINISHED = /^(pro |job |visit )?(complete|done$|finished|skip|closed$)/i;
 const CALLED_OFF =
   /cancel|^(deleted|void|archived|inactive|(on )?hold$|paused|suspended|declined|unscheduled|needs scheduling|do not)/i;

@@ -54,7 +54,7 @@ test("after someone else's change, the plan is made again, and Cancel all does n
   const office = await openSheetPage(t);
   await office.upload(sheetOf([ALDER]));
   await office.tap('Cancel all');
-  await office.shows(/^Would load .* 2 removed/);
+  await office.shows('Ready to load. It cancels 2 stops.');
 
   office.server.load([ALDER, BIRCH, CEDAR, FIR]);
   await office.tap('Load the sheet');
@@ -82,7 +82,7 @@ test("the owner matches a workbook's columns to the fields, once", async (t) => 
   await office.tap('Join another column to Customer');
   await office.choose('Customer, column 2', 'Last');
   await office.sees('Ada <b>Example</b>');
-  await office.shows(/This starts 1 new crew: Pine/);
+  await office.shows(/New crews: Pine/);
   await office.checkAccess();
   await office.load();
 
@@ -134,5 +134,5 @@ test('a plan that could not be fetched can be tried again, with the answers kept
   await office.server.setFault();
   await office.tap('Try again');
 
-  await office.shows(/^Would load .* 0 removed/);
+  await office.sees('Ready to load.');
 });
