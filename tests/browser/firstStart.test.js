@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { ROWS, scratchDir, sheetOf } from '../support/business.js';
 import { startCommand } from '../support/commandLine.js';
 import { until } from '../support/until.js';
+import { inspector } from './support/look.js';
 import { openPage } from './support/pages.js';
 import { openPhone } from './support/phone.js';
 
@@ -24,17 +25,19 @@ test('an empty folder leads to a completed stop, with no command but serve', asy
   await office.field('Password').fill('short');
   await office.tap('Create account');
   await office.sees('Use at least 8 characters');
+  const { inspect, faults } = inspector('office', 44);
+  await inspect(stranger, 'setup-refused');
+  await inspect(office, 'setup');
+  assert.deepEqual(faults, []);
   await office.field('Password').fill('chosen in the office');
   await office.tap('Create account');
 
   await follow('Load a sheet');
-  await office.page
-    .getByLabel('Upload a route sheet')
-    .setInputFiles({
-      name: 'routes.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(sheetOf(ROWS)),
-    });
+  await office.page.getByLabel('Upload a route sheet').setInputFiles({
+    name: 'routes.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(sheetOf(ROWS)),
+  });
   await office.page.getByRole('button', { name: /^Load / }).click();
   await office.page.getByText(/^Loaded 5 stops/).waitFor();
 

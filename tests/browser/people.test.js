@@ -6,6 +6,7 @@ import { signedInAs } from '../support/apiClient.js';
 import { credentialsOf, emailOf, PASSWORD, startServer } from '../support/business.js';
 import { outcomeOf, signIn } from '../support/sessions.js';
 import { until } from '../support/until.js';
+import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openOffice } from './support/office.js';
 import { openPhone } from './support/phone.js';
 
@@ -224,3 +225,27 @@ test('the office carries out a deletion request', async (t) => {
   await office.sees('The account is erased.');
   assert.equal(findUser(server.business, emailOf('member')), undefined);
 });
+
+for (const [look, settings] of Object.entries(LOOKS)) {
+  test(`every state of an invitation holds at ${look}`, async (t) => {
+    const server = await startServer(t);
+    const link = linkFor(server, { email: 'maria.guadalupe.hernandez@example.test' });
+    const phone = await openLink(t, link, optionsFor(settings));
+    const { inspect, faults } = inspector(look, 48);
+    async function see(key, state) {
+      await phone.sees(phone.say(key));
+      await inspect(phone, `invitation-${state}`);
+    }
+
+    await see('entry.choosePassword', 'form');
+    await phone.tap(phone.say('entry.saveAndSignIn'));
+    await see('problems.passwordTooShort', 'short-password');
+    await phone.field(phone.say('entry.newPassword')).fill(CHOSEN);
+    await phone.tap(phone.say('entry.saveAndSignIn'));
+    await see('entry.savedWithoutCrew', 'no-crew');
+    await phone.page.reload();
+    await see('problems.linkUsed', 'used');
+
+    assert.deepEqual(faults, []);
+  });
+}
