@@ -64,15 +64,24 @@ function Consequences({ outcome: { summary, stops, unchanged, warnings } }) {
  * @param {string} props.path
  * @param {object | null} props.body Null while the form is incomplete.
  * @param {string} [props.missing] What the incomplete form still needs.
+ * @param {boolean} [props.aboutStops] Such a change is pointless when it touches none.
  * @param {boolean} [props.danger]
  * @param {() => void} [props.onDone]
  * @param {import('react').ReactNode} [props.children] The form's fields.
  */
-export function PreviewDialog({ path, body, missing, onDone, children, ...dialog }) {
+export function PreviewDialog({
+  path,
+  body,
+  missing,
+  aboutStops = true,
+  onDone,
+  children,
+  ...dialog
+}) {
   const write = useScheduleWrite(path, onDone);
   const { data, error } = usePreview(path, body, !write.isPending);
   const outcome = error ? undefined : data;
-  const doesNothing = outcome?.stops.length === 0 && outcome.unchanged.length > 0;
+  const doesNothing = aboutStops && outcome?.stops.length === 0;
   return (
     <FormDialog
       {...dialog}

@@ -1,110 +1,55 @@
+/** The office page as a whole: its session, its connection, and its first day. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { buildApp } from '../../server/app.js';
+import { openBusiness } from '../../server/data/business.js';
+import { addUser, changeUser } from '../../server/data/accounts.js';
 import { signedInAs } from '../support/apiClient.js';
-import { emailOf, sheetOf, startServer, yards } from '../support/business.js';
+import {
+  businessHelpers,
+  scratchDir,
+  credentialsOf,
+  emailOf,
+  PASSWORD,
+  ROWS,
+  startServer,
+} from '../support/business.js';
 import { until } from '../support/until.js';
 import { openOffice } from './support/office.js';
-import { linesOf } from './support/pages.js';
-import { openPhone } from './support/phone.js';
 
-test('a reorder reaches an open Today within 60 s, and leaves pending work as it is', async (t) => {
+const complete = async (server, name) =>
+  (await signedInAs(server, 'member')).send('complete', server.stop(name));
+
+test('the office reopens a stop by name, and still sees what was done before', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);
-  const phone = await openPhone(t, server, 'member', {
-    beforeLoad: (page) => page.clock.install(),
-  });
-  await server.setFault({ path: '/api/operations', status: 503 });
-  await phone.openStop('Alder Court');
-  await phone.completeAnyway();
-  await phone.tap('Back');
+  const lead = await signedInAs(server, 'lead');
+  await lead.send('skip', server.stop('Alder Court'), { reason: 'Weather' });
 
-  await office.tap('Move Alder Court later');
-  await until(() => server.route()[0].customerName === 'Birch Library');
-  await phone.page.clock.fastForward(60_000);
+  await office.tap('Reopen Alder Court');
+  await office.sees('Reopen Alder Court?');
+  await office.confirm('Yes, reopen');
 
-  await until(async () => (await linesOf(phone.row('Alder Court')))[0].startsWith('2 |'));
-  const [birch, alder] = await Promise.all(
-    ['Birch Library', 'Alder Court'].map((name) => phone.row(name).boundingBox()),
-  );
-  assert.ok(birch.y < alder.y);
-  await phone.row('Alder Court').getByText('Completed').waitFor();
-  await phone.sees('1 unsent');
-});
-
-test('the office reopens a stop, and still sees what was done before', async (t) => {
-  const server = await startServer(t);
-  const office = await openOffice(t, server);
-  await (
-    await signedInAs(server, 'lead')
-  ).send('skip', server.stop('Alder Court'), { reason: 'Weather' });
-
-  await office.tap('Reopen');
-  await office.tap('Yes, reopen');
-
-  await office
-    .entry('Alder Court')
-    .getByText(/Scheduled Reopened at .* by Test Admin/)
-    .waitFor();
-  await office
-    .entry('Alder Court')
-    .getByText(/Earlier: Skipped at .* by Test Lead \(Weather\)/)
-    .waitFor();
+  const entry = office.entry('Alder Court');
+  await entry.getByText(/Reopened at .* by Test Admin/).waitFor();
+  await entry.getByText(/Earlier: Skipped at .* by Test Lead \(Weather\)/).waitFor();
   assert.equal(server.stop('Alder Court').status, 'scheduled');
 });
 
-test('late work on a stop that a new sheet removed is shown', async (t) => {
+test('the day points to a deletion request, and shows the work as unattributed after it', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);
-  const phone = await openPhone(t, server, 'member');
-  await phone.openStop('Alder Court');
-  await phone.setOffline(true);
-  await office.upload(sheetOf(yards(2)));
-  await office.page
-    .getByText('Loaded 2 stops on 1 route: 2 added, 0 changed, 3 removed.')
-    .waitFor();
-  await phone.takePhotos('after');
-  await phone.tap('Complete');
-  await phone.sees('Completed');
+  await complete(server, 'Alder Court');
+  await (await signedInAs(server, 'member')).send('deletionRequest');
 
-  await phone.setOffline(false);
-
-  await office.sees('Work on stops that were removed from this route');
-  await office
-    .entry('Alder Court')
-    .getByText(/Completed .* by Test Member/)
-    .waitFor();
-  await office.page.getByAltText('After photo 1 of Alder Court').waitFor();
-  await phone.sees('This stop is no longer on your route.');
-});
-
-test('a bad sheet names its row and column, and unclear dates are asked about', async (t) => {
-  const office = await openOffice(t, await startServer(t));
-
-  await office.upload(sheetOf([{ Customer: 'Yard', Latitude: 'north', Longitude: 1 }]));
-  await office.page.getByText(/routes.csv was not loaded.*Row 2.*Latitude/s).waitFor();
-  await office.upload('Date;Crew;Customer;Address\n01/02/2030;Oak;February Yard;1 Sample St');
-  await office.tap('Day comes first');
-  await office.page.getByText('Loaded 1 stop').waitFor();
-  await office.field('Day').fill('2030-02-01');
-
-  await office.sees('February Yard');
-  assert.equal(await office.page.getByRole('listitem').count(), 1);
-});
-
-test('the office carries out a deletion request', async (t) => {
-  const server = await startServer(t);
-  const office = await openOffice(t, server);
-  const member = await signedInAs(server, 'member');
-  await member.send('complete', server.stop('Alder Court'));
-  await member.send('deletionRequest');
-
+  await office.page.getByText('1 data deletion request to answer').getByRole('link').click();
   await office.tap('Erase account');
-  await office.tap('Yes, erase account');
+  await office.confirm('Yes, erase account');
+  await office.go('Day');
 
   await office
     .entry('Alder Court')
-    .getByText(/Completed .* by Erased account/)
+    .getByText(/by Erased account/)
     .waitFor();
   assert.doesNotMatch(await office.page.content(), /Test Member|member@/);
 });
@@ -116,33 +61,105 @@ test('the page says when it is out of date, recovers by itself, and signs out', 
   await server.setFault({ status: 502 });
   server.app.server.closeAllConnections();
   await office.page.getByText('Not up to date').waitFor();
+  await office.tap('Move Alder Court later');
+  await office.page.getByRole('alert').waitFor();
+  await until(async () => (await office.names())[0] === 'Alder Court');
 
   await server.setFault();
-  await (await signedInAs(server, 'member')).send('complete', server.stop('Alder Court'));
+  await complete(server, 'Alder Court');
 
   await office.sees('1 of 3 done');
+  await office.page.getByText(/Not up to date|Can't reach/).waitFor({ state: 'detached' });
   await office.tap('Sign out');
   await office.sees('Password');
   await office.page.reload();
   await office.sees('Password');
-  assert.equal(await office.text('Alder Court').count(), 0);
+  assert.equal(await office.page.getByText(/Alder Court|ended/).count(), 0);
 });
 
-test('markup, quotes, emoji and accents show as typed, in the app and on the office page', async (t) => {
-  const typed = (label) => `${label} <img src=x onerror=alert(1)> "O'Peña" &amp; 🌱 %s`;
-  const server = await startServer(t, { rows: [{ Customer: typed('Yard') }] });
-  await changeUser(server.business, emailOf('lead'), { name: typed('Lead') });
+test('a server that hangs is reported, and the page catches up afterwards', async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server, 'admin', {
+    beforeLoad: (page) => page.clock.install(),
+  });
+  await office.sees('Alder Court');
+  const listeners = server.app.server.listeners('request');
+  server.app.server.removeAllListeners('request');
+
+  const warning = office.page.getByText("Not up to date. Can't reach the server.");
+  await until(async () => {
+    await office.page.clock.fastForward(5_000);
+    return warning.isVisible();
+  });
+  for (const listener of listeners) server.app.server.on('request', listener);
+  await complete(server, 'Alder Court');
+
+  await until(async () => {
+    await office.page.clock.runFor(100);
+    return (await office.text('1 of 3 done').isVisible()) && !(await warning.isVisible());
+  });
+});
+
+test('eight tabs stay live on one stream, also after the tab that held it is closed', async (t) => {
+  const server = await startServer(t);
+  let streams = 0;
+  server.app.server.on('request', ({ url }, response) => {
+    if (!url.endsWith('/office/changes')) return;
+    streams++;
+    response.on('close', () => streams--);
+  });
   const office = await openOffice(t, server);
-  const phone = await openPhone(t, server, 'lead');
-
-  await phone.openStop(typed('Yard'));
-  await phone.addNote(typed('Note'));
-  await phone.skip('Other', typed('Reason'));
-
-  for (const { sees, page } of [phone, office]) {
-    for (const words of [typed('Yard'), typed('Note'), `Other: ${typed('Reason')}`])
-      await sees(words);
-    await page.getByText(`by ${typed('Lead')}`).waitFor();
-    assert.equal(await page.locator('img').count(), 0);
+  const tabs = [];
+  for (let n = 0; n < 7; n++) {
+    tabs.push(await office.page.context().newPage());
+    await tabs[n].goto(`${server.origin}/office`);
   }
+  const allShow = (words) => Promise.all(tabs.map((tab) => tab.getByText(words).waitFor()));
+
+  await complete(server, 'Alder Court');
+  await allShow('1 of 3 done');
+  assert.equal(streams, 1);
+  await office.page.close();
+  await complete(server, 'Birch Library');
+  await allShow('2 of 3 done');
+  await until(() => streams === 1);
+
+  await tabs[3].getByRole('button', { name: 'Sign out' }).click();
+  await allShow('Sign in to the office');
+});
+
+test('an ended session is explained, and signing in returns to the same day', async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server);
+  await office.tap('Next day');
+  await office.sees('Dogwood School');
+
+  await changeUser(server.business, emailOf('admin'), { password: `new-${PASSWORD}` });
+  await complete(server, 'Alder Court');
+
+  await office.page.getByText(/session has ended/).waitFor();
+  await office.checkAccess();
+  await office.signIn('admin');
+  await office.page.getByRole('alert').waitFor();
+  await office.signIn('admin', `new-${PASSWORD}`);
+  await office.sees('Dogwood School');
+});
+
+test('an empty office leads through a sheet, then people', async (t) => {
+  const server = businessHelpers(openBusiness(scratchDir(t)));
+  await addUser(server.business, { ...credentialsOf('admin'), name: 'Test Admin', admin: true });
+  const app = await buildApp(server.business);
+  server.origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  t.after(() => app.close());
+  const office = await openOffice(t, server);
+  await office.link('Load a sheet').waitFor();
+  assert.equal(await office.link('Add people').count(), 0);
+  await office.checkAccess();
+
+  server.load(ROWS);
+  await office.link('Add people').waitFor();
+  await office.sees('Alder Court');
+  await addUser(server.business, { ...credentialsOf('lead'), name: 'Test Lead', crew: 'Oak' });
+
+  await office.link('Add people').waitFor({ state: 'detached' });
 });

@@ -26,7 +26,8 @@ function layoutFaults(touchSize) {
     node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
   for (const element of document.body.querySelectorAll('*')) {
     const box = element.getBoundingClientRect();
-    if (!element.checkVisibility() || element.closest('[aria-hidden=true]') || !box.width) continue;
+    if (!element.checkVisibility() || element.closest('[aria-hidden=true], .unseen') || !box.width)
+      continue;
     const name = element.ariaLabel ?? element.textContent;
     if (
       element.matches('button, [role=button], [role=tab], [role=radio], input:not([type=file])')

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
-import axe from 'axe-core';
 import { emailOf, PASSWORD } from '../../support/business.js';
+import { inspector } from './look.js';
 import { openPage } from './pages.js';
+
+export const TOUCH_SIZE = 44;
 
 /** Signed in as `who`, unless that is null. */
 export async function openOffice(t, { origin }, who = 'admin', options = {}) {
@@ -48,13 +50,11 @@ export async function openOffice(t, { origin }, who = 'admin', options = {}) {
         .setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
     },
 
+    /** axe-core finds nothing serious, no text is clipped, and every target is large enough. */
     async checkAccess() {
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => window.axe.run());
-      const serious = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-      assert.deepEqual(serious, []);
+      const { inspect, faults } = inspector('office', TOUCH_SIZE);
+      await inspect(base, new URL(page.url()).pathname.replaceAll('/', '-'));
+      assert.deepEqual(faults, []);
     },
   };
   if (who) {
