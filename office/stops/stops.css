@@ -10,14 +10,14 @@
   align-items: center;
   gap: 0 16px;
   min-height: 48px;
-  padding: 2px 12px 2px 4px;
+  padding: 2px 16px;
   border-radius: 24px;
   font-weight: 600;
   color: #ffffff;
   background: light-dark(var(--header), #22386b);
 }
 .route-title .tick {
-  margin-right: -12px;
+  margin-inline: -12px;
 }
 .route-title input {
   accent-color: #ffffff;
@@ -213,7 +213,7 @@ button.small.plain {
       'tick station who buttons'
       'tick station status photos' auto
       'tick station record photos' 1fr
-      / 44px 48px minmax(0, 1fr) minmax(21.5rem, 0.8fr);
+      / 44px 48px minmax(0, 1fr) minmax(22rem, 0.8fr);
   }
   .stop-status {
     display: flex;
@@ -222,7 +222,9 @@ button.small.plain {
     gap: 0 8px;
   }
   .stop-buttons {
+    flex-wrap: nowrap;
     justify-content: flex-end;
+    white-space: nowrap;
   }
 }
 /* Photos have their room before they arrive, so that no button moves when they do. */
@@ -231,7 +233,7 @@ button.small.plain {
     grid-template:
       'tick station who status photos buttons' auto
       'tick station record record photos buttons' 1fr
-      / 44px 48px minmax(0, 4.2fr) minmax(0, 2.3fr) minmax(0, 3.5fr) 21.5rem;
+      / 44px 48px minmax(0, 4.2fr) minmax(0, 2.3fr) minmax(0, 3.5fr) 22rem;
     min-height: 76px;
   }
   .stop-who,
@@ -262,4 +264,19 @@ button.small.plain {
   outline-color: #ffffff !important;
   color: var(--navy);
   background: #ffffff;
+}
+@media (max-width: 36rem) {
+  .action-bar {
+    gap: 0 4px;
+    padding-block: 4px;
+    font-size: 0.875rem;
+  }
+  .action-bar p {
+    margin-right: auto;
+    width: 50%;
+    order: 1;
+  }
+  .action-bar .plain {
+    order: 2;
+  }
 }

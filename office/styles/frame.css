@@ -72,6 +72,23 @@ html {
     padding: 0 10px;
   }
 }
+@media (max-width: 36rem) {
+  .brand {
+    font-size: 0.95rem;
+  }
+  .top nav {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+  .top nav a {
+    flex: none;
+    outline-offset: -3px;
+  }
+  .top > button.plain {
+    padding-inline: 4px;
+  }
+}
 
 main {
   display: grid;
