@@ -11,10 +11,11 @@ import { MAIN_ACTION_SIZE, ROUND, TOUCH_SIZE, useLargeText, useTheme } from './t
  * @param {import('./theme.js').Tone} [props.tone]
  * @param {import('./Icon.js').IconName} [props.icon]
  * @param {boolean} [props.main] A screen's main action is taller.
+ * @param {boolean} [props.compact] Its text grows less, to share a line.
  * @param {boolean} [props.disabled]
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
  */
-export function Button({ label, onPress, tone = 'plain', icon, main, disabled, style }) {
+export function Button({ label, onPress, tone = 'plain', icon, main, compact, disabled, style }) {
   const shown = disabled ? 'raised' : tone;
   const { text, ground } = useTheme().tones[shown];
   const isFilled = disabled || tone === 'next' || tone === 'strong';
@@ -32,7 +33,7 @@ export function Button({ label, onPress, tone = 'plain', icon, main, disabled, s
       ]}
     >
       {icon && !largeText && <Icon name={icon} tone={shown} size={20} />}
-      <Text kind="strong" tone={shown} style={styles.label}>
+      <Text kind={compact ? 'label' : 'strong'} tone={shown} style={styles.label}>
         {label}
       </Text>
     </Tap>

@@ -1,7 +1,7 @@
 /** The parts of a scrolling page. The title scrolls too, which leaves room for large text. */
 import { createContext, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from './keyboard';
 import { Text } from './Text.js';
 import { GUTTER, MAIN_ACTION_SIZE, useTheme } from './theme.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon.js';
+import { KeyboardStickyView } from './keyboard';
 import { Notice } from './Notice.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';

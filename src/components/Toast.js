@@ -14,7 +14,7 @@ export function Toast({ toast: { message, isError, undo } }) {
       <Text kind="label" tone={tone} style={styles.message}>
         {message}
       </Text>
-      {undo && <Button label={t('action.undo')} onPress={undo} style={styles.undo} />}
+      {undo && <Button compact label={t('action.undo')} onPress={undo} style={styles.undo} />}
     </View>
   );
 }
@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
   undo: { minWidth: 96 },
 });

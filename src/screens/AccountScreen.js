@@ -73,8 +73,8 @@ function SignOut({ unsentCount: count }) {
   const online = useSync((state) => state.online);
   const [asking, setAsking] = useState(false);
   const warnings = [
-    count > 0 && t('account.signOutUnsentDetail'),
     !online && t('account.signOutOfflineDetail'),
+    count > 0 && t('account.signOutUnsentDetail'),
   ].filter(Boolean);
   return (
     <>
