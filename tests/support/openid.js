@@ -3,6 +3,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import Provider from 'oidc-provider';
+import { createMemoryAdapter } from 'oidc-provider/lib/adapters/memory_adapter.js';
 import { emailOf, startServer } from './business.js';
 
 const CLIENT = { client_id: 'lawn-care-crew', client_secret: 'made-up-secret' };
@@ -31,6 +32,7 @@ const choicePage = (people) => `<!doctype html>
 function createProvider(issuer, people, origin) {
   return new Provider(issuer, {
     clients: [{ ...CLIENT, redirect_uris: [`${origin}/api/auth/business/callback`] }],
+    adapter: createMemoryAdapter(),
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomUUID()] },
     claims: { email: ['email', 'email_verified'] },

@@ -35,4 +35,4 @@ export function keepOfflineCopy() {
 }
 
 /** Asks the browser never to clear the outbox to make room. It is free to say no. */
-export const askToKeepStorage = () => navigator.storage.persist?.();
+export const askToKeepStorage = () => navigator.storage?.persist?.();
