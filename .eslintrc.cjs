@@ -37,10 +37,10 @@ const zones = Object.entries(mayImport).map(([name, allowed]) => ({
 
 /** Where a bare string would be words on screen. */
 const BARE_WORDS = [
-  "JSXText[value=/[A-Za-z]{2}/]",
-  ":matches(JSXElement, JSXFragment, JSXAttribute[name.name=/^(above|about|hint|title|detail|question|placeholder|accessibilityHint)$|[lL]abel$/]) > JSXExpressionContainer > :matches(Literal[value=/[A-Za-z]{2}/], TemplateLiteral:has(TemplateElement[value.raw=/[A-Za-z]{2} | [A-Za-z]{2}/]))",
-  "JSXAttribute[name.name=/^(above|about|hint|title|detail|question|placeholder|accessibilityHint)$|[lL]abel$/] > Literal",
-  ":matches(ConditionalExpression, LogicalExpression, VariableDeclarator, ReturnStatement, Property[key.name='message'], CallExpression[callee.property.name='warn']) > Literal[value=/^[A-Z][a-z]|[a-z] [a-z]/]"
+  'JSXText[value=/[A-Za-z]{2}/]',
+  ':matches(JSXElement, JSXFragment, JSXAttribute[name.name=/^(above|about|hint|title|detail|question|placeholder|accessibilityHint)$|[lL]abel$/]) > JSXExpressionContainer > :matches(Literal[value=/[A-Za-z]{2}/], TemplateLiteral:has(TemplateElement[value.raw=/[A-Za-z]{2} | [A-Za-z]{2}/]))',
+  'JSXAttribute[name.name=/^(above|about|hint|title|detail|question|placeholder|accessibilityHint)$|[lL]abel$/] > Literal',
+  ":matches(ConditionalExpression, LogicalExpression, VariableDeclarator, ReturnStatement, Property[key.name='message'], CallExpression[callee.property.name='warn']) > Literal[value=/^[A-Z][a-z]|[a-z] [a-z]/]",
 ];
 
 const browserFiles = ['*.web.js', 'office/**'];
@@ -100,8 +100,21 @@ module.exports = {
       files: ['App.js', 'src/screens/**', 'src/components/**'],
       excludedFiles: ['src/components/Tap.js'],
       rules: {
-        'no-restricted-syntax': ['error', ...BARE_WORDS.map((selector) => ({ selector, message: 'Words belong in src/utils/words.' }))],
-        'no-restricted-imports': ['error', { name: 'react-native', importNames: ['Pressable', 'TouchableOpacity'], message: 'Use Tap, which guards against a double tap.' }],
+        'no-restricted-syntax': [
+          'error',
+          ...BARE_WORDS.map((selector) => ({
+            selector,
+            message: 'Words belong in src/utils/words.',
+          })),
+        ],
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['Pressable', 'TouchableOpacity'],
+            message: 'Use Tap, which guards against a double tap.',
+          },
+        ],
       },
     },
     { files: browserFiles, env: { browser: true } },

@@ -33,5 +33,8 @@ test('ESLint does not let a screen hold a bare string', async () => {
   const code = 'export const screen = (Text) => <Text>Hello</Text>;\n';
   const [{ messages }] = await new ESLint().lintText(code, { filePath: 'src/screens/x.js' });
 
-  assert.deepEqual(messages.map(({ ruleId }) => ruleId), ['no-restricted-syntax']);
+  assert.deepEqual(
+    messages.map(({ ruleId }) => ruleId),
+    ['no-restricted-syntax'],
+  );
 });

@@ -44,9 +44,15 @@ function judge(business, operation, context, user, at) {
   const target = definitionOf(operation)?.target?.(operation);
   const stop = stopToJudge(business, operation.stopId, target);
   const standings = standingsAt(business, user, at, context.readAt);
-  const theirs = placementsOf(business, stop.id).filter(({ crewId }) =>
-    standings.some((standing) => standing.crewId === crewId),
-  );
+  const theirs = placementsOf(business, stop.id).flatMap((placement) => {
+    const { crewId, date } = placement;
+    const roles = standings
+      .filter((one) => one.crewId === crewId && date <= (one.lastDate ?? date))
+      .map(({ role }) => role);
+    return roles.length > 0
+      ? { ...placement, role: roles.includes('lead') ? 'lead' : roles[0] }
+      : [];
+  });
   if (theirs.length === 0) throw refuse('otherCrew');
 
   const begun = theirs
@@ -57,11 +63,10 @@ function judge(business, operation, context, user, at) {
         Number(a.number === stop.placement) - Number(b.number === stop.placement),
     );
   const onScreen = begun.filter(({ number }) => number === context.placement);
-  const verdicts = [...onScreen, ...begun.reverse()].map(({ number, crewId, date }) => {
-    const isLead = standings.some((one) => one.crewId === crewId && one.role === 'lead');
-    const role = isLead ? 'lead' : 'member';
-    return { number, refusal: refusalOf({ ...stop, date }, operation, { id: user.id, role }) };
-  });
+  const verdicts = [...onScreen, ...begun.reverse()].map(({ number, date, role }) => ({
+    number,
+    refusal: refusalOf({ ...stop, date }, operation, { id: user.id, role }),
+  }));
   const placement = verdicts.find(({ refusal }) => !refusal);
   if (!placement) throw refuse(verdicts[0]?.refusal ?? 'futureStop');
 

@@ -109,7 +109,7 @@ test("a member's skip, note and reopen are refused, whatever the request claims"
     'Only a crew lead can add a note.',
   );
   assert.equal(await member.send('complete', stop, claims), null);
-  assert.match(await member.send('reopen', stop), /^type: /);
+  assert.match(await member.send('reopen', stop), /does not know this kind of work/);
   assert.equal(server.stop('Alder Court').completedBy, member.user.id);
 });
 

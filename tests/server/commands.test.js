@@ -129,7 +129,8 @@ test('import asks where day and month are unclear, and loads once told', (t) => 
 
   assert.equal(
     runCommand([...command, '--dates', 'dmy']).stdout,
-    'Loaded 1 stop on 1 route: 1 added, 0 changed, 0 removed. New crews: Oak.\n',
+    '2030-02-01 Oak\n  add     Yard, 1 Sample St\n' +
+      'Loaded 1 stop on 1 route: 1 added, 0 changed, 0 removed. New crews: Oak.\n',
   );
 });
 
@@ -149,6 +150,7 @@ test('user adds, lists, changes and removes accounts while the server runs', asy
   assert.match(user(['list']).stdout, /^lead@example.test +Renamed, lead on Oak, administrator\n$/);
   assert.equal(await signIn(PASSWORD), 200);
 
+  user(['add', 'second@example.test', '--name', 'Second Admin', '--admin'], PASSWORD);
   assert.match(
     user(['change', email, '--no-crew', '--no-admin', '--password'], 'a new password').stdout,
     /Renamed, no crew\n/,

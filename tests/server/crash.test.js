@@ -23,17 +23,20 @@ test('the server process is killed mid-upload and restarted', async (t) => {
   await phone.crew.complete(stopId);
   for (let n = 0; n < 5; n++) {
     const bytes = Buffer.concat([await jpeg(n)], 500_000);
-    photos.set(await phone.crew.addPhoto(stopId, 'after', bytes), bytes);
+    photos.set(
+      await phone.crew.addPhoto(stopId, 'after', { bytes, preview: await jpeg(n) }),
+      bytes,
+    );
   }
   const isPartial = (name) => sizeOf(name) > 50_000 && sizeOf(name) < 400_000;
   await until(() => phone.shown().unsent.length < 5 && readdirSync(incoming).some(isPartial));
 
   await server.stop('SIGKILL');
-  assert.ok(phone.files.size > 0 && readdirSync(incoming).length > 0);
+  assert.ok(phone.fullPhotos().length > 0 && readdirSync(incoming).length > 0);
   await until(() => !phone.shown().online);
   const { origin } = await startCommand(t, serve, { port: server.port });
 
-  await until(() => phone.shown().unsent.length + phone.files.size === 0);
+  await until(() => phone.shown().unsent.length + phone.fullPhotos().length === 0);
   const lead = await signedInAs({ origin, business }, 'lead');
   assert.equal(stop('Alder Court').status, 'completed');
   assert.deepEqual(

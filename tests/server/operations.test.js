@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { changeUser } from '../../server/data/accounts.js';
 import { addDays, localTimestamp } from '../../src/utils/rules/dates.js';
 import { signedInAs } from '../support/apiClient.js';
-import { startServer } from '../support/business.js';
+import { emailOf, startServer } from '../support/business.js';
 
 const NOON = new Date(2027, 5, 1, 12).getTime();
 const HOUR = 3_600_000;
@@ -152,4 +153,58 @@ test('a full database is an error that records nothing, and the same batch lands
   db.all('PRAGMA max_page_count = 100000');
   await lead.sendBatch(operations);
   assert.equal(server.operationCount(), 100);
+});
+
+test('a repeat is known by its meaning, however it is spelt', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const skip = lead.operation('skip', stop, { reason: 'Gate locked' });
+  const respelt = {
+    follows: null,
+    detail: '',
+    context: { placement: 1 },
+    ...skip,
+    reason: 'gateLocked',
+    tappedAt: new Date(skip.tappedAt).toISOString(),
+  };
+
+  assert.deepEqual(await lead.sendBatch([skip, respelt]), [null, null]);
+  assert.deepEqual(
+    [server.operationCount(), server.stop('Alder Court').skipReason],
+    [1, 'Gate locked'],
+  );
+});
+
+test('an unknown type is refused by code, and never taken for another', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const operations = ['archive', 'constructor', undefined].map((type) =>
+    lead.operation(type, stop),
+  );
+
+  const { results } = (await lead.request('POST', '/operations', { operations })).body;
+
+  assert.deepEqual(
+    results.map(({ code }) => code),
+    Array(3).fill('unknownType'),
+  );
+  assert.equal(server.operationCount(), 0);
+});
+
+test('time in transit is not taken for clock error', async (t) => {
+  const { server, lead, stop } = await start(t);
+  const tappedAt = localTimestamp(NOON - 6_000);
+
+  await lead.sendBatch([lead.operation('complete', stop, { tappedAt })], tappedAt);
+
+  assert.equal(Date.parse(server.stop('Alder Court').completedAt), NOON - 6_000);
+});
+
+test("a former lead's note is judged by the role at the tap", async (t) => {
+  const { server, lead, stop } = await start(t);
+  await changeUser(server.business, emailOf('lead'), { role: 'member' });
+  const note = (time) => lead.send('note', stop, { text: 'Latch', tappedAt: localTimestamp(time) });
+
+  assert.deepEqual(
+    [await note(NOON - 1), await note(NOON)],
+    [null, 'Only a crew lead can add a note.'],
+  );
 });

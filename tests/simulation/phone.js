@@ -127,7 +127,10 @@ export function createPhone(world) {
       uptime: () => clock.now() - sleptMs,
       after(ms, action) {
         let isWanted = true;
-        const cancel = clock.after(ms, () => void whenAwake(() => isWanted && isAlive() && action()));
+        const cancel = clock.after(
+          ms,
+          () => void whenAwake(() => isWanted && isAlive() && action()),
+        );
         return () => ((isWanted = false), cancel());
       },
     };

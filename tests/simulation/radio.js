@@ -5,9 +5,9 @@ export const SLOWEST_MS = 45_000;
 
 const LOGIN_PAGE = { status: 200, body: '<!doctype html><title>Café Wi-Fi</title>' };
 const BAD_GATEWAY = { status: 502, body: '<h1>Bad Gateway</h1>' };
-const ours = (status) => ({
+const ours = (status, code = 'test') => ({
   status,
-  body: JSON.stringify({ error: { code: 'test', message: `Answered ${status}` } }),
+  body: JSON.stringify({ error: { code, message: `Answered ${status}` } }),
 });
 const RESET = 'reset';
 const SILENCE = 'silence';
@@ -30,7 +30,12 @@ export const FATES = {
   slowReply: { deliveries: 1, replyLateMs: 12_000 },
 };
 
-export const answering = (status) => ({ deliveries: 0, instead: ours(status) });
+export const PROXY_REFUSES_SIZE = {
+  deliveries: 0,
+  instead: { status: 413, body: '<h1>Too Large</h1>' },
+};
+
+export const answering = (status, code) => ({ deliveries: 0, instead: ours(status, code) });
 
 export function createRadio(world) {
   const { clock } = world;

@@ -111,7 +111,15 @@ export async function startDay(t) {
   const world = await createWorld(t);
   const phone = await world.phoneOf('lead');
   const picture = await jpeg();
-  const act = new Proxy({}, { get: (_, name) => (...args) => world.clock.finish(phone.crew[name](...args)) });
+  const act = new Proxy(
+    {},
+    {
+      get:
+        (_, name) =>
+        (...args) =>
+          world.clock.finish(phone.crew[name](...args)),
+    },
+  );
   const [alder, birch] = world.route().map(({ id }) => id);
   return {
     world,

@@ -121,7 +121,10 @@ async function play(t, schedule, { seedDir, lastNight, picture }) {
 export function checkSchedules({ seed, count }) {
   return withCleanUp(async (run) => {
     // Last night's backup is from before today's sheet was loaded.
-    const lastNight = await seedWorld(run, ROWS.filter(({ day }) => day < 0));
+    const lastNight = await seedWorld(
+      run,
+      ROWS.filter(({ day }) => day < 0),
+    );
     const morning = await createWorld(run, { seedDir: lastNight });
     morning.load(ROWS);
     const props = { lastNight, seedDir: await morning.backUp(), picture: await jpeg() };

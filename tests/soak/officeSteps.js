@@ -23,7 +23,8 @@ export function officeSteps(world, story, lastNight) {
   const onRoute = (step) => async (fields) => {
     const { crews } = (await world.office('GET', `/day?date=${today()}`)).json();
     const crew = crews.find(({ stops }) => stops.length > 0);
-    if (crew) await step({ ...fields, crew, stopId: crew.stops[fields.stop % crew.stops.length].id });
+    if (crew)
+      await step({ ...fields, crew, stopId: crew.stops[fields.stop % crew.stops.length].id });
   };
 
   async function rearrange(path, body, undo) {

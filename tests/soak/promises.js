@@ -20,7 +20,8 @@ const isExcused = (story, tap) =>
   tap.mayBeLost || tap.discarded || isBeyondReach(story, tap.userId, tap.phone);
 
 function isShown(tap, stop) {
-  if (tap.type === 'undo') return stop.changes.some(({ id, undone }) => id === tap.target && undone);
+  if (tap.type === 'undo')
+    return stop.changes.some(({ id, undone }) => id === tap.target && undone);
   if (tap.type === 'removePhoto') return !stop.photos.some(({ id }) => id === tap.target);
   return !ITEM_TYPES.includes(tap.type) || itemsOf(stop).some(({ id }) => id === tap.id);
 }
@@ -61,8 +62,13 @@ export function watchPhone(world, phone, story, violations) {
       checkScreen(crew.store.getState());
       crew.store.subscribe((state) => phone.crew === crew && checkScreen(state));
     }
-    if (phase === 'unopenable') violations.add(`The app could not open: ${JSON.stringify(problem)}`);
-    if (phase === 'signedOut' && !story.endedIds.has(userId) && (problem || !phone.signedOutOnPurpose)) {
+    if (phase === 'unopenable')
+      violations.add(`The app could not open: ${JSON.stringify(problem)}`);
+    if (
+      phase === 'signedOut' &&
+      !story.endedIds.has(userId) &&
+      (problem || !phone.signedOutOnPurpose)
+    ) {
       violations.add('A user was signed out, though no refresh was refused');
     }
   }
@@ -81,7 +87,9 @@ export function watchPhone(world, phone, story, violations) {
 }
 
 const isDiscarded = (phone, id) =>
-  phone.outboxKeys().some((key) => key.endsWith(id) && phone.storage.get(key).includes('"discarded"'));
+  phone
+    .outboxKeys()
+    .some((key) => key.endsWith(id) && phone.storage.get(key).includes('"discarded"'));
 
 export async function officeStops(world) {
   const crews = [];
@@ -97,14 +105,22 @@ export async function officeStops(world) {
 
 async function checkPhoto(world, story, photo, stop) {
   const tap = story.ledger.get(photo.id);
-  const mends = [...story.ledger.values()].filter(({ target, isRecorded }) => target === tap.id && isRecorded);
+  const mends = [...story.ledger.values()].filter(
+    ({ target, isRecorded }) => target === tap.id && isRecorded,
+  );
   const isRemoved = stop.removedPhotos.includes(photo);
   if (!tap.discarded) {
-    assert.equal(isRemoved, mends.some(({ type }) => type === 'removePhoto'), 'A removal did not hold');
+    assert.equal(
+      isRemoved,
+      mends.some(({ type }) => type === 'removePhoto'),
+      'A removal did not hold',
+    );
   }
   const switches = mends.filter(({ type }) => type === 'setPhase');
   const [last, ...others] = switches.reverse();
-  const isClear = switches.every((one) => one.isTimeKnown) && others.every((one) => last.tappedAt - one.tappedAt > 200);
+  const isClear =
+    switches.every((one) => one.isTimeKnown) &&
+    others.every((one) => last.tappedAt - one.tappedAt > 200);
   if (!isRemoved && isClear) assert.equal(photo.phase, (last ?? tap).phase, 'The phase is wrong');
 
   if (isExcused(story, tap)) return;
@@ -147,8 +163,14 @@ export async function checkServer(world, story, { onRoute, removed }) {
 export function checkRoute(phone, { onRoute }) {
   const { user, today, stopsById } = phone.shown;
   const common = ({ crewId, crewName, propertyId, lastVisit, ...stop }) => stop;
-  const expected = onRoute.filter(({ date, crewId }) => date >= addDays(today, -1) && crewId === user.crewId);
-  assert.deepEqual([...stopsById.values()].map(common), expected.map(common), 'The phone and the office disagree');
+  const expected = onRoute.filter(
+    ({ date, crewId }) => date >= addDays(today, -1) && crewId === user.crewId,
+  );
+  assert.deepEqual(
+    [...stopsById.values()].map(common),
+    expected.map(common),
+    'The phone and the office disagree',
+  );
 }
 
 /** For the user who is signed in, after their last read. */
@@ -171,5 +193,9 @@ export function checkLeftovers(phone) {
 
 export function checkWiped(phone, userId) {
   const traces = [...phone.storage.keys(), ...phone.files.keys(), phone.secret ?? ''];
-  assert.deepEqual(traces.filter((trace) => trace.includes(userId)), [], 'An erased user is still on the phone');
+  assert.deepEqual(
+    traces.filter((trace) => trace.includes(userId)),
+    [],
+    'An erased user is still on the phone',
+  );
 }

@@ -66,7 +66,9 @@ export function tapSteps({ clock }, { ledger }, picture) {
     }),
     removePhoto: onStop(({ phone, stop }) => {
       const target = stop.photos.at(-1).id;
-      tap(phone, stop, { type: 'removePhoto', target }, (crew) => crew.removePhoto(stop.id, target));
+      tap(phone, stop, { type: 'removePhoto', target }, (crew) =>
+        crew.removePhoto(stop.id, target),
+      );
     }, hasPhoto),
     setPhase: onStop(({ phone, stop, phase }) => {
       const target = stop.photos.at(-1).id;

@@ -36,7 +36,9 @@ export function checkStatus({ ledger, wasRestored }, stop, operations) {
       return { status: change.status, time, seen, placement: (seen ?? change).placement };
     })
     .sort((a, b) => a.time - b.time);
-  const isTooClose = changes.some((one, n) => n > 0 && one.time - changes[n - 1].time <= 2 * MEASURED_MS);
+  const isTooClose = changes.some(
+    (one, n) => n > 0 && one.time - changes[n - 1].time <= 2 * MEASURED_MS,
+  );
   if (isKnown && isTooClose) return;
 
   const since = changes.slice(changes.findLastIndex(({ status }) => status === 'scheduled') + 1);
@@ -46,7 +48,11 @@ export function checkStatus({ ledger, wasRestored }, stop, operations) {
   const done = lastOnPlacement.findLast(({ status }) => status === 'completed');
   const isSkipped = lastOnPlacement.some(({ placement }) => placement === stop.placement);
 
-  assert.equal(stop.status, done ? 'completed' : isSkipped ? 'skipped' : 'scheduled', 'The wrong action won');
+  assert.equal(
+    stop.status,
+    done ? 'completed' : isSkipped ? 'skipped' : 'scheduled',
+    'The wrong action won',
+  );
   if (done?.seen) {
     const where = [done.seen.date, done.seen.crewId];
     assert.deepEqual([stop.date, stop.crewId], where, 'A completion is on the wrong day or crew');

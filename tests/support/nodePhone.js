@@ -91,7 +91,7 @@ export async function startNodePhone(t, serverUrl, credentials) {
   return {
     crew,
     shown,
-    files,
+    fullPhotos: () => [...files].filter(([name]) => !name.endsWith('.thumb.jpg')),
     /** Of those that left the phone. */
     failedRequests: () => failedRequests,
     stops: () => shown().stopsByDate.get(shown().today),

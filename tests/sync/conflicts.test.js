@@ -82,13 +82,15 @@ test('a reorder cannot beat an offline completion', async (t) => {
 });
 
 test("Undo cancels only the completion that it names, not a crewmate's", async (t) => {
-  const { world, act, alder } = await startDay(t);
+  const { world, phone, act, alder } = await startDay(t);
   const member = await world.phoneOf('member');
+  phone.setSignal(false);
   await world.clock.finish(member.crew.complete(alder));
   await world.clock.pass(MINUTE);
 
   await act.undo(alder, await act.complete(alder));
-  await world.clock.pass(1_000);
+  await reconnect({ world, phone });
+  assert.equal(world.operationCount(), 3);
 
   assert.equal(world.stop('Alder Court').completedBy, world.user('member').id);
 });
@@ -101,7 +103,7 @@ test("Undo's 10 s are judged at the tap, not on arrival", async (t) => {
   phone.setSignal(false);
   await act.undo(alder, first);
   await world.clock.pass(2_000);
-  await assert.rejects(act.undo(birch, second), /too late to undo/);
+  await assert.rejects(act.undo(birch, second), /undoTooLate/);
   await world.clock.pass(10 * MINUTE);
 
   await reconnect(day);
@@ -116,8 +118,8 @@ test('a stop on a future date cannot change status', async (t) => {
   const { phone, act } = await startDay(t);
   const { id } = phone.stop('Dogwood School');
 
-  await assert.rejects(act.complete(id), /later day/);
-  await assert.rejects(act.skip(id, { reason: 'Weather', detail: '' }), /later day/);
+  await assert.rejects(act.complete(id), /futureStop/);
+  await assert.rejects(act.skip(id, { reason: 'weather', detail: '' }), /futureStop/);
   assert.deepEqual(phone.outboxKeys(), []);
 });
 

@@ -11,7 +11,7 @@ test('every write goes to the local store first, survives a restart offline, and
   await photo(alder);
   await act.complete(alder);
   await act.addNote(alder, 'Latch is loose');
-  await act.skip(birch, { reason: 'Weather', detail: '' });
+  await act.skip(birch, { reason: 'weather', detail: '' });
   await act.requestDeletion();
   assert.equal(phone.outboxKeys().length, 5);
 
@@ -30,8 +30,8 @@ test('a full phone is an error, never a success', async (t) => {
   const { world, phone, act, photo, alder } = await startDay(t);
   phone.diskFull = true;
 
-  await assert.rejects(act.complete(alder), /Not saved/);
-  await assert.rejects(photo(alder), /Not saved/);
+  await assert.rejects(act.complete(alder), /notSaved/);
+  await assert.rejects(photo(alder), /notSaved/);
 
   await world.clock.pass(MINUTE);
   assert.deepEqual([phone.stop('Alder Court').status, world.operationCount()], ['scheduled', 0]);
@@ -56,7 +56,7 @@ test('an entry that cannot be read is kept with its photo, and blocks no other',
   phone.setSignal(false);
   await photo(alder);
   const [key] = phone.outboxKeys();
-  const fromTheFuture = phone.storage.get(key).replace('"format":1', '"format":2');
+  const fromTheFuture = phone.storage.get(key).replace('"format":2', '"format":3');
   phone.storage.set(key, fromTheFuture);
   phone.radio.heal();
 
@@ -72,7 +72,7 @@ test('an entry that cannot be read is kept with its photo, and blocks no other',
 
 test('a read that left before a confirmation neither hides the work nor replaces a newer read', async (t) => {
   const { world, phone, act, alder } = await startDay(t);
-  phone.radio.fail('/days', FATES.slowReply, 2);
+  phone.radio.fail('/changes', FATES.slowReply, 2);
   phone.crew.refetch();
   await world.clock.pass(5_000);
   phone.crew.refetch();
@@ -126,6 +126,8 @@ test("today follows the phone's date at midnight, and yesterday's work still syn
   await world.clock.pass(1_000);
   await act.refetch();
   assert.equal(world.stop('Alder Court').status, 'completed');
+  assert.equal(phone.files.size, 1, 'yesterday stays');
+  await world.clock.pass(24 * HOUR);
   assert.equal(phone.files.size, 0, 'the thumbnail goes with its day');
 });
 
@@ -141,10 +143,12 @@ test("today is the phone's date, not the server's, and is recomputed on foregrou
 test('the camera stops at ten a phase, but the server keeps what two offline phones overshoot', async (t) => {
   const { world, phone, photo, alder, picture } = await startDay(t);
   const second = await world.phoneOf('member');
+  second.setSignal(false);
   for (let n = 0; n < 10; n++) await photo(alder);
-  await assert.rejects(photo(alder), /Limit of 10 reached/);
+  await assert.rejects(photo(alder), /photoLimit/);
 
   await world.clock.finish(second.crew.addPhoto(alder, 'before', picture));
+  second.setSignal(true);
   await world.clock.pass(MINUTE);
 
   assert.equal(world.stop('Alder Court').photos.length, 11);

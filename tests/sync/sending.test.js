@@ -1,15 +1,16 @@
 /** The order and timing of sending, and what each kind of failure means. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { answering, FATES } from '../simulation/radio.js';
+import { answering, FATES, PROXY_REFUSES_SIZE } from '../simulation/radio.js';
 import { MINUTE, startDay } from '../simulation/world.js';
 
 const gapsInSeconds = (requests) =>
   requests.slice(1).map(({ at }, n) => Math.floor((at - requests[n].at) / 1000));
 const statesOf = (phone) => phone.shown.unsent.map(({ state }) => state);
+const receivedOf = (world) => world.stop('Alder Court').photos.map(({ received }) => received);
 const slowUpload = (lateMs) => ({ deliveries: 1, lateMs, progressEveryMs: 10_000 });
 
-test('all waiting records go first in one request, then photos two at a time', async (t) => {
+test('all waiting records go first in one request, then all previews in one, then photos two at a time', async (t) => {
   const { world, phone, act, photo, alder, birch } = await startDay(t);
   phone.setSignal(false);
   for (let n = 0; n < 5; n++) await photo(alder);
@@ -24,15 +25,16 @@ test('all waiting records go first in one request, then photos two at a time', a
   const [batch, ...laterBatches] = phone.radio.sent('/operations');
   assert.deepEqual(
     JSON.parse(batch.payload).operations.map(({ type }) => type),
-    ['complete', 'note', 'complete'],
+    [...Array(5).fill('photo'), 'complete', 'note', 'complete'],
   );
-  assert.deepEqual(laterBatches, []);
+  assert.deepEqual([laterBatches, phone.radio.sent('/previews').length], [[], 1]);
+  assert.deepEqual(receivedOf(world), Array(5).fill('preview'));
   assert.deepEqual(
     phone.radio.sent('/photos').map(({ at }) => at > batch.at),
     [true, true],
   );
   await world.clock.pass(MINUTE);
-  assert.equal(world.operationCount(), 8);
+  assert.deepEqual([world.operationCount(), receivedOf(world)], [8, Array(5).fill('full')]);
 });
 
 test('a stop completed during a slow upload does not wait for it', async (t) => {
@@ -46,10 +48,10 @@ test('a stop completed during a slow upload does not wait for it', async (t) => 
   await world.clock.pass(200);
 
   assert.equal(world.stop('Alder Court').status, 'completed');
-  assert.equal(world.stop('Alder Court').photos.length, 0);
+  assert.deepEqual(receivedOf(world), ['preview', 'preview']);
   assert.equal(phone.shown.uploading[photoId], 0.1);
   await world.clock.pass(5 * MINUTE);
-  assert.equal(world.stop('Alder Court').photos.length, 2);
+  assert.deepEqual(receivedOf(world), ['full', 'full']);
   assert.equal(world.stop('Alder Court').status, 'completed');
   assert.equal(
     phone.radio.sent('/photos').length,
@@ -96,14 +98,14 @@ test('a photo retries after 5 s, 30 s, 2 min and 10 min, then fails and stays un
   await world.clock.finish(phone.launch());
   await world.clock.pass(60 * MINUTE);
   assert.deepEqual(
-    phone.shown.unsent.map(({ state, reason }) => [state, reason]),
+    phone.shown.unsent.map(({ state, problem }) => [state, problem.message]),
     [['failed', 'Answered 503']],
   );
   assert.equal(phone.fullPhotos().length, 1);
 
   await act.retry(id);
   await world.clock.pass(1_000);
-  assert.equal(world.stop('Alder Court').photos[0].id, id);
+  assert.deepEqual(receivedOf(world), ['full']);
   assert.deepEqual([...phone.files.keys()], [`${phone.shown.user.id}/${id}.thumb.jpg`]);
 });
 
@@ -132,17 +134,14 @@ for (const status of [409, 422]) {
     const { world, phone, photo, alder } = await startDay(t);
     phone.radio.fail('/photos', answering(status), 1);
     await photo(alder);
-    const second = await photo(alder);
+    await photo(alder);
     await world.clock.pass(60 * MINUTE);
 
     assert.deepEqual(
-      phone.shown.unsent.map(({ state, reason }) => [state, reason]),
+      phone.shown.unsent.map(({ state, problem }) => [state, problem.message]),
       [['failed', `Answered ${status}`]],
     );
-    assert.deepEqual(
-      world.stop('Alder Court').photos.map(({ id }) => id),
-      [second],
-    );
+    assert.deepEqual(receivedOf(world).sort(), ['full', 'preview']);
     assert.equal(phone.fullPhotos().length, 1);
   });
 }
@@ -150,7 +149,7 @@ for (const status of [409, 422]) {
 test('a refused record stays visible with its reason, and the rest of its batch lands', async (t) => {
   const { world, phone, act, alder, birch } = await startDay(t);
   phone.setSignal(false);
-  await act.skip(alder, { reason: 'Weather', detail: '' });
+  await act.skip(alder, { reason: 'weather', detail: '' });
   await act.complete(birch);
   world.business.db.run("UPDATE users SET role = 'member'");
 
@@ -158,8 +157,8 @@ test('a refused record stays visible with its reason, and the rest of its batch 
   await world.clock.pass(1_000);
 
   assert.deepEqual(
-    phone.shown.unsent.map(({ customerName, reason }) => [customerName, reason]),
-    [['Alder Court', 'Only a crew lead can skip a stop.']],
+    phone.shown.unsent.map(({ customerName, problem }) => [customerName, problem]),
+    [['Alder Court', { code: 'leadsSkip' }]],
   );
   assert.equal(phone.stop('Alder Court').status, 'scheduled');
   assert.equal(world.stop('Birch Library').status, 'completed');
@@ -200,4 +199,125 @@ test('a reply that names another id or size confirms nothing', async (t) => {
 
   assert.deepEqual(statesOf(phone), ['queued', 'queued']);
   assert.equal(phone.fullPhotos().length, 1);
+});
+
+test('under 503s, returning to the app four times takes nothing from the 12.5 minutes', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  phone.radio.fail('/photos', answering(503));
+  await photo(alder);
+  for (let n = 0; n < 4; n++) {
+    await world.clock.pass(2_000);
+    phone.foreground();
+  }
+
+  await world.clock.pass(12 * MINUTE);
+  assert.deepEqual(statesOf(phone), ['queued']);
+  await world.clock.pass(MINUTE);
+  assert.deepEqual(statesOf(phone), ['failed']);
+});
+
+test('a suspension spends no retry', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  phone.radio.fail('/photos', slowUpload(20_000));
+  await photo(alder);
+  for (let n = 0; n < 8; n++) {
+    await world.clock.pass(8_000);
+    phone.suspend();
+    await world.clock.pass(15 * MINUTE);
+    phone.foreground();
+  }
+  assert.deepEqual(statesOf(phone), ['queued']);
+
+  await world.clock.pass(30_000);
+  assert.deepEqual(statesOf(phone), []);
+});
+
+test('a waiting item shows its last reason, and can be sent now', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.radio.fail('/operations', answering(507, 'diskFull'), 4);
+  const id = await act.complete(alder);
+  await world.clock.pass(5 * MINUTE);
+  assert.deepEqual(phone.shown.unsent[0].problem, { code: 'diskFull' });
+
+  await act.retry(id);
+  await world.clock.pass(200);
+
+  assert.deepEqual([world.operationCount(), phone.shown.unsent], [1, []]);
+});
+
+test('a lost preview holds nothing up', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  phone.radio.fail('/previews', answering(500));
+  await photo(alder);
+  await world.clock.pass(1_000);
+
+  assert.deepEqual([receivedOf(world), phone.shown.unsent], [['full'], []]);
+});
+
+for (const [code, cause] of [
+  ['fileMissing', ({ phone }) => phone.files.delete(phone.fullPhotos()[0])],
+  ['proxyTooLarge', ({ phone }) => phone.radio.fail('/photos', PROXY_REFUSES_SIZE)],
+]) {
+  test(`a photo that can never be sent says why, and Discard frees its place: ${code}`, async (t) => {
+    const day = await startDay(t);
+    const { world, phone, act, photo, alder } = day;
+    phone.setSignal(false);
+    const id = await photo(alder);
+    cause(day);
+    phone.setSignal(true);
+    await world.clock.pass(1_000);
+    assert.deepEqual([statesOf(phone), phone.shown.unsent[0].problem], [['failed'], { code }]);
+
+    await act.discard(id);
+    await world.clock.pass(1_000);
+    await act.refetch();
+
+    assert.deepEqual([phone.stop('Alder Court').photos, receivedOf(world)], [[], []]);
+    assert.deepEqual([phone.shown.unsent, phone.outboxKeys(), phone.files.size], [[], [], 0]);
+  });
+}
+
+test('a phone too full to save a confirmation says so, and keeps the photo', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  await photo(alder);
+  phone.diskFull = true;
+  await world.clock.pass(1_000);
+
+  assert.deepEqual(
+    [phone.shown.unsent[0].problem.code, phone.fullPhotos().length],
+    ['notSaved', 1],
+  );
+});
+
+test('completing again and then retrying a refused completion records one', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.radio.fail('/operations', answering(422), 1);
+  const refused = await act.complete(alder);
+  await world.clock.pass(1_000);
+
+  await act.complete(alder);
+  await act.retry(refused);
+  await act.retryAll();
+  await world.clock.pass(1_000);
+
+  assert.deepEqual([world.stop('Alder Court').changes.length, phone.shown.unsent], [1, []]);
+});
+
+test('a phone that is too old for the server is told to update, and keeps its work', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  const { serve } = world;
+  world.serve = (request) =>
+    serve({ ...request, headers: { ...request.headers, 'x-wire-version': '0' } });
+  await photo(alder);
+  await act.complete(alder);
+  await world.clock.pass(60 * MINUTE);
+  assert.deepEqual(
+    [phone.shown.readProblem, statesOf(phone)],
+    [{ code: 'updateApp' }, ['queued', 'queued']],
+  );
+
+  world.serve = serve;
+  await world.clock.finish(phone.launch());
+  await world.clock.pass(1_000);
+  assert.deepEqual([world.operationCount(), statesOf(phone)], [2, []]);
 });

@@ -60,8 +60,12 @@ test('a refused refresh holds the writes and leads to Sign-in; only the same use
 
   phone.setSignal(true);
   await world.clock.pass(MINUTE);
-  assert.deepEqual(phone.session.store.getState(), { phase: 'signedOut', expired: true });
-  assert.equal(phone.radio.sent('/auth/refresh').length, 1);
+  assert.deepEqual(phone.session.store.getState(), {
+    phase: 'signedOut',
+    problem: { code: 'sessionEnded' },
+    waiting: 2,
+  });
+  assert.equal(phone.secret, null);
 
   await phone.signIn('member');
   await world.clock.pass(20 * MINUTE);
@@ -78,26 +82,80 @@ test('a refused refresh holds the writes and leads to Sign-in; only the same use
   );
 });
 
-test('sign-out wipes tokens and gate codes, revokes the session, and keeps unsent work', async (t) => {
+test('sign-out wipes gate codes at once; with signal, waiting work arrives and the token is revoked', async (t) => {
   const { world, phone, photo, alder } = await startDay(t);
-  await photo(alder);
-  await world.clock.pass(1_000);
-  await world.clock.finish(phone.crew.refetch());
-  phone.radio.fail('/photos', answering(503));
+  phone.setSignal(false);
   await photo(alder);
   assert.match([...phone.storage.values()].join(), /Gate code/);
 
   await world.clock.finish(phone.session.signOut());
+  await world.clock.finish(phone.launch());
+  await world.clock.pass(MINUTE);
+  assert.doesNotMatch([...phone.storage.values()].join(), /Gate code|example\.test/);
+  assert.deepEqual(phone.session.store.getState(), {
+    phase: 'signedOut',
+    problem: null,
+    waiting: 1,
+  });
+
+  phone.radio.heal();
+  await world.clock.pass(MINUTE);
+  assert.equal(world.stop('Alder Court').photos[0].received, 'full');
+  assert.deepEqual(
+    [phone.secret, tokenCount(world), phone.session.store.getState().waiting],
+    [null, 0, 0],
+  );
+  assert.deepEqual([phone.storage.size, phone.files.size], [0, 0]);
+});
+
+test('a sign-out without signal or work revokes the token when signal returns', async (t) => {
+  const { world, phone } = await startDay(t);
+  phone.setSignal(false);
+  await world.clock.finish(phone.session.signOut());
+  await world.clock.pass(MINUTE);
+
+  phone.setSignal(true);
   await world.clock.pass(1_000);
 
-  assert.doesNotMatch([...phone.storage.values()].join(), /Gate code|example\.test/);
   assert.deepEqual([phone.secret, tokenCount(world)], [null, 0]);
-  assert.deepEqual([phone.storage.size, phone.files.size], [1, 2]);
+});
+
+test('a typed note survives an ended session, for its author alone', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  await act.saveDraft(alder, 'Half a tho');
+  revokeAllTokens(world.business, world.user('lead').id);
+  await world.clock.pass(2 * MINUTE);
+
+  await phone.signIn('member');
+  assert.equal(await act.readDraft(alder), '');
+  await world.clock.finish(phone.session.signOut());
+  await phone.signIn('lead');
+  assert.equal(await act.readDraft(alder), 'Half a tho');
+});
+
+test('the log tells what happened, with no token or gate code', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.radio.fail('/operations', answering(507, 'diskFull'), 1);
+  await act.addNote(alder, 'Gate code 2468');
+  await world.clock.pass(MINUTE);
+  const { refreshToken } = JSON.parse(phone.secret);
+  const detail = `Bad "Gate code oak" near 2468 and ${refreshToken}`;
+  phone.session.log.note('crash', { code: 'unexpected', params: { detail } });
+
+  const lines = phone.session.log
+    .text()
+    .split('\n')
+    .map((line) => line.replace(/^\S+ /, ''));
+
+  assert.deepEqual(lines.slice(-2), [
+    'records not sent diskFull',
+    'crash unexpected Bad … near … and …',
+  ]);
 });
 
 test('a read that arrives after sign-out stores nothing', async (t) => {
   const { world, phone } = await startDay(t);
-  phone.radio.fail('/days', FATES.slowReply);
+  phone.radio.fail('/changes', FATES.slowReply);
   phone.crew.refetch();
 
   await world.clock.finish(phone.session.signOut());
@@ -111,6 +169,7 @@ test('a keychain entry that outlived the app signs nobody in', async (t) => {
   phone.storage.clear();
 
   await world.clock.finish(phone.launch());
+  await world.clock.pass(1_000);
 
-  assert.deepEqual([phone.phase, phone.secret], ['signedOut', null]);
+  assert.deepEqual([phone.phase, phone.secret, tokenCount(world)], ['signedOut', null, 0]);
 });

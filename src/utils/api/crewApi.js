@@ -82,8 +82,8 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
         const config = { method: 'POST', url: '/operations', headers: { authorization }, data };
         return transport.call(resultsNaming(data.operations), config);
       });
-      return results.map(({ refusal, code = 'refused', params }) =>
-        refusal === null ? null : withoutEnglish({ code, params, message: refusal }),
+      return results.map(({ id: _, refusal, code = 'refused', ...details }) =>
+        refusal === null ? null : withoutEnglish({ ...details, code, message: refusal }),
       );
     },
 

@@ -56,7 +56,12 @@ export function createActions(
       const services = fields.type === 'complete' ? stop?.services : undefined;
       // A stop that has left the route is known only from before that read.
       const knownAt = (stop && goneStops.has(stop.id) ? null : readAt) ?? NEVER_READ;
-      const context = { clockErrorMs: errorMs, readAt: knownAt, placement: stop?.placement, services };
+      const context = {
+        clockErrorMs: errorMs,
+        readAt: knownAt,
+        placement: stop?.placement,
+        services,
+      };
       return outbox.entryFor({ operation, context, era, customerName: stop?.customerName ?? null });
     };
   }

@@ -1,0 +1,96 @@
+/** A tap is dated when it happened, whatever the phone's clock and the link do. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FATES } from '../simulation/radio.js';
+import { HOUR, MINUTE, startDay } from '../simulation/world.js';
+
+const completedAt = (world) => Date.parse(world.stop('Alder Court').completedAt);
+
+for (const [when, isKnownBefore, restarts] of [
+  ['it was slow before the signal went', true, false],
+  ['it was slow before the signal went, and the app restarts', true, true],
+  ['it went slow without signal', false, false],
+  ['it went slow without signal, and the app restarts', false, true],
+]) {
+  test(`a completion beats an earlier skip, though a clock an hour slow corrects itself: ${when}`, async (t) => {
+    const { world, act, alder } = await startDay(t);
+    const member = await world.phoneOf('member');
+    if (isKnownBefore) {
+      member.clockErrorMs = -HOUR;
+      await world.clock.finish(member.launch());
+      await world.clock.pass(1_000);
+    }
+    member.setSignal(false);
+    member.clockErrorMs = -HOUR;
+    await act.skip(alder, { reason: 'weather', detail: '' });
+    await world.clock.pass(30 * MINUTE);
+    const tappedAt = world.clock.now();
+    await world.clock.finish(member.crew.complete(alder));
+
+    member.clockErrorMs = 0;
+    if (restarts) await world.clock.finish(member.launch());
+    member.setSignal(true);
+    await world.clock.pass(MINUTE);
+
+    assert.equal(world.stop('Alder Court').status, 'completed');
+    assert.ok(Math.abs(completedAt(world) - tappedAt) <= 100);
+  });
+}
+
+test('a clock that corrected itself before the tap is not corrected twice', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.clockErrorMs = -HOUR;
+  await act.refetch();
+  phone.setSignal(false);
+  phone.clockErrorMs = 0;
+  const tappedAt = world.clock.now();
+  await act.complete(alder);
+  await world.clock.pass(2 * HOUR);
+
+  phone.setSignal(true);
+  await world.clock.pass(1_000);
+
+  assert.ok(Math.abs(completedAt(world) - tappedAt) <= 100);
+});
+
+test('a request that takes 6 s to arrive keeps its time, and does not beat a later tap', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  const member = await world.phoneOf('member');
+  phone.radio.fail('/operations', FATES.slowRequest);
+  await act.skip(alder, { reason: 'weather', detail: '' });
+  await world.clock.pass(2_000);
+  const tappedAt = world.clock.now();
+  await world.clock.finish(member.crew.complete(alder));
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual([world.operationCount(), completedAt(world)], [2, tappedAt]);
+});
+
+test("an upload that a proxy buffers for minutes keeps the photo's time", async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  phone.radio.fail('/photos', { deliveries: 1, lateMs: 5 * MINUTE, progressEveryMs: 10_000 });
+  const tappedAt = world.clock.now();
+  await photo(alder);
+  await world.clock.pass(6 * MINUTE);
+
+  const [{ at, received }] = world.stop('Alder Court').photos;
+  assert.deepEqual([Date.parse(at), received], [tappedAt, 'full']);
+});
+
+test('a stop in hand at midnight can be finished, and its Undo works', async (t) => {
+  const { world, phone, act, photo, alder, birch } = await startDay(t);
+  await world.clock.pass(new Date(2027, 5, 1, 23, 59, 57).getTime() - world.clock.now());
+  const completion = await act.complete(birch);
+  await world.clock.pass(5_000);
+  assert.notEqual(phone.shown.today, world.today);
+
+  await act.undo(birch, completion);
+  await photo(alder);
+  await act.addNote(alder, 'Finished by headlight');
+  await act.complete(alder);
+  await world.clock.pass(1_000);
+
+  const { status, date, photos, notes } = world.stop('Alder Court');
+  assert.deepEqual([status, date, photos.length, notes.length], ['completed', world.today, 1, 1]);
+  assert.equal(world.stop('Birch Library').status, 'scheduled');
+});
