@@ -25,6 +25,7 @@
   align-items: end;
   justify-content: space-between;
   gap: 8px 16px;
+  margin-bottom: 12px;
 }
 
 .proof-facts {

@@ -74,9 +74,11 @@ test('the map is made after the token is set and telemetry is off, and then take
   expect(onOpen).toHaveBeenCalledWith('stop-1');
 
   const latitudeOfPin = (n) => views('MarkerView')[n].props.coordinate[1];
+  expect(map.props.scrollEnabled).toBe(false);
   expect(latitudeOfPin(2)).not.toBeCloseTo(30.3001, 3);
   fireEvent(map, 'mapChange', mapEvent('MapIdle', { properties: { zoom: 20 } }));
   expect(latitudeOfPin(2)).toBeCloseTo(30.3001, 6);
+  expect(map.props.scrollEnabled).toBe(true);
 
   fireEvent(map, 'mapChange', mapEvent('MapLoadingError'));
   expect(views('MarkerView')).toHaveLength(3);

@@ -79,7 +79,7 @@ function PlacedStops({ map, stops, nextStopId, onOpen }) {
     ));
 
   const mapbox = map.drive || waypointsOf(stops).length === 1 ? map.mapbox : null;
-  const { progress, styleName, onLoad, onFail } = useStreets(map, mapbox !== null);
+  const { progress, key, onLoad, onFail } = useStreets(mapbox, map.attempt);
   const showsStreets = progress === 'loaded';
   return (
     <>
@@ -92,7 +92,7 @@ function PlacedStops({ map, stops, nextStopId, onOpen }) {
       >
         {mapbox && progress !== 'failed' && (
           <StreetMap
-            key={styleName}
+            key={key}
             {...{ mapbox, positions, size, onLoad, onFail }}
             drive={map.drive}
             pins={showsStreets ? pins : []}

@@ -4,6 +4,8 @@ import { tileStyle, useStreetLayers, useStyleName } from './streetLayers.js';
 
 /** @typedef {typeof import('@rnmapbox/maps')} Library */
 
+const ZOOM_SLACK = 0.2;
+
 /**
  * Android crashes on making a map without a token, and turning telemetry off makes one.
  * @param {string} token
@@ -19,13 +21,19 @@ async function loadLibrary(token) {
 /** @param {import('./streetLayers.js').StreetMapProps} props */
 export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail }) {
   const [library, setLibrary] = useState(/** @type {Library | null} */ (null));
-  const { wholeRoute, onZoom, pinPositions, layers } = useStreetLayers({ positions, drive, size });
+  const { wholeRoute, zoom, onZoom, pinPositions, layers } = useStreetLayers({
+    positions,
+    drive,
+    size,
+  });
   const styleName = useStyleName();
   useEffect(() => void loadLibrary(mapbox.token).then(setLibrary, onFail), [mapbox.token, onFail]);
   if (!library) return null;
 
   const { Camera, LineLayer, MapView, MarkerView, ShapeSource } = library;
   const camera = { centerCoordinate: wholeRoute.center, zoomLevel: wholeRoute.zoom };
+  // While the whole route shows, a finger scrolls the page, which a tall map would otherwise trap.
+  const pans = zoom > wholeRoute.zoom + ZOOM_SLACK;
   // A mapbox:// address always means Mapbox's own host.
   const streets =
     mapbox.url === MAPBOX_HOST
@@ -39,13 +47,14 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      requestDisallowInterceptTouchEvent
+      scrollEnabled={pans}
+      requestDisallowInterceptTouchEvent={pans}
       onDidFinishLoadingMap={onLoad}
       // Once the map is up, a tile that fails leaves only a gap.
       onMapLoadingError={() => pins.length === 0 && onFail()}
       onMapIdle={({ properties }) => onZoom(properties.zoom)}
     >
-      <Camera defaultSettings={camera} {...camera} animationMode="none" />
+      <Camera defaultSettings={camera} {...(!pans && camera)} animationMode="none" />
       {layers.map(({ id, shape, color, width }) => (
         <ShapeSource key={id} id={id} shape={shape}>
           <LineLayer

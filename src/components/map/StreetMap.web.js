@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { useTextStyle } from '../Text.js';
-import { GUTTER, TOUCH_SIZE } from '../theme.js';
+import { StyleSheet } from 'react-native';
+import { Text } from '../Text.js';
+import { GUTTER } from '../theme.js';
 import { tileStyle, useStreetLayers, useStyleName } from './streetLayers.js';
 
 /**
@@ -116,20 +117,21 @@ function Marker({ drawn: { library, map }, position, children }) {
 /** The credits that Mapbox asks for beside its tiles. */
 export function StreetCredits() {
   const { t } = useTranslation();
-  const { fontSize, color } = useTextStyle('caption', 'quiet');
   const credits = [
     ['© Mapbox', 'https://www.mapbox.com/about/maps/'],
     ['© OpenStreetMap', 'https://www.openstreetmap.org/copyright'],
     [t('map.improve'), 'https://apps.mapbox.com/feedback/'],
   ];
-  const link = { display: 'flex', alignItems: 'center', minHeight: TOUCH_SIZE, fontSize, color };
   return (
-    <div style={{ display: 'flex', flexWrap: 'wrap', columnGap: 12, paddingInline: GUTTER }}>
+    <Text kind="caption" tone="quiet" style={styles.credits}>
       {credits.map(([name, href]) => (
-        <a key={href} href={href} target="_blank" rel="noreferrer" style={link}>
+        <a key={href} href={href} target="_blank" rel="noreferrer" style={LINK}>
           {name}
         </a>
       ))}
-    </div>
+    </Text>
   );
 }
+
+const LINK = { display: 'inline-block', padding: '6px 12px 6px 0', color: 'inherit' };
+const styles = StyleSheet.create({ credits: { paddingLeft: GUTTER } });

@@ -67,6 +67,6 @@ export function useStreetLayers({ positions, drive, size }) {
       { id: 'drive', shape: lines(drive ? [drive.line] : []), color, width: 5 },
       { id: 'ties', shape: lines(ties), color, width: 2 },
     ];
-    return { wholeRoute, onZoom, pinPositions, layers };
+    return { wholeRoute, zoom, onZoom, pinPositions, layers };
   }, [positions, drive, size, wholeRoute, zoom, color]);
 }

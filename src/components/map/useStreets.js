@@ -7,16 +7,18 @@ const LOAD_TIMEOUT_MS = 15_000;
 
 /**
  * How far the street map has come. One that is up stays up when the signal goes.
- * @param {import('../../utils/state/useRouteMap.js').RouteMapState} map
- * @param {boolean} isWanted
+ * @param {import('../../utils/rules/drive.js').Mapbox | null} mapbox Null while none is wanted.
+ * @param {string} attempt
  */
-export function useStreets({ attempt }, isWanted) {
-  const styleName = useStyleName();
+export function useStreets(mapbox, attempt) {
+  const isWanted = mapbox !== null;
+  // Another look or token takes a new map.
+  const key = `${useStyleName()} ${mapbox?.token}`;
   const [progress, setProgress] = useState(/** @type {Progress} */ ('loading'));
   const onFail = useCallback(() => setProgress('failed'), []);
   const onLoad = useCallback(() => setProgress((now) => (now === 'failed' ? now : 'loaded')), []);
 
-  useEffect(() => setProgress('loading'), [isWanted, styleName]);
+  useEffect(() => setProgress('loading'), [key]);
   useEffect(() => setProgress((now) => (now === 'failed' ? 'loading' : now)), [attempt]);
   useEffect(() => {
     if (!isWanted || progress !== 'loading') return undefined;
@@ -24,5 +26,5 @@ export function useStreets({ attempt }, isWanted) {
     return () => clearTimeout(timer);
   }, [isWanted, progress, onFail]);
 
-  return { progress: isWanted ? progress : null, styleName, onLoad, onFail };
+  return { progress: isWanted ? progress : null, key, onLoad, onFail };
 }

@@ -27,13 +27,15 @@ export function useRouteMap(stops, isOpen) {
   }, [routeMap, needsAnswer, route, online, retries]);
 
   const { phase, mapbox, drive } = known.route === route ? known : NO_ANSWER;
+  // In a dead zone a request takes long to fail, and the crew need not wait for that.
+  const shownPhase = phase === 'asking' && !online ? 'failed' : phase;
   return {
-    phase: needsAnswer ? phase : /** @type {const} */ ('notSetUp'),
+    phase: needsAnswer ? shownPhase : /** @type {const} */ ('notSetUp'),
     mapbox,
     drive,
     locale: phoneLocale(),
     /** Changes whenever streets that failed to load are worth another try. */
-    attempt: `${retries} ${online} ${mapbox?.token}`,
+    attempt: `${retries} ${online}`,
     retry: () => setRetries(retries + 1),
   };
 }

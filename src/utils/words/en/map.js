@@ -6,7 +6,7 @@ export default {
   onePlace: 'One place, so no drive between stops',
   driveMinutes: '{{minutes}} min · {{distance}} {{unit}}',
   driveHours: '{{hours}} h {{minutes}} min · {{distance}} {{unit}}',
-  driveMeaning: 'Driving, from the first stop to the last.',
+  driveMeaning: 'Driving between stops.',
   straightLines: 'The lines are straight, not roads.',
   noRoad: 'Mapbox found no road between these stops.',
   noStreets: "The streets didn't load.",

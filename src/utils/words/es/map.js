@@ -6,7 +6,7 @@ export default {
   onePlace: 'Un solo lugar: no hay que manejar entre paradas',
   driveMinutes: '{{minutes}} min · {{distance}} {{unit}}',
   driveHours: '{{hours}} h {{minutes}} min · {{distance}} {{unit}}',
-  driveMeaning: 'Manejando, de la primera parada a la última.',
+  driveMeaning: 'Manejando entre paradas.',
   straightLines: 'Las líneas son rectas, no calles.',
   noRoad: 'Mapbox no encontró camino entre estas paradas.',
   noStreets: 'No se cargaron las calles.',
