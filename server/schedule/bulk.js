@@ -22,12 +22,23 @@ export function* asJsonChunks(items, size = ITEMS_PER_STATEMENT) {
 
 /**
  * @param {Database} db
- * @param {string} sql Reads the items from `json_each(?)`.
+ * @param {string} sql Gives each row as one column, named `json`.
+ * @param {(string | number)[]} parameters
+ * @returns {any[]}
+ */
+export function readJson(db, sql, ...parameters) {
+  const [{ list }] = db.all(`SELECT group_concat(json) AS list FROM (${sql})`, ...parameters);
+  return JSON.parse(`[${list ?? ''}]`);
+}
+
+/**
+ * @param {Database} db
+ * @param {string} sql As for `readJson`. It reads the items from `json_each(?)`.
  * @param {Iterable<unknown>} items
  * @param {number} [size] Fewer for items that each give many rows.
  */
 export function* readEach(db, sql, items, size) {
-  for (const chunk of asJsonChunks(items, size)) yield* db.all(sql, chunk);
+  for (const chunk of asJsonChunks(items, size)) yield* readJson(db, sql, chunk);
 }
 
 /**

@@ -46,6 +46,9 @@ import { searchTextOf } from './places.js';
  * @property {Iterable<SheetRoute>} [sheetRoutes]
  */
 
+/** With SQLite's usual 2 MB, the indexes of a large sheet are written to disk many times over. */
+const COPY_CACHE_KB = 16_000;
+
 /** Each staging table's columns, named as the edits' fields are. */
 const STAGED = {
   crews: ['id', 'name', 'key'],
@@ -78,22 +81,8 @@ function* searchable(properties = []) {
   for (const property of properties) yield { ...property, searchText: searchTextOf(property) };
 }
 
-// Sorted by id, since an index fills much faster in its own order.
-const COPY_STAGED = `
-  INSERT INTO crews (id, name, name_key) SELECT id, name, key FROM staged_crews WHERE true
-  ON CONFLICT (id) DO UPDATE SET name = excluded.name, name_key = excluded.name_key;
-
-  INSERT INTO properties
-    (id, spelling_key, customer_name, street_line, address_line, lat, lng, position_source, phone,
-    search_text)
-  SELECT id, key, customerName, streetLine, addressLine, lat, lng, positionSource, phone, searchText
-  FROM staged_properties WHERE true ORDER BY id
-  ON CONFLICT (id) DO UPDATE SET
-    spelling_key = excluded.spelling_key, customer_name = excluded.customer_name,
-    street_line = excluded.street_line, address_line = excluded.address_line, lat = excluded.lat,
-    lng = excluded.lng, position_source = excluded.position_source, phone = excluded.phone,
-    search_text = excluded.search_text;
-
+// Whatever can be worked out before the lock is taken. The version vouches for it afterwards.
+const PREPARE = `
   UPDATE staged_stops AS edit SET sequence = edit.rowid + (
     SELECT coalesce(max(sequence), 0) FROM stops WHERE crew_id = edit.crewId AND date = edit.date
   ) WHERE sequence IS NULL;
@@ -102,29 +91,78 @@ const COPY_STAGED = `
     SELECT max(number) FROM placements WHERE stop_id = edit.id
   ) WHERE kind = 'move';
 
+  CREATE TEMP TABLE staged_known AS
+  SELECT stops.rowid AS stopRow, edit.*, property_id AS oldPropertyId, crew_id AS oldCrewId,
+    stops.date AS oldDate,
+    (property_id, stops.details, stops.extras) <> (propertyId, edit.details, edit.extras) AS isRewritten,
+    (stops.placement, stops.cancelled, stops.sequence) <> (edit.placement, edit.cancelled, edit.sequence) AS isPlaced
+  FROM staged_stops AS edit CROSS JOIN stops ON stops.id = edit.id
+  WHERE kind <> 'add' ORDER BY stopRow;
+
+  CREATE TEMP TABLE staged_placements AS
+  SELECT id, placement, crewId, date FROM staged_stops WHERE kind IN ('add', 'move') ORDER BY id;
+
+  CREATE TEMP TABLE staged_arrivals AS
+  SELECT DISTINCT crewId, date FROM staged_stops WHERE kind <> 'shift' AND NOT cancelled;
+
+  CREATE TEMP TABLE staged_touched AS
+  SELECT crewId, date FROM staged_stops UNION SELECT oldCrewId, oldDate FROM staged_known
+  UNION SELECT crew_id, date FROM staged_properties AS edit CROSS JOIN stops ON property_id = edit.id;
+`;
+
+const PREPARED = ['known', 'placements', 'arrivals', 'touched'];
+
+// While `copying` is set, the triggers leave it to this to log each route once.
+const COPY = `
+  UPDATE schedule_version SET version = version + 1, copying = 1;
+
+  INSERT INTO crews (id, name, name_key) SELECT id, name, key FROM staged_crews WHERE true
+  ON CONFLICT (id) DO UPDATE SET name = excluded.name, name_key = excluded.name_key;
+
+  INSERT INTO properties (id, spelling_key, customer_name, street_line, address_line, lat, lng,
+    position_source, phone, search_text)
+  SELECT id, key, customerName, streetLine, addressLine, lat, lng, positionSource, phone, searchText
+  FROM staged_properties WHERE true
+  ON CONFLICT (id) DO UPDATE SET
+    spelling_key = excluded.spelling_key, customer_name = excluded.customer_name,
+    street_line = excluded.street_line, address_line = excluded.address_line, lat = excluded.lat,
+    lng = excluded.lng, position_source = excluded.position_source, phone = excluded.phone,
+    search_text = excluded.search_text;
+
   INSERT INTO stops
     (id, property_id, crew_id, date, sequence, details, extras, placement, cancelled, status)
   SELECT id, propertyId, crewId, date, sequence, details, extras, 1, 0, 'scheduled'
-  FROM staged_stops WHERE kind = 'add' ORDER BY id;
+  FROM staged_stops WHERE kind = 'add';
 
   INSERT INTO placements (stop_id, number, crew_id, date)
-  SELECT id, placement, crewId, date FROM staged_stops WHERE kind IN ('add', 'move') ORDER BY id;
+  SELECT id, placement, crewId, date FROM staged_placements;
 
-  UPDATE stops SET
-    property_id = edit.propertyId, crew_id = edit.crewId, date = edit.date,
-    sequence = edit.sequence, details = edit.details, extras = edit.extras,
-    placement = edit.placement, cancelled = edit.cancelled,
-    status = iif(kind = 'move', 'scheduled', stops.status)
-  FROM staged_stops AS edit WHERE stops.id = edit.id AND kind IN ('edit', 'move', 'restore');
+  UPDATE stops SET details = edit.details, extras = edit.extras
+  FROM staged_known AS edit WHERE stops.rowid = stopRow AND isRewritten;
 
-  UPDATE stops SET sequence = edit.sequence FROM staged_stops AS edit
-  WHERE stops.id = edit.id AND kind = 'shift'
-    AND stops.crew_id = edit.crewId AND stops.date = edit.date;
+  UPDATE stops SET property_id = propertyId
+  FROM staged_known WHERE stops.rowid = stopRow AND propertyId <> oldPropertyId;
+
+  UPDATE stops SET status = 'scheduled'
+  FROM staged_known AS edit WHERE stops.rowid = stopRow AND kind = 'move' AND edit.status = 'skipped';
+
+  UPDATE stops SET crew_id = crewId, date = edit.date, sequence = edit.sequence,
+    placement = edit.placement, cancelled = edit.cancelled
+  FROM staged_known AS edit WHERE stops.rowid = stopRow AND isPlaced AND kind <> 'shift';
+
+  -- A late completion may have taken the stop off this route meanwhile.
+  UPDATE stops SET sequence = edit.sequence FROM staged_known AS edit
+  WHERE stops.rowid = stopRow AND kind = 'shift' AND +crew_id = crewId AND +stops.date = edit.date;
+
+  DELETE FROM properties
+  WHERE id IN (SELECT oldPropertyId FROM staged_known WHERE propertyId <> oldPropertyId)
+    AND NOT EXISTS (SELECT 1 FROM stops WHERE property_id = properties.id);
 
   INSERT OR REPLACE INTO sheet_routes (crew_id, date, digest, stop_ids, kept_ids)
   SELECT crewId, date, digest, stopIds, keptIds FROM staged_routes;
 
-  UPDATE schedule_version SET version = version + 1;
+  INSERT INTO log_change (crew_id, date, stop_id) SELECT crewId, date, '' FROM staged_touched;
+  UPDATE schedule_version SET copying = 0;
 `;
 
 /**
@@ -142,8 +180,8 @@ export const scheduleVersion = (db) => db.all('SELECT version FROM schedule_vers
 const isOvertaken = (db, version) =>
   scheduleVersion(db) !== version ||
   db.all(`
-    SELECT 1 FROM staged_stops AS edit CROSS JOIN stops ON stops.id = edit.id
-    WHERE kind NOT IN ('add', 'shift') AND stops.status <> edit.status
+    SELECT 1 FROM staged_known AS edit CROSS JOIN stops ON stops.rowid = stopRow
+    WHERE kind <> 'shift' AND stops.status <> edit.status
     UNION ALL SELECT 1 FROM staged_crews JOIN crews ON name_key = key
     LIMIT 1`).length > 0;
 
@@ -201,23 +239,12 @@ function mergeCrew(db, { from, to }) {
  */
 function copyStaged(business, { crewMerges = [] }) {
   const { db } = business;
-  const abandoned = db.all(`
-    SELECT DISTINCT property_id AS id FROM staged_stops AS edit CROSS JOIN stops ON stops.id = edit.id
-    WHERE kind <> 'add' AND property_id <> propertyId`);
-  db.exec(COPY_STAGED);
-  db.run(
-    `DELETE FROM properties WHERE id IN (SELECT value ->> 'id' FROM json_each(?))
-    AND NOT EXISTS (SELECT 1 FROM stops WHERE property_id = properties.id)`,
-    JSON.stringify(abandoned),
-  );
+  db.exec(COPY);
   // An earlier placement may have been skipped.
-  for (const { id } of db.all(`SELECT id FROM staged_stops WHERE kind = 'restore'`)) {
+  for (const { id } of db.all(`SELECT id FROM staged_known WHERE kind = 'restore'`)) {
     settleStop(business, id);
   }
-  refuseOverfullRoutes(
-    db,
-    `SELECT DISTINCT crewId, date FROM staged_stops WHERE kind <> 'shift' AND NOT cancelled`,
-  );
+  refuseOverfullRoutes(db, 'SELECT crewId, date FROM staged_arrivals');
   for (const merge of crewMerges) mergeCrew(db, merge);
 }
 
@@ -231,19 +258,24 @@ function copyStaged(business, { crewMerges = [] }) {
 export function changeSchedule(business, edits, version) {
   const { db } = business;
   const crews = edits.crews?.map((crew) => ({ ...crew, key: nameKey(crew.name) }));
+  const [{ cache_size: usualCache }] = db.all('PRAGMA cache_size');
   try {
     db.reading(() => {
       stage(db, 'crews', crews);
       stage(db, 'properties', searchable(edits.properties));
       stage(db, 'stops', edits.stops);
       stage(db, 'routes', edits.sheetRoutes);
+      db.exec(PREPARE);
     });
+    db.exec(`PRAGMA cache_size = -${COPY_CACHE_KB}`);
     return db.transaction(() => {
       if (version !== undefined && isOvertaken(db, version)) return false;
       copyStaged(business, edits);
       return true;
     });
   } finally {
-    for (const name of Object.keys(STAGED)) db.exec(`DROP TABLE IF EXISTS staged_${name}`);
+    db.exec(`PRAGMA cache_size = ${usualCache}`);
+    for (const name of [...Object.keys(STAGED), ...PREPARED])
+      db.exec(`DROP TABLE IF EXISTS staged_${name}`);
   }
 }

@@ -1,6 +1,6 @@
 /** The schedule as it is stored: stops without their work, and properties. */
 import { Refusal } from '../Refusal.js';
-import { readEach } from './bulk.js';
+import { grouped, readEach, readJson } from './bulk.js';
 
 /**
  * @import { Visit } from '../../src/utils/rules/schedule.js'
@@ -51,12 +51,8 @@ export const BLANK_VISIT = {
 
 export const VISIT_FIELDS = /** @type {(keyof Visit)[]} */ (Object.keys(BLANK_VISIT));
 
-const ENTRY = `stops.id, property_id AS propertyId, spelling_key AS key, stops.crew_id AS crewId,
-  stops.date, sequence, details, extras, placement, cancelled, status`;
-
-const PROPERTY = `properties.id, spelling_key AS key, customer_name AS customerName,
-  street_line AS streetLine, address_line AS addressLine, lat, lng,
-  position_source AS positionSource, phone`;
+const ENTRY = `json_array(stops.id, property_id, spelling_key, stops.crew_id, stops.date, sequence,
+  details, extras, placement, cancelled, status)`;
 
 const ROUTES_PER_STATEMENT = 20;
 
@@ -91,90 +87,121 @@ export const servicesKey = ({ services }) =>
     .sort()
     .join(';');
 
+/** Makes entries that share their equal texts, since a large sheet reads 50,000 of them. */
+function entryMaker() {
+  /** @type {Map<string, string>} */
+  const texts = new Map();
+  /** @param {string} text */
+  const shared = (text) => texts.get(text) ?? (texts.set(text, text), text);
+  /** @type {(columns: any[]) => Entry} */
+  return ([id, propertyId, key, crewId, date, sequence, details, extras, ...state]) => ({
+    id,
+    propertyId: shared(propertyId),
+    key: shared(key),
+    crewId: shared(crewId),
+    date,
+    sequence,
+    details: shared(details),
+    extras: shared(extras),
+    placement: state[0],
+    cancelled: state[1],
+    status: state[2],
+  });
+}
+
 /**
  * @param {Database} db
  * @param {string} condition
  * @param {(string | number)[]} parameters
- * @returns {Entry[]}
  */
 export const entriesWhere = (db, condition, ...parameters) =>
-  db.all(
-    `SELECT ${ENTRY} FROM stops JOIN properties ON properties.id = property_id
+  readJson(
+    db,
+    `SELECT ${ENTRY} AS json FROM stops JOIN properties ON properties.id = property_id
     WHERE ${condition} ORDER BY date, crew_id, sequence, stops.rowid`,
     ...parameters,
-  );
+  ).map(entryMaker());
 
 /**
  * CROSS JOIN makes SQLite start from the items.
- * @param {string} joins
+ * @param {Database} db
+ * @param {string} joins Those that lead from `item` to `stops` and `properties`.
+ * @param {Iterable<unknown>} items
+ * @param {number} [size]
  */
-const entriesFrom = (joins) => `SELECT ${ENTRY} FROM json_each(?) AS item ${joins}
-  CROSS JOIN properties ON properties.id = property_id
-  ORDER BY stops.date, stops.crew_id, sequence, stops.rowid`;
+function* entriesFor(db, joins, items, size) {
+  const sql = `SELECT ${ENTRY} AS json FROM json_each(?) AS item CROSS JOIN ${joins}
+    ORDER BY item.key, sequence, stops.rowid`;
+  const entryOf = entryMaker();
+  for (const columns of readEach(db, sql, items, size)) yield entryOf(columns);
+}
+
+const WITH_PROPERTY = 'CROSS JOIN properties ON properties.id = property_id';
 
 /**
  * @param {Database} db
  * @param {Iterable<string>} ids
- * @returns {Iterable<Entry>}
  */
 export const entriesByIds = (db, ids) =>
-  readEach(db, entriesFrom('CROSS JOIN stops ON stops.id = item.value'), ids);
+  entriesFor(db, `stops ON stops.id = item.value ${WITH_PROPERTY}`, ids);
 
 /**
  * Includes cancelled stops.
  * @param {Database} db
  * @param {Route[]} routes
- * @returns {Iterable<Entry>}
  */
 export const entriesOnRoutes = (db, routes) =>
-  readEach(
+  entriesFor(
     db,
-    entriesFrom(
-      'CROSS JOIN stops ON stops.crew_id = item.value ->> 0 AND stops.date = item.value ->> 1',
-    ),
+    `stops ON crew_id = item.value ->> 0 AND date = item.value ->> 1 ${WITH_PROPERTY}`,
     routes.map(({ crewId, date }) => [crewId, date]),
     ROUTES_PER_STATEMENT,
   );
 
 /**
- * The stops at these properties that have been moved, once for each route that they were on.
+ * The visits to each property within some days of a date. One may come more than once.
  * @param {Database} db
- * @param {Iterable<string>} keys
- * @returns {Map<Entry, Route>}
+ * @param {{ key: string, date: string }[]} visits
+ * @param {number} days
  */
-export function entriesMovedBefore(db, keys) {
-  const rows = readEach(
+export function entriesNear(db, visits, days) {
+  function* distinct() {
+    for (const [key, group] of grouped(visits, (visit) => visit.key)) {
+      for (const date of new Set(group.map((visit) => visit.date))) yield [key, date];
+    }
+  }
+  return entriesFor(
     db,
-    `SELECT ${ENTRY}, former.crew_id AS formerCrewId, former.date AS formerDate
-    FROM json_each(?) AS item CROSS JOIN properties ON spelling_key = item.value
-    CROSS JOIN stops ON property_id = properties.id AND placement > 1
-    CROSS JOIN placements AS former ON stop_id = stops.id`,
-    keys,
-  );
-  return new Map(
-    Array.from(rows, ({ formerCrewId: crewId, formerDate: date, ...entry }) => [
-      entry,
-      { crewId, date },
-    ]),
+    `properties ON spelling_key = item.value ->> 0
+    CROSS JOIN stops ON property_id = properties.id AND date
+      BETWEEN date(item.value ->> 1, '-${days} days') AND date(item.value ->> 1, '+${days} days')`,
+    distinct(),
   );
 }
 
 /**
- * The visits to each property within some days of a date.
+ * The stops that were on these routes, and have been moved.
  * @param {Database} db
- * @param {{ key: string, date: string }[]} visits
- * @param {number} days
- * @returns {Iterable<Entry>}
+ * @param {(Route & { key: string })[]} visits
+ * @returns {Map<Entry, Route>} A stop comes once for each of the routes.
  */
-export const entriesNear = (db, visits, days) =>
-  readEach(
+export function entriesMovedFrom(db, visits) {
+  const routes = new Set(visits.map(routeKey));
+  const rows = readEach(
     db,
-    entriesFrom(`CROSS JOIN stops ON stops.id IN (
-      SELECT near.id FROM properties AS place JOIN stops AS near ON near.property_id = place.id
-      WHERE place.spelling_key = item.value ->> 0 AND near.date
-        BETWEEN date(item.value ->> 1, '-${days} days') AND date(item.value ->> 1, '+${days} days'))`),
-    new Map(visits.map(({ key, date }) => [key + date, [key, date]])).values(),
+    `SELECT json_array(${ENTRY}, former.crew_id, former.date) AS json
+    FROM json_each(?) AS item CROSS JOIN properties ON spelling_key = item.value
+    CROSS JOIN stops ON property_id = properties.id AND placement > 1
+    CROSS JOIN placements AS former ON stop_id = stops.id AND number <> placement`,
+    new Set(visits.map(({ key }) => key)),
   );
+  const entryOf = entryMaker();
+  const moved = new Map();
+  for (const [columns, crewId, date] of rows) {
+    if (routes.has(routeKey({ crewId, date }))) moved.set(entryOf(columns), { crewId, date });
+  }
+  return moved;
+}
 
 /**
  * The stops that a request names, in the order of their routes.
@@ -200,7 +227,10 @@ export function chosenEntries(db, ids) {
 export const propertiesBy = (db, column, values) =>
   readEach(
     db,
-    `SELECT ${PROPERTY} FROM json_each(?) AS item
+    `SELECT json_object('id', properties.id, 'key', spelling_key, 'customerName', customer_name,
+      'streetLine', street_line, 'addressLine', address_line, 'lat', lat, 'lng', lng,
+      'positionSource', position_source, 'phone', phone) AS json
+    FROM json_each(?) AS item
     CROSS JOIN properties ON properties.${column} = item.value`,
     new Set(values),
   );

@@ -10,20 +10,20 @@ import { readEach } from './bulk.js';
 /** @param {Iterable<unknown>} parts */
 export function digestOf(parts) {
   const hash = createHash('sha256');
-  for (const part of parts) hash.update(`${JSON.stringify(part)}\n`);
+  for (const part of parts) hash.update(JSON.stringify(part));
   return hash.digest('hex').slice(0, 32);
 }
 
 /**
- * Shaped as a UUID of version 8, as programs that read 0.1.0's ids may expect.
+ * Shaped as a UUID of version 8, since 0.1.0's ids were UUIDs.
  * @param {string} seed
  * @param {number} [attempt]
  */
-export const idFrom = (seed, attempt = 0) =>
-  Buffer.from(
-    digestOf([seed, attempt]).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-'),
-    // A copy, since a replaced string would keep all of its pieces in memory.
-  ).toString();
+export function idFrom(seed, attempt = 0) {
+  const hex = digestOf([[seed, attempt]]);
+  const [version, variant] = [`8${hex.slice(13, 16)}`, `8${hex.slice(17, 20)}`];
+  return [hex.slice(0, 8), hex.slice(8, 12), version, variant, hex.slice(20)].join('-');
+}
 
 /**
  * An unused id for each seed. Equal seeds get different ids.
@@ -37,7 +37,8 @@ export function unusedIds(db, table, seeds, reserved = new Set()) {
   const attempts = new Map();
   /** @type {string[]} */
   const ids = [];
-  const sql = `SELECT ${table}.id FROM json_each(?) AS item CROSS JOIN ${table} ON ${table}.id = item.value`;
+  const sql = `SELECT json_quote(${table}.id) AS json
+    FROM json_each(?) AS item CROSS JOIN ${table} ON ${table}.id = item.value`;
   for (let open = [...seeds.keys()]; open.length > 0;) {
     for (const n of open) {
       const attempt = attempts.get(seeds[n]) ?? 0;
@@ -45,7 +46,7 @@ export function unusedIds(db, table, seeds, reserved = new Set()) {
       ids[n] = idFrom(seeds[n], attempt);
     }
     const tried = open.map((n) => ids[n]);
-    const taken = new Set(Array.from(readEach(db, sql, tried), ({ id }) => id));
+    const taken = new Set(readEach(db, sql, tried));
     open = open.filter((n) => taken.has(ids[n]) || reserved.has(ids[n]));
   }
   return ids;
@@ -58,4 +59,4 @@ export function unusedIds(db, table, seeds, reserved = new Set()) {
  * @param {{ windowStart: string | null, services: string[] }} visit
  */
 export const stopSeed = ({ crewId, date }, placeKey, { windowStart, services }) =>
-  digestOf([[crewId, date, placeKey, windowStart, services]]);
+  JSON.stringify([crewId, date, placeKey, windowStart, services]);

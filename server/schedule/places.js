@@ -72,3 +72,15 @@ export function inOtherTowns(one, other) {
 /** @param {{ customerName: string, addressLine: string }} place */
 export const searchTextOf = ({ customerName, addressLine }) =>
   searchText(`${customerName} ${addressLine}`);
+
+/** A position loses its last digits on its way through JSON in SQLite. This is 0.1 mm. */
+const SAME_DEGREES = 1e-9;
+
+/**
+ * @param {Partial<Place>} one
+ * @param {Partial<Place>} other
+ */
+export const samePosition = (one, other) =>
+  typeof one.lat === 'number' && typeof other.lat === 'number'
+    ? Math.hypot(one.lat - other.lat, Number(one.lng) - Number(other.lng)) < SAME_DEGREES
+    : one.lat === other.lat;

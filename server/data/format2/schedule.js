@@ -53,7 +53,8 @@ const TABLES = `
     PRIMARY KEY (crew_id, date)
   ) STRICT;
 
-  CREATE TABLE schedule_version (version INTEGER NOT NULL) STRICT;
+  -- copying is 1 only inside the transaction that makes a batch of edits.
+  CREATE TABLE schedule_version (version INTEGER NOT NULL, copying INTEGER NOT NULL DEFAULT 0) STRICT;
   INSERT INTO schedule_version (version) VALUES (0);
 
   CREATE TABLE sheet_layouts (header_key TEXT PRIMARY KEY, columns TEXT NOT NULL) STRICT;

@@ -9,7 +9,7 @@ import { dayInWords } from '../calendar.js';
 export function doubleVisitWarnings({ db }, stops) {
   const doubles = readEach(
     db,
-    `SELECT customer_name AS name, stops.date FROM json_each(?) AS item
+    `SELECT json_array(customer_name, stops.date) AS json FROM json_each(?) AS item
     CROSS JOIN stops ON stops.id = item.value ->> 'id'
     CROSS JOIN properties ON properties.id = stops.property_id
     WHERE EXISTS (
@@ -21,7 +21,7 @@ export function doubleVisitWarnings({ db }, stops) {
   );
   const warnings = Array.from(
     doubles,
-    ({ name, date }) => `${name} has more than one visit on ${dayInWords(date)}.`,
+    ([name, date]) => `${name} has more than one visit on ${dayInWords(date)}.`,
   );
   return [...new Set(warnings)];
 }

@@ -1,5 +1,6 @@
 /** What one row does to its stop. */
 import { detailsOf, sameRoute, VISIT_FIELDS } from '../entries.js';
+import { samePosition } from '../places.js';
 import { slotInWords } from '../wording.js';
 import { ownPlaceOf, sharesNameOrStreet } from './properties.js';
 
@@ -33,6 +34,7 @@ export function changesBetween(before, after) {
   /** @type {FieldChange[]} */
   const changes = [];
   for (const [field, show] of SHOWN_FIELDS) {
+    if (field === 'Position' && samePosition(before, after)) continue;
     const [from, to] = [String(show(before) ?? ''), String(show(after) ?? '')];
     if (from !== to) changes.push({ field, from, to });
   }

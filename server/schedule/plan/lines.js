@@ -127,13 +127,13 @@ export function readLines(business, rows, calledOffRows) {
   for (const entry of entriesOnRoutes(db, routes)) named(entry).entries.push(entry);
   const lastSheets = readEach(
     db,
-    `SELECT crew_id AS crewId, date, digest, stop_ids, kept_ids FROM json_each(?) AS item
+    `SELECT json_array(crew_id, date, digest, json(stop_ids), json(kept_ids)) AS json
+    FROM json_each(?) AS item
     CROSS JOIN sheet_routes ON crew_id = item.value ->> 0 AND date = item.value ->> 1`,
     routes.map(({ crewId, date }) => [crewId, date]),
   );
-  for (const last of lastSheets) {
-    const [stopIds, keptIds] = [JSON.parse(last.stop_ids), JSON.parse(last.kept_ids)];
-    named(last).lastSheet = { digest: last.digest, stopIds, keptIds };
+  for (const [crewId, date, digest, stopIds, keptIds] of lastSheets) {
+    named({ crewId, date }).lastSheet = { digest, stopIds, keptIds };
   }
   return { lines, routes, newCrews: crews.added, crewNames: crews.names };
 }

@@ -3,7 +3,7 @@ import { addressOf, localityOf } from '../../../src/utils/rules/schedule.js';
 import { grouped } from '../bulk.js';
 import { detailsOf, propertiesBy } from '../entries.js';
 import { unusedIds } from '../ids.js';
-import { corrected, inOtherTowns, newProperty } from '../places.js';
+import { corrected, inOtherTowns, newProperty, samePosition } from '../places.js';
 import { nameIn, streetIn } from '../spelling.js';
 
 /**
@@ -32,12 +32,6 @@ function addressFor(row, known) {
   const givesLess = !given || [',', ' '].some((next) => locality.startsWith(given + next));
   return givesLess ? addressOf(row.streetLine, locality) : row.addressLine;
 }
-
-/**
- * @param {Partial<Place>} one
- * @param {Partial<Place>} other
- */
-const samePosition = (one, other) => one.lat === other.lat && one.lng === other.lng;
 
 /**
  * What a row's stop has of its own that the row repeats, and so says nothing about the property.

@@ -2,7 +2,7 @@
 import { dayNumber } from '../calendar.js';
 import {
   detailsOf,
-  entriesMovedBefore,
+  entriesMovedFrom,
   entriesNear,
   isOnRoute,
   isScheduled,
@@ -61,7 +61,7 @@ function onNearbyDays(lines, entries) {
 export function findSimilar(db, lines, routes, certain, propose) {
   /** @param {Entry} entry */
   const isUnaccounted = (entry) => isOnRoute(entry) && !certain.taken.has(entry.id);
-  const formerRoutes = entriesMovedBefore(db, new Set(lines.map(({ key }) => key)));
+  const formerRoutes = entriesMovedFrom(db, lines);
   /** @type {Map<string, Entry>} */
   const nearById = new Map();
   for (const entry of entriesNear(db, lines, NEAR_DAYS)) {
