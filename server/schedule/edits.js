@@ -46,6 +46,22 @@ import { searchTextOf } from './places.js';
  * @property {Iterable<SheetRoute>} [sheetRoutes]
  */
 
+/**
+ * Spelt out, since objects made by spreading take several times the memory.
+ * @param {Entry} entry
+ * @param {StopEdit['kind']} kind
+ * @param {Partial<StopEdit>} fields Those that change.
+ * @returns {StopEdit}
+ */
+export function editOf(entry, kind, fields) {
+  const { id, propertyId, crewId, date, sequence, details, extras, placement, cancelled, status } =
+    entry;
+  return Object.assign(
+    { id, kind, propertyId, crewId, date, sequence, details, extras, placement, cancelled, status },
+    fields,
+  );
+}
+
 /** With SQLite's usual 2 MB, the indexes of a large sheet are written to disk many times over. */
 const COPY_CACHE_KB = 16_000;
 

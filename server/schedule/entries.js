@@ -62,6 +62,12 @@ const ROUTES_PER_STATEMENT = 20;
  */
 export const detailsOf = (entry) => JSON.parse(entry.details);
 
+/**
+ * Whether its details hold anything of a place, found without parsing them. Few do.
+ * @param {Entry} entry
+ */
+export const hasOwnPlace = ({ details }) => /"(customerName|addressLine|lat)":/.test(details);
+
 /** @param {Entry} entry */
 export const isOnRoute = ({ cancelled, status }) => !cancelled || status === 'completed';
 

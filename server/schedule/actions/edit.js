@@ -8,7 +8,7 @@ import {
 } from '../../../src/utils/rules/schedule.js';
 import { Refusal } from '../../Refusal.js';
 import { refusePastDay } from '../calendar.js';
-import { changeSchedule } from '../edits.js';
+import { changeSchedule, editOf } from '../edits.js';
 import {
   BLANK_VISIT,
   chosenEntries,
@@ -138,7 +138,7 @@ export function correctProperty({ business }, id, form, seenOn) {
     stops: entriesWhere(db, 'property_id = ?', id).flatMap((entry) => {
       const details = detailsAfterCorrection(entry, { name, address });
       if (!other && isDeepStrictEqual(details, detailsOf(entry))) return [];
-      return { ...entry, kind: 'edit', propertyId: kept.id, details: JSON.stringify(details) };
+      return editOf(entry, 'edit', { propertyId: kept.id, details: JSON.stringify(details) });
     }),
   });
   return {
@@ -196,7 +196,7 @@ export function editStop(office, stopId, form) {
   const names = namesFor(business, [first]);
   const stop = names.stop(first);
   if (edited.length > 0) {
-    changeSchedule(business, { stops: edited.map((entry) => ({ ...entry, kind: 'edit' })) });
+    changeSchedule(business, { stops: edited.map((entry) => editOf(entry, 'edit', {})) });
   }
 
   const unchanged = hasVisitFields && isFinished ? [{ ...stop, reason }] : [];

@@ -1,6 +1,6 @@
 /** Moving and cancelling stops, and taking either back. */
 import { refusePastDay, dayInWords } from '../calendar.js';
-import { changeSchedule } from '../edits.js';
+import { changeSchedule, editOf } from '../edits.js';
 import { chosenEntries, sameRoute } from '../entries.js';
 import { nameOrCount, slotInWords } from '../wording.js';
 import { doubleVisitWarnings } from './doubles.js';
@@ -51,13 +51,9 @@ export function moveEach({ business, today }, entries, destinationOf, describe) 
   if (taken.length === 0) return { unchanged };
 
   changeSchedule(business, {
-    stops: taken.map((entry) => ({
-      ...entry,
-      ...destinationOf(entry),
-      kind: 'move',
-      cancelled: 0,
-      sequence: null,
-    })),
+    stops: taken.map((entry) =>
+      editOf(entry, 'move', { ...destinationOf(entry), cancelled: 0, sequence: null }),
+    ),
   });
   const stops = taken.map((entry) => ({
     ...names.stop(entry),
@@ -102,7 +98,7 @@ export function cancelStops({ business }, { stopIds }) {
   if (taken.length === 0) return { unchanged };
 
   changeSchedule(business, {
-    stops: taken.map((entry) => ({ ...entry, kind: 'edit', cancelled: 1 })),
+    stops: taken.map((entry) => editOf(entry, 'edit', { cancelled: 1 })),
   });
   const stops = taken.map(names.stop);
   const undo = undoFor(business, taken);
@@ -148,7 +144,7 @@ export function undoChange({ business }, { steps }) {
     stops: taken.map((entry) => {
       const { sequence, before } = stepOf(entry);
       const position = { sequence, placement: before.placement, ...formerRoute(entry) };
-      return { ...entry, ...position, kind: 'restore', cancelled: before.cancelled ? 1 : 0 };
+      return editOf(entry, 'restore', { ...position, cancelled: before.cancelled ? 1 : 0 });
     }),
   });
   const stops = taken.map((entry) => ({

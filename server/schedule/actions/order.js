@@ -1,6 +1,6 @@
 import { ON_ROUTE } from '../../data/stops.js';
 import { Refusal } from '../../Refusal.js';
-import { changeSchedule } from '../edits.js';
+import { changeSchedule, editOf } from '../edits.js';
 import { entriesWhere } from '../entries.js';
 import { slotInWords } from '../wording.js';
 import { namesFor } from './outcome.js';
@@ -32,7 +32,7 @@ export function reorderStops({ business }, { crewId, date, stopIds, basedOn }) {
   changeSchedule(business, {
     stops: present
       .filter(({ id, sequence }) => places.get(id) !== sequence)
-      .map((entry) => ({ ...entry, kind: 'shift', sequence: places.get(entry.id) ?? null })),
+      .map((entry) => editOf(entry, 'shift', { sequence: places.get(entry.id) })),
   });
   const slot = namesFor(business, []).slot({ crewId, date });
   return { did: ['reorder', 'Reordered', `the route of ${slotInWords(slot)}`] };

@@ -2,7 +2,7 @@
 import { addDays } from '../../../src/utils/rules/dates.js';
 import { Refusal } from '../../Refusal.js';
 import { aYearAfter, dayInWords, dayNumber, refusePastDay } from '../calendar.js';
-import { changeSchedule } from '../edits.js';
+import { changeSchedule, editOf } from '../edits.js';
 import { chosenEntries, detailsOf, entriesNear, isOnRoute, servicesKey } from '../entries.js';
 import { stopSeed, unusedIds } from '../ids.js';
 import { nameOrCount, stopCount } from '../wording.js';
@@ -72,14 +72,9 @@ export function repeatStops({ business, today }, { stopIds, everyWeeks, until })
   const seeds = copies.map((copy) => stopSeed(copy, copy.key, detailsOf(copy)));
   const ids = unusedIds(db, 'stops', seeds);
   changeSchedule(business, {
-    stops: copies.map((copy, n) => ({
-      ...copy,
-      id: ids[n],
-      kind: 'add',
-      placement: 1,
-      cancelled: 0,
-      sequence: null,
-    })),
+    stops: copies.map((copy, n) =>
+      editOf(copy, 'add', { id: ids[n], placement: 1, cancelled: 0, sequence: null }),
+    ),
   });
 
   const stops = taken.map(names.stop);

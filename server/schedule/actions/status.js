@@ -1,7 +1,7 @@
 /** The office marks a stop complete for its crew, or reopens it. Both are recorded as work. */
 import { recordForOffice } from '../../data/work.js';
 import { Refusal } from '../../Refusal.js';
-import { changeSchedule } from '../edits.js';
+import { changeSchedule, editOf } from '../edits.js';
 import { chosenEntries } from '../entries.js';
 import { slotInWords } from '../wording.js';
 import { namesFor } from './outcome.js';
@@ -44,7 +44,7 @@ export function reopenStop({ business, today, admin }, stopId) {
   }
   // Only its completion kept a cancelled stop on the route, and reopening must not hide it.
   if (entry.cancelled) {
-    changeSchedule(business, { stops: [{ ...entry, kind: 'edit', cancelled: 0 }] });
+    changeSchedule(business, { stops: [editOf(entry, 'edit', { cancelled: 0 })] });
   }
   recordForOffice(business, admin, { type: 'reopen', stopId });
 

@@ -1,9 +1,9 @@
 /** Works out what a sheet does: as a plan for people to read, and as the edits that carry it out. */
-import { scheduleVersion } from '../edits.js';
+import { editOf, scheduleVersion } from '../edits.js';
 import { detailsOf, entriesWhere, isOnRoute, routeKey, sameRoute } from '../entries.js';
 import { digestOf, stopSeed, unusedIds } from '../ids.js';
 import { detailsAfterCorrection } from '../places.js';
-import { changesBetween, extrasAsJson, newDetails, reasonToPassOver, revise } from './effects.js';
+import { extrasAsJson, newDetails, placeChanges, reasonToPassOver, revise } from './effects.js';
 import { readLines } from './lines.js';
 import { matchLines } from './match.js';
 import { orderRoute } from './order.js';
@@ -11,7 +11,7 @@ import { planProperties } from './properties.js';
 import { questionOf } from './questions.js';
 
 /**
- * @import { Answers, Plan, PlanDay, Slot } from '../../../src/utils/rules/schedule.js'
+ * @import { Answers, Plan, PlanDay, Slot, Visit } from '../../../src/utils/rules/schedule.js'
  * @import { Business } from '../../data/business.js'
  * @import { Database } from '../../data/database.js'
  * @import { LeftOutRow, SheetStop } from '../../sheet/readSheet.js'
@@ -24,7 +24,7 @@ import { questionOf } from './questions.js';
  * @typedef {object} Sheet
  * @property {SheetStop[]} stops In route order.
  * @property {LeftOutRow[]} [leftOutRows]
- * @property {string[]} [absentFields] Those that it has no column for, which a known stop keeps.
+ * @property {(keyof Visit)[]} [absentFields] Those that it has no column for, which a known stop keeps.
  */
 
 /**
@@ -33,7 +33,7 @@ import { questionOf } from './questions.js';
  * @property {(route: Route) => Slot} slotOf
  * @property {(line: Line) => string} idOf
  * @property {ReturnType<typeof planProperties>} properties
- * @property {string[]} absentFields
+ * @property {(keyof Visit)[]} absentFields
  * @property {Set<Line>} loading
  * @property {Set<string>} leaving Stops that move to another route.
  * @property {Map<string, string | null>} leftOut The answer for each stop that has no row.
@@ -74,7 +74,7 @@ function draftLine(line, day, { idOf, slotOf, properties, absentFields, edits, l
       crewId,
       date,
       sequence: null,
-      details: JSON.stringify(newDetails(line, after)),
+      details: newDetails(line, after),
       extras: extrasAsJson(Object.entries(line.row.extras)),
       placement: 1,
       cancelled: 0,
@@ -98,14 +98,14 @@ function draftLine(line, day, { idOf, slotOf, properties, absentFields, edits, l
   }
   if (!sameRoute(line, entry)) {
     day.moved.push({ id, row, customerName, streetLine, changes, from: slotOf(entry) });
-    edits.set(id, { ...entry, ...rewritten, kind: 'move', crewId, date, cancelled: 0 });
+    edits.set(id, editOf(entry, 'move', { ...rewritten, crewId, date, cancelled: 0 }));
   } else if (!isOnRoute(entry)) {
     day.added.push({ id, row, customerName, streetLine });
-    edits.set(id, { ...entry, ...rewritten, kind: 'edit', cancelled: 0 });
+    edits.set(id, editOf(entry, 'edit', { ...rewritten, cancelled: 0 }));
   } else {
     if (changes.length > 0) day.changed.push({ id, row, customerName, streetLine, changes });
     else day.unchanged += 1;
-    if (rewritten) edits.set(id, { ...entry, ...rewritten, kind: 'edit' });
+    if (rewritten) edits.set(id, editOf(entry, 'edit', rewritten));
   }
 }
 
@@ -130,7 +130,7 @@ function draftRoute(route, drafting) {
       customerName: place.customerName,
       streetLine: place.streetLine,
     });
-    edits.set(entry.id, { ...entry, kind: 'edit', cancelled: 1 });
+    edits.set(entry.id, editOf(entry, 'edit', { cancelled: 1 }));
   }
 
   const staying = route.entries
@@ -145,7 +145,7 @@ function draftRoute(route, drafting) {
       const [edit, entry] = [edits.get(id), entries.get(id)];
       if (edit) edit.sequence = n + 1;
       else if (entry && entry.sequence !== n + 1) {
-        edits.set(id, { ...entry, kind: 'shift', sequence: n + 1 });
+        edits.set(id, editOf(entry, 'shift', { sequence: n + 1 }));
       }
     }
   }
@@ -195,7 +195,7 @@ function dropOldSpellings(db, known, { properties, loading, edits }) {
  * @param {Property} after
  */
 function correctionOf(before, after) {
-  const details = changesBetween(before, after).filter(
+  const details = placeChanges(before, after).filter(
     ({ field }) => field !== 'Customer' && field !== 'Address',
   );
   /** @type {(place: Property, side: 'from' | 'to') => string} */

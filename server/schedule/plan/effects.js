@@ -1,63 +1,83 @@
 /** What one row does to its stop. */
-import { detailsOf, sameRoute, VISIT_FIELDS } from '../entries.js';
+import { detailsOf, hasOwnPlace, sameRoute } from '../entries.js';
 import { samePosition } from '../places.js';
 import { slotInWords } from '../wording.js';
 import { ownPlaceOf, sharesNameOrStreet } from './properties.js';
 
 /**
  * @import { FieldChange, Slot, Visit } from '../../../src/utils/rules/schedule.js'
- * @import { Details, Entry, Property } from '../entries.js'
+ * @import { Entry, Place, Property } from '../entries.js'
  * @import { Line } from './lines.js'
- * @typedef {Partial<Property & Details>} Shown
  */
-
-/** @type {Record<string, (stop: Shown) => unknown>} */
-const SHOWN_AS = {
-  Customer: (stop) => stop.customerName,
-  Address: (stop) => stop.addressLine,
-  Position: ({ lat, lng }) => (typeof lat === 'number' ? `${lat}, ${lng}` : ''),
-  Phone: (stop) => stop.phone,
-  'Window start': (stop) => stop.windowStart,
-  'Window end': (stop) => stop.windowEnd,
-  Services: (stop) => stop.services?.join('; '),
-  Minutes: (stop) => stop.estMinutes,
-  Instructions: (stop) => stop.instructions,
-  'Access notes': (stop) => stop.accessNotes,
-};
-const SHOWN_FIELDS = Object.entries(SHOWN_AS);
 
 /**
- * @param {Shown} before
- * @param {Shown} after
+ * @param {FieldChange[]} changes
+ * @param {string} field
+ * @param {string | number | null} from
+ * @param {string | number | null} to
  */
-export function changesBetween(before, after) {
+function compare(changes, field, from, to) {
+  if (from !== to) changes.push({ field, from: String(from ?? ''), to: String(to ?? '') });
+}
+
+/** @param {Place} place */
+const positionOf = ({ lat, lng }) => (lat === null ? '' : `${lat}, ${lng}`);
+
+/**
+ * @param {Property} before
+ * @param {Property} after
+ */
+export function placeChanges(before, after) {
   /** @type {FieldChange[]} */
   const changes = [];
-  for (const [field, show] of SHOWN_FIELDS) {
-    if (field === 'Position' && samePosition(before, after)) continue;
-    const [from, to] = [String(show(before) ?? ''), String(show(after) ?? '')];
-    if (from !== to) changes.push({ field, from, to });
-  }
+  compare(changes, 'Customer', before.customerName, after.customerName);
+  compare(changes, 'Address', before.addressLine, after.addressLine);
+  if (!samePosition(before, after))
+    compare(changes, 'Position', positionOf(before), positionOf(after));
+  compare(changes, 'Phone', before.phone, after.phone);
   return changes;
 }
 
 /**
- * @param {(field: keyof Visit) => Visit} sourceOf
+ * @param {Visit} before
+ * @param {Visit} after
+ */
+function visitChanges(before, after) {
+  /** @type {FieldChange[]} */
+  const changes = [];
+  compare(changes, 'Window start', before.windowStart, after.windowStart);
+  compare(changes, 'Window end', before.windowEnd, after.windowEnd);
+  compare(changes, 'Services', before.services.join('; '), after.services.join('; '));
+  compare(changes, 'Minutes', before.estMinutes, after.estMinutes);
+  compare(changes, 'Instructions', before.instructions, after.instructions);
+  compare(changes, 'Access notes', before.accessNotes, after.accessNotes);
+  return changes;
+}
+
+/**
+ * @param {Visit} visit
  * @returns {Visit}
  */
-const visitFrom = (sourceOf) =>
-  /** @type {Visit} */ (
-    Object.fromEntries(VISIT_FIELDS.map((field) => [field, sourceOf(field)[field]]))
-  );
+const visitIn = ({ windowStart, windowEnd, services, estMinutes, instructions, accessNotes }) => ({
+  windowStart,
+  windowEnd,
+  services,
+  estMinutes,
+  instructions,
+  accessNotes,
+});
+
+/**
+ * @param {Visit} visit
+ * @param {Partial<Place>} ownPlace
+ */
+const detailsAsJson = (visit, ownPlace) => JSON.stringify(Object.assign(visitIn(visit), ownPlace));
 
 /**
  * @param {Line} line
  * @param {Property} property
  */
-export const newDetails = (line, property) => ({
-  ...visitFrom(() => line.row),
-  ...ownPlaceOf(line, property),
-});
+export const newDetails = (line, property) => detailsAsJson(line.row, ownPlaceOf(line, property));
 
 /** @param {[column: string, text: string][]} cells */
 export const extrasAsJson = (cells) =>
@@ -91,44 +111,37 @@ export function reasonToPassOver(line, entry, slot, today) {
  * @param {Line} line
  * @param {Entry} entry
  * @param {{ before: Property, after: Property }} property
- * @param {string[]} absentFields
+ * @param {(keyof Visit)[]} absentFields
  */
 export function revise(line, entry, { before, after }, absentFields) {
-  const { row } = line;
   const stored = detailsOf(entry);
-  const isFinished = entry.status !== 'scheduled' && sameRoute(line, entry);
-  const asked = visitFrom((field) => (absentFields.includes(field) ? stored : row));
-  const details = { ...(isFinished ? visitFrom(() => stored) : asked), ...ownPlaceOf(line, after) };
-
+  const asked = visitIn(line.row);
+  for (const field of absentFields) Object.assign(asked, { [field]: stored[field] });
+  const differences = visitChanges(stored, asked);
   /** @type {Map<string, string>} */
   const extras = new Map(Object.entries(JSON.parse(entry.extras)));
-  const extraChanges = Object.entries(row.extras)
-    .map(([field, to]) => ({ field, from: extras.get(field) ?? '', to }))
-    .filter(({ from, to }) => from !== to);
-  const taken = isFinished ? [] : extraChanges;
-  for (const { field, to } of taken) extras.set(field, to);
+  for (const [column, text] of Object.entries(line.row.extras)) {
+    compare(differences, column, extras.get(column) ?? '', text);
+    extras.set(column, text);
+  }
 
-  const shown = { ...after, ...details };
-  const refused = isFinished
-    ? [
-        ...changesBetween(
-          visitFrom(() => stored),
-          asked,
-        ),
-        ...extraChanges,
-      ]
-    : [];
+  const isFinished = entry.status !== 'scheduled' && sameRoute(line, entry);
+  const taken = isFinished ? [] : differences;
+  const ownPlace = ownPlaceOf(line, after);
+  const shown = { ...after, ...ownPlace };
+  /** @param {Property} property */
+  const withOldDetails = (property) => (hasOwnPlace(entry) ? { ...property, ...stored } : property);
   const isRewritten =
     after.id !== before.id ||
     taken.length > 0 ||
-    changesBetween({ ...after, ...stored }, shown).length > 0;
+    placeChanges(withOldDetails(after), shown).length > 0;
   return {
-    changes: [...changesBetween({ ...before, ...stored }, shown), ...taken],
-    refusedFields: refused.map(({ field }) => field),
+    changes: placeChanges(withOldDetails(before), shown).concat(taken),
+    refusedFields: isFinished ? differences.map(({ field }) => field) : [],
     rewritten: isRewritten && {
       propertyId: after.id,
-      details: JSON.stringify(details),
-      extras: extrasAsJson([...extras]),
+      details: detailsAsJson(isFinished ? stored : asked, ownPlace),
+      extras: isFinished ? entry.extras : extrasAsJson([...extras]),
     },
   };
 }

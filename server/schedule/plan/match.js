@@ -90,7 +90,7 @@ export function matchLines(db, routes, { answers, today }) {
   const asked = new Map();
   /** @type {(line: Line, entry: Entry) => Doubt} */
   const doubtOf = (line, entry) => {
-    const id = `similar:${line.row.row}:${entry.id}`;
+    const id = ['similar', line.row.row, entry.id].join(':');
     return { id, entry, line, answer: answerTo(answers, id, ['same', 'new'], answers.similar) };
   };
   const loose = routes.flatMap(({ lines }) => pairing.loose(lines));

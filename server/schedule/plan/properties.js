@@ -1,7 +1,7 @@
 /** Which property each row is at, and what the sheet corrects in it. A blank corrects nothing. */
 import { addressOf, localityOf } from '../../../src/utils/rules/schedule.js';
 import { grouped } from '../bulk.js';
-import { detailsOf, propertiesBy } from '../entries.js';
+import { detailsOf, hasOwnPlace, propertiesBy } from '../entries.js';
 import { unusedIds } from '../ids.js';
 import { corrected, inOtherTowns, newProperty, samePosition } from '../places.js';
 import { nameIn, streetIn } from '../spelling.js';
@@ -40,7 +40,7 @@ function addressFor(row, known) {
  * @returns {Partial<Place>}
  */
 function repeatedOwn({ row, key, entry }, property) {
-  if (entry?.key !== key) return {};
+  if (entry?.key !== key || !hasOwnPlace(entry)) return {};
   const own = detailsOf(entry);
   const seen = { ...property, ...own };
   const { customerName, streetLine, addressLine, lat, lng } = seen;
