@@ -87,6 +87,7 @@ export async function crewRoutes(app, { business, changes }) {
     const crewId = callerOf(request).crewId ?? '';
     if (hold && changes.since(after, crewId, dates)?.length === 0) {
       await nextChange(crewId, dates, reply);
+      if (reply.raw.destroyed) return reply;
       // The account may have changed crew, or been shut out, while its request was held.
       await identify(request);
     }

@@ -29,8 +29,14 @@ function connect(file) {
   let purging = null;
   let closed = false;
 
+  /** libsql aborts the whole process if it is used once closed, as by a request that ends late. */
+  function requireOpen() {
+    if (closed) throw new Error('The database is closed.');
+  }
+
   /** @param {string} sql */
   function prepared(sql) {
+    requireOpen();
     const statement = statements.get(sql) ?? sqlite.prepare(sql);
     statements.set(sql, statement);
     return statement;
@@ -43,6 +49,7 @@ function connect(file) {
    * @param {() => Result} work
    */
   function within(mode, work) {
+    requireOpen();
     if (sqlite.inTransaction) return work();
     sqlite.exec(`BEGIN ${mode}`);
     let result;
@@ -64,6 +71,7 @@ function connect(file) {
    * @param {() => Result} work
    */
   function unlessLocked(work) {
+    requireOpen();
     sqlite.exec('PRAGMA busy_timeout = 0');
     try {
       return work();
@@ -132,8 +140,9 @@ function connect(file) {
     },
 
     close() {
-      closed = true;
+      if (closed) return;
       emptyLog();
+      closed = true;
       sqlite.close();
     },
   };

@@ -42,7 +42,7 @@
  *   Resolves for every HTTP status. Rejects without a reply, on abort, and for a missing file.
  */
 
-/** @typedef {{ lat: number | null, lng: number | null, addressLine: string, positionFound?: boolean }} Destination */
+/** @typedef {{ lat: number | null, lng: number | null, addressLine: string, positionFound: boolean }} Destination */
 
 /**
  * @typedef {object} Device
