@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
@@ -12,7 +13,8 @@ const ICONS = { Today: 'route', Week: 'week', Account: 'account' };
  * Taller than the stock bar, and it grows with the text.
  * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
  */
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { tones } = useTheme();
   const clearance = {

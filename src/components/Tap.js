@@ -46,7 +46,9 @@ export function Tap({ onPress, style, ...props }) {
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => fallsThrough(control, event?.nativeEvent) || onPress()}
+      onPress={(event) => {
+        if (!fallsThrough(control, event?.nativeEvent)) onPress();
+      }}
       style={({ pressed }) => [style, pressed && PRESSED]}
     />
   );

@@ -212,6 +212,9 @@ async function emptyStates({ phone, server, see, tap }) {
   await changeUser(server.business, emailOf('member'), { crew: null });
   await page.reload();
   await see(say('problems.noCrew'), 'today-no-crew');
+  await page.evaluate(() => void delete Date.prototype.getDay);
+  await phone.openTab(say('tab.Week'));
+  await see(say('crash.title'), 'crash');
   await page.addInitScript(() => delete IDBObjectStore.prototype.get);
   await page.reload();
   await see(say('opening.failed'), 'cannot-start');

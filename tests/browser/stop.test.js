@@ -128,6 +128,33 @@ test("a member can open a crewmate's photo but not change it; a lead can", async
   await member.sees('Before · 2 photos');
 });
 
+test("a photo that is still on a crewmate's phone says so, and shows when it arrives", async (t) => {
+  const server = await startServer(t);
+  const [lead, stop, bytes] = [
+    await signedInAs(server, 'lead'),
+    server.stop('Alder Court'),
+    await jpeg(),
+  ];
+  const record = lead.operation('photo', stop, {
+    phase: 'before',
+    size: bytes.length,
+    width: 64,
+    height: 48,
+  });
+  await lead.sendBatch([record]);
+  const phone = await openPhone(t, server, 'member');
+  await phone.openStop('Alder Court');
+  await phone.sees('On its way');
+  await openPhoto(phone, 'Before photo 1');
+  await phone.sees("This photo isn't here yet.");
+
+  await lead.upload(stop, bytes, { id: record.id, takenAt: record.tappedAt });
+
+  await until(async () => (await loadedWidth(picture(phone, 'Before photo 1'))) === 64);
+  await phone.tap('Back');
+  await phone.sees('Uploaded');
+});
+
 test('a photo cannot be moved into a row that is full', async (t) => {
   const server = await startServer(t);
   const lead = await signedInAs(server, 'lead');

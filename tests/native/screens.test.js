@@ -1,13 +1,14 @@
 /** The whole app, with its native device modules, against a real server. */
 import { spawn } from 'node:child_process';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { I18nManager, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
 import { localDate } from '../../src/utils/rules/dates.js';
 import { startServices } from '../../src/utils/state/services.js';
 import * as times from '../../src/utils/words/times.js';
+import { i18nModule } from './fakes/system.js';
 import { phone } from './phone.js';
 
 const PATIENT = { timeout: 20_000 };
@@ -88,9 +89,7 @@ test('a stop is navigated to, photographed and completed, with a haptic cue', as
 
   await sees('Completed Heron Pond Apartments');
   expect(phone.system.haptics).toHaveLength(cuesBefore + 1);
-  expect(phone.system.openedUrls).toEqual([
-    expect.stringContaining('120%20Sample%20St%2C%20Anytown'),
-  ]);
+  expect(phone.system.openedUrls).toEqual([expect.stringContaining('39.95,-83.0344')]);
   await waitFor(
     async () =>
       expect((await stopsOnServer())[0]).toMatchObject({
@@ -171,10 +170,9 @@ test('a lead adds a note and skips, reads the week, and signs out', async () => 
   await tap('Sign out');
 
   await sees('Password');
-  expect([phone.keychain.entries.size, JSON.stringify([...phone.database.entries])]).toEqual([
-    0,
-    expect.not.stringContaining('2468'),
-  ]);
+  expect(JSON.stringify([...phone.database.entries])).not.toContain('2468');
+  // The token goes once the server has revoked it.
+  await waitFor(() => expect(phone.keychain.entries.size).toBe(0), PATIENT);
 });
 
 test('a refused camera shows the explainer, which opens the settings', async () => {
@@ -187,15 +185,18 @@ test('a refused camera shows the explainer, which opens the settings', async () 
   await waitFor(() => expect(phone.system.settingsOpened).toBeTruthy());
 });
 
-test('a locked keychain is an error to retry, and signs nobody out', async () => {
+test('a keychain that cannot be read for the moment signs nobody out', async () => {
   await openFirstStop();
   await quit();
-  phone.keychain.locked = true;
+  // Android has no locked state, and the app reads a second time by itself.
+  Object.assign(phone.keychain, Platform.OS === 'ios' ? { locked: true } : { hiccups: 1 });
 
   launch();
-  await sees(/couldn't start/);
-  phone.keychain.locked = false;
-  await tap('Try again');
+  if (Platform.OS === 'ios') {
+    await sees(/couldn't start/);
+    phone.keychain.locked = false;
+    await tap('Try again');
+  }
 
   expect(await sees('0 of 8 done')).toHaveLength(1);
 });
@@ -325,6 +326,8 @@ test('a second touch on the spot of Complete does not answer the question that i
 
 test("the app follows the phone's language, until another is chosen", async () => {
   phone.system.locale = 'es-MX';
+  // React Native took Android's language as this file loaded, as it does when the app starts.
+  jest.spyOn(I18nManager, 'getConstants').mockImplementation(i18nModule.getConstants);
   launch();
   await sees('Contraseña');
 
@@ -357,5 +360,5 @@ test('Account hands the log to the share sheet', async () => {
   await tap('Share the log');
 
   await waitFor(() => expect(phone.system.shared).toHaveLength(1));
-  expect(phone.system.shared[0]).not.toMatch(/Gate code|Heron Pond/);
+  expect(phone.system.shared[0]).not.toMatch(/\b2468\b|Heron Pond/);
 });
