@@ -115,10 +115,12 @@ async function extraNames({ db }, turns) {
  */
 function headerWith(extras) {
   const header = [...SHEET_COLUMNS, ...WORK_COLUMNS];
-  for (let name of extras) {
-    while (header.some((taken) => taken.toLowerCase() === name.toLowerCase())) name += ' (sheet)';
-    header.push(name);
-  }
+  /** @type {(name: string) => string} */
+  const unused = (name) =>
+    header.some((taken) => taken.toLowerCase() === name.toLowerCase())
+      ? unused(`${name} (sheet)`)
+      : name;
+  for (const name of extras) header.push(unused(name));
   return header;
 }
 

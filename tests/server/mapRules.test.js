@@ -139,12 +139,11 @@ test('an answer is kept while the places stay the same, without signal too', asy
 test("a slow answer about the old order does not replace the new order's", async (t) => {
   const { settings, faults } = await start(t);
   const { store, show } = createRouteMap({ call: async () => ({ mapbox: settings }), fetchDrive });
-  let newOrder;
   faults.directions = async ({ params }) => {
     if (params['*'].split(';').length === 3) await newOrder;
   };
   const oldOrder = show(zigzag(3));
-  newOrder = show(zigzag(2));
+  const newOrder = show(zigzag(2));
   await oldOrder;
   assert.deepEqual(store.getState().drive.line.at(-1), zigzag(2).at(-1));
 });

@@ -26,6 +26,8 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
     drive,
     size,
   });
+  // A new camera centres the route again, for a map that no longer pans.
+  const [returns, setReturns] = useState(0);
   const styleName = useStyleName();
   useEffect(() => void loadLibrary(mapbox.token).then(setLibrary, onFail), [mapbox.token, onFail]);
   if (!library) return null;
@@ -33,7 +35,8 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
   const { Camera, LineLayer, MapView, MarkerView, ShapeSource } = library;
   const camera = { centerCoordinate: wholeRoute.center, zoomLevel: wholeRoute.zoom };
   // While the whole route shows, a finger scrolls the page, which a tall map would otherwise trap.
-  const pans = zoom > wholeRoute.zoom + ZOOM_SLACK;
+  const pansAbove = wholeRoute.zoom + ZOOM_SLACK;
+  const pans = zoom > pansAbove;
   // A mapbox:// address always means Mapbox's own host.
   const streets =
     mapbox.url === MAPBOX_HOST
@@ -52,9 +55,12 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
       onDidFinishLoadingMap={onLoad}
       // Once the map is up, a tile that fails leaves only a gap.
       onMapLoadingError={() => pins.length === 0 && onFail()}
-      onMapIdle={({ properties }) => onZoom(properties.zoom)}
+      onMapIdle={({ properties }) => {
+        if (pans && properties.zoom <= pansAbove) setReturns(returns + 1);
+        onZoom(properties.zoom);
+      }}
     >
-      <Camera defaultSettings={camera} {...(!pans && camera)} animationMode="none" />
+      <Camera key={returns} defaultSettings={camera} {...camera} animationMode="none" />
       {layers.map(({ id, shape, color, width }) => (
         <ShapeSource key={id} id={id} shape={shape}>
           <LineLayer
