@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
 import { leftOutLine, planLines, questionsText, summaryOf } from '../import/planText.js';
-import { runInWorker } from '../import/runInWorker.js';
+import { reportFromWorker } from '../import/inWorker.js';
 import { holdsBusiness } from './dataFolder.js';
 
 /**
@@ -31,7 +31,7 @@ function refusalText({ code, message, needsColumns }, layout) {
 
 /** @param {Job} job */
 async function run(job) {
-  const report = await runInWorker(job);
+  const report = await reportFromWorker(job);
   if (report.problem) throw new Error(refusalText(report.problem, report.layout));
   return /** @type {Required<Report>} */ (report);
 }

@@ -4,9 +4,8 @@ import { z } from 'zod';
 import { localDate } from '../../../src/utils/rules/dates.js';
 import { parseJson } from '../../../src/utils/rules/json.js';
 import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
-import { questionsText, summaryOf } from '../../import/planText.js';
-import { runInWorker } from '../../import/runInWorker.js';
-import { Refusal, valid } from '../../Refusal.js';
+import { replyFromWorker } from '../../import/inWorker.js';
+import { valid } from '../../Refusal.js';
 
 const FILE_TYPES = [
   'text/csv',
@@ -37,16 +36,6 @@ const sheetForm = z.object({
     .default({}),
 });
 
-const REMEDIES = {
-  similar: 'Send it again with similar=same or similar=new.',
-  leftOut: 'Send it again with leftOut=keep or leftOut=cancel.',
-};
-
-const STALE = {
-  code: 'stalePlan',
-  message: 'Nothing was loaded: the schedule changed after this plan was made. Check the new plan.',
-};
-
 /** @type {import('../../app.js').Routes} */
 export async function sheetRoutes(app, { business }) {
   app.addContentTypeParser(FILE_TYPES, { parseAs: 'buffer' }, (_request, sheet, done) =>
@@ -67,7 +56,7 @@ export async function sheetRoutes(app, { business }) {
   app.put('/office/sheet', { bodyLimit: SHEET_MAX_BYTES }, async (request, reply) => {
     const query = valid(sheetQuery, request.query);
     const form = valid(sheetForm, { .../** @type {object} */ (request.body) });
-    const { plan, ...reading } = await runInWorker({
+    const { status, json } = await replyFromWorker({
       bytes: form.sheet,
       task: query.preview ? 'plan' : 'load',
       dir: business.dir,
@@ -77,16 +66,6 @@ export async function sheetRoutes(app, { business }) {
       today: query.today ?? localDate(business.now()),
       planId: query.plan,
     });
-
-    if (reading.problem && !query.preview) {
-      throw new Refusal(reading.problem.code, reading.problem.message);
-    }
-    if (!plan) return reading;
-    const result = { ...reading, ...plan, summary: summaryOf(plan) };
-    if (plan.loaded || query.preview) return result;
-    const error = plan.stale
-      ? STALE
-      : { code: 'openQuestions', message: questionsText(plan, REMEDIES) };
-    return reply.code(409).send({ error, ...result });
+    return reply.code(status).type('application/json').send(Buffer.from(json.buffer));
   });
 }
