@@ -174,10 +174,8 @@ export function editStop(office, stopId, form) {
   const [seen] = chosenEntries(business.db, [stopId]);
   const correction = correctProperty(office, seen.propertyId, form, seen);
   const [first] = chosenEntries(business.db, [stopId]);
-  const changed = visitFieldsOf(form, detailsOf(first));
-  const hasVisitFields = Object.keys(changed).length > 0;
-  // An untouched form, sent for later visits too, can only mean to make them like this one.
-  const fields = hasVisitFields || correction.did ? changed : visitFieldsOf(form);
+  const fields = visitFieldsOf(form, detailsOf(first));
+  const hasVisitFields = Object.keys(fields).length > 0;
   const isFinished = first.status !== 'scheduled';
   const reason = `It is ${first.status}, so only its customer's name, address and phone can be corrected.`;
   if (hasVisitFields && isFinished && !form.laterToo) throw new Refusal('conflict', reason);
