@@ -71,7 +71,14 @@ module.exports = {
       // What runs on a phone knows only what Hermes and React Native provide.
       files: ['App.js', 'index.js', 'src/**'],
       excludedFiles: browserFiles,
-      globals: { ...reactNativeGlobals, document: 'off', process: 'off', FileReader: 'readonly' },
+      globals: {
+        ...reactNativeGlobals,
+        document: 'off',
+        process: 'off',
+        FileReader: 'readonly',
+        performance: 'readonly',
+        btoa: 'readonly',
+      },
       rules: {
         'no-restricted-properties': [
           'error',

@@ -81,10 +81,6 @@ export async function buildApp(business, { tls, faultSwitch = false, env = {} } 
 
   const changes = followChanges(business);
   app.addHook('onClose', async () => changes.close());
-  // The command line may have erased someone, and left before it could empty the log.
-  changes.watch((batch) => {
-    if (batch.some(({ date }) => date === '')) business.db.purge().catch((e) => app.log.error(e));
-  });
   const context = { business, changes, env };
   await app.register(pageRoutes, context);
   await app.register(

@@ -15,14 +15,20 @@ const PRIVATE_FOLDER = { mode: 0o700, recursive: true };
 /** @param {Business} business */
 const incomingDir = ({ dir }) => path.join(dir, 'incoming');
 
-/** @param {Business} business @param {string} remoteHandle */
+/**
+ * @param {Business} business
+ * @param {string} remoteHandle
+ */
 export function photoPaths({ dir }, remoteHandle) {
   const folder = path.join(dir, 'photos', remoteHandle.slice(0, 2));
   const base = path.join(folder, remoteHandle);
   return { folder, full: `${base}.jpg`, thumbnail: `${base}.thumb.jpg` };
 }
 
-/** Drops the halves of uploads that a crash cut off. @param {Business} business */
+/**
+ * Drops the halves of uploads that a crash cut off.
+ * @param {Business} business
+ */
 export async function clearIncoming(business) {
   await fs.rm(incomingDir(business), { recursive: true, force: true });
   await fs.mkdir(incomingDir(business), PRIVATE_FOLDER);
@@ -36,7 +42,10 @@ async function flushFolder(folder) {
   await handle.sync().finally(() => handle.close());
 }
 
-/** An upload on its way in. Always `discard` it at the end. @param {Business} business */
+/**
+ * An upload on its way in. Always `discard` it at the end.
+ * @param {Business} business
+ */
 export function incomingPhoto(business) {
   const fullPath = path.join(incomingDir(business), randomUUID());
   const thumbnailPath = `${fullPath}.thumb`;
@@ -44,7 +53,10 @@ export function incomingPhoto(business) {
   let size = 0;
 
   return {
-    /** @param {import('node:stream').Readable} stream @param {AbortSignal} signal */
+    /**
+     * @param {import('node:stream').Readable} stream
+     * @param {AbortSignal} signal
+     */
     receive: (stream, signal) =>
       pipeline(
         stream,
@@ -66,7 +78,10 @@ export function incomingPhoto(business) {
       return { size, width, height, remoteHandle: hash.digest('hex') };
     },
 
-    /** Resolves once both files would survive a power cut. @param {string} remoteHandle */
+    /**
+     * Resolves once both files would survive a power cut.
+     * @param {string} remoteHandle
+     */
     async keep(remoteHandle) {
       const { folder, full, thumbnail } = photoPaths(business, remoteHandle);
       const isNewFolder = await fs.mkdir(folder, PRIVATE_FOLDER);

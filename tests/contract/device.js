@@ -102,15 +102,15 @@ export function deviceContract(test, harness) {
     await run(() => globalThis.stops[1]());
   });
 
-  test('a foreground watcher hears each return, until it stops', async () => {
+  test('a foreground watcher hears each leaving and return, until it stops', async () => {
     await run(({ watchForeground }) => {
-      globalThis.returns = 0;
-      globalThis.stopWatching = watchForeground(() => (globalThis.returns += 1));
+      globalThis.inFront = [];
+      globalThis.stopWatching = watchForeground((value) => globalThis.inFront.push(value));
     });
     await harness.leaveAndReturn();
     await run(() => globalThis.stopWatching());
     await harness.leaveAndReturn();
-    assert.equal(await run(() => globalThis.returns), 1);
+    assert.deepEqual(await run(() => globalThis.inFront), [false, true]);
   });
 
   test('the haptic cue does not throw', async () => {

@@ -53,6 +53,8 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
 
   async function startServer(dir) {
     const business = openBusiness(dir, holdingClock(clock));
+    // No power cut is simulated, and waiting for the disk would take most of a soak's time.
+    business.db.exec('PRAGMA synchronous = OFF');
     const app = await buildApp(business);
     app.log.level = 'silent';
     t.after(() => app.close().then(business.db.close));

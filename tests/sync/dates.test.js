@@ -6,9 +6,10 @@ import {
   localDate,
   localTimestamp,
   msUntilMidnight,
-  timeWindow,
   weekFrom,
 } from '../../src/utils/rules/dates.js';
+import { english } from '../../src/utils/words/english.js';
+import { timeWindow } from '../../src/utils/words/times.js';
 
 process.env.TZ = 'America/Chicago';
 
@@ -34,7 +35,7 @@ test('a time window may lack either end', () => {
   ];
 
   assert.deepEqual(
-    windows.map(([windowStart, windowEnd]) => timeWindow({ windowStart, windowEnd })),
+    windows.map(([windowStart, windowEnd]) => timeWindow(english, { windowStart, windowEnd })),
     ['7:00 AM – 1:30 PM', 'From 7:00 AM', 'By 12:00 PM', 'Any time'],
   );
 });

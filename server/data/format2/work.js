@@ -60,18 +60,23 @@ const LOG = `
         AND later.date <= date(stops.date, '+1 year');
   END;
 
-  CREATE TRIGGER stop_added AFTER INSERT ON stops BEGIN
+  -- A batch of the schedule's edits logs each of its routes once, for itself.
+  CREATE TRIGGER stop_added AFTER INSERT ON stops
+  WHEN NOT (SELECT copying FROM schedule_version) BEGIN
     INSERT INTO log_change VALUES (NEW.crew_id, NEW.date, '');
   END;
   CREATE TRIGGER stop_placed AFTER UPDATE ON stops
-  WHEN (OLD.crew_id, OLD.date, OLD.sequence, OLD.cancelled) <> (NEW.crew_id, NEW.date, NEW.sequence, NEW.cancelled)
-    OR NEW.cancelled AND OLD.status <> NEW.status BEGIN
+  WHEN NOT (SELECT copying FROM schedule_version) AND (
+    (OLD.crew_id, OLD.date, OLD.sequence, OLD.cancelled) <> (NEW.crew_id, NEW.date, NEW.sequence, NEW.cancelled)
+    OR NEW.cancelled AND OLD.status <> NEW.status) BEGIN
     INSERT INTO log_change VALUES (OLD.crew_id, OLD.date, ''), (NEW.crew_id, NEW.date, '');
   END;
-  CREATE TRIGGER stop_changed AFTER UPDATE OF details, extras, property_id, placement, status ON stops BEGIN
+  CREATE TRIGGER stop_changed AFTER UPDATE OF details, extras, property_id, placement, status ON stops
+  WHEN OLD.status <> 'scheduled' OR NOT (SELECT copying FROM schedule_version) BEGIN
     INSERT INTO log_stop VALUES (NEW.id, OLD.status <> 'scheduled');
   END;
-  CREATE TRIGGER property_changed AFTER UPDATE ON properties BEGIN
+  CREATE TRIGGER property_changed AFTER UPDATE ON properties
+  WHEN NOT (SELECT copying FROM schedule_version) BEGIN
     INSERT INTO log_change SELECT crew_id, date, id FROM stops WHERE property_id = NEW.id;
   END;
   CREATE TRIGGER work_recorded AFTER INSERT ON operations BEGIN

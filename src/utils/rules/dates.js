@@ -4,13 +4,22 @@ import { WEEK_DAYS } from './limits.js';
 const DATE = 'YYYY-MM-DD';
 
 // Some locales print other digits, and dates are compared as strings.
-/** @param {moment.Moment} time @param {string} pattern */
+/**
+ * @param {moment.Moment} time
+ * @param {string} pattern
+ */
 const format = (time, pattern) => time.locale('en').format(pattern);
 
-/** The device's own date. @param {number} now */
+/**
+ * The device's own date.
+ * @param {number} now
+ */
 export const localDate = (now) => format(moment(now), DATE);
 
-/** A moment with the device's UTC offset, so that it also tells the local date. @param {number} now */
+/**
+ * A moment with the device's UTC offset, so that it also tells the local date.
+ * @param {number} now
+ */
 export const localTimestamp = (now) => format(moment(now), 'YYYY-MM-DDTHH:mm:ss.SSSZ');
 
 /** @param {string} timestamp */
@@ -19,7 +28,10 @@ export const dateOf = (timestamp) => timestamp.slice(0, DATE.length);
 /** @param {number} time */
 export const utcTimestamp = (time) => new Date(time).toISOString();
 
-/** @param {string} date @param {number} days */
+/**
+ * @param {string} date
+ * @param {number} days
+ */
 export const addDays = (date, days) => format(moment.utc(date).add(days, 'days'), DATE);
 
 /** @param {string} first */
@@ -33,22 +45,3 @@ export const cachedDates = (today) => [addDays(today, -1), ...weekFrom(today)];
 
 /** @param {number} now */
 export const msUntilMidnight = (now) => moment(now).endOf('day').valueOf() + 1 - now;
-
-/** @param {string} date */
-export const longDate = (date) => format(moment(date), 'dddd, MMM D');
-
-/** @param {string} timestamp */
-export const clockTime = (timestamp) => format(moment(timestamp), 'h:mm A');
-
-/** @param {string} timestamp */
-export const dateAndTime = (timestamp) => format(moment(timestamp), 'MMM D, h:mm A');
-
-/** @param {{ windowStart: string | null, windowEnd: string | null }} stop */
-export function timeWindow({ windowStart, windowEnd }) {
-  const [from, to] = [windowStart, windowEnd].map(
-    (time) => time && format(moment.utc(time, 'HH:mm'), 'h:mm A'),
-  );
-  if (from && to) return `${from} – ${to}`;
-  if (from) return `From ${from}`;
-  return to ? `By ${to}` : 'Any time';
-}

@@ -9,10 +9,16 @@ export const fileNamesOf = (id) => ({ photo: `${id}.jpg`, thumbnail: `${id}.thum
  * @param {import('./outbox.js').Outbox} outbox
  */
 export function createPhotoStore(files, outbox) {
-  /** Photos that have files but no outbox entry yet. @type {Set<string>} */
+  /**
+   * Photos that have files but no outbox entry yet.
+   * @type {Set<string>}
+   */
   const arriving = new Set();
 
-  /** @param {string} name @param {Set<string>} cachedIds */
+  /**
+   * @param {string} name
+   * @param {Set<string>} cachedIds
+   */
   function isNeeded(name, cachedIds) {
     const [id] = name.split('.');
     if (arriving.has(id) || outbox.unreadableIds.has(id)) return true;
@@ -36,10 +42,16 @@ export function createPhotoStore(files, outbox) {
       }
     },
 
-    /** Frees a confirmed photo's space; `sweep` makes up for a failure. @param {string} id */
+    /**
+     * Frees a confirmed photo's space; `sweep` makes up for a failure.
+     * @param {string} id
+     */
     release: (id) => files.remove(fileNamesOf(id).photo).catch(() => {}),
 
-    /** Removes what a crash, a failed save or a past day left. @param {() => Set<string>} cachedIds */
+    /**
+     * Removes what a crash, a failed save or a past day left.
+     * @param {() => Set<string>} cachedIds
+     */
     async sweep(cachedIds) {
       const names = await files.list();
       const cached = cachedIds();
