@@ -7,10 +7,16 @@ import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 import './actions.css';
 
-/** @import { Outcome, Slot } from '../../src/utils/rules/schedule.js' */
+/** @import { Outcome } from '../../src/utils/rules/schedule.js' */
 
-/** @param {Slot} slot */
-const slotLine = ({ date, crew }) => `${shortDate(date)} · ${crew}`;
+/** @param {Outcome['stops'][number]} stop */
+function journeyOf({ date, crew, to }) {
+  const from = shortDate(date);
+  if (!to) return `${from} · ${crew}`;
+  return to.crew === crew
+    ? `${from} → ${shortDate(to.date)}`
+    : `${from} · ${crew} → ${shortDate(to.date)} · ${to.crew}`;
+}
 
 /**
  * Stops that share a heading stand together, so that a week's push reads in a few lines.
@@ -42,12 +48,7 @@ function Consequences({ outcome: { summary, stops, unchanged, warnings } }) {
         </Notice>
       ))}
       <div>
-        <Groups
-          stops={stops.map((stop) => ({
-            ...stop,
-            heading: stop.to ? `${slotLine(stop)} → ${slotLine(stop.to)}` : slotLine(stop),
-          }))}
-        />
+        <Groups stops={stops.map((stop) => ({ ...stop, heading: journeyOf(stop) }))} />
         <Groups
           stops={unchanged.map((stop) => ({ ...stop, heading: `Left as is: ${stop.reason}` }))}
         />

@@ -1,19 +1,27 @@
 import { useWrite } from '../api/queries.js';
-import { changeSchedule } from '../api/schedule.js';
+import { changeSchedule, previewShown } from '../api/schedule.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { tell } from '../parts/Message.js';
 
+/** @import { Outcome } from '../../src/utils/rules/schedule.js' */
+
 const NAMED_AT_MOST = 3;
 
+/** @param {Outcome} outcome */
+const caveatsOf = ({ warnings, unchanged }) => [
+  ...warnings,
+  ...unchanged.map(({ customerName, reason }) => `Left as is: ${customerName}. ${reason}`),
+];
+
 /**
- * Green only when all that was asked for was done: a crew may finish a stop after its preview.
- * @param {import('../../src/utils/rules/schedule.js').Outcome} outcome
+ * Green only when it went as foreseen: a crew may finish a stop after the preview.
+ * @param {Outcome} outcome
+ * @param {Outcome} [preview]
  */
-function tellOutcome({ summary, unchanged, warnings, undo }) {
-  const left = unchanged.map(
-    ({ customerName, reason }) => `Left as is: ${customerName}. ${reason}`,
-  );
-  const caveats = [...warnings, ...left];
+function tellOutcome(outcome, preview) {
+  const { summary, undo } = outcome;
+  const foreseen = new Set(preview && caveatsOf(preview));
+  const caveats = caveatsOf(outcome).filter((caveat) => !foreseen.has(caveat));
   const more =
     caveats.length > NAMED_AT_MOST ? [`And ${caveats.length - NAMED_AT_MOST} more.`] : [];
   tell([summary, ...caveats.slice(0, NAMED_AT_MOST), ...more].join(' '), {
@@ -29,10 +37,10 @@ function tellOutcome({ summary, unchanged, warnings, undo }) {
  */
 export function useScheduleWrite(path, onDone) {
   return useWrite((/** @type {object | undefined} */ body) => changeSchedule(path, body), {
-    onSuccess(outcome) {
+    onSuccess(outcome, body) {
+      tellOutcome(outcome, previewShown(path, body));
       closeDialog();
       onDone?.();
-      tellOutcome(outcome);
     },
   });
 }

@@ -1,7 +1,7 @@
 /** The schedule's requests. Each carries the office's date, since the server may be in another zone. */
 import { useQuery } from '@tanstack/react-query';
 import { localDate } from '../../src/utils/rules/dates.js';
-import { useRead } from './queries.js';
+import { queryClient, useRead } from './queries.js';
 import { request } from './request.js';
 
 /** @import { Crew, Outcome } from '../../src/utils/rules/schedule.js' */
@@ -31,6 +31,13 @@ export function usePreview(path, body, enabled) {
     gcTime: 0,
   });
 }
+
+/**
+ * @param {string} path
+ * @param {object} [body]
+ * @returns {Outcome | undefined}
+ */
+export const previewShown = (path, body) => queryClient.getQueryData(['preview', path, body]);
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<{ crews: Crew[], hasStops: boolean }>} */
 export const useCrews = () => useRead('/crews');

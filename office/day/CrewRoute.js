@@ -1,4 +1,5 @@
 import { Smartphone } from 'lucide-react';
+import { memo } from 'react';
 import { counted, english } from '../../src/utils/words/english.js';
 import { authorOf, workloadLine } from '../../src/utils/words/stops.js';
 import { photosOnPhones } from '../stops/photos.js';
@@ -24,7 +25,7 @@ function StillOnPhones({ stops }) {
 }
 
 /** @param {{ crew: CrewDay }} props */
-export function CrewRoute({ crew }) {
+function Route({ crew }) {
   const { date, show, filter } = useDayView();
   const stops = crew.stops.filter(filter.keeps);
   const removed = crew.removedStops.filter(filter.keeps);
@@ -59,3 +60,6 @@ export function CrewRoute({ crew }) {
     </section>
   );
 }
+
+/** A read keeps the objects that did not change, so one crew's news draws only its own route. */
+export const CrewRoute = memo(Route);

@@ -4,8 +4,9 @@
   flex-direction: column;
   min-height: 100dvh;
 }
-html {
-  scroll-padding: 72px 0 160px;
+/* Keeps the keyboard's focus out from under the alerts and the dock. */
+main :is(a, button, input) {
+  scroll-margin: 72px 0 160px;
 }
 .top {
   display: flex;

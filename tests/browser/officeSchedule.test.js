@@ -79,10 +79,26 @@ test('cancelling a whole day leaves finished work, and can be undone', async (t)
     .waitFor();
   await office.confirm('Yes, cancel');
   assert.deepEqual(await office.names(), ['Alder Court']);
+  await office.sees('Cancelled 3 stops.');
 
   await office.tap('Undo');
   await office.button('Undo').waitFor({ state: 'detached' });
   await until(async () => (await office.names()).join() === [...OAK, 'Elm Crew Yard'].join());
+});
+
+test('a stop that is finished between the preview and the click is named afterwards', async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server, 'admin', {
+    beforeLoad: (page) => page.route('**/api/office/changes', () => {}),
+  });
+  await office.tick('all of Oak');
+  await office.tap('Cancel');
+  await office.sees(OAK.join(' · '));
+
+  await (await signedInAs(server, 'member')).send('complete', server.stop('Alder Court'));
+  await office.confirm('Yes, cancel');
+
+  await office.sees('Cancelled 2 stops. Left as is: Alder Court. It is completed.');
 });
 
 test('an Undo that comes too late says so, and changes nothing', async (t) => {
