@@ -3,7 +3,7 @@ import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
-const SHIPS_JSX = /node_modules\/react-native-(dropdown-picker|reanimated)\//;
+const SHIPS_JSX = /node_modules\/react-native-dropdown-picker\//;
 
 const jsxInJsFiles = {
   name: 'jsx-in-js-files',

@@ -12,6 +12,7 @@ import { installedApp, offlineCopyReady, restartableServer } from './support/ins
 import { openPhone } from './support/phone.js';
 
 const OFFLINE = 'Offline — changes will sync.';
+const NOT_THE_APP = /(^|\/)(api|office|map)/;
 
 const arrived = (server) =>
   server.route().map(({ status, photos }) => [status, ...photos.map(({ received }) => received)]);
@@ -50,9 +51,10 @@ test('Chromium finds it installable, and it asks to keep its storage once signed
 test('the first load is at most 500 kB, and only hashed files are cached for good', async (t) => {
   const files = await firstLoad(await startServer(t));
 
-  assert.ok(files.reduce((sum, { bytes }) => sum + bytes, 0) <= 500_000);
+  const total = files.reduce((sum, { bytes }) => sum + bytes, 0);
+  assert.ok(total <= 500_000, `${total} bytes`);
   for (const { name, headers, bytes } of files) {
-    assert.doesNotMatch(name, /map|office/);
+    assert.doesNotMatch(name, NOT_THE_APP);
     const caching = name.startsWith('assets/') ? /immutable/ : /^no-cache$/;
     assert.match(headers['cache-control'], caching, name);
     if (name.endsWith('.js') && bytes > 1024) assert.equal(headers['content-encoding'], 'gzip');
@@ -77,7 +79,7 @@ test('the worker keeps the app, and nothing of the API or the office', async (t)
   });
   assert.ok(kept.includes('/index.html'));
   assert.deepEqual(
-    kept.filter((name) => /api|office|map/.test(name.replace(/-[\w-]{8}\./, '.'))),
+    kept.filter((name) => NOT_THE_APP.test(name)),
     [],
   );
 });
@@ -88,7 +90,7 @@ test('a whole day is worked with the server stopped and the browser restarted', 
   let phone = await open('lead');
   await phone.sees('0 of 6 done');
   await offlineCopyReady(phone);
-  await server.stop();
+  await server.shutDown();
 
   for (const n of [1, 2, 3, 4, 5]) {
     if (n === 1 || n === 4) phone = await open();
@@ -102,13 +104,15 @@ test('a whole day is worked with the server stopped and the browser restarted', 
   }
   await phone.openStop('Yard 6');
   await phone.skip('Gate locked');
+  await phone.sees('Stop skipped');
+  await phone.tap('Back');
   await phone.sees('17 unsent');
   await phone.sees(OFFLINE);
   assert.equal(server.operationCount(), 0);
 
   phone = await open();
   await phone.tap('17 unsent');
-  await server.start();
+  await server.startUp();
 
   await phone.sees('Everything is sent.');
   assert.deepEqual(arrived(server), [...Array(5).fill(['completed', 'full', 'full']), ['skipped']]);
@@ -123,27 +127,28 @@ test('a new version waits for the next start, and keeps the waiting work', async
   const phone = await open();
   const { page } = phone;
   await phone.openStop('Alder Court');
-  await phone.tap('Note');
+  await phone.tap(phone.say('stop.addNote'));
   await phone.field('Note').fill('Typed during the upgrade');
 
-  await server.stop();
-  await server.start(next);
+  await server.shutDown();
+  await server.startUp(next);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await until(() =>
     page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)),
   );
-  await server.stop();
+  await server.shutDown();
 
   await phone.tap('Save note');
   await phone.takePhotos('after');
   await phone.tap('Complete');
+  await phone.tap('Back');
   await phone.sees('3 unsent');
   assert.equal(await page.evaluate(() => window.isNext), undefined);
 
   await page.reload();
   await phone.tap('3 unsent');
   assert.equal(await page.evaluate(() => window.isNext), true);
-  await server.start(next);
+  await server.startUp(next);
 
   await phone.sees('Everything is sent.');
   assert.deepEqual(arrived(server)[0], ['completed', 'full']);

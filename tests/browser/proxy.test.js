@@ -21,6 +21,7 @@ test('offline work arrives, and the office sees it', async (t) => {
   await phone.takePhotos('before');
   await phone.takePhotos('after');
   await phone.tap('Complete');
+  await phone.tap('Back');
   await phone.tap('3 unsent');
   assert.equal(server.operationCount(), 0);
 
@@ -54,7 +55,7 @@ test("a crewmate's tap and the office's change reach an open phone", async (t) =
   await lead.completeAnyway();
   await member.sees('1 of 3 done');
 
-  await office.page.getByRole('button', { name: /Move Cedar Dental up/ }).click();
+  await office.tap('Move Cedar Dental earlier');
   await until(async () => /^2\b/.test(await member.row('Cedar Dental').innerText()));
 });
 
@@ -62,13 +63,14 @@ test("the proxy's 502 counts as offline, and work arrives when the server is bac
   const server = await behindCaddy(t, await restartableServer(t));
   const phone = await openPhone(t, server, 'member', SELF_SIGNED);
   await phone.openStop('Alder Court');
-  await server.stop();
+  await server.shutDown();
   await phone.takePhotos('after');
   await phone.tap('Complete');
   await phone.sees('Offline — changes will sync.');
+  await phone.tap('Back');
   await phone.tap('2 unsent');
 
-  await server.start();
+  await server.startUp();
 
   await phone.sees('Everything is sent.');
   assert.equal(server.stop('Alder Court').status, 'completed');

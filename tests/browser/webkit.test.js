@@ -29,7 +29,7 @@ test(
     await browser.tap('Sign in');
     await browser.sees('0 of 3 done');
     await browser.evaluate(() => navigator.serviceWorker.ready.then(() => true));
-    await server.stop();
+    await server.shutDown();
 
     await startAgain();
     await browser.tap('Next stop');
@@ -38,15 +38,18 @@ test(
     await browser.sees('After · 1 of 10');
     await browser.tap('Done');
     await browser.tap('Complete');
-    await browser.sees('2 unsent');
+    await browser.sees('Completed Alder Court');
 
     await startAgain();
     await browser.sees('1 of 3 done');
-    await browser.tap('2 unsent');
+    await browser.sees('2 unsent');
+    await browser.tapText('Alder Court');
     await until(() =>
       browser.evaluate(() => document.querySelector('img[src^="blob:"]')?.naturalWidth === 320),
     );
-    await server.start();
+    await browser.tap('Back');
+    await browser.tap('2 unsent');
+    await server.startUp();
 
     await browser.sees('Everything is sent.');
     const { status, photos } = server.stop('Alder Court');

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
 import { startServices } from '../../src/utils/state/services.js';
@@ -39,7 +39,7 @@ function launch() {
 }
 
 async function quit() {
-  await screen.unmountAsync();
+  await cleanupAsync();
   await services.session.close();
 }
 

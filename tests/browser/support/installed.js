@@ -13,9 +13,14 @@ export async function restartableServer(t, options) {
     return app.listen({ host: '127.0.0.1', port });
   }
   const origin = await listen(0);
-  const stop = () => app.close();
-  t.after(stop);
-  return { ...seeded, origin, stop, start: (build) => listen(Number(new URL(origin).port), build) };
+  const shutDown = () => app.close();
+  t.after(shutDown);
+  return {
+    ...seeded,
+    origin,
+    shutDown,
+    startUp: (build) => listen(Number(new URL(origin).port), build),
+  };
 }
 
 /** Gives a function that starts the browser, after closing it if it is open. */

@@ -67,14 +67,17 @@ export async function openWebKit(t) {
     return `/element/${found[ELEMENT]}`;
   }
 
+  async function click(xpath) {
+    await sleep(DELIBERATE_MS);
+    await command(`${await find(xpath)}/click`, {});
+  }
+
   return {
     evaluate,
     open: (url) => command('/url', { url }),
     sees: (words) => find(`//*[text()="${words}"]`),
-    async tap(name) {
-      await sleep(DELIBERATE_MS);
-      await command(`${await find(`//*[@role="button"][@aria-label="${name}"]`)}/click`, {});
-    },
+    tap: (name) => click(`//*[@role="button"][@aria-label="${name}"]`),
+    tapText: (words) => click(`//*[text()="${words}"]`),
     type: async (selector, text) =>
       command(`${await find(`//input[${selector}]`)}/value`, { text }),
   };
