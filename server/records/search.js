@@ -1,7 +1,8 @@
 /** Finds properties by any part of their name or address. */
 import { ON_ROUTE } from '../data/stops.js';
+import { streetSpelling } from '../schedule/spelling.js';
 import { PROPERTY_COLUMNS } from './property.js';
-import { searchText } from './searchText.js';
+import { wordsOf } from './searchText.js';
 
 const MATCHES_SHOWN = 20;
 const WORDS_MAX = 8;
@@ -15,16 +16,18 @@ const WORDS_MAX = 8;
  * @returns {import('../../src/utils/rules/records.js').Matches}
  */
 export function searchProperties({ db }, query, today) {
-  const words = searchText(query).split(' ').filter(Boolean).slice(0, WORDS_MAX);
+  const words = wordsOf(query).slice(0, WORDS_MAX);
   if (words.length === 0) return { properties: [], more: false };
-  const holdsAll = words.map((_, n) => `instr(search_text, ?${n + 2})`).join(' AND ');
-  const beginnings = words.map((_, n) => `(instr(search_text, ' ' || ?${n + 2}) > 0)`).join(' + ');
+  const holdsAll = words
+    .map(() => '(instr(search_text, ?) OR instr(search_text, ?))')
+    .join(' AND ');
+  const beginnings = words.map(() => '(instr(search_text, ?) > 0)').join(' + ');
   const rows = db.all(
     `SELECT found.*, (
        SELECT details FROM stops WHERE property_id = found.id AND ${ON_ROUTE}
        ORDER BY date DESC LIMIT 1
      ) AS details, (
-       SELECT date FROM stops WHERE property_id = found.id AND date <= ?1 AND ${ON_ROUTE}
+       SELECT date FROM stops WHERE property_id = found.id AND date <= ? AND ${ON_ROUTE}
        ORDER BY date DESC LIMIT 1
      ) AS lastDate
      FROM (
@@ -32,7 +35,8 @@ export function searchProperties({ db }, query, today) {
        ORDER BY ${beginnings} DESC, search_text LIMIT ${MATCHES_SHOWN + 1}
      ) AS found`,
     today,
-    ...words,
+    ...words.flatMap((word) => [word, ` ${streetSpelling(word)} `]),
+    ...words.map((word) => ` ${word}`),
   );
   const properties = rows.slice(0, MATCHES_SHOWN).map(({ details, ...property }) => {
     const { services = [], accessNotes = '' } = JSON.parse(details ?? '{}');

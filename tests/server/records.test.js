@@ -19,11 +19,11 @@ async function start(t, rows) {
 
 const rowsOf = (csv) => parse(csv, { bom: true, columns: true });
 
-test('a search forgives case, accents, punctuation and word order', async (t) => {
+test('a search forgives case, accents, punctuation, short forms and word order', async (t) => {
   const { search } = await start(t, [
     { Customer: 'José Núñez', Address: '12 Peña Blvd', City: 'Anytown' },
     { Customer: "Ann O'Neil-Roanoak", Address: '34 Example Ave' },
-    { Customer: 'Zed Oakley', Address: '56 Demo Ln' },
+    { Customer: 'Zed Oakley', Address: '56 Demo Lane' },
   ]);
   const names = async (q) => (await search(q)).properties.map(({ customerName }) => customerName);
   for (const q of ['jose nunez', 'NÚÑEZ, JOSÉ', 'Jose\u0301', '12 pena', 'anytown', 'nun']) {
@@ -32,6 +32,8 @@ test('a search forgives case, accents, punctuation and word order', async (t) =>
   for (const q of ['oneil', 'O’Neil', 'neil roanoak']) {
     assert.deepEqual(await names(q), ["Ann O'Neil-Roanoak"], q);
   }
+  assert.deepEqual(await names('12 Pena Boulevard'), ['José Núñez']);
+  assert.deepEqual(await names('56 demo ln'), ['Zed Oakley']);
   assert.deepEqual(await names('oak'), ['Zed Oakley', "Ann O'Neil-Roanoak"]);
   for (const q of ['', '%', '_', "' OR 1=1 --", 'jose example'])
     assert.deepEqual(await names(q), []);
