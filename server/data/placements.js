@@ -38,20 +38,3 @@ export function settleStop(business, stopId) {
     ...[place.crewId, place.date, stopId],
   );
 }
-
-/**
- * Adds a placement, and puts it in force.
- * @param {Business} business
- * @param {string} stopId
- * @param {Omit<Placement, 'number'>} place
- */
-export function placeStop(business, stopId, { crewId, date }) {
-  const { db } = business;
-  db.transaction(() => {
-    const number = placementsOf(business, stopId).length + 1;
-    const sql = 'INSERT INTO placements (stop_id, number, crew_id, date) VALUES (?, ?, ?, ?)';
-    db.run(sql, stopId, number, crewId, date);
-    db.run('UPDATE stops SET placement = ? WHERE id = ?', number, stopId);
-    settleStop(business, stopId);
-  });
-}

@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { buildApp } from '../../server/app.js';
 import { changeUser, eraseUser } from '../../server/data/accounts.js';
-import { placeStop } from '../../server/data/placements.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { createVirtualClock } from '../simulation/virtualClock.js';
 import { call, signedInAs } from '../support/apiClient.js';
@@ -43,13 +42,12 @@ async function setUp(t, settings = (env) => env) {
     async addNote(name = 'Alder Court') {
       assert.equal(await lead.send('note', server.stop(name), { text: 'Dog out back' }), null);
     },
-    move: (name, day, toCrew = crewId) =>
-      server.business.db.transaction(() =>
-        placeStop(server.business, server.stop(name).id, {
-          crewId: toCrew,
-          date: addDays(server.today, day),
-        }),
-      ),
+    async move(name, day, toCrew = crewId) {
+      const admin = await signedInAs(server, 'admin');
+      const to = { crewId: toCrew, date: addDays(server.today, day) };
+      const stopIds = [server.stop(name).id];
+      assert.equal((await admin.request('PUT', '/office/move', { stopIds, ...to })).status, 200);
+    },
     storedTokens: () =>
       server.business.db
         .all('SELECT push_token FROM tokens WHERE push_token IS NOT NULL')
@@ -85,7 +83,7 @@ describe('who is told what', () => {
   test('a stop that moves to another crew is news to both', async (t) => {
     const { clock, member, phoneOf, move, today } = await setUp(t);
     const other = await phoneOf('other');
-    move('Alder Court', 1, other.user.crewId);
+    await move('Alder Court', 1, other.user.crewId);
     await clock.pass(BURST);
 
     const days = [member, other].map((phone) => phone.heard().map((data) => data.routeDayId));
@@ -97,7 +95,7 @@ describe('who is told what', () => {
 
   test('a burst is one message, and what follows waits a minute but is not lost', async (t) => {
     const { clock, member, addNote, move, dayId } = await setUp(t);
-    move('Dogwood School', 3);
+    await move('Dogwood School', 3);
     await addNote('Alder Court');
     await addNote('Birch Library');
     await clock.pass(BURST);
@@ -113,10 +111,10 @@ describe('who is told what', () => {
 
   test('a day that no phone holds wakes nobody', async (t) => {
     const { clock, fcm, move } = await setUp(t);
-    move('Dogwood School', 20);
+    await move('Dogwood School', 20);
     await clock.pass(10 * MINUTE);
     assert.equal(fcm.attempts, 1);
-    move('Dogwood School', 21);
+    await move('Dogwood School', 21);
     await clock.pass(10 * MINUTE);
     assert.equal(fcm.attempts, 1);
   });
