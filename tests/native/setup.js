@@ -76,4 +76,7 @@ afterEach(() => {
   expect(phone.camera.crashed).toBe(false);
   expect(phone.background.crash).toBeNull();
 });
-afterAll(() => phone.disk.erase());
+afterAll(() => {
+  phone.network.switchOff();
+  phone.disk.erase();
+});

@@ -5,6 +5,7 @@ import { eventSource, system } from './system.js';
 const CHUNK_BYTES = 10_240;
 const inFlight = new Set();
 let connected = true;
+let switchedOff = false;
 
 /** The phone's link. Requests are real, and only ever go to loopback. */
 export const network = {
@@ -20,6 +21,12 @@ export const network = {
   },
 
   isDown: () => connected === false,
+
+  /** A request that ended after its test file would fail whichever file runs next. */
+  switchOff() {
+    switchedOff = true;
+    inFlight.forEach((request) => request.destroy());
+  },
 
   reset() {
     inFlight.forEach((request) => request.destroy(new Error('Test ended')));
@@ -53,7 +60,9 @@ export function exchange({
   onResponse = () => {},
   onReceived = () => {},
 }) {
-  return new Promise((resolve, reject) => {
+  return new Promise((resolve, fail) => {
+    if (switchedOff) return;
+    const reject = (error) => switchedOff || fail(error);
     if (connected === false) throw new Error('The Internet connection appears to be offline.');
     if (!['127.0.0.1', 'localhost'].includes(new URL(url).hostname)) {
       throw new Error(`${url} is not on loopback.`);
