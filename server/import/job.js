@@ -81,6 +81,8 @@ export async function runJob(job) {
     if (task === 'read') return { ...report, sheet };
 
     business ??= openDataFolder(dir, { create: task === 'load' });
+    // libsql would hold a large sheet's staged rows in memory, outside the worker's limit.
+    business.db.exec('PRAGMA temp_store = FILE');
     report.plan = (task === 'load' ? loadSheet : planSheet)(business, sheet, {
       answers,
       today,
