@@ -6,7 +6,8 @@ import { Refusal } from '../Refusal.js';
 
 /** @import { Job, Report } from './job.js' */
 
-const MEMORY = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
+// Room for the worst case within the limits: 50,000 different customers, whose stops all change.
+const MEMORY = { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 8 };
 
 const oneAtATime = pLimit(1);
 

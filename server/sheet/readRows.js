@@ -1,5 +1,6 @@
 import { SHEET_MAX_ROWS } from './limits.js';
 import { checkColumnCount } from './rowShape.js';
+import { sharing } from './sharing.js';
 import { SheetError } from './SheetError.js';
 import { count } from './wording.js';
 
@@ -19,16 +20,13 @@ export function readRows({ table, row: headerRow, mapping }) {
   let skipped = 0;
   const used = Object.values(mapping.byField).flat();
 
-  // Days, crews and customers come round again, and one copy of each takes far less memory.
-  /** @type {Map<string, string>} */
-  const texts = new Map();
-  const shared = (/** @type {string} */ text) => texts.get(text) ?? (texts.set(text, text), text);
+  const shared = sharing();
 
   table.eachRowBelow(headerRow, (row) => {
     checkColumnCount(row);
     const isHeader = used.length > 0 && used.every(({ index, name }) => row.cells[index] === name);
     if (isHeader || !row.cells.some(Boolean)) skipped += 1;
-    else rows.push({ number: row.number, cells: row.cells.map(shared) });
+    else rows.push({ number: row.number, cells: row.cells.map((text) => shared(text)) });
 
     if (rows.length > SHEET_MAX_ROWS) {
       throw new SheetError(

@@ -6,7 +6,7 @@ import { fieldName } from './fields.js';
 import { unusedColumns } from './mapping.js';
 import { noticesFor } from './notices.js';
 import { openCsv } from './openSheet.js';
-import { readStop } from './readStop.js';
+import { stopReader } from './readStop.js';
 import { RowFields } from './RowFields.js';
 import { shapeCheckFor } from './rowShape.js';
 import { reasonToLeaveOut } from './rowStatus.js';
@@ -165,7 +165,7 @@ export function readStops(sheet, { dates }) {
   const unused = unusedColumns(mapping).filter(
     ({ index, name }) => name || rows.some(({ cells }) => cells[index]),
   );
-  const readDate = dateReaderFor(rows, mapping, dates);
+  const readStop = stopReader(dateReaderFor(rows, mapping, dates), unused);
   const checkShape = shapeCheckFor(sheet);
 
   /** @type {SheetStop[]} */
@@ -177,13 +177,12 @@ export function readStops(sheet, { dates }) {
   readEach(rows, (row) => {
     checkShape(row);
     const fields = new RowFields(row, mapping);
-    const read = () => readStop(fields, readDate, unused);
     const reason = reasonToLeaveOut(fields);
     if (reason) {
-      const stop = valueOrRefusal(read);
+      const stop = valueOrRefusal(() => readStop(fields));
       leftOutRows.push({ row: row.number, reason, stop: stop instanceof SheetError ? null : stop });
     } else {
-      stops.push(read());
+      stops.push(readStop(fields));
       orders.push(fields.optional('order', readOrder) ?? Number.MAX_VALUE);
     }
   });

@@ -6,6 +6,7 @@ import { readLine, readNote, splitServices } from './cells/text.js';
 import { readEndOfWindow, readStartOfWindow, readTime } from './cells/times.js';
 import { comparable } from './fields.js';
 import { readAddress } from './readAddress.js';
+import { sharing } from './sharing.js';
 
 /**
  * @import { Column } from './mapping.js'
@@ -92,41 +93,44 @@ function services(fields) {
 }
 
 /**
- * @param {RowFields} fields
  * @param {(text: string) => string} readDate
  * @param {Column[]} unusedColumns
- * @returns {SheetStop}
+ * @returns {(fields: RowFields) => SheetStop}
  */
-export function readStop(fields, readDate, unusedColumns) {
-  const { number, cells } = fields.row;
-  const date = fields.required('date', readDate);
-  const crew = fields.required('crew', readLine);
-  const customerName = fields.required('customer', readLine);
-  const { streetLine, addressLine } = readAddress(fields);
-  const { lat, lng } = position(fields);
-  const { windowStart, windowEnd } = timeWindow(fields, date);
-  return {
-    row: number,
-    stopId: fields.optional('stopId', readLine),
-    date,
-    crew,
-    customerName,
-    streetLine,
-    addressLine,
-    lat,
-    lng,
-    phone: fields.all('phone', readPhone)[0]?.value ?? '',
-    windowStart,
-    windowEnd,
-    services: services(fields),
-    estMinutes: fields.agreed([
-      ...fields.all('minutes', readMinutes),
-      ...fields.all('hours', readHoursAsMinutes),
-    ]),
-    instructions: note(fields, 'instructions'),
-    accessNotes: note(fields, 'accessNotes'),
-    extras: Object.fromEntries(
-      unusedColumns.map(({ index, label }) => [label, cells[index] ?? '']),
-    ),
+export function stopReader(readDate, unusedColumns) {
+  const [shared, sharedList] = [sharing(), sharing()];
+  return (fields) => {
+    const { number, cells } = fields.row;
+    const date = fields.required('date', readDate);
+    const crew = fields.required('crew', readLine);
+    const customerName = fields.required('customer', readLine);
+    const { streetLine, addressLine } = readAddress(fields);
+    const { lat, lng } = position(fields);
+    const { windowStart, windowEnd } = timeWindow(fields, date);
+    const listed = services(fields);
+    return {
+      row: number,
+      stopId: fields.optional('stopId', readLine),
+      date,
+      crew,
+      customerName,
+      streetLine: shared(streetLine),
+      addressLine: shared(addressLine),
+      lat,
+      lng,
+      phone: fields.all('phone', readPhone)[0]?.value ?? '',
+      windowStart: shared(windowStart),
+      windowEnd: shared(windowEnd),
+      services: sharedList(listed, listed.join('\n')),
+      estMinutes: fields.agreed([
+        ...fields.all('minutes', readMinutes),
+        ...fields.all('hours', readHoursAsMinutes),
+      ]),
+      instructions: note(fields, 'instructions'),
+      accessNotes: note(fields, 'accessNotes'),
+      extras: Object.fromEntries(
+        unusedColumns.map(({ index, label }) => [label, cells[index] ?? '']),
+      ),
+    };
   };
 }
