@@ -5,28 +5,35 @@ export function useSteadyRow() {
   useEffect(() => {
     /** @type {Element | null} */
     let row = null;
-    let top = 0;
-    const topNow = () => row?.getBoundingClientRect().top ?? 0;
+    const measure = () => ({
+      top: row?.getBoundingClientRect().top ?? 0,
+      pageHeight: document.body.offsetHeight,
+    });
+    let last = measure();
 
     const stop = new AbortController();
     const { signal } = stop;
-    addEventListener('scroll', () => (top = topNow()), { signal });
+    addEventListener('scroll', () => (last = measure()), { signal });
     addEventListener(
       'pointerover',
       ({ target }) => {
         row = target instanceof Element ? target.closest('.stop') : null;
-        top = topNow();
+        last = measure();
       },
       { signal },
     );
-    const sizes = new ResizeObserver(() => {
-      if (row?.isConnected) scrollBy(0, topNow() - top);
+    // A ResizeObserver would be too late: by then the pointer may be over another stop.
+    const changes = new MutationObserver(() => {
+      if (!row?.isConnected) return;
+      const now = measure();
+      if (now.pageHeight !== last.pageHeight) scrollBy(0, now.top - last.top);
+      last = measure();
     });
-    sizes.observe(document.body);
+    changes.observe(document.body, { childList: true, characterData: true, subtree: true });
 
     return () => {
       stop.abort();
-      sizes.disconnect();
+      changes.disconnect();
     };
   }, []);
 }
