@@ -186,7 +186,7 @@ export function entriesNear(db, visits, days) {
 }
 
 /**
- * The stops that were on these routes, and have been moved.
+ * The stops at these places that were once on these routes, and are now on another.
  * @param {Database} db
  * @param {(Route & { key: string })[]} visits
  * @returns {Map<Entry, Route>} A stop comes once for each of the routes.
@@ -197,8 +197,10 @@ export function entriesMovedFrom(db, visits) {
     db,
     `SELECT json_array(${ENTRY}, former.crew_id, former.date) AS json
     FROM json_each(?) AS item CROSS JOIN properties ON spelling_key = item.value
-    CROSS JOIN stops ON property_id = properties.id AND placement > 1
-    CROSS JOIN placements AS former ON stop_id = stops.id AND number <> placement`,
+    CROSS JOIN stops ON property_id = properties.id
+      AND EXISTS (SELECT 1 FROM placements WHERE stop_id = stops.id AND number = 2)
+    CROSS JOIN placements AS former ON stop_id = stops.id
+      AND (former.crew_id, former.date) <> (stops.crew_id, stops.date)`,
     new Set(visits.map(({ key }) => key)),
   );
   const entryOf = entryMaker();

@@ -40,6 +40,8 @@ export const planSheet = (business, sheet, options = {}) => draft(business, shee
  * @returns {Plan & { loaded: boolean, stale: boolean }}
  */
 export function loadSheet(business, sheet, options = {}) {
+  // libsql would keep the staged edits in memory, and a large sheet has tens of megabytes.
+  business.db.exec('PRAGMA temp_store = FILE');
   for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
     const { plan, edits, version } = draft(business, sheet, options);
     const stale = options.planId !== undefined && options.planId !== plan.id;

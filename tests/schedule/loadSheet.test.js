@@ -161,6 +161,22 @@ test('an old sheet doubles no stop that the office has since moved, however far'
   assert.match(leftOutRows[0].reason, /day has passed, so Ash stays with Oak on Friday, Jan 15/);
 });
 
+test('a row for the day that a late completion took its stop from is asked about', async (t) => {
+  const office = await openSchedule(t, [yard('Ash')]);
+  const [ash] = await office.route();
+  const late = tap(office.lead, 'complete', ash);
+  await office.put('move', { stopIds: [ash.id], date: day(5) });
+  await late();
+  const sheet = [yard('Ash', { day: 5 })];
+
+  assert.equal(office.plan(sheet).openQuestions, 1);
+  const { added, leftOutRows } = office.load(sheet, { similar: 'same' });
+
+  assert.equal(added, 0);
+  assert.equal(leftOutRows[0].reason, 'Ash was completed by Oak on Tuesday, Jan 5, 2027.');
+  assert.equal(office.plan(sheet).openQuestions, 0);
+});
+
 test("a plan made before someone else's change is made again, not applied", async (t) => {
   const office = await openSchedule(t, [yard('Ash'), yard('Bay')]);
   const sheet = [yard('Ash')];

@@ -30,7 +30,6 @@ const TABLES = `
   ALTER TABLE stops ADD COLUMN status TEXT NOT NULL DEFAULT 'scheduled';
   CREATE INDEX stops_by_property ON stops (property_id, date);
   CREATE INDEX stops_by_date ON stops (date);
-  CREATE INDEX moved_stops ON stops (property_id) WHERE placement > 1;
   CREATE INDEX stops_not_done ON stops (date) WHERE status <> 'completed' AND cancelled = 0;
 
   -- Never deleted, since a phone without signal may still be working on any of them.
