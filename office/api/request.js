@@ -5,7 +5,7 @@ export const API = '/api/office';
 const READ_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 30_000;
 
-export class RequestError extends Error {
+class RequestError extends Error {
   /**
    * @param {{ code: string, message: string, params?: Record<string, any> }} error
    * @param {number} status Zero when our server did not answer.

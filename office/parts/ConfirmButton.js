@@ -12,7 +12,7 @@ import { FormDialog } from './Dialog.js';
  */
 
 /** @param {Question & { onClose: () => void }} props */
-export function ConfirmDialog({ label, question, detail, onConfirm, onClose, danger = true }) {
+function ConfirmDialog({ label, question, detail, onConfirm, onClose, danger = true }) {
   const write = useWrite(onConfirm, { onSuccess: onClose });
   return (
     <FormDialog

@@ -78,13 +78,7 @@ main :is(a, button, input) {
     font-size: 0.95rem;
   }
   .top nav {
-    flex-wrap: nowrap;
-    overflow-x: auto;
-    white-space: nowrap;
-  }
-  .top nav a {
-    flex: none;
-    outline-offset: -3px;
+    font-size: 0.875rem;
   }
   .top > button.plain {
     padding-inline: 4px;
