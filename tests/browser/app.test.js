@@ -2,12 +2,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { revokeAllTokens } from '../../server/data/tokens.js';
 import { signedInAs } from '../support/apiClient.js';
 import { startServer } from '../support/business.js';
 import { until } from '../support/until.js';
 import { loadedWidth } from './support/pages.js';
 import { openPhone } from './support/phone.js';
+import { endSession } from './support/phoneScenes.js';
 
 const cutApi = (page) => page.route('**/api/**', (route) => route.abort());
 
@@ -194,8 +194,9 @@ test("an expired session leads to Sign-in, and only the same user's return sends
   const server = await startServer(t);
   const phone = await openPhone(t, server, 'lead');
   await phone.openStop('Alder Court');
-  revokeAllTokens(server.business, (await signedInAs(server, 'lead')).user.id);
+  await phone.setOffline(true);
   await phone.completeAnyway();
+  await endSession(server, phone, 'lead');
   await phone.page.getByText('Your session has ended').waitFor();
 
   await phone.signIn('member');

@@ -4,12 +4,11 @@
  */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser, userByEmail } from '../../server/data/accounts.js';
-import { revokeAllTokens } from '../../server/data/tokens.js';
+import { changeUser } from '../../server/data/accounts.js';
 import { emailOf, ROWS } from '../support/business.js';
 import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openPhone } from './support/phone.js';
-import { failReads, moveStop, serverWithLastVisit } from './support/phoneScenes.js';
+import { endSession, failReads, moveStop, serverWithLastVisit } from './support/phoneScenes.js';
 
 const LONG_NAME = 'Fern Hollow Homeowners’ Association Clubhouse & Pool';
 const rows = [
@@ -200,8 +199,7 @@ async function troubleOnThePhone({ phone, server, see, scrollTo, tap }) {
 
 async function emptyStates({ phone, server, see, tap }) {
   const { page, say } = phone;
-  revokeAllTokens(server.business, userByEmail(server.business, emailOf('lead')).id);
-  await page.reload();
+  await endSession(server, phone, 'lead');
   await see(say('problems.sessionEnded'), 'sign-in-expired');
   await changeUser(server.business, emailOf('member'), { crew: 'Pine' });
   await phone.signIn('member');

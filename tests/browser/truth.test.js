@@ -2,15 +2,13 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { userByEmail } from '../../server/data/accounts.js';
-import { revokeAllTokens } from '../../server/data/tokens.js';
 import { english } from '../../src/utils/words/english.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
-import { emailOf, PASSWORD, startServer, yards } from '../support/business.js';
+import { PASSWORD, startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
 import { linesOf, loadedWidth } from './support/pages.js';
 import { openPhone } from './support/phone.js';
-import { beforeMidnight, failReads, moveStop } from './support/phoneScenes.js';
+import { beforeMidnight, endSession, failReads, moveStop } from './support/phoneScenes.js';
 
 const answer = (page, url, status, error) =>
   page.route(url, (route) => route.fulfill({ status, json: { error } }));
@@ -222,10 +220,7 @@ test('a typed note survives an ended session, and a saved or discarded one is go
   await phone.tap('Note');
   await phone.field('Note').fill('Dog in the yard');
 
-  revokeAllTokens(server.business, userByEmail(server.business, emailOf('lead')).id);
-  await phone.setOffline(true);
-  await phone.sees('Offline — changes will sync.');
-  await phone.setOffline(false);
+  await endSession(server, phone, 'lead');
   await phone.signIn('lead');
   await phone.openStop('Alder Court');
   await phone.tap('Note');

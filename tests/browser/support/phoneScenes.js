@@ -1,9 +1,11 @@
 /** Things that happen to a phone from outside: the office, the clock and a failing server. */
 import assert from 'node:assert/strict';
+import { userByEmail } from '../../../server/data/accounts.js';
 import { crewIdFor } from '../../../server/data/crews.js';
+import { revokeAllTokens } from '../../../server/data/tokens.js';
 import { addDays } from '../../../src/utils/rules/dates.js';
 import { jpeg, signedInAs } from '../../support/apiClient.js';
-import { businessHelpers, startServer } from '../../support/business.js';
+import { businessHelpers, emailOf, startServer } from '../../support/business.js';
 
 const DAY_MS = 86_400_000;
 
@@ -49,6 +51,14 @@ export async function beforeMidnight(t) {
       await page.clock.fastForward(minutes * 60_000);
     },
   };
+}
+
+/** Ends a user's sessions while the phone has no signal, and gives the signal back. */
+export async function endSession({ business }, phone, who) {
+  await phone.setOffline(true);
+  await phone.sees(phone.say('offline'));
+  revokeAllTokens(business, userByEmail(business, emailOf(who)).id);
+  await phone.setOffline(false);
 }
 
 /** Fails the phone's reads from now on, the poll that it is holding included. */
