@@ -32,6 +32,19 @@ const draft = (business, sheet, { answers = {}, today }) =>
 export const planSheet = (business, sheet, options = {}) => draft(business, sheet, options).plan;
 
 /**
+ * Null if someone else changed the schedule between the plan and the lock.
+ * @param {Business} business
+ * @param {Sheet} sheet
+ * @param {Options & { planId?: string }} options
+ */
+function tryToLoad(business, sheet, options) {
+  const { plan, edits, version } = draft(business, sheet, options);
+  const stale = options.planId !== undefined && options.planId !== plan.id;
+  if (stale || plan.openQuestions > 0) return { ...plan, loaded: false, stale };
+  return changeSchedule(business, edits, version) ? { ...plan, loaded: true, stale } : null;
+}
+
+/**
  * Loads all of the sheet or none. None is loaded while a question is open, or if its plan is no
  * longer the one that `planId` names.
  * @param {Business} business
@@ -40,13 +53,9 @@ export const planSheet = (business, sheet, options = {}) => draft(business, shee
  * @returns {Plan & { loaded: boolean, stale: boolean }}
  */
 export function loadSheet(business, sheet, options = {}) {
-  // libsql would keep the staged edits in memory, and a large sheet has tens of megabytes.
-  business.db.exec('PRAGMA temp_store = FILE');
   for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
-    const { plan, edits, version } = draft(business, sheet, options);
-    const stale = options.planId !== undefined && options.planId !== plan.id;
-    if (stale || plan.openQuestions > 0) return { ...plan, loaded: false, stale };
-    if (changeSchedule(business, edits, version)) return { ...plan, loaded: true, stale };
+    const result = tryToLoad(business, sheet, options);
+    if (result) return result;
   }
   throw new Refusal(
     'conflict',

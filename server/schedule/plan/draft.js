@@ -1,23 +1,23 @@
 /** Works out what a sheet does: as a plan for people to read, and as the edits that carry it out. */
-import { editOf, scheduleVersion } from '../edits.js';
-import { detailsOf, entriesWhere, isOnRoute, routeKey, sameRoute } from '../entries.js';
+import { scheduleVersion } from '../edits.js';
+import { routeKey, sameRoute } from '../entries.js';
 import { digestOf, stopSeed, unusedIds } from '../ids.js';
-import { detailsAfterCorrection } from '../places.js';
-import { extrasAsJson, newDetails, placeChanges, reasonToPassOver, revise } from './effects.js';
+import { placeChanges, reasonToPassOver } from './effects.js';
 import { readLines } from './lines.js';
 import { matchLines } from './match.js';
-import { orderRoute } from './order.js';
 import { planProperties } from './properties.js';
 import { questionOf } from './questions.js';
+import { draftRoute } from './route.js';
+import { respellings, stopEdits } from './stopEdits.js';
 
 /**
- * @import { Answers, Plan, PlanDay, Slot, Visit } from '../../../src/utils/rules/schedule.js'
+ * @import { Answers, Plan, PlanDay, Visit } from '../../../src/utils/rules/schedule.js'
  * @import { Business } from '../../data/business.js'
  * @import { Database } from '../../data/database.js'
  * @import { LeftOutRow, SheetStop } from '../../sheet/readSheet.js'
- * @import { SheetRoute, StopEdit } from '../edits.js'
  * @import { Property, Route } from '../entries.js'
- * @import { Line, NamedRoute } from './lines.js'
+ * @import { Line } from './lines.js'
+ * @import { Drafting } from './route.js'
  */
 
 /**
@@ -25,20 +25,6 @@ import { questionOf } from './questions.js';
  * @property {SheetStop[]} stops In route order.
  * @property {LeftOutRow[]} [leftOutRows]
  * @property {(keyof Visit)[]} [absentFields] Those that it has no column for, which a known stop keeps.
- */
-
-/**
- * What the planning of each route reads, and adds to.
- * @typedef {object} Drafting
- * @property {(route: Route) => Slot} slotOf
- * @property {(line: Line) => string} idOf
- * @property {ReturnType<typeof planProperties>} properties
- * @property {(keyof Visit)[]} absentFields
- * @property {Set<Line>} loading
- * @property {Set<string>} leaving Stops that move to another route.
- * @property {Map<string, string | null>} leftOut The answer for each stop that has no row.
- * @property {Map<string, StopEdit>} edits
- * @property {Plan['leftOutRows']} leftOutRows
  */
 
 /**
@@ -53,141 +39,6 @@ function idsFor(db, lines) {
   const seeds = unnamed.map((line) => stopSeed(line, line.key, line.row));
   const made = new Map(unusedIds(db, 'stops', seeds, given).map((id, n) => [unnamed[n], id]));
   return (line) => line.entry?.id ?? made.get(line) ?? String(line.row.stopId);
-}
-
-/**
- * @param {Line} line
- * @param {PlanDay} day
- * @param {Drafting} drafting
- */
-function draftLine(line, day, { idOf, slotOf, properties, absentFields, edits, leftOutRows }) {
-  const { entry, crewId, date } = line;
-  const { row, customerName, streetLine } = line.row;
-  const id = idOf(line);
-  const after = properties.after(line);
-  if (!entry) {
-    day.added.push({ id, row, customerName, streetLine });
-    edits.set(id, {
-      id,
-      kind: 'add',
-      propertyId: after.id,
-      crewId,
-      date,
-      sequence: null,
-      details: newDetails(line, after),
-      extras: extrasAsJson(Object.entries(line.row.extras)),
-      placement: 1,
-      cancelled: 0,
-      status: 'scheduled',
-    });
-    return;
-  }
-
-  const before = properties.before(entry.propertyId);
-  const { changes, refusedFields, rewritten } = revise(
-    line,
-    entry,
-    { before, after },
-    absentFields,
-  );
-  if (refusedFields.length > 0) {
-    const reason =
-      `${customerName} was ${entry.status}, so its record stays as it is ` +
-      `(the row differs in ${refusedFields.join(', ')}). To go again, add a stop.`;
-    leftOutRows.push({ row, reason });
-  }
-  if (!sameRoute(line, entry)) {
-    day.moved.push({ id, row, customerName, streetLine, changes, from: slotOf(entry) });
-    edits.set(id, editOf(entry, 'move', { ...rewritten, crewId, date, cancelled: 0 }));
-  } else if (!isOnRoute(entry)) {
-    day.added.push({ id, row, customerName, streetLine });
-    edits.set(id, editOf(entry, 'edit', { ...rewritten, cancelled: 0 }));
-  } else {
-    if (changes.length > 0) day.changed.push({ id, row, customerName, streetLine, changes });
-    else day.unchanged += 1;
-    if (rewritten) edits.set(id, editOf(entry, 'edit', rewritten));
-  }
-}
-
-/**
- * @param {NamedRoute} route
- * @param {Drafting} drafting
- */
-function draftRoute(route, drafting) {
-  const { idOf, slotOf, properties, loading, leaving, leftOut, edits } = drafting;
-  /** @type {PlanDay} */
-  const day = {
-    ...slotOf(route),
-    ...{ added: [], changed: [], moved: [], cancelled: [], unchanged: 0, order: 'same' },
-  };
-  const lines = route.lines.filter((line) => loading.has(line));
-  for (const line of lines) draftLine(line, day, drafting);
-
-  for (const entry of route.entries.filter(({ id }) => leftOut.get(id) === 'cancel')) {
-    const place = { ...properties.before(entry.propertyId), ...detailsOf(entry) };
-    day.cancelled.push({
-      id: entry.id,
-      customerName: place.customerName,
-      streetLine: place.streetLine,
-    });
-    edits.set(entry.id, editOf(entry, 'edit', { cancelled: 1 }));
-  }
-
-  const staying = route.entries
-    .filter((entry) => isOnRoute(entry) && !leaving.has(entry.id))
-    .filter(({ id }) => leftOut.get(id) !== 'cancel');
-  const stayingIds = staying.map(({ id }) => id);
-  const { order, ids } = orderRoute(stayingIds, lines.map(idOf), route.lastSheet?.stopIds ?? []);
-  day.order = order;
-  if (order === 'replaced' || ids.length > staying.length) {
-    const entries = new Map(staying.map((entry) => [entry.id, entry]));
-    for (const [n, id] of ids.entries()) {
-      const [edit, entry] = [edits.get(id), entries.get(id)];
-      if (edit) edit.sequence = n + 1;
-      else if (entry && entry.sequence !== n + 1) {
-        edits.set(id, editOf(entry, 'shift', { sequence: n + 1 }));
-      }
-    }
-  }
-
-  /** @type {SheetRoute} */
-  const record = {
-    crewId: route.crewId,
-    date: route.date,
-    digest: route.digest,
-    stopIds: route.lines.map(idOf),
-    keptIds: stayingIds.filter((id) => leftOut.get(id) === 'keep'),
-  };
-  return { day, record, lostOrder: order === 'replaced' ? stayingIds : [] };
-}
-
-/**
- * A customer whose name or street is corrected loses the old spelling on every stop.
- * @param {Database} db
- * @param {Property[]} known As they are to be.
- * @param {Drafting} drafting
- */
-function dropOldSpellings(db, known, { properties, loading, edits }) {
-  const respelt = new Map(
-    known.filter(({ id, key }) => properties.before(id).key !== key).map((one) => [one.id, one]),
-  );
-  if (respelt.size === 0) return;
-  const withRow = new Set(Array.from(loading, ({ entry }) => entry?.id));
-  const entries = entriesWhere(
-    db,
-    `property_id IN (SELECT value FROM json_each(?))
-    AND coalesce(details ->> 'customerName', details ->> 'addressLine') IS NOT NULL`,
-    JSON.stringify([...respelt.keys()]),
-  );
-  for (const entry of entries.filter(({ id }) => !withRow.has(id))) {
-    const [before, after] = [properties.before(entry.propertyId), respelt.get(entry.propertyId)];
-    const details = detailsAfterCorrection(entry, {
-      name: before.customerName !== after?.customerName,
-      address: before.streetLine !== after?.streetLine,
-    });
-    const edit = edits.get(entry.id) ?? entry;
-    edits.set(entry.id, { ...edit, kind: 'edit', details: JSON.stringify(details) });
-  }
 }
 
 /**
@@ -250,12 +101,11 @@ export function draftSheet(business, sheet, options) {
       loading.flatMap((line) => (line.entry && !sameRoute(line, line.entry) ? line.entry.id : [])),
     ),
     leftOut: new Map(doubts.filter(({ line }) => !line).map((one) => [one.entry.id, one.answer])),
-    edits: new Map(),
+    steps: new Map(),
     leftOutRows,
   };
   const drafted = routes.map((route) => draftRoute(route, drafting));
   const known = properties.written.filter((one) => !properties.isNew(one));
-  dropOldSpellings(db, known, drafting);
 
   const days = drafted
     .map(({ day }) => day)
@@ -290,7 +140,7 @@ export function draftSheet(business, sheet, options) {
   const edits = {
     crews: newCrews,
     properties: properties.written,
-    stops: drafting.edits.values(),
+    stops: stopEdits(drafting, respellings(db, known, drafting)),
     sheetRoutes: drafted.map(({ record }) => record),
   };
   return { plan, edits, version };

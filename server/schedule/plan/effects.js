@@ -73,15 +73,29 @@ const visitIn = ({ windowStart, windowEnd, services, estMinutes, instructions, a
  */
 const detailsAsJson = (visit, ownPlace) => JSON.stringify(Object.assign(visitIn(visit), ownPlace));
 
+/** @param {[column: string, text: string][]} cells */
+const extrasAsJson = (cells) =>
+  JSON.stringify(Object.fromEntries(cells.filter(([, text]) => text)));
+
 /**
+ * @param {string} id
  * @param {Line} line
  * @param {Property} property
+ * @returns {Entry}
  */
-export const newDetails = (line, property) => detailsAsJson(line.row, ownPlaceOf(line, property));
-
-/** @param {[column: string, text: string][]} cells */
-export const extrasAsJson = (cells) =>
-  JSON.stringify(Object.fromEntries(cells.filter(([, text]) => text)));
+export const newEntry = (id, line, property) => ({
+  id,
+  propertyId: property.id,
+  key: line.key,
+  crewId: line.crewId,
+  date: line.date,
+  sequence: 0,
+  details: detailsAsJson(line.row, ownPlaceOf(line, property)),
+  extras: extrasAsJson(Object.entries(line.row.extras)),
+  placement: 1,
+  cancelled: 0,
+  status: 'scheduled',
+});
 
 /**
  * Why a row can do nothing at all to the stop that it is, if so.
@@ -138,10 +152,11 @@ export function revise(line, entry, { before, after }, absentFields) {
   return {
     changes: placeChanges(withOldDetails(before), shown).concat(taken),
     refusedFields: isFinished ? differences.map(({ field }) => field) : [],
-    rewritten: isRewritten && {
+    isRewritten,
+    fields: () => ({
       propertyId: after.id,
       details: detailsAsJson(isFinished ? stored : asked, ownPlace),
       extras: isFinished ? entry.extras : extrasAsJson([...extras]),
-    },
+    }),
   };
 }

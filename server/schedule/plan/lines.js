@@ -133,7 +133,11 @@ export function readLines(business, rows, calledOffRows) {
     routes.map(({ crewId, date }) => [crewId, date]),
   );
   for (const [crewId, date, digest, stopIds, keptIds] of lastSheets) {
-    named({ crewId, date }).lastSheet = { digest, stopIds, keptIds };
+    const route = named({ crewId, date });
+    // The entries' own texts, so that a large sheet holds each id once.
+    const ids = new Map(route.entries.map(({ id }) => [id, id]));
+    const shared = (/** @type {string} */ id) => ids.get(id) ?? id;
+    route.lastSheet = { digest, stopIds: stopIds.map(shared), keptIds };
   }
   return { lines, routes, newCrews: crews.added, crewNames: crews.names };
 }

@@ -142,7 +142,15 @@ export function planProperties(db, lines, otherIds) {
     byKey.set(key, newProperty(id, key, row));
   }
   for (const [key, group] of groups) {
-    byKey.set(key, asTheSheetHasIt(/** @type {Property} */ (byKey.get(key)), group));
+    const property = asTheSheetHasIt(/** @type {Property} */ (byKey.get(key)), group);
+    byKey.set(key, property);
+    // Equal texts, so that a large sheet holds each of them once.
+    for (const line of group) {
+      line.key = property.key;
+      if (line.entry?.key !== key) continue;
+      line.entry.key = property.key;
+      line.entry.propertyId = property.id;
+    }
   }
 
   return {
