@@ -6,6 +6,7 @@ import {
   askToKeepStorage,
   keepOfflineCopy,
 } from './src/utils/device/offlineCopy.web.js';
+import { abortTransactionsOnLeaving } from './src/utils/device/transactions.web.js';
 import { startServices } from './src/utils/state/services.js';
 
 const root = createRoot(/** @type {HTMLElement} */ (document.getElementById('root')));
@@ -26,6 +27,7 @@ async function run() {
 }
 
 function start() {
+  abortTransactionsOnLeaving();
   const services = startServices();
   // Some browsers ask the user, who can only judge once there is work to keep.
   services.session.store.subscribe(({ phase }) => phase === 'signedIn' && askToKeepStorage());

@@ -11,6 +11,20 @@ import { openWebKit } from './support/webkit.js';
 
 const skip = process.platform !== 'linux' && 'WebKitGTK runs on Linux only';
 
+/** Runs in the page, so that it is left in the middle of a read of each of the app's databases. */
+async function keepReading() {
+  for (const { name } of await indexedDB.databases()) {
+    const opening = indexedDB.open(name);
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const [store] = opening.result.objectStoreNames;
+    (function read() {
+      const transaction = opening.result.transaction(store);
+      transaction.objectStore(store).count();
+      transaction.oncomplete = read;
+    })();
+  }
+}
+
 test(
   'sign-in, an offline start, a stored photo and a completion in WebKit',
   { skip },
@@ -19,6 +33,7 @@ test(
     const browser = await openWebKit(t);
     const { email, password } = credentialsOf('member');
     async function startAgain() {
+      await browser.evaluate(keepReading);
       await browser.open('about:blank');
       await browser.open(server.origin);
     }
