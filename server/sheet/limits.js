@@ -12,6 +12,7 @@ export const NOTE_MAX_CHARACTERS = 2_000;
 export const CREW_DAY_MAX_STOPS = 500;
 export const CREW_DAY_MAX_BYTES = 750_000;
 
-// What a workbook may unpack to, and the cells of all its tabs, empty ones within a table included.
+// Rows times columns, empty cells included. In a workbook, all of the tabs count.
+export const MAX_CELLS = 2_000_000;
+// What a workbook may unpack to.
 export const WORKBOOK_MAX_BYTES = 48 * 2 ** 20;
-export const WORKBOOK_MAX_CELLS = 2_000_000;

@@ -1,4 +1,4 @@
-import { SHEET_MAX_ROWS } from './limits.js';
+import { MAX_CELLS, SHEET_MAX_ROWS } from './limits.js';
 import { checkColumnCount } from './rowShape.js';
 import { sharing } from './sharing.js';
 import { SheetError } from './SheetError.js';
@@ -31,6 +31,11 @@ export function readRows({ table, row: headerRow, mapping }) {
     if (rows.length > SHEET_MAX_ROWS) {
       throw new SheetError(
         `The sheet has more than ${count(SHEET_MAX_ROWS)} rows. Split it into several files.`,
+      );
+    }
+    if (rows.length * mapping.columns.length > MAX_CELLS) {
+      throw new SheetError(
+        `The sheet has more than ${count(MAX_CELLS)} cells. Delete its unused columns, or split it.`,
       );
     }
     if (skipped > SHEET_MAX_ROWS) {

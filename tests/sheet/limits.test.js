@@ -31,6 +31,10 @@ for (const [name, [sheet, stops]] of Object.entries(ACCEPTED)) {
 const REFUSED = {
   'too many bytes': [Buffer.alloc(SHEET_MAX_BYTES + 1), /larger than 10 MB/],
   'too many rows': [manyCrews(SHEET_MAX_ROWS + 1), /more than 50,000 rows/],
+  'too many cells': [
+    manyCrews(10_000).replace('\n', `${',Extra'.repeat(250)}\n`),
+    /more than 2,000,000 cells/,
+  ],
   'too many empty rows': [REQUIRED_HEADER + '\n,,,'.repeat(50_001), /50,000 empty rows/],
   'too wide a header': [REQUIRED_HEADER + ','.repeat(253), /^Row 1 has more than 256 columns/],
   'too wide a row': [lines(REQUIRED_HEADER, ','.repeat(1e6)), /^Row 2 has more than 256 columns/],

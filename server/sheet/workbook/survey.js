@@ -7,7 +7,7 @@ import { unzipSync } from 'fflate';
 // @ts-expect-error It ships no types.
 import { Parser } from 'saxen';
 import { NO_RESULT } from '../cells/text.js';
-import { WORKBOOK_MAX_BYTES, WORKBOOK_MAX_CELLS } from '../limits.js';
+import { MAX_CELLS, WORKBOOK_MAX_BYTES } from '../limits.js';
 import { SheetError } from '../SheetError.js';
 import { count, quoted } from '../wording.js';
 
@@ -167,9 +167,9 @@ export function surveyWorkbook(bytes) {
     const tab = surveyTab(worksheets.get(id), padding);
     if (state === 'visible') tabs.push({ name: unescape(name), ...tab });
     cells += tab.cells;
-    if (cells > WORKBOOK_MAX_CELLS) {
+    if (cells > MAX_CELLS) {
       throw new SheetError(
-        `The workbook spans more than ${count(WORKBOOK_MAX_CELLS)} cells. Delete what lies far ` +
+        `The workbook spans more than ${count(MAX_CELLS)} cells. Delete what lies far ` +
           `below or beside the table in the tab ${quoted(unescape(name))}, or save it as "CSV UTF-8".`,
       );
     }
