@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { BusinessSignIn } from '../components/BusinessSignIn.js';
 import { Button } from '../components/Button.js';
 import { Field } from '../components/Field.js';
 import { LanguageSwitch } from '../components/LanguageSwitch.js';
@@ -35,11 +34,17 @@ export function SignInScreen({ ending, waiting }) {
       <LanguageSwitch tone="header" onChange={useChooseLanguage()} />
     </PageTitle>
   );
+  const business = useBusinessSignIn();
+  const refusal = business.problem ? problemText(t, business.problem) : failure;
+  function signInWithPassword() {
+    business.forgetProblem();
+    return submit();
+  }
   const footer = (
     <>
-      {!!failure && (
+      {!!refusal && (
         <Notice compact tone="danger">
-          {failure}
+          {refusal}
         </Notice>
       )}
       <Button
@@ -47,7 +52,7 @@ export function SignInScreen({ ending, waiting }) {
         tone="next"
         label={busy ? t('signIn.busy') : t('signIn.submit')}
         disabled={busy}
-        onPress={submit}
+        onPress={signInWithPassword}
       />
     </>
   );
@@ -81,9 +86,15 @@ export function SignInScreen({ ending, waiting }) {
           autoComplete="current-password"
           autoCapitalize="none"
           enterKeyHint="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={signInWithPassword}
         />
-        <BusinessSignIn {...useBusinessSignIn()} />
+        {business.available && (
+          <Button
+            label={t('install.businessAccount')}
+            disabled={business.busy}
+            onPress={business.start}
+          />
+        )}
       </Page>
     </Screen>
   );

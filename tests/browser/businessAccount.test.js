@@ -44,6 +44,8 @@ test('the app explains each refusal, and then signs in', async (t) => {
   await phone.tap(BUTTON);
   await phone.sees(problem('providerDown'));
   server.provider.fail();
+  await phone.signIn('lead', 'wrong-password');
+  await phone.sees(problem('wrongPassword'));
 
   await choose(phone, emailOf('lead'));
 

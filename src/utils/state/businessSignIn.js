@@ -83,6 +83,7 @@ export function createBusinessSignIn({ session, device }, links) {
   return {
     store,
     start: () => inTurn(leave),
+    forgetProblem: () => store.setState({ problem: null }),
 
     /** For as long as Sign-in is on screen. */
     watch() {

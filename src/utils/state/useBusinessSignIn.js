@@ -4,10 +4,9 @@ import { signInLinks } from '../device/signInLinks';
 import { createBusinessSignIn } from './businessSignIn.js';
 import { useServices } from './hooks.js';
 
-/** The props of `BusinessSignIn`. */
 export function useBusinessSignIn() {
   const services = useServices();
   const [signIn] = useState(() => createBusinessSignIn(services, signInLinks));
   useEffect(() => signIn.watch(), [signIn]);
-  return { ...useStore(signIn.store), onPress: signIn.start };
+  return { ...useStore(signIn.store), start: signIn.start, forgetProblem: signIn.forgetProblem };
 }
