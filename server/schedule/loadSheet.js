@@ -41,6 +41,8 @@ function tryToLoad(business, sheet, options) {
   const { plan, edits, version } = draft(business, sheet, options);
   const stale = options.planId !== undefined && options.planId !== plan.id;
   if (stale || plan.openQuestions > 0) return { ...plan, loaded: false, stale };
+  // They are settled, and for a large sheet most of the plan's bulk.
+  plan.questions = [];
   return changeSchedule(business, edits, version) ? { ...plan, loaded: true, stale } : null;
 }
 

@@ -179,7 +179,7 @@ export const addressOf = (streetLine, locality) =>
  * @property {PlanDay[]} days Those on which anything happens, by date and crew.
  * @property {{ from: string, to: string }[]} corrected Customers' details, for all their visits.
  * @property {{ row: number, reason: string }[]} leftOutRows
- * @property {Question[]} questions Answered ones too.
+ * @property {Question[]} questions Answered ones too, until it is loaded.
  * @property {number} openQuestions
  */
 
