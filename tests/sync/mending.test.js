@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { overruledChange } from '../../src/utils/rules/stops.js';
+import { answering } from '../simulation/radio.js';
 import { HOUR, MINUTE, startDay } from '../simulation/world.js';
 
 const WEATHER = { reason: 'weather', detail: '' };
@@ -94,4 +95,22 @@ test('a late completion keeps the services that the crew saw', async (t) => {
   await reconnect(world, phone);
 
   assert.deepEqual(world.stop('Alder Court').services, ['Mow', 'Edge']);
+});
+
+test('a photo that failed before the server had even its record can be removed', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  for (const path of ['/operations', '/previews', '/photos'])
+    phone.radio.fail(path, answering(503));
+  const id = await photo(alder);
+  await world.clock.pass(13 * MINUTE);
+  assert.equal(phone.shown.unsent[0].state, 'failed');
+  phone.radio.heal();
+
+  await act.removePhoto(alder, id);
+  await world.clock.pass(1_000);
+
+  assert.deepEqual(
+    world.stop('Alder Court').removedPhotos.map((removed) => removed.id),
+    [id],
+  );
 });

@@ -49,6 +49,13 @@ const storedSchema = z.union([format1, z.unknown()]).pipe(entrySchema);
 /** @param {Entry} entry */
 export const isUnsent = ({ state }) => state === 'queued' || state === 'failed';
 
+/**
+ * A refused record did not happen. A failed photo is still on the phone.
+ * @param {Entry} entry
+ */
+export const isApplied = ({ state, operation }) =>
+  state !== 'discarded' && (state !== 'failed' || operation.type === 'photo');
+
 /** @param {string} userId */
 export const outboxPrefix = (userId) => `${ROOT}${userId}/`;
 

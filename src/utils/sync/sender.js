@@ -2,6 +2,7 @@
 import { Failure, kindOf, problemOf } from '../rules/failure.js';
 import { PREVIEWS_PER_REQUEST, RECORDS_PER_REQUEST } from '../rules/limits.js';
 import { createBackoff } from './backoff.js';
+import { isApplied, isUnsent } from './outbox.js';
 import { fileNamesOf } from './photoStore.js';
 
 /**
@@ -52,7 +53,10 @@ export function createSender(options) {
   function startRequests() {
     const queued = outbox.all().filter(({ state }) => state === 'queued');
     const queuedPhotos = queued.filter(({ operation }) => operation.type === 'photo');
-    const records = queued.filter(({ recorded }) => !recorded);
+    // A failed photo's record rides along, since a later record may remove or switch that photo.
+    const records = queued.some(({ recorded }) => !recorded)
+      ? outbox.all().filter((entry) => isUnsent(entry) && isApplied(entry) && !entry.recorded)
+      : [];
     const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
     attempt(RECORDS, records.slice(0, RECORDS_PER_REQUEST), sendRecords);
     attempt(PREVIEWS, previews.slice(0, PREVIEWS_PER_REQUEST), sendPreviews);
@@ -126,7 +130,7 @@ export function createSender(options) {
       outbox.save(
         entries.flatMap(({ operation }, n) => {
           const entry = outbox.get(operation.id);
-          return entry?.state === 'queued' ? { ...entry, ...verdictOn(entry, n) } : [];
+          return entry && isUnsent(entry) ? { ...entry, ...verdictOn(entry, n) } : [];
         }),
       ),
     );

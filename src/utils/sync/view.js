@@ -1,20 +1,13 @@
 /** What screens show: the snapshot, with the outbox applied on top. */
 import { utcTimestamp } from '../rules/dates.js';
 import { applyOperation } from '../rules/operationTable.js';
-import { isUnsent } from './outbox.js';
+import { isApplied, isUnsent } from './outbox.js';
 import { RECORDS } from './sender.js';
 
 /**
  * @import { Snapshot, Stop, User } from '../rules/snapshot.js'
  * @import { Entry } from './outbox.js'
  */
-
-/**
- * A refused record did not happen. A failed photo is still on the phone.
- * @param {Entry} entry
- */
-const isApplied = ({ state, operation }) =>
-  state !== 'discarded' && (state !== 'failed' || operation.type === 'photo');
 
 /**
  * The last result for each stop of a snapshot. An untouched stop keeps its identity, so that a tap
