@@ -8,6 +8,7 @@ export function abortTransactionsOnLeaving() {
   /** @type {Set<IDBTransaction>} */
   const open = new Set();
   const begin = IDBDatabase.prototype.transaction;
+  /** @param {Parameters<typeof begin>} parameters */
   IDBDatabase.prototype.transaction = function (...parameters) {
     const transaction = begin.apply(this, parameters);
     open.add(transaction);
