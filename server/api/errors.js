@@ -1,5 +1,4 @@
 import { Refusal, refuse } from '../Refusal.js';
-import { SheetError } from '../sheet/SheetError.js';
 
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
@@ -10,9 +9,6 @@ const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
  */
 function describe(error, request) {
   if (error instanceof Refusal) return error;
-  if (error instanceof SheetError) {
-    return new Refusal(error.needsDateOrder ? 'dateOrderUnclear' : 'invalid', error.message);
-  }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
     return new Refusal('tooLarge', `This is over the limit of ${megabytes} MB.`);
