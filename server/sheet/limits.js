@@ -15,4 +15,4 @@ export const CREW_DAY_MAX_BYTES = 750_000;
 // Rows times columns, empty cells included. In a workbook, all of the tabs count.
 export const MAX_CELLS = 2_000_000;
 // What a workbook may unpack to.
-export const WORKBOOK_MAX_BYTES = 48 * 2 ** 20;
+export const WORKBOOK_MAX_BYTES = 32 * 2 ** 20;

@@ -162,7 +162,7 @@ const REFUSED = {
   ],
   'a small file that unpacks to a huge one': [
     edited(plain, FIRST_TAB, (xml) => xml + ' '.repeat(WORKBOOK_MAX_BYTES)),
-    /unpacks to more than 48 MB/,
+    /unpacks to more than 32 MB/,
   ],
 };
 
