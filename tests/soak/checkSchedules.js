@@ -21,11 +21,14 @@ import { followClock } from './trueClock.js';
 
 const LONGER_THAN_ANY_BACKOFF = 12 * MINUTE;
 
-/** Only a restore can take away what work depends on: an earlier tap, a move, a role or a crew. */
-const canNeverBeSent = (story, { state, operation }) =>
-  state === 'failed' &&
-  story.wasRestored &&
-  (story.wasRearranged || !['complete', 'skip', 'note', 'photo'].includes(operation.type));
+/** Only a restore can take away what work depends on: a stop, a move, a role or an earlier tap. */
+function canNeverBeSent(world, story, { state, operation, problem }) {
+  if (state !== 'failed' || !story.wasRestored) return false;
+  if (problem.code === 'unknownStop') {
+    return world.business.db.all('SELECT 1 FROM stops WHERE id = ?', operation.stopId).length === 0;
+  }
+  return story.wasRearranged || !['complete', 'skip', 'note', 'photo'].includes(operation.type);
+}
 
 /** Ends every fault without telling the apps, and sees them recover by themselves. */
 async function calmDown(world, phones, { story, pickUp }) {
@@ -33,7 +36,7 @@ async function calmDown(world, phones, { story, pickUp }) {
   for (const phone of phones) {
     Object.assign(phone, { diskFull: false, writesUntilKilled: Infinity });
     phone.radio.heal();
-    pickUp(phone);
+    await pickUp(phone);
   }
   await world.clock.pass(LONGER_THAN_ANY_BACKOFF);
 
@@ -42,7 +45,8 @@ async function calmDown(world, phones, { story, pickUp }) {
     const isSpentPhoto = ({ operation, problem }) =>
       operation.type === 'photo' && problem && problem.code !== 'unknownStop';
     const stuck = phone.shown.unsent.filter(
-      (entry) => entry.state === 'queued' || !(isSpentPhoto(entry) || canNeverBeSent(story, entry)),
+      (entry) =>
+        entry.state === 'queued' || !(isSpentPhoto(entry) || canNeverBeSent(world, story, entry)),
     );
     assert.deepEqual(stuck, [], 'The queue did not drain by itself');
     if (phone.shown.unsent.length === 0) checkRoute(phone, office);
@@ -70,7 +74,7 @@ async function takeTurns(world, phones, story, users) {
         await clock.finish(phone.crew.retryAll());
         await clock.pass(10_000);
       }
-      for (const entry of phone.shown.unsent.filter((one) => canNeverBeSent(story, one))) {
+      for (const entry of phone.shown.unsent.filter((one) => canNeverBeSent(world, story, one))) {
         await clock.finish(phone.crew.discard(entry.operation.id));
         await clock.pass(1_000);
       }

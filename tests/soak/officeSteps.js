@@ -73,8 +73,7 @@ export function officeSteps(world, story, lastNight) {
       for (const { id } of arrived) if (story.ledger.has(id)) story.ledger.get(id).mayBeLost = true;
       story.wasRestored = true;
       Object.values(userIds).forEach(endSessions);
-      await clock.pass(loadAfterMs);
-      world.load(ROWS);
+      clock.after(loadAfterMs, () => world.load(ROWS));
     },
 
     reorder: onRoute(({ crew, stop }) => {

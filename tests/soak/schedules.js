@@ -54,7 +54,7 @@ const STEPS = [
   [1, 'setActive', { who, active: fc.boolean() }],
   [1, 'erase', { really: oneOf(true, false) }],
   [1, 'backUp', {}],
-  [1, 'restore', { really: oneOf(true, false), loadAfterMs: oneOf(0, 20_000) }],
+  [1, 'restore', { really: oneOf(true, false), loadAfterMs: oneOf(0, 20_000, 5 * MINUTE) }],
   [3, 'move', { stop, days: oneOf(0, 1), toElm: fc.boolean(), undo: oneOf(false, false, true) }],
   [2, 'cancel', { stop, undo: oneOf(false, false, true) }],
   [2, 'reorder', { stop }],

@@ -75,8 +75,9 @@ export function createSteps(world, picture, lastNight) {
     fillServer: ({ forMs }) => (story.serverFullUntil = clock.now() + forMs),
   };
 
-  /** Whoever picks up a phone opens the app. */
-  function pickUp(phone) {
+  /** Whoever picks up a phone opens the app, and signs in if it asks. */
+  async function pickUp(phone) {
+    const wasOpen = phone.phase !== 'killed' && !phone.isSuspended;
     if (phone.phase === 'killed') {
       phone.trueClock.restart();
       phone.launch();
@@ -84,18 +85,15 @@ export function createSteps(world, picture, lastNight) {
       phone.trueClock.sleep();
       phone.foreground();
     }
+    if (!wasOpen) await clock.pass(150);
+    if (phone.phase !== 'signedOut') return;
+    signIn(phone, phone.who);
+    await clock.pass(400);
   }
 
   async function take(step, phones) {
     const phone = phones[step.phone];
-    if (phone && (phone.phase === 'killed' || phone.isSuspended)) {
-      pickUp(phone);
-      await clock.pass(150);
-    }
-    if (phone?.phase === 'signedOut') {
-      signIn(phone, phone.who);
-      await clock.pass(400);
-    }
+    if (phone) await pickUp(phone);
     await steps[step.name]({ ...step, phone });
     await clock.pass(step.pause);
   }
