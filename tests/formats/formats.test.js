@@ -38,7 +38,7 @@ function asFormerly(value, former) {
   );
 }
 
-for (const sample of ['1-signed-in']) {
+for (const sample of ['1-signed-in', '2']) {
   test(`${sample}: every stop, note and photo of the data folder reads as before`, async (t) => {
     const { world, files } = await openSample(t, sample);
 
