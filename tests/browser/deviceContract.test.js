@@ -110,6 +110,7 @@ describe('the browser viewfinder', () => {
     await showReady();
     await setHidden(true);
     await eventually(liveTracks, 0);
+    await eventually(cameraState('stoppedCount'), 1);
     await setHidden(false);
     await eventually(cameraState('readyCount'), 2);
     assert.equal(await liveTracks(), 1);

@@ -4,7 +4,14 @@ import { createRoot } from 'react-dom/client';
 import { useCameraAccess, Viewfinder } from '../../src/components/Viewfinder';
 import { device } from '../../src/utils/device/index.js';
 
-const camera = { ref: createRef(), access: null, readyCount: 0, errors: [], tracks: [] };
+const camera = {
+  ref: createRef(),
+  access: null,
+  readyCount: 0,
+  stoppedCount: 0,
+  errors: [],
+  tracks: [],
+};
 
 function CameraScreen() {
   camera.access = useCameraAccess();
@@ -12,6 +19,7 @@ function CameraScreen() {
   return createElement(Viewfinder, {
     ref: camera.ref,
     onReady: () => (camera.readyCount += 1),
+    onStopped: () => (camera.stoppedCount += 1),
     onError: (error) => camera.errors.push(error.message),
     style: { width: 320, height: 240 },
   });
