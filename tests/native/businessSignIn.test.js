@@ -77,7 +77,7 @@ test('it signs in though the phone ended the app meanwhile', async () => {
 });
 
 test('coming back without a link cancels, and the sign-in can still be finished', async () => {
-  const link = await signInAtProvider('nocrew@demo.test');
+  const link = await signInAtProvider('member@demo.test');
 
   phone.system.setAppState('active');
   await sees(english('problems.signInCancelled'));
@@ -86,5 +86,5 @@ test('coming back without a link cancels, and the sign-in can still be finished'
   await sees(english('problems.signInRefused'));
 
   phone.system.deliverUrl(link);
-  await sees(english('problems.noCrew'));
+  await sees(/^0 of \d+ done/);
 });
