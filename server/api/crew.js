@@ -88,11 +88,13 @@ export async function crewRoutes(app, { business, changes }) {
     if (hold && changes.since(after, crewId, dates)?.length === 0) {
       await nextChange(crewId, dates, reply);
       if (reply.raw.destroyed) return reply;
-      // The account may have changed crew, or been shut out, while its request was held.
-      await identify(request);
     }
+    // The account may have changed or been shut out meanwhile. If it changes again before the
+    // read, that lies after the cursor, and so comes with the next reply.
+    const cursor = changes.cursor();
+    await identify(request);
     return db.reading(() => ({
-      cursor: changes.cursor(),
+      cursor,
       receivedAt,
       ...readChanges(request, dates, after),
       repliedAt: clock.now(),

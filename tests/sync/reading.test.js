@@ -164,3 +164,19 @@ test("another crew's last visit shows without signal, preview included, on that 
   );
   assert.match(await thumbnail(), /^data:image\/jpeg;base64,/);
 });
+
+test('a change of crew that lands while a poll is being answered is not missed', async (t) => {
+  const { world, phone } = await startDay(t);
+  const { db } = world.business;
+  const { reading } = db;
+  t.mock.method(db, 'reading', (work) => {
+    db.reading.mock.restore();
+    const elm = crewIdFor(world.business, 'Elm');
+    db.run('UPDATE users SET crew_id = ? WHERE id = ?', elm, phone.shown.user.id);
+    return reading(work);
+  });
+
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual([phone.shown.user.crewName, todayOn(phone)], ['Elm', ['Elm Crew Yard']]);
+});
