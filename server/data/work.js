@@ -6,6 +6,7 @@ import {
   definitionOf,
   meaningOf,
   refusalOf,
+  targetOf,
 } from '../../src/utils/rules/operationTable.js';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
@@ -41,8 +42,7 @@ const latestToday = ({ now }) => addDays(dateOf(utcTimestamp(now())), 1);
  * @param {number} at
  */
 function judge(business, operation, context, user, at) {
-  const target = definitionOf(operation)?.target?.(operation);
-  const stop = stopToJudge(business, operation.stopId, target);
+  const stop = stopToJudge(business, operation.stopId, targetOf(operation));
   const standings = standingsAt(business, user, at, context.readAt);
   const theirs = placementsOf(business, stop.id).flatMap((placement) => {
     const { crewId, date } = placement;

@@ -17,7 +17,10 @@ export const isBeyondReach = (story, userId, phone) =>
   userId === story.erasedId && (story.tokenlessIds.has(userId) || phone.wasEverFull);
 
 const isExcused = (story, tap) =>
-  tap.mayBeLost || tap.discarded || isBeyondReach(story, tap.userId, tap.phone);
+  tap.mayBeLost ||
+  tap.discarded ||
+  story.ledger.get(tap.target)?.discarded ||
+  isBeyondReach(story, tap.userId, tap.phone);
 
 function isShown(tap, stop) {
   if (tap.type === 'undo')

@@ -114,3 +114,19 @@ test('a photo that failed before the server had even its record can be removed',
     [id],
   );
 });
+
+test('Undo also takes back a completion or a skip that was refused, so no retry records it', async (t) => {
+  const { world, phone, act, alder, birch } = await startDay(t);
+  phone.radio.fail('/operations', answering(404, 'unknownStop'), 2);
+  const completion = await act.complete(alder);
+  await world.clock.pass(1_000);
+  await act.skip(birch, WEATHER);
+  await world.clock.pass(1_000);
+
+  await act.undo(alder, completion);
+  await act.unskip(birch);
+  await act.retryAll();
+  await world.clock.pass(1_000);
+
+  assert.deepEqual([world.operationCount(), phone.shown.unsent], [0, []]);
+});

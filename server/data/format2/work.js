@@ -53,8 +53,10 @@ const LOG = `
   -- A finished visit also shows on the property's next ones, as their last visit.
   CREATE VIEW log_stop AS SELECT id, status <> 'scheduled' AS was_finished FROM stops;
   CREATE TRIGGER log_stop_call INSTEAD OF INSERT ON log_stop BEGIN
-    INSERT INTO log_change SELECT crew_id, date, id FROM stops WHERE id = NEW.id;
-    INSERT INTO log_change SELECT later.crew_id, later.date, later.id
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT crew_id, date, id FROM stops WHERE id = NEW.id;
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT later.crew_id, later.date, later.id
       FROM stops JOIN stops AS later ON later.property_id = stops.property_id AND later.date > stops.date
       WHERE stops.id = NEW.id AND (NEW.was_finished OR stops.status <> 'scheduled')
         AND later.date <= date(stops.date, '+1 year');
@@ -63,43 +65,55 @@ const LOG = `
   -- A batch of the schedule's edits logs each of its routes once, for itself.
   CREATE TRIGGER stop_added AFTER INSERT ON stops
   WHEN NOT (SELECT copying FROM schedule_version) BEGIN
-    INSERT INTO log_change VALUES (NEW.crew_id, NEW.date, '');
+    INSERT INTO log_change (crew_id, date, stop_id)
+      VALUES (NEW.crew_id, NEW.date, '');
   END;
   CREATE TRIGGER stop_placed AFTER UPDATE ON stops
   WHEN NOT (SELECT copying FROM schedule_version) AND (
     (OLD.crew_id, OLD.date, OLD.sequence, OLD.cancelled) <> (NEW.crew_id, NEW.date, NEW.sequence, NEW.cancelled)
     OR NEW.cancelled AND OLD.status <> NEW.status) BEGIN
-    INSERT INTO log_change VALUES (OLD.crew_id, OLD.date, ''), (NEW.crew_id, NEW.date, '');
+    INSERT INTO log_change (crew_id, date, stop_id)
+      VALUES (OLD.crew_id, OLD.date, ''), (NEW.crew_id, NEW.date, '');
   END;
   CREATE TRIGGER stop_changed AFTER UPDATE OF details, extras, property_id, placement, status ON stops
   WHEN OLD.status <> 'scheduled' OR NOT (SELECT copying FROM schedule_version) BEGIN
-    INSERT INTO log_stop VALUES (NEW.id, OLD.status <> 'scheduled');
+    INSERT INTO log_stop (id, was_finished)
+      VALUES (NEW.id, OLD.status <> 'scheduled');
   END;
   CREATE TRIGGER property_changed AFTER UPDATE ON properties
   WHEN NOT (SELECT copying FROM schedule_version) BEGIN
-    INSERT INTO log_change SELECT crew_id, date, id FROM stops WHERE property_id = NEW.id;
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT crew_id, date, id FROM stops WHERE property_id = NEW.id;
   END;
   CREATE TRIGGER work_recorded AFTER INSERT ON operations BEGIN
-    INSERT INTO log_stop SELECT NEW.stop_id, 0 WHERE NEW.stop_id IS NOT NULL;
-    INSERT INTO log_change SELECT coalesce(crew_id, ''), '', '' FROM users
+    INSERT INTO log_stop (id, was_finished)
+      SELECT NEW.stop_id, 0 WHERE NEW.stop_id IS NOT NULL;
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT coalesce(crew_id, ''), '', '' FROM users
       WHERE id = NEW.user_id AND NEW.stop_id IS NULL;
   END;
   CREATE TRIGGER photo_added AFTER INSERT ON photos BEGIN
-    INSERT INTO log_stop SELECT stop_id, 0 FROM operations WHERE id = NEW.id;
+    INSERT INTO log_stop (id, was_finished)
+      SELECT stop_id, 0 FROM operations WHERE id = NEW.id;
   END;
   CREATE TRIGGER photo_changed AFTER UPDATE ON photos BEGIN
-    INSERT INTO log_stop SELECT stop_id, 0 FROM operations WHERE id = NEW.id;
+    INSERT INTO log_stop (id, was_finished)
+      SELECT stop_id, 0 FROM operations WHERE id = NEW.id;
   END;
   CREATE TRIGGER user_added AFTER INSERT ON users BEGIN
-    INSERT INTO log_change VALUES ('', '', '');
+    INSERT INTO log_change (crew_id, date, stop_id)
+      VALUES ('', '', '');
   END;
   -- A name shows on work that any crew may be looking at.
   CREATE TRIGGER user_changed AFTER UPDATE ON users BEGIN
-    INSERT INTO log_change VALUES (coalesce(OLD.crew_id, ''), '', ''), (coalesce(NEW.crew_id, ''), '', '');
-    INSERT INTO log_change SELECT id, '', '' FROM crews WHERE OLD.display_name IS NOT NEW.display_name;
+    INSERT INTO log_change (crew_id, date, stop_id)
+      VALUES (coalesce(OLD.crew_id, ''), '', ''), (coalesce(NEW.crew_id, ''), '', '');
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT id, '', '' FROM crews WHERE OLD.display_name IS NOT NEW.display_name;
   END;
   CREATE TRIGGER crew_changed AFTER UPDATE ON crews BEGIN
-    INSERT INTO log_change VALUES (NEW.id, '', '');
+    INSERT INTO log_change (crew_id, date, stop_id)
+      VALUES (NEW.id, '', '');
   END;
 `;
 

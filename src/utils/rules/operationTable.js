@@ -173,6 +173,12 @@ const definitions = new Map(Object.entries(OPERATIONS));
  */
 export const definitionOf = ({ type }) => definitions.get(type);
 
+/**
+ * The id of the earlier operation that this one amends, if any.
+ * @param {Operation} operation
+ */
+export const targetOf = (operation) => definitionOf(operation)?.target?.(operation);
+
 /** @type {z.ZodType<Operation>} */
 export const operationSchema = z.discriminatedUnion(
   'type',

@@ -2,7 +2,7 @@
 import { localTimestamp } from '../rules/dates.js';
 import { Failure, notSaved } from '../rules/failure.js';
 import { PHOTOS_PER_PHASE } from '../rules/limits.js';
-import { definitionOf, refusalOf } from '../rules/operationTable.js';
+import { definitionOf, refusalOf, targetOf } from '../rules/operationTable.js';
 import { decidingChange, photosIn } from '../rules/stops.js';
 import { NEVER_READ } from './outbox.js';
 
@@ -101,6 +101,19 @@ export function createActions(
   }
 
   /**
+   * A refused change may yet be retried, so a tap that replaces it or takes it back discards it.
+   * @param {string} stopId
+   */
+  const withoutRefusedChanges = (stopId) =>
+    outbox
+      .all()
+      .filter(
+        ({ state, operation }) => state === 'failed' && definitionOf(operation)?.changesStatus,
+      )
+      .filter(({ operation }) => 'stopId' in operation && operation.stopId === stopId)
+      .map(discarded);
+
+  /**
    * @param {string} stopId
    * @param {{ type: 'complete' } | { type: 'skip' } & SkipForm} change
    */
@@ -110,18 +123,8 @@ export function createActions(
       const stop = found(view().stopsById.get(stopId));
       if (stop.status === 'completed') throw refused({ code: 'alreadyCompleted' });
       if (stop.status === 'skipped') throw refused({ code: 'alreadySkipped' });
-      // It takes the place of refused ones, which a retry would otherwise record beside it.
-      const replaced = outbox
-        .all()
-        .filter(
-          ({ state, operation }) =>
-            state === 'failed' &&
-            definitionOf(operation)?.changesStatus &&
-            'stopId' in operation &&
-            operation.stopId === stopId,
-        );
       const follows = decidingChange(stop)?.id ?? null;
-      return [entryFor({ ...change, follows }, stop), ...replaced.map(discarded)];
+      return [entryFor({ ...change, follows }, stop), ...withoutRefusedChanges(stopId)];
     });
   }
 
@@ -133,7 +136,14 @@ export function createActions(
     skip: (stopId, form) => changeStatus(stopId, { type: 'skip', ...form }),
 
     /** @type {(stopId: string, completionId: string) => Promise<string>} */
-    undo: (stopId, completionId) => onStop(stopId, { type: 'undo', completionId }),
+    undo(stopId, completionId) {
+      const entryFor = tap();
+      return enqueue(() =>
+        outbox.get(completionId)?.state === 'failed'
+          ? withoutRefusedChanges(stopId)
+          : [entryFor({ type: 'undo', completionId }, stopInHand(stopId))],
+      );
+    },
 
     /**
      * Takes back every skip that stands, since two leads may each have made one.
@@ -143,7 +153,11 @@ export function createActions(
       const entryFor = tap();
       return enqueue(() => {
         const stop = stopInHand(stopId);
-        if (stop.status !== 'skipped') throw refused({ code: 'notASkip' });
+        if (stop.status !== 'skipped') {
+          const takenBack = withoutRefusedChanges(stopId);
+          if (takenBack.some(({ operation }) => operation.type === 'skip')) return takenBack;
+          throw refused({ code: 'notASkip' });
+        }
         return stop.changes
           .filter(
             ({ status, undone, placement }) =>
@@ -196,10 +210,7 @@ export function createActions(
         if (entry?.state !== 'failed') return;
         const amendments = outbox
           .all()
-          .filter(
-            ({ state, operation }) =>
-              state === 'failed' && definitionOf(operation)?.target?.(operation) === id,
-          );
+          .filter(({ state, operation }) => state === 'failed' && targetOf(operation) === id);
         const changed = [entry, ...amendments].map(discarded);
         if (entry.recorded && 'stopId' in entry.operation) {
           // The office has its record, and would wait for the photo for ever.

@@ -1,6 +1,7 @@
 /** Empties the outbox: records, with previews on their heels, and then photos two at a time. */
 import { Failure, kindOf, problemOf } from '../rules/failure.js';
 import { PREVIEWS_PER_REQUEST, RECORDS_PER_REQUEST } from '../rules/limits.js';
+import { targetOf } from '../rules/operationTable.js';
 import { createBackoff } from './backoff.js';
 import { isApplied, isUnsent } from './outbox.js';
 import { fileNamesOf } from './photoStore.js';
@@ -53,10 +54,14 @@ export function createSender(options) {
   function startRequests() {
     const queued = outbox.all().filter(({ state }) => state === 'queued');
     const queuedPhotos = queued.filter(({ operation }) => operation.type === 'photo');
-    // A failed photo's record rides along, since a later record may remove or switch that photo.
-    const records = queued.some(({ recorded }) => !recorded)
-      ? outbox.all().filter((entry) => isUnsent(entry) && isApplied(entry) && !entry.recorded)
-      : [];
+    // A failed photo's record goes too, ahead of a record that removes or switches that photo.
+    const wanted = new Set(queued.flatMap(({ operation }) => [operation.id, targetOf(operation)]));
+    const records = outbox
+      .all()
+      .filter(
+        (entry) =>
+          wanted.has(entry.operation.id) && isUnsent(entry) && isApplied(entry) && !entry.recorded,
+      );
     const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
     attempt(RECORDS, records.slice(0, RECORDS_PER_REQUEST), sendRecords);
     attempt(PREVIEWS, previews.slice(0, PREVIEWS_PER_REQUEST), sendPreviews);
