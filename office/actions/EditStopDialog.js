@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { editStopForm, localityOf } from '../../src/utils/rules/schedule.js';
 import { shortDate } from '../dates.js';
+import { changedOf } from '../parts/changedOf.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { Choice } from '../parts/Field.js';
-import { AddressFields, changedOf, FormField, VisitFields } from './stopFields.js';
+import { AddressFields, FormField, VisitFields } from './stopFields.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 
 /** @param {{ stop: import('../../src/utils/rules/schedule.js').OfficeStop }} props */

@@ -6,6 +6,7 @@ import { ROLES } from '../../src/utils/rules/snapshot.js';
 import { english } from '../../src/utils/words/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
+import { changedOf } from '../parts/changedOf.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog, showDialog } from '../parts/DialogHost.js';
 import { Choice, Field } from '../parts/Field.js';
@@ -36,12 +37,9 @@ const personForm = identityForm.extend({
 function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialog }) {
   const form = useForm({ resolver: zodResolver(personForm), defaultValues });
   const { isDirty, dirtyFields } = form.formState;
-  const submit = form.handleSubmit((values) => {
-    const fields = Object.entries(values).filter(
-      ([key]) => !sendsChangesOnly || key in dirtyFields,
-    );
-    dialog.write.mutate(Object.fromEntries(fields));
-  });
+  const submit = form.handleSubmit((values) =>
+    dialog.write.mutate(sendsChangesOnly ? changedOf(values, dirtyFields) : values),
+  );
 
   return (
     <FormDialog {...dialog} dirty={isDirty} onSubmit={submit} onClose={closeDialog}>

@@ -7,6 +7,7 @@ import { EditStopDialog } from '../actions/EditStopDialog.js';
 import { StatusDialog } from '../actions/StatusDialog.js';
 import { fullDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
+import { propertyPath } from '../records/paths.js';
 import { Tick } from './Selection.js';
 import { StopPhotos } from './StopPhotos.js';
 import { StopRecord } from './StopRecord.js';
@@ -101,7 +102,7 @@ function StopButtons({ stop }) {
 export function StopEntry({ stop, dated = false, station, aside, item, children }) {
   const heading = dated
     ? { text: fullDate(stop.date), to: `/office?date=${stop.date}` }
-    : { text: stop.customerName, to: `/office/properties/${stop.propertyId}` };
+    : { text: stop.customerName, to: propertyPath(stop.propertyId) };
   const facts = [
     dated ? stop.crewName : stop.streetLine,
     (stop.windowStart || stop.windowEnd) && timeWindow(english, stop),
