@@ -5,10 +5,10 @@ import { queryClient, readAgain, useWrite } from './api/queries.js';
 import { isOutage, request } from './api/request.js';
 import { useCrews } from './api/schedule.js';
 import { signedOut, useSession } from './api/session.js';
-import { closeDialog, DialogHost } from './parts/DialogHost.js';
+import { closeDialog, DialogHost, useHasDialog } from './parts/DialogHost.js';
 import { dismissMessage, Message, tellFailure } from './parts/Message.js';
 import { Notice } from './parts/Notice.js';
-import { SignIn } from './SignIn.js';
+import { SignIn, SignInDialog } from './SignIn.js';
 
 const VIEWS = [
   ['/office', 'Day'],
@@ -31,7 +31,14 @@ const outage = () =>
     .map(({ state }) => state.error)
     .find(isOutage)?.message;
 
-function SignedIn() {
+function forgetAll() {
+  closeDialog();
+  dismissMessage();
+  queryClient.clear();
+}
+
+function Office() {
+  const { signedIn } = useSession();
   const problem = useSyncExternalStore(watchReads, outage);
   // One read on every view, so that each learns of an outage or of the session's end.
   useCrews();
@@ -39,15 +46,8 @@ function SignedIn() {
     onError: tellFailure,
   });
 
-  useEffect(() => {
-    const stopWatching = watchChanges(readAgain);
-    return () => {
-      stopWatching();
-      closeDialog();
-      dismissMessage();
-      queryClient.clear();
-    };
-  }, []);
+  useEffect(() => (signedIn ? watchChanges(readAgain) : undefined), [signedIn]);
+  useEffect(() => forgetAll, []);
 
   return (
     <>
@@ -74,6 +74,7 @@ function SignedIn() {
         <Message />
       </div>
       <DialogHost />
+      {!signedIn && <SignInDialog />}
       <ScrollRestoration />
     </>
   );
@@ -81,5 +82,8 @@ function SignedIn() {
 
 /** What surrounds every view, or the sign-in form in its place. */
 export function Frame() {
-  return useSession(({ signedIn }) => signedIn) ? <SignedIn /> : <SignIn />;
+  const { signedIn, whyEnded } = useSession();
+  const hasDialog = useHasDialog();
+  // A session that ends by itself leaves an open form in place, with what was typed into it.
+  return signedIn || (whyEnded && hasDialog) ? <Office /> : <SignIn />;
 }

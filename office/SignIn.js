@@ -2,11 +2,15 @@ import { useWrite } from './api/queries.js';
 import { request } from './api/request.js';
 import { sessionStarted, useSession } from './api/session.js';
 import { BusinessSignIn } from './BusinessSignIn.js';
+import { Dialog } from './parts/Dialog.js';
+import { closeDialog } from './parts/DialogHost.js';
 import { Doorstep } from './parts/Doorstep.js';
 import { Field } from './parts/Field.js';
 import { ErrorNotice, Notice } from './parts/Notice.js';
 
-export function SignIn() {
+const TITLE = 'Sign in to the office';
+
+function SignInForm() {
   const { whyEnded } = useSession();
   const signIn = useWrite((/** @type {object} */ form) => request('POST', '/session', form), {
     onSuccess: sessionStarted,
@@ -19,7 +23,7 @@ export function SignIn() {
   }
 
   return (
-    <Doorstep title="Sign in to the office">
+    <>
       {whyEnded && <Notice tone="caution">{whyEnded}</Notice>}
       <form className="stack" onSubmit={submit}>
         <Field
@@ -43,6 +47,29 @@ export function SignIn() {
         </button>
         <BusinessSignIn />
       </form>
+    </>
+  );
+}
+
+export function SignIn() {
+  return (
+    <Doorstep title={TITLE}>
+      <SignInForm />
     </Doorstep>
+  );
+}
+
+/** Covers a dialog that was open when the session ended. Escape must not drop what that holds. */
+export function SignInDialog() {
+  return (
+    <Dialog title={TITLE} onClose={() => {}}>
+      <SignInForm />
+      <div className="actions">
+        <p className="grow quiet">Sign in with your password to go on where you were.</p>
+        <button className="plain" onClick={closeDialog}>
+          Discard
+        </button>
+      </div>
+    </Dialog>
   );
 }

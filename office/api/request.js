@@ -65,10 +65,12 @@ export async function request(method, path, body, options = {}) {
     .then(async (response) => ({ status: response.status, reply: await response.json() }))
     .catch(() => Promise.reject(noAnswer(writes)));
 
-  if (!reply.error) {
+  if (status < 300) {
     if (method === 'GET') sessionWorks();
     return reply;
   }
+  // A proxy's error may be JSON too.
+  if (!reply?.error?.code) throw noAnswer(writes);
   const error = new RequestError(reply.error, status);
   if (method === 'GET' && (status === 401 || status === 403)) sessionEnded(error.message);
   throw error;

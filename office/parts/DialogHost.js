@@ -10,4 +10,6 @@ export const showDialog = (dialog) => useDialog.setState({ dialog });
 
 export const closeDialog = () => showDialog(null);
 
+export const useHasDialog = () => useDialog(({ dialog }) => dialog !== null);
+
 export const DialogHost = () => useDialog().dialog;

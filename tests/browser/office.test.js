@@ -145,6 +145,48 @@ test('an ended session is explained, and signing in returns to the same day', as
   await office.sees('Dogwood School');
 });
 
+test('a form that is open when the session ends keeps its text, and saves after a sign-in', async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server);
+  await office.tap('Edit Alder Court');
+  await office.field('Instructions').fill('Mind the new roses');
+
+  await changeUser(server.business, emailOf('admin'), { password: `new-${PASSWORD}` });
+  await office.field('Password').waitFor();
+  await office.page.keyboard.press('Escape');
+  await office.checkAccess();
+  await office.signIn('admin', `new-${PASSWORD}`);
+  await office.field('Password').waitFor({ state: 'detached' });
+  await office.confirm('Save');
+
+  await office.entry('Alder Court').getByText('Mind the new roses').waitFor();
+});
+
+test('discarding the form of an ended session takes the schedule off the page', async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server);
+  await office.tap('Edit Alder Court');
+  await changeUser(server.business, emailOf('admin'), { password: `new-${PASSWORD}` });
+  await complete(server, 'Alder Court');
+
+  await office.tap('Discard');
+
+  await office.page.getByRole('heading', { level: 1, name: 'Sign in to the office' }).waitFor();
+  assert.equal(await office.page.getByText('Alder Court').count(), 0);
+});
+
+test("a proxy's error in JSON is not taken for success", async (t) => {
+  const office = await openOffice(t, await startServer(t));
+  await office.page.route('**/api/office/people/*', (route) =>
+    route.fulfill({ status: 502, json: { message: 'Bad gateway' } }),
+  );
+  await office.go('People');
+  await office.button('Deactivate').first().click();
+  await office.tap('Yes, deactivate');
+
+  await office.page.getByText(/may not have been saved/).waitFor();
+});
+
 test('an empty office leads through a sheet, then people', async (t) => {
   const server = businessHelpers(openBusiness(scratchDir(t)));
   await addUser(server.business, { ...credentialsOf('admin'), name: 'Test Admin', admin: true });
