@@ -112,3 +112,21 @@ test("after last night's backup is restored, waiting work finds its stop once th
   await world.clock.pass(1_000);
   assert.deepEqual([world.stop('Alder Court').status, phone.shown.unsent], ['completed', []]);
 });
+
+test("refused work is offered again though its stop comes back on a former crew's route", async (t) => {
+  const lastNight = await seedWorld(t, [{ Customer: 'Yesterday', day: -1 }]);
+  const world = await createWorld(t, { seedDir: lastNight });
+  world.load([ROWS[0]]);
+  const phone = await world.phoneOf('lead');
+  phone.setSignal(false);
+  await world.clock.finish(phone.crew.complete(phone.stop('Alder Court').id));
+  await world.restore(lastNight);
+  await change(world, { crew: 'Elm' });
+  await reconnect(world, phone);
+  await phone.signIn('lead');
+
+  world.load([ROWS[0]]);
+  await world.clock.pass(6 * MINUTE);
+
+  assert.deepEqual([world.stop('Alder Court').status, phone.shown.unsent], ['completed', []]);
+});

@@ -2,9 +2,9 @@
 import { createStore } from 'zustand/vanilla';
 import { cachedDates, localDate, msUntilMidnight } from '../rules/dates.js';
 import { notSaved } from '../rules/failure.js';
-import { ROUTE_REFUSALS } from '../rules/problems.js';
 import { createActions } from './actions.js';
 import { createDrafts } from './drafts.js';
+import { createOffers } from './offers.js';
 import { isUnsent } from './outbox.js';
 import { createPictures } from './pictures.js';
 import { createReader } from './reader.js';
@@ -39,8 +39,6 @@ export async function openCrewSync(tools, snapshot) {
   let saved;
   /** @type {Stop[]} */
   let gone = [];
-  /** The entries that were unsent at the route's last change, and have not been offered since. */
-  let owedAnOffer = /** @type {Set<string>} */ (new Set());
   let cancelMidnight = () => {};
   let closed = false;
 
@@ -49,7 +47,7 @@ export async function openCrewSync(tools, snapshot) {
     attended: true,
     onOutbox() {
       show(workView());
-      offerAgain();
+      offers.makeDue();
     },
     onSender: (state) =>
       show({
@@ -64,6 +62,7 @@ export async function openCrewSync(tools, snapshot) {
   });
   const { outbox, photos, connection, sender, inTurn } = sending;
   const { fetchAhead, ...pictures } = createPictures(tools, sending);
+  const offers = createOffers(sending);
   const reader = createReader(tools, {
     connection,
     today: () => getState().today,
@@ -107,28 +106,9 @@ export async function openCrewSync(tools, snapshot) {
 
     await save();
     await outbox.remove(included);
-    if (changes.days.length + changes.stops.length > 0) {
-      const named = new Set(changes.stops.map(({ id }) => id));
-      for (const { operation } of outbox.all().filter(isUnsent)) {
-        const isConcerned = 'stopId' in operation && named.has(operation.stopId);
-        if (isConcerned || changes.days.length > 0) owedAnOffer.add(operation.id);
-      }
-      offerAgain();
-    }
+    offers.afterRead(changes);
     if (changes.days.length + included.length > 0) await photos.sweep(cachedPhotoIds);
     fetchAhead(snapshot, today);
-  }
-
-  /** A refusal that the route may have caused, before or while it changed, earns one more try. */
-  function offerAgain() {
-    owedAnOffer = new Set([...owedAnOffer].filter((id) => outbox.get(id)));
-    const due = [...owedAnOffer].filter((id) =>
-      ROUTE_REFUSALS.includes(outbox.get(id)?.problem?.code ?? ''),
-    );
-    if (due.length === 0) return;
-    for (const id of due) owedAnOffer.delete(id);
-    // If this cannot be saved, the entries stay failed, where Retry reaches them.
-    sending.sendAgain(({ operation }) => due.includes(operation.id)).catch(() => {});
   }
 
   function cachedPhotoIds() {

@@ -2,6 +2,7 @@
 import { Failure, kindOf, problemOf } from '../rules/failure.js';
 import { PREVIEWS_PER_REQUEST, RECORDS_PER_REQUEST } from '../rules/limits.js';
 import { targetOf } from '../rules/operationTable.js';
+import { ROUTE_REFUSALS } from '../rules/problems.js';
 import { createBackoff } from './backoff.js';
 import { isApplied, isUnsent } from './outbox.js';
 import { fileNamesOf } from './photoStore.js';
@@ -174,7 +175,13 @@ export function createSender(options) {
     const mayGiveUp = options.attended && key !== RECORDS && counts && problem.code !== 'updateApp';
     if (kind === 'refused' || (mayGiveUp && backoff.isSpent(key))) {
       try {
-        await settle(entries, () => ({ state: 'failed', problem }));
+        // The next offer then begins with the record, and spares the upload if that is refused.
+        const isUnknown = ROUTE_REFUSALS.includes(problem.code);
+        await settle(entries, ({ recorded }) => ({
+          state: 'failed',
+          problem,
+          recorded: recorded && !isUnknown,
+        }));
         return backoff.forget(key);
       } catch (unsaved) {
         // The entries are still queued, and wait like any other.
