@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Refusal } from '../Refusal.js';
+import { collectGarbage } from './collectGarbage.js';
 
 /** @import { Job, Report } from './job.js' */
 
@@ -14,11 +15,14 @@ const oneAtATime = pLimit(1);
 /**
  * Each job gets a new thread, whose end gives its memory back.
  * @param {{ job: Job, asReply: boolean }} workerData
+ * @param {ArrayBuffer[]} [transferList]
  */
-const run = (workerData) =>
+const run = (workerData, transferList) =>
   oneAtATime(async () => {
+    // The pieces of the upload, and the last reply.
+    collectGarbage();
     const script = new URL('worker.js', import.meta.url);
-    const worker = new Worker(script, { workerData, resourceLimits: MEMORY });
+    const worker = new Worker(script, { workerData, transferList, resourceLimits: MEMORY });
     try {
       const [[result]] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
       return result;
@@ -40,7 +44,13 @@ export const reportFromWorker = (job) => run({ job, asReply: false });
 
 /**
  * The reply comes as bytes, since a large plan would cost the server's thread time and memory.
+ * For the same reason the file is handed over, which leaves `job.bytes` empty.
  * @param {Job} job
  * @returns {Promise<ReturnType<typeof import('./reply.js').replyTo>>}
  */
-export const replyFromWorker = (job) => run({ job, asReply: true });
+export function replyFromWorker(job) {
+  const { buffer, byteLength } = job.bytes;
+  // A small file shares its memory with other buffers.
+  const own = buffer.byteLength === byteLength ? [/** @type {ArrayBuffer} */ (buffer)] : [];
+  return run({ job, asReply: true }, own);
+}

@@ -6,6 +6,7 @@ import { parseChoices } from '../sheet/mapping.js';
 import { describeLayout, openSheet } from '../sheet/openSheet.js';
 import { readStops } from '../sheet/readSheet.js';
 import { SheetError } from '../sheet/SheetError.js';
+import { collectGarbage } from './collectGarbage.js';
 import { rememberColumns, rememberedColumns } from './layouts.js';
 
 /**
@@ -16,7 +17,7 @@ import { rememberColumns, rememberedColumns } from './layouts.js';
 
 /**
  * @typedef {object} Job
- * @property {Uint8Array} bytes
+ * @property {Uint8Array} bytes The worker lets go of them once they are read.
  * @property {'read' | 'plan' | 'load'} task
  * @property {string} [dir] The data folder. Reading needs it only for the remembered columns.
  * @property {'mdy' | 'dmy'} [dates]
@@ -79,6 +80,8 @@ export async function runJob(job) {
   try {
     const { sheet, mapping } = await read(job, business, report);
     if (task === 'read') return { ...report, sheet };
+    job.bytes = new Uint8Array();
+    collectGarbage();
 
     business ??= openDataFolder(dir, { create: task === 'load' });
     // libsql would hold a large sheet's staged rows in memory, outside the worker's limit.

@@ -1,4 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
+import { collectGarbage } from './collectGarbage.js';
 import { runJob } from './job.js';
 import { replyTo } from './reply.js';
 
@@ -7,6 +8,7 @@ const report = await runJob(job).catch(({ message, code, stack }) => {
   // libsql's errors would cross threads as plain objects, which Fastify sends with status 200.
   throw Object.assign(new Error(message), { code, stack });
 });
+collectGarbage();
 if (asReply) {
   const reply = replyTo(job, report);
   parentPort?.postMessage(reply, [reply.json.buffer]);
