@@ -2,6 +2,7 @@ import { nameKey } from '../data/crews.js';
 import { readOrder } from './cells/numbers.js';
 import { checkCrewDaySize } from './crewDaySize.js';
 import { dateReaderFor } from './dateOrder.js';
+import { extraColumns } from './extras.js';
 import { fieldName } from './fields.js';
 import { unusedColumns } from './mapping.js';
 import { noticesFor } from './notices.js';
@@ -165,7 +166,7 @@ export function readStops(sheet, { dates }) {
   const unused = unusedColumns(mapping).filter(
     ({ index, name }) => name || rows.some(({ cells }) => cells[index]),
   );
-  const readStop = stopReader(dateReaderFor(rows, mapping, dates), unused);
+  const readStop = stopReader(dateReaderFor(rows, mapping, dates), extraColumns(mapping, unused));
   const checkShape = shapeCheckFor(sheet);
 
   /** @type {SheetStop[]} */

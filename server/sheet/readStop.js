@@ -94,10 +94,10 @@ function services(fields) {
 
 /**
  * @param {(text: string) => string} readDate
- * @param {Column[]} unusedColumns
+ * @param {Column[]} extraColumns
  * @returns {(fields: RowFields) => SheetStop}
  */
-export function stopReader(readDate, unusedColumns) {
+export function stopReader(readDate, extraColumns) {
   const [shared, sharedList] = [sharing(), sharing()];
   return (fields) => {
     const { number, cells } = fields.row;
@@ -129,7 +129,7 @@ export function stopReader(readDate, unusedColumns) {
       instructions: note(fields, 'instructions'),
       accessNotes: note(fields, 'accessNotes'),
       extras: Object.fromEntries(
-        unusedColumns.map(({ index, label }) => [label, cells[index] ?? '']),
+        extraColumns.map(({ index, label }) => [label, cells[index] ?? '']),
       ),
     };
   };

@@ -7,8 +7,10 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
 import { demoSheet } from '../../server/commands/demoSheet.js';
 import { readSheet } from '../../server/sheet/readSheet.js';
+import { addDays } from '../../src/utils/rules/dates.js';
 import { workbookOf } from '../sheet/workbooks.js';
 import { signedInAs } from '../support/apiClient.js';
 import { ROWS, scratchDir, seedBusiness, sheetOf, startServer } from '../support/business.js';
@@ -210,6 +212,30 @@ test('our own download loads back with no change, formula-like text included', a
   assert.equal(summary, 'Loaded 6 stops on 3 routes: 0 added, 0 changed, 0 removed.');
   assert.deepEqual(allStops(office), before);
   assert.equal(office.stop('=SUM(A1)').accessNotes, "'@gate");
+});
+
+test('the billing export loads back with no change, and exports the same again', async (t) => {
+  const extras = { Price: '$40', By: 'Referral', 'By (sheet)': 'Flyer' };
+  const office = await startOffice(t, { rows: ROWS.map((row) => ({ ...row, ...extras })) });
+  const lead = await signedInAs(office, 'lead');
+  const [alder, birch] = office.route();
+  assert.equal(await lead.send('complete', alder), null);
+  assert.equal(await lead.send('note', birch, { text: 'Dog is out' }), null);
+  const range = new URLSearchParams({ from: alder.date, to: addDays(alder.date, 7) });
+  const exported = async () =>
+    (await office.admin.request('GET', `/office/visits.csv?${range}`)).body;
+  const [before, csv] = [allStops(office), await exported()];
+  assert.match(String(csv), /Dog is out.*Referral,Flyer/);
+
+  const rows = parse(csv, { bom: true });
+  const without = (name) => stringify(rows.map((row) => row.toSpliced(rows[0].indexOf(name), 1)));
+  for (const sheet of [csv, without('Stop ID'), without('By')]) {
+    const { loaded, added, changed, removed } = (await office.put(sheet)).body;
+
+    assert.deepEqual([loaded, added, changed, removed], [true, 0, 0, 0]);
+    assert.deepEqual(allStops(office), before);
+    assert.deepEqual(await exported(), csv);
+  }
 });
 
 test('import prints the plan, and without a terminal names the stops and the option', async (t) => {
