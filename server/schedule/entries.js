@@ -1,5 +1,6 @@
 /** The schedule as it is stored: stops without their work, and properties. */
 import { Refusal } from '../Refusal.js';
+import { sharing } from '../sheet/sharing.js';
 import { grouped, readEach, readJson } from './bulk.js';
 
 /**
@@ -54,6 +55,9 @@ export const VISIT_FIELDS = /** @type {(keyof Visit)[]} */ (Object.keys(BLANK_VI
 const ENTRY = `json_array(stops.id, property_id, spelling_key, stops.crew_id, stops.date, sequence,
   details, extras, placement, cancelled, status)`;
 
+/** A condition on stops, whose parameter is a list of ids as JSON. */
+export const AMONG_IDS = 'stops.id IN (SELECT value FROM json_each(?))';
+
 const ROUTES_PER_STATEMENT = 20;
 
 /**
@@ -95,10 +99,7 @@ export const servicesKey = ({ services }) =>
 
 /** Makes entries that share their equal texts, since a large sheet reads 50,000 of them. */
 function entryMaker() {
-  /** @type {Map<string, string>} */
-  const texts = new Map();
-  /** @param {string} text */
-  const shared = (text) => texts.get(text) ?? (texts.set(text, text), text);
+  const shared = sharing();
   /** @type {(columns: any[]) => Entry} */
   return ([id, propertyId, key, crewId, date, sequence, details, extras, ...state]) => ({
     id,
@@ -217,11 +218,7 @@ export function entriesMovedFrom(db, visits) {
  * @param {string[]} ids
  */
 export function chosenEntries(db, ids) {
-  const entries = entriesWhere(
-    db,
-    'stops.id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(ids),
-  );
+  const entries = entriesWhere(db, AMONG_IDS, JSON.stringify(ids));
   if (entries.length === new Set(ids).size) return entries;
   throw new Refusal('notFound', 'The server does not know this stop.');
 }

@@ -6,7 +6,7 @@ import { spellingKey, streetSpelling } from './spelling.js';
 
 /** @import { Details, Entry, Place, Property } from './entries.js' */
 
-export const NO_POSITION = { lat: null, lng: null, positionSource: null };
+const NO_POSITION = { lat: null, lng: null, positionSource: null };
 
 /**
  * @param {string} id

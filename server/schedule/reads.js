@@ -1,6 +1,7 @@
 /** What the office page reads of the schedule. */
 import { listCrews } from '../data/crews.js';
 import { ON_ROUTE, onRoute, removedWithWork, stopsOfCrew, stopsWhere } from '../data/stops.js';
+import { AMONG_IDS } from './entries.js';
 
 /**
  * @import { CrewDay, NotDoneStop } from '../../src/utils/rules/schedule.js'
@@ -53,7 +54,7 @@ export function notDone(business, today) {
     today,
   );
   const ids = JSON.stringify(listed.map(({ id }) => id));
-  const stored = stopsWhere(business, 'stops.id IN (SELECT value FROM json_each(?))', ids);
+  const stored = stopsWhere(business, AMONG_IDS, ids);
   const byId = new Map(stored.map((one) => [one.stop.id, one]));
   const stops = listed.flatMap(({ id, crewName, nextVisit }) => {
     const one = byId.get(id);

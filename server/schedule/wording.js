@@ -1,10 +1,10 @@
+import { count } from '../sheet/wording.js';
 import { dayInWords } from './calendar.js';
 
 /** @import { Slot } from '../../src/utils/rules/schedule.js' */
 
-/** @param {number} count */
-export const stopCount = (count) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? 'stop' : 'stops'}`;
+/** @param {number} stops */
+export const stopCount = (stops) => `${count(stops)} ${stops === 1 ? 'stop' : 'stops'}`;
 
 /** @param {{ customerName: string }[]} stops */
 export const nameOrCount = (stops) =>

@@ -1,4 +1,5 @@
 import { nameKey } from '../data/crews.js';
+import { grouped } from '../schedule/bulk.js';
 import { readOrder } from './cells/numbers.js';
 import { checkCrewDaySize } from './crewDaySize.js';
 import { dateReaderFor } from './dateOrder.js';
@@ -94,7 +95,7 @@ function valueOrRefusal(read) {
  * @param {Row[]} rows
  * @param {(row: Row) => void} read
  */
-function readEach(rows, read) {
+function readEveryRow(rows, read) {
   /** @type {SheetError[]} */
   const refusals = [];
   for (const row of rows) {
@@ -115,14 +116,7 @@ function readEach(rows, read) {
  * @param {number[]} orders One for each stop.
  */
 function inRouteOrder(stops, orders) {
-  /** @type {Map<string, number[]>} */
-  const routes = new Map();
-  stops.forEach(({ date, crew }, place) => {
-    const key = date + nameKey(crew);
-    const places = routes.get(key) ?? [];
-    places.push(place);
-    routes.set(key, places);
-  });
+  const routes = grouped(stops.keys(), (place) => stops[place].date + nameKey(stops[place].crew));
   const ordered = [...stops];
   for (const places of routes.values()) {
     checkCrewDaySize(places.map((place) => stops[place]));
@@ -175,7 +169,7 @@ export function readStops(sheet, { dates }) {
   const orders = [];
   /** @type {LeftOutRow[]} */
   const leftOutRows = [];
-  readEach(rows, (row) => {
+  readEveryRow(rows, (row) => {
     checkShape(row);
     const fields = new RowFields(row, mapping);
     const reason = reasonToLeaveOut(fields);

@@ -1,5 +1,5 @@
 /** What one row does to its stop. */
-import { detailsOf, hasOwnPlace, sameRoute } from '../entries.js';
+import { detailsOf, hasOwnPlace, isScheduled, sameRoute } from '../entries.js';
 import { samePosition } from '../places.js';
 import { slotInWords } from '../wording.js';
 import { ownPlaceOf, sharesNameOrStreet } from './properties.js';
@@ -106,7 +106,7 @@ export const newEntry = (id, line, property) => ({
  */
 export function reasonToPassOver(line, entry, slot, today) {
   const { customerName } = line.row;
-  if (entry.status !== 'scheduled' && !sharesNameOrStreet(line.key, entry.key)) {
+  if (!isScheduled(entry) && !sharesNameOrStreet(line.key, entry.key)) {
     return `Its Stop ID is that of another customer's stop, which was ${entry.status}.`;
   }
   if (sameRoute(line, entry)) {
@@ -139,7 +139,7 @@ export function revise(line, entry, { before, after }, absentFields) {
     extras.set(column, text);
   }
 
-  const isFinished = entry.status !== 'scheduled' && sameRoute(line, entry);
+  const isFinished = !isScheduled(entry) && sameRoute(line, entry);
   const taken = isFinished ? [] : differences;
   const ownPlace = ownPlaceOf(line, after);
   const shown = { ...after, ...ownPlace };
