@@ -62,13 +62,16 @@ export function findSimilar(db, lines, routes, certain, propose) {
   /** @param {Entry} entry */
   const isUnaccounted = (entry) => isOnRoute(entry) && !certain.taken.has(entry.id);
   const formerRoutes = entriesMovedFrom(db, lines);
+  const beside = routes.flatMap(({ entries }) => entries.filter(isUnaccounted));
+  // A large sheet that moves every stop must not hold each of them twice.
+  const held = new Map(beside.map((entry) => [entry.id, entry]));
   /** @type {Map<string, Entry>} */
   const nearById = new Map();
   for (const entry of entriesNear(db, lines, NEAR_DAYS)) {
-    if (isUnaccounted(entry)) nearById.set(entry.id, entry);
+    const same = held.get(entry.id) ?? entry;
+    if (isUnaccounted(same)) nearById.set(same.id, same);
   }
   const near = [...nearById.values()];
-  const beside = routes.flatMap(({ entries }) => entries.filter(isUnaccounted));
 
   /** @type {KeyOf} */
   const routeAndName = (at) => `${routeKey(at)} ${nameIn(at.key)}`;
