@@ -35,17 +35,17 @@ const photoFields = z.object({
 const previewFields = z.object({ batch: jsonField.pipe(batchSchema) });
 
 /**
- * Gives the form's text fields, and hands each of its files to `onFile`.
+ * Gives the form's text fields, and hands each file to `onFile` with the fields that came before it.
  * @param {FastifyRequest} request
  * @param {typeof PHOTO_LIMITS} limits
- * @param {(part: import('@fastify/multipart').MultipartFile) => Promise<unknown>} onFile
+ * @param {(part: import('@fastify/multipart').MultipartFile, fields: Record<string, unknown>) => Promise<unknown>} onFile
  */
 async function receiveForm(request, limits, onFile) {
   const fields = new Map();
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') fields.set(part.fieldname, part.value);
-      else await onFile(part);
+      else await onFile(part, Object.fromEntries(fields));
     }
   } finally {
     // Many clients read no answer until they have sent everything.
@@ -88,31 +88,36 @@ export async function uploadRoutes(app, { business, changes }) {
   const commit = (request, write) =>
     changes.madeBy(sessionOf(request), () => business.db.transaction(write));
 
-  // Each preview brings its record along, so that it need not wait for the records' own request.
+  // The records lead the previews, and are committed while those are still on their way.
   app.post('/previews', handIn, async (request) => {
     const receivedAt = business.now();
-    /** @type {Promise<{ id: string, bytes: Buffer } | null>[]} */
-    const checks = [];
-    const fields = await receiveForm(request, PREVIEW_LIMITS, async ({ fieldname: id, file }) => {
-      const bytes = Buffer.concat(await file.toArray());
-      if (!file.truncated) checks.push(isPreview(bytes).then((ok) => (ok ? { id, bytes } : null)));
-    });
-    const { operations, sentAt } = valid(previewFields, fields).batch;
-    const previews = await Promise.all(checks);
-    return commit(request, () => {
+    /** @type {ReturnType<typeof recordBatch> | undefined} */
+    let results;
+    /** @param {Record<string, unknown>} fields */
+    function recordPhotos(fields) {
+      const { operations, sentAt } = valid(previewFields, fields).batch;
       const photos = operations.filter(({ type }) => type === 'photo');
-      const results = recordBatch(business, photos, {
-        user: callerOf(request),
-        sentAt,
-        receivedAt,
-      });
-      const recorded = results.filter(({ refusal }) => !refusal).map(({ id }) => id);
-      for (const preview of previews) {
-        if (preview && recorded.includes(preview.id))
-          keepPreview(business, preview.id, preview.bytes);
-      }
-      return { results };
-    });
+      const sender = { user: callerOf(request), sentAt, receivedAt };
+      return commit(request, () => recordBatch(business, photos, sender));
+    }
+
+    /** @type {Promise<[string, Buffer][]>[]} */
+    const checks = [];
+    const fields = await receiveForm(
+      request,
+      PREVIEW_LIMITS,
+      async ({ fieldname, file }, before) => {
+        const bytes = Buffer.concat(await file.toArray());
+        results ??= recordPhotos(before);
+        if (!file.truncated)
+          checks.push(isPreview(bytes).then((ok) => (ok ? [[fieldname, bytes]] : [])));
+      },
+    );
+    results ??= recordPhotos(fields);
+    const recorded = results.filter(({ refusal }) => !refusal).map(({ id }) => id);
+    const previews = (await Promise.all(checks)).flat().filter(([id]) => recorded.includes(id));
+    commit(request, () => previews.forEach(([id, bytes]) => keepPreview(business, id, bytes)));
+    return { results };
   });
 
   app.post('/photos', handIn, async (request) => {

@@ -6,6 +6,7 @@ import { authorOf, skipLine } from '../../src/utils/words/stops.js';
 import { stopsWhere } from '../data/stops.js';
 import { Refusal } from '../Refusal.js';
 import { BYTE_ORDER_MARK, csvLines, SHEET_COLUMNS, sheetCells } from '../schedule/download.js';
+import { CLASH_MARK, WORK_COLUMNS } from '../sheet/extras.js';
 import { crewNames, keptPhotos, ON_RECORD } from './property.js';
 
 /**
@@ -17,18 +18,6 @@ import { crewNames, keptPhotos, ON_RECORD } from './property.js';
 // A few milliseconds of work, which is all that a crew's request may have to wait for.
 const VISITS_PER_TURN = 100;
 const AMONG = 'stops.id IN (SELECT value FROM json_each(?))';
-
-const WORK_COLUMNS = [
-  'Status',
-  'When',
-  'Time zone',
-  'By',
-  'Skip reason',
-  'Crew notes',
-  'Before photos',
-  'After photos',
-  'Done after cancellation',
-];
 
 /**
  * Writes "2027-01-05 14:30", which spreadsheets read as a time.
@@ -118,7 +107,7 @@ function headerWith(extras) {
   /** @type {(name: string) => string} */
   const unused = (name) =>
     header.some((taken) => taken.toLowerCase() === name.toLowerCase())
-      ? unused(`${name} (sheet)`)
+      ? unused(name + CLASH_MARK)
       : name;
   for (const name of extras) header.push(unused(name));
   return header;

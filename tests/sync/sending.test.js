@@ -10,7 +10,7 @@ const statesOf = (phone) => phone.shown.unsent.map(({ state }) => state);
 const receivedOf = (world) => world.stop('Alder Court').photos.map(({ received }) => received);
 const slowUpload = (lateMs) => ({ deliveries: 1, lateMs, progressEveryMs: 10_000 });
 
-test('all waiting records go first in one request, then all previews in one, then photos two at a time', async (t) => {
+test('all waiting records go first in one request, then all previews in one, then photos four at a time', async (t) => {
   const { world, phone, act, photo, alder, birch } = await startDay(t);
   phone.setSignal(false);
   for (let n = 0; n < 5; n++) await photo(alder);
@@ -25,13 +25,13 @@ test('all waiting records go first in one request, then all previews in one, the
   const [batch, ...laterBatches] = phone.radio.sent('/operations');
   assert.deepEqual(
     JSON.parse(batch.payload).operations.map(({ type }) => type),
-    [...Array(5).fill('photo'), 'complete', 'note', 'complete'],
+    ['complete', 'note', 'complete'],
   );
   assert.deepEqual([laterBatches, phone.radio.sent('/previews').length], [[], 1]);
   assert.deepEqual(receivedOf(world), Array(5).fill('preview'));
   assert.deepEqual(
     phone.radio.sent('/photos').map(({ at }) => at > batch.at),
-    [true, true],
+    [true, true, true, true],
   );
   await world.clock.pass(MINUTE);
   assert.deepEqual([world.operationCount(), receivedOf(world)], [8, Array(5).fill('full')]);

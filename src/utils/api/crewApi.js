@@ -17,14 +17,22 @@ const resultSchema = problemSchema
   .extend({ id: z.string(), refusal: z.string().nullable() });
 const pictureSchema = z.object({ dataUri: z.string().startsWith('data:image/jpeg;base64,') });
 
-/** @param {{ id: string }[]} operations */
-const resultsNaming = (operations) =>
+/**
+ * A reply that names each operation, as its refusal or null.
+ * @param {{ id: string }[]} operations
+ */
+const refusalsOf = (operations) =>
   z
     .object({ results: z.array(resultSchema) })
     .refine(
       ({ results }) =>
         results.length === operations.length &&
         results.every(({ id }, n) => id === operations[n].id),
+    )
+    .transform(({ results }) =>
+      results.map(({ id: _, refusal, code = 'refused', ...details }) =>
+        refusal === null ? null : withoutEnglish({ ...details, code, message: refusal }),
+      ),
     );
 
 /**
@@ -76,15 +84,12 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
      * since what it says of the clock must hold at that moment.
      * @param {() => (Operation & WithContext)[]} operations
      */
-    async sendRecords(operations) {
-      const { results } = await handingIn((authorization) => {
+    sendRecords(operations) {
+      return handingIn((authorization) => {
         const data = { operations: operations(), sentAt: sentAt() };
         const config = { method: 'POST', url: '/operations', headers: { authorization }, data };
-        return transport.call(resultsNaming(data.operations), config);
+        return transport.call(refusalsOf(data.operations), config);
       });
-      return results.map(({ id: _, refusal, code = 'refused', ...details }) =>
-        refusal === null ? null : withoutEnglish({ ...details, code, message: refusal }),
-      );
     },
 
     /**
@@ -94,7 +99,7 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
     sendPreviews: (photos, fileOf) =>
       handingIn((authorization) => {
         const operations = photos();
-        return transport.upload(resultsNaming(operations), uploader, {
+        return transport.upload(refusalsOf(operations), uploader, {
           url: '/previews',
           headers: { authorization },
           fields: { batch: JSON.stringify({ operations, sentAt: sentAt() }) },

@@ -1,4 +1,4 @@
-/** Empties the outbox: records, with previews on their heels, and then photos two at a time. */
+/** Empties the outbox: records, with previews on their heels, and then photos four at a time. */
 import { Failure, kindOf, problemOf } from '../rules/failure.js';
 import { PREVIEWS_PER_REQUEST, RECORDS_PER_REQUEST } from '../rules/limits.js';
 import { targetOf } from '../rules/operationTable.js';
@@ -17,7 +17,8 @@ import { fileNamesOf } from './photoStore.js';
  * @property {Record<string, Problem | undefined>} setbacks By `RECORDS`, or a photo's id.
  */
 
-const PHOTO_LANES = 2;
+// With fewer, all often end together, and the link idles for a round trip.
+const PHOTO_LANES = 4;
 /** Records share one request, and so do previews; each photo has its own, under its id. */
 export const RECORDS = 'records';
 const PREVIEWS = 'previews';
@@ -55,15 +56,18 @@ export function createSender(options) {
   function startRequests() {
     const queued = outbox.all().filter(({ state }) => state === 'queued');
     const queuedPhotos = queued.filter(({ operation }) => operation.type === 'photo');
-    // A failed photo's record goes too, ahead of a record that removes or switches that photo.
-    const wanted = new Set(queued.flatMap(({ operation }) => [operation.id, targetOf(operation)]));
+    const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
+    // A photo's record leads its preview. It goes with the other records if that did not get it
+    // through, or if one of them removes or switches the photo.
+    const withPreview = new Set(previews);
+    const others = queued.filter((entry) => !withPreview.has(entry));
+    const wanted = new Set(others.flatMap(({ operation }) => [operation.id, targetOf(operation)]));
     const records = outbox
       .all()
       .filter(
         (entry) =>
           wanted.has(entry.operation.id) && isUnsent(entry) && isApplied(entry) && !entry.recorded,
       );
-    const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
     attempt(RECORDS, records.slice(0, RECORDS_PER_REQUEST), sendRecords);
     attempt(PREVIEWS, previews.slice(0, PREVIEWS_PER_REQUEST), sendPreviews);
     if (requests.has(RECORDS) || requests.has(PREVIEWS)) return;
@@ -78,28 +82,35 @@ export function createSender(options) {
     context: { ...context, clockSteady: era === null || era === clockWatch.look().era },
   });
 
-  /** @param {Entry[]} entries */
-  async function sendRecords(entries) {
-    const refusals = await api.sendRecords(() => entries.map(onWire));
-    await settle(entries, ({ operation }, n) => {
+  /**
+   * @param {Entry[]} entries
+   * @param {(Problem | null)[]} refusals
+   */
+  const settleRecords = (entries, refusals) =>
+    settle(entries, ({ operation }, n) => {
       const problem = refusals[n];
       if (problem) log.note(`${operation.type} refused`, problem);
       if (problem) return { state: 'failed', problem };
       return operation.type === 'photo' ? { recorded: true } : { state: 'confirmed' };
     });
+
+  /** @param {Entry[]} entries */
+  async function sendRecords(entries) {
+    await settleRecords(entries, await api.sendRecords(() => entries.map(onWire)));
   }
 
   /** @param {Entry[]} entries */
   async function sendPreviews(entries) {
-    await api
-      .sendPreviews(
+    try {
+      const refusals = await api.sendPreviews(
         () => entries.map(onWire),
         (id) => fileNamesOf(id).thumbnail,
-      )
-      .catch((error) => {
-        if (kindOf(error) === 'offline' || kindOf(error) === 'signedOut') throw error;
-        log.note('previews not sent', problemOf(error));
-      });
+      );
+      await settleRecords(entries, refusals);
+    } catch (error) {
+      if (kindOf(error) === 'offline' || kindOf(error) === 'signedOut') throw error;
+      log.note('previews not sent', problemOf(error));
+    }
     for (const { operation } of entries) previewed.add(operation.id);
   }
 
