@@ -130,3 +130,12 @@ test('Undo also takes back a completion or a skip that was refused, so no retry 
 
   assert.deepEqual([world.operationCount(), phone.shown.unsent], [0, []]);
 });
+
+test("a removal after the stop's day is refused at the tap, though the photo is still unsent", async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  phone.setSignal(false);
+  const id = await photo(alder);
+  await world.clock.pass(17 * HOUR);
+
+  await assert.rejects(act.removePhoto(alder, id), /notItsDay/);
+});

@@ -119,8 +119,9 @@ export function photoMendRefusal(stop, photo, user, today) {
   return stop.date === today || (isAuthor && photo.received !== 'full') ? null : 'notItsDay';
 }
 
-/** @param {Parameters<typeof photoMendRefusal>} question */
-export const mayMendPhoto = (...question) => photoMendRefusal(...question) === null;
+/** @type {(...question: Parameters<typeof photoMendRefusal>) => boolean} */
+export const mayMendPhoto = (stop, photo, user, today) =>
+  stop.date === today && photoMendRefusal(stop, photo, user, today) === null;
 
 /** @param {Stop[]} stops */
 export function summarize(stops) {

@@ -1,5 +1,5 @@
 /** What a crew member can do. Each resolves once the work is safe on the phone, else rejects. */
-import { localTimestamp } from '../rules/dates.js';
+import { dateOf, localTimestamp } from '../rules/dates.js';
 import { Failure, notSaved } from '../rules/failure.js';
 import { PHOTOS_PER_PHASE } from '../rules/limits.js';
 import { definitionOf, refusalOf, targetOf } from '../rules/operationTable.js';
@@ -101,6 +101,21 @@ export function createActions(
   }
 
   /**
+   * Only on the stop's day. Later the server allows it just while the file is missing, which it may
+   * no longer be when this arrives.
+   * @type {typeof onStop}
+   */
+  function mendPhoto(stopId, fields) {
+    const entryFor = tap();
+    return enqueue(() => {
+      const stop = stopInHand(stopId);
+      const entry = entryFor(fields, stop);
+      if (stop.date !== dateOf(entry.operation.tappedAt)) throw refused({ code: 'notItsDay' });
+      return [entry];
+    });
+  }
+
+  /**
    * A refused change may yet be retried, so a tap that replaces it or takes it back discards it.
    * @param {string} stopId
    */
@@ -185,10 +200,11 @@ export function createActions(
     },
 
     /** @type {(stopId: string, photoId: string) => Promise<string>} */
-    removePhoto: (stopId, photoId) => onStop(stopId, { type: 'removePhoto', photoId }),
+    removePhoto: (stopId, photoId) => mendPhoto(stopId, { type: 'removePhoto', photoId }),
 
     /** @type {(stopId: string, photoId: string, phase: Phase) => Promise<string>} */
-    setPhotoPhase: (stopId, photoId, phase) => onStop(stopId, { type: 'setPhase', photoId, phase }),
+    setPhotoPhase: (stopId, photoId, phase) =>
+      mendPhoto(stopId, { type: 'setPhase', photoId, phase }),
 
     requestDeletion() {
       const entryFor = tap();
