@@ -23,7 +23,7 @@ const mayImport = {
   rules: [],
   words: ['rules'],
   server: ['words', 'rules'],
-  office: ['words', 'rules'],
+  office: ['words', 'rules', 'server'],
 };
 
 const zones = Object.entries(mayImport).map(([name, allowed]) => ({
@@ -34,6 +34,8 @@ const zones = Object.entries(mayImport).map(([name, allowed]) => ({
     .concat('./App.js', './tests', './bench'),
   message: `${name} may import ${allowed.join(', ') || 'no other layer'}.`,
 }));
+
+zones.push({ target: './office', from: './server', except: ['./forms'] });
 
 /** Where a bare string would be words on screen. */
 const BARE_WORDS = [

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { attemptSchema, replyIn, RETURN_TO } from '../src/utils/rules/businessSignIn.js';
 import { parseJson } from '../src/utils/rules/json.js';
 import { challengeOf, newAttempt } from '../src/utils/rules/pkce.js';
-import { english } from '../src/utils/words/english.js';
+import { english } from '../server/forms/english.js';
 import { request } from './api/request.js';
 import { sessionStarted } from './api/session.js';
 import { ErrorNotice } from './parts/Notice.js';

@@ -8,7 +8,7 @@ import { closeDialog, showDialog } from './parts/DialogHost.js';
 import { Field } from './parts/Field.js';
 import { Loaded, Page } from './parts/Page.js';
 
-/** @import { Crew } from '../src/utils/rules/schedule.js' */
+/** @import { Crew } from '../server/forms/schedule.js' */
 
 /**
  * Renames a crew, or without one makes a new crew.

@@ -1,4 +1,4 @@
-import { counted } from '../src/utils/words/english.js';
+import { counted } from '../server/forms/english.js';
 import { dotted } from '../src/utils/words/stops.js';
 import { useRead } from './api/queries.js';
 import { fullDate, shortDate, useToday } from './dates.js';
@@ -8,7 +8,7 @@ import { Selection, Tick } from './stops/Selection.js';
 import { StopEntry } from './stops/StopEntry.js';
 
 /**
- * @import { NotDoneStop } from '../src/utils/rules/schedule.js'
+ * @import { NotDoneStop } from '../server/forms/schedule.js'
  * @typedef {{ stops: NotDoneStop[], total: number }} NotDone
  */
 

@@ -1,5 +1,5 @@
 import { REFUSAL_STATUS } from '../src/utils/rules/problems.js';
-import { english } from '../src/utils/words/english.js';
+import { english } from './forms/english.js';
 import { problemText } from '../src/utils/words/problems.js';
 
 /** @import { Problem, RefusalCode } from '../src/utils/rules/problems.js' */

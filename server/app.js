@@ -4,27 +4,21 @@ import cookie from '@fastify/cookie';
 import Fastify from 'fastify';
 import { authRoutes } from './api/auth.js';
 import { businessAccountRoutes } from './api/businessAccount.js';
-import { signedIn } from './api/callers.js';
 import { crewRoutes } from './api/crew.js';
 import { sendError } from './api/errors.js';
 import { addFaultSwitch } from './api/faults.js';
 import { mapRoutes } from './api/map.js';
-import { liveRoutes } from './api/office/live.js';
-import { peopleRoutes } from './api/office/people.js';
-import { positionRoutes } from './api/office/positions.js';
-import { recordRoutes } from './api/office/records.js';
-import { scheduleRoutes } from './api/office/schedule.js';
-import { sheetRoutes } from './api/office/sheet.js';
+import { officeRoutes } from './api/office/index.js';
 import { photoRoutes } from './api/photos.js';
 import { pushRoutes } from './api/push.js';
 import { uploadRoutes } from './api/uploads.js';
-import { followChanges } from './data/changes.js';
-import { pageRoutes } from './pages.js';
+import { followChanges } from './work/changes.js';
+import { pageRoutes } from './api/pages.js';
 import { Refusal, refuse } from './Refusal.js';
 
 /**
- * @import { Business } from './data/business.js'
- * @typedef {{ business: Business, changes: import('./data/changes.js').ChangeFeed, env: NodeJS.ProcessEnv }} Context
+ * @import { Business } from './db/business.js'
+ * @typedef {{ business: Business, changes: import('./work/changes.js').ChangeFeed, env: NodeJS.ProcessEnv }} Context
  * @typedef {import('fastify').FastifyPluginAsync<Context>} Routes
  */
 
@@ -40,20 +34,6 @@ const ROUTES = [
   mapRoutes,
   pushRoutes,
 ];
-const OFFICE_ROUTES = [
-  liveRoutes,
-  scheduleRoutes,
-  sheetRoutes,
-  peopleRoutes,
-  recordRoutes,
-  positionRoutes,
-];
-
-/** @type {Routes} */
-async function officeRoutes(app, { business, changes, env }) {
-  app.addHook('onRequest', signedIn(business, { office: true }));
-  for (const routes of OFFICE_ROUTES) await app.register(routes, { business, changes, env });
-}
 
 /**
  * @param {Business} business

@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { messageOf } from '../src/utils/words/english.js';
-import { data } from './usage/data.js';
-import { addImportCommand, withSheetOptions } from './usage/import.js';
-import { addUserCommands } from './usage/user.js';
+import { messageOf } from './forms/english.js';
+import { data } from './commands/usage/data.js';
+import { addImportCommand, withSheetOptions } from './commands/usage/import.js';
+import { addUserCommands } from './commands/usage/user.js';
 
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
 

@@ -16,7 +16,7 @@ for (const [filePath, target, allowed] of [
   ['src/utils/rules/x.js', '../api/auth.js', false],
   ['server/x.js', '../src/utils/rules/stops.js', true],
   ['server/x.js', '../src/utils/sync/view.js', false],
-  ['office/x.js', '../src/utils/words/english.js', true],
+  ['office/x.js', '../server/forms/english.js', true],
   ['office/x.js', '../server/Refusal.js', false],
 ]) {
   test(`ESLint ${allowed ? 'lets' : 'does not let'} ${filePath} import ${target}`, async () => {

@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { operationSchema } from '../src/utils/rules/operationTable.js';
-import { PHASES, SKIP_REASONS } from '../src/utils/rules/operations.js';
+import { PHASES, SKIP_REASONS } from '../src/utils/rules/forms.js';
 import { numberToDial } from '../src/utils/rules/phoneNumber.js';
 import { REFUSAL_STATUS } from '../src/utils/rules/problems.js';
 import { ROLES } from '../src/utils/rules/snapshot.js';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { addStopForm } from '../../src/utils/rules/schedule.js';
+import { addStopForm } from '../../server/forms/schedule.js';
 import { useRead } from '../api/queries.js';
 import { LAST_DATE } from '../dates.js';
 import { FormDialog } from '../parts/Dialog.js';

@@ -1,8 +1,8 @@
 /** What can be done with the ticked stops. */
 import { useState } from 'react';
 import { addDays } from '../../src/utils/rules/dates.js';
-import { REPEAT_MAX_WEEKS } from '../../src/utils/rules/schedule.js';
-import { counted } from '../../src/utils/words/english.js';
+import { REPEAT_MAX_WEEKS } from '../../server/forms/schedule.js';
+import { counted } from '../../server/forms/english.js';
 import { useToday } from '../dates.js';
 import { DateField } from '../parts/DateField.js';
 import { Field } from '../parts/Field.js';
@@ -10,7 +10,7 @@ import { CrewField } from './CrewField.js';
 import { PreviewDialog } from './PreviewDialog.js';
 
 /**
- * @import { OfficeStop } from '../../src/utils/rules/schedule.js'
+ * @import { OfficeStop } from '../../server/forms/schedule.js'
  * @typedef {{ stops: OfficeStop[], onDone: () => void }} Props
  */
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
-import { editStopForm, localityOf } from '../../src/utils/rules/schedule.js';
+import { editStopForm, localityOf } from '../../server/forms/schedule.js';
 import { shortDate } from '../dates.js';
 import { changedOf } from '../parts/changedOf.js';
 import { FormDialog } from '../parts/Dialog.js';
@@ -9,7 +9,7 @@ import { Choice } from '../parts/Field.js';
 import { AddressFields, FormField, VisitFields } from './stopFields.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 
-/** @param {{ stop: import('../../src/utils/rules/schedule.js').OfficeStop }} props */
+/** @param {{ stop: import('../../server/forms/schedule.js').OfficeStop }} props */
 export function EditStopDialog({ stop }) {
   const form = useForm({
     resolver: zodResolver(editStopForm),

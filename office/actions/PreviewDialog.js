@@ -1,4 +1,4 @@
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { usePreview } from '../api/schedule.js';
 import { shortDate } from '../dates.js';
 import { FormDialog } from '../parts/Dialog.js';
@@ -7,7 +7,7 @@ import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 import './actions.css';
 
-/** @import { Outcome } from '../../src/utils/rules/schedule.js' */
+/** @import { Outcome } from '../../server/forms/schedule.js' */
 
 /** @param {Outcome['stops'][number]} stop */
 function journeyOf({ date, crew, to }) {

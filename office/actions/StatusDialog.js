@@ -19,7 +19,7 @@ const WORDS = {
 
 /**
  * @param {object} props
- * @param {import('../../src/utils/rules/schedule.js').OfficeStop} props.stop
+ * @param {import('../../server/forms/schedule.js').OfficeStop} props.stop
  * @param {keyof typeof WORDS} props.verb
  */
 export function StatusDialog({ stop, verb }) {

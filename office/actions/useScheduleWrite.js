@@ -3,7 +3,7 @@ import { changeSchedule, previewShown } from '../api/schedule.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { tell } from '../parts/Message.js';
 
-/** @import { Outcome } from '../../src/utils/rules/schedule.js' */
+/** @import { Outcome } from '../../server/forms/schedule.js' */
 
 const NAMED_AT_MOST = 3;
 

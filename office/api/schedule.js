@@ -4,7 +4,7 @@ import { localDate } from '../../src/utils/rules/dates.js';
 import { queryClient, useRead } from './queries.js';
 import { request } from './request.js';
 
-/** @import { Crew, Outcome } from '../../src/utils/rules/schedule.js' */
+/** @import { Crew, Outcome } from '../../server/forms/schedule.js' */
 
 /** @param {string} path */
 const onToday = (path) => `${path}?today=${localDate(Date.now())}`;

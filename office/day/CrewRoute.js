@@ -1,6 +1,6 @@
 import { Smartphone } from 'lucide-react';
 import { memo } from 'react';
-import { counted, english } from '../../src/utils/words/english.js';
+import { counted, english } from '../../server/forms/english.js';
 import { authorOf, workloadLine } from '../../src/utils/words/stops.js';
 import { photosOnPhones } from '../stops/photos.js';
 import { Tick } from '../stops/Selection.js';
@@ -8,7 +8,7 @@ import { StopEntry } from '../stops/StopEntry.js';
 import { SortableRoute } from './SortableRoute.js';
 import { useDayView } from './useDayView.js';
 
-/** @import { CrewDay, OfficeStop } from '../../src/utils/rules/schedule.js' */
+/** @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js' */
 
 /** @param {{ stops: OfficeStop[] }} props */
 function StillOnPhones({ stops }) {

@@ -1,11 +1,11 @@
 import { MessageSquareText, SkipForward, Smartphone } from 'lucide-react';
 import { Link } from 'react-router';
 import { summarize } from '../../src/utils/rules/stops.js';
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { photosOnPhones } from '../stops/photos.js';
 import { useDayView } from './useDayView.js';
 
-/** @import { CrewDay } from '../../src/utils/rules/schedule.js' */
+/** @import { CrewDay } from '../../server/forms/schedule.js' */
 
 /** @param {{ crew: CrewDay }} props */
 function CrewSummary({ crew: { name, stops, removedStops } }) {

@@ -1,6 +1,6 @@
 import { CloudRain, Download, Plus, X } from 'lucide-react';
 import { Link } from 'react-router';
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';
 import { DownloadDialog } from '../actions/DownloadDialog.js';
 import { PushWeekDialog } from '../actions/PushWeekDialog.js';
@@ -21,7 +21,7 @@ import { useSteadyRow } from './useSteadyRow.js';
 import './day.css';
 
 /**
- * @import { CrewDay } from '../../src/utils/rules/schedule.js'
+ * @import { CrewDay } from '../../server/forms/schedule.js'
  * @typedef {{ crews: CrewDay[], deletionRequests: { state: string }[] }} Day
  */
 

@@ -7,7 +7,7 @@ import { StopEntry } from '../stops/StopEntry.js';
 import { useRepeatedClick } from './useRepeatedClick.js';
 import { useRouteOrder } from './useRouteOrder.js';
 
-/** @import { CrewDay, OfficeStop } from '../../src/utils/rules/schedule.js' */
+/** @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js' */
 
 const DRAG = { activationConstraint: { distance: 4 } };
 

@@ -7,7 +7,7 @@ import { dismissMessage, tellFailure } from '../parts/Message.js';
 /**
  * A route's order, which shows a move at once. Moves are sent in turn, each with the order that it
  * was made on, so that the server can refuse one made on a stale page.
- * @param {import('../../src/utils/rules/schedule.js').CrewDay} crew
+ * @param {import('../../server/forms/schedule.js').CrewDay} crew
  * @param {string} date
  */
 export function useRouteOrder(crew, date) {

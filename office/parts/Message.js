@@ -1,6 +1,6 @@
 /** The one message at the bottom edge: what was just done, with its Undo, or what failed. */
 import { create } from 'zustand';
-import { messageOf } from '../../src/utils/words/english.js';
+import { messageOf } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { Notice } from './Notice.js';
 

@@ -1,4 +1,4 @@
-import { messageOf } from '../../src/utils/words/english.js';
+import { messageOf } from '../../server/forms/english.js';
 
 /** @param {{ tone?: 'done' | 'caution' | 'danger', children: import('react').ReactNode }} props */
 export function Notice({ tone, children }) {

@@ -8,7 +8,7 @@ import './people.css';
 
 /**
  * @import { PeopleReply } from '../../server/api/office/people.js'
- * @import { Person } from '../../server/data/people.js'
+ * @import { Person } from '../../server/accounts/people.js'
  */
 
 /**

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { identityForm } from '../../src/utils/rules/logins.js';
+import { identityForm } from '../../server/forms/logins.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { changedOf } from '../parts/changedOf.js';
@@ -101,7 +101,7 @@ export function AddPersonDialog({ crewId, ...dialog }) {
 
 /**
  * Sends only what was changed, so that it undoes nothing that another administrator did meanwhile.
- * @param {DialogProps & { person: import('../../server/data/people.js').Person }} props
+ * @param {DialogProps & { person: import('../../server/accounts/people.js').Person }} props
  */
 export function EditPersonDialog({ person, ...dialog }) {
   const { id, displayName, email, crewId, role, isAdmin } = person;

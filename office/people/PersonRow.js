@@ -1,4 +1,4 @@
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { dateAndTime } from '../dates.js';
@@ -10,7 +10,7 @@ import { EditPersonDialog } from './PersonDialogs.js';
 
 /**
  * @import { PeopleReply } from '../../server/api/office/people.js'
- * @import { Person, Phone } from '../../server/data/people.js'
+ * @import { Person, Phone } from '../../server/accounts/people.js'
  */
 
 /** @param {Phone} phone */

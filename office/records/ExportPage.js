@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import moment from 'moment';
 import { useState } from 'react';
 import { localDate } from '../../src/utils/rules/dates.js';
-import { exportFileName, exportRange } from '../../src/utils/rules/records.js';
+import { exportFileName, exportRange } from '../../server/forms/records.js';
 import { API } from '../api/request.js';
 import { fullDate, useToday } from '../dates.js';
 import { DateField } from '../parts/DateField.js';

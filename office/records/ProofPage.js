@@ -8,7 +8,7 @@ import { photoUrl } from '../stops/photos.js';
 import { propertyPath } from './paths.js';
 import './records.css';
 
-/** @import { Proof, ProofPhoto } from '../../src/utils/rules/records.js' */
+/** @import { Proof, ProofPhoto } from '../../server/forms/records.js' */
 
 /** A page for the customer's eyes. The server sends it no gate code, crew note or price. */
 export function ProofPage() {

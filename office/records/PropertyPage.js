@@ -1,7 +1,7 @@
 import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useParams, useSearchParams } from 'react-router';
-import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX } from '../../src/utils/rules/records.js';
+import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX } from '../../server/forms/records.js';
 import { dotted } from '../../src/utils/words/stops.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';
 import { useRead } from '../api/queries.js';
@@ -13,7 +13,7 @@ import { Selection, Tick } from '../stops/Selection.js';
 import { StopEntry } from '../stops/StopEntry.js';
 import './records.css';
 
-/** @import { PropertyRecord, Visit } from '../../src/utils/rules/records.js' */
+/** @import { PropertyRecord, Visit } from '../../server/forms/records.js' */
 
 const MORE_DAYS = 25;
 const COMING_AT_FIRST = 3;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Link, useNavigate, useSearchParams } from 'react-router';
-import { SEARCH_MAX_CHARACTERS } from '../../src/utils/rules/records.js';
+import { SEARCH_MAX_CHARACTERS } from '../../server/forms/records.js';
 import { useRead } from '../api/queries.js';
 import { shortDate, useToday } from '../dates.js';
 import { Field } from '../parts/Field.js';
@@ -8,7 +8,7 @@ import { Loaded, Page } from '../parts/Page.js';
 import { propertyPath } from './paths.js';
 import './records.css';
 
-/** @typedef {import('../../src/utils/rules/records.js').Matches} Matches */
+/** @typedef {import('../../server/forms/records.js').Matches} Matches */
 
 export function SearchPage() {
   const navigate = useNavigate();

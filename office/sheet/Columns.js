@@ -1,8 +1,8 @@
 /** Which column holds which field, for the owner to check and change. */
 import { useState } from 'react';
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 
-/** @import { Layout } from '../../src/utils/rules/sheet.js' */
+/** @import { Layout } from '../../server/forms/sheet.js' */
 
 /**
  * @param {object} props

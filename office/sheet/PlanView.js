@@ -1,12 +1,12 @@
 /** What loading the sheet will do, by day and crew. */
 import { useState } from 'react';
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { fullDate, shortDate } from '../dates.js';
 import { Field } from '../parts/Field.js';
 import { Notice } from '../parts/Notice.js';
 import { LongList } from './LongList.js';
 
-/** @import { FieldChange, PlanDay, PlanStop, Slot } from '../../src/utils/rules/schedule.js' */
+/** @import { FieldChange, PlanDay, PlanStop, Slot } from '../../server/forms/schedule.js' */
 
 /** Up to this many routes are shown with their stops from the start. */
 const ROUTES_OPEN = 4;
@@ -125,7 +125,7 @@ function Routes({ days }) {
   );
 }
 
-/** @param {{ plan: import('../../src/utils/rules/sheet.js').SheetPlan }} props */
+/** @param {{ plan: import('../../server/forms/sheet.js').SheetPlan }} props */
 export function PlanView({ plan }) {
   const { summary, days, corrected, leftOutRows, newCrews, openQuestions } = plan;
   return (

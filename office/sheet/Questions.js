@@ -3,7 +3,7 @@ import { Choice } from '../parts/Field.js';
 import { LongList } from './LongList.js';
 
 /**
- * @import { Question } from '../../src/utils/rules/schedule.js'
+ * @import { Question } from '../../server/forms/schedule.js'
  * @typedef {import('./useSheetDraft.js').Choices['answers']} Answers
  */
 

@@ -1,11 +1,11 @@
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { Columns } from './Columns.js';
 import { PlanView } from './PlanView.js';
 import { Questions } from './Questions.js';
 import { useSheetDraft } from './useSheetDraft.js';
 
-/** @import { SheetPlan } from '../../src/utils/rules/sheet.js' */
+/** @import { SheetPlan } from '../../server/forms/sheet.js' */
 
 /**
  * @param {SheetPlan | null} plan

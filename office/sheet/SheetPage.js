@@ -6,7 +6,7 @@ import { Page } from '../parts/Page.js';
 import { SheetDraft } from './SheetDraft.js';
 import './sheet.css';
 
-/** @import { SheetPlan } from '../../src/utils/rules/sheet.js' */
+/** @import { SheetPlan } from '../../server/forms/sheet.js' */
 
 /** @typedef {{ number: number, name: string, file: Blob }} Upload */
 

@@ -6,8 +6,8 @@ import { useWrite } from '../api/queries.js';
 import { hasCode, request } from '../api/request.js';
 
 /**
- * @import { Answers } from '../../src/utils/rules/schedule.js'
- * @import { SheetPlan, SheetPreview } from '../../src/utils/rules/sheet.js'
+ * @import { Answers } from '../../server/forms/schedule.js'
+ * @import { SheetPlan, SheetPreview } from '../../server/forms/sheet.js'
  */
 
 /**

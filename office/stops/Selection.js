@@ -1,13 +1,13 @@
 /** Ticking stops, and the bar of what can be done with them. */
 import { createContext, use, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../../server/forms/english.js';
 import { CancelDialog, MoveDialog, RepeatDialog } from '../actions/ChosenStops.js';
 import { showDialog } from '../parts/DialogHost.js';
 
 /**
  * @import { ReactNode } from 'react'
- * @import { OfficeStop } from '../../src/utils/rules/schedule.js'
+ * @import { OfficeStop } from '../../server/forms/schedule.js'
  * @typedef {{ ids: Set<string>, tick: (stops: OfficeStop[], on: boolean) => void }} Ticks
  */
 

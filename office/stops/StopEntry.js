@@ -1,6 +1,6 @@
 import { Ban, Check, Circle, SkipForward } from 'lucide-react';
 import { Link } from 'react-router';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { statusLine } from '../../src/utils/words/stops.js';
 import { timeWindow } from '../../src/utils/words/times.js';
 import { EditStopDialog } from '../actions/EditStopDialog.js';
@@ -15,7 +15,7 @@ import './stops.css';
 
 /**
  * @import { ReactNode } from 'react'
- * @import { OfficeStop } from '../../src/utils/rules/schedule.js'
+ * @import { OfficeStop } from '../../server/forms/schedule.js'
  */
 
 const LOOKS = {

@@ -1,8 +1,8 @@
 import { ImageOff, Smartphone } from 'lucide-react';
 import { useState } from 'react';
-import { PHASES } from '../../src/utils/rules/operations.js';
+import { PHASES } from '../../src/utils/rules/forms.js';
 import { photosIn } from '../../src/utils/rules/stops.js';
-import { counted, english } from '../../src/utils/words/english.js';
+import { counted, english } from '../../server/forms/english.js';
 import { authorOf } from '../../src/utils/words/stops.js';
 import { timeSeenFrom } from '../../src/utils/words/times.js';
 import { request } from '../api/request.js';

@@ -1,6 +1,6 @@
 import { ClipboardList, KeyRound, MessageSquareText, SkipForward } from 'lucide-react';
 import { decidingChange } from '../../src/utils/rules/stops.js';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { authorOf, changeLine, skipLine } from '../../src/utils/words/stops.js';
 import { timeSeenFrom } from '../../src/utils/words/times.js';
 import { RemovedPhotos } from './StopPhotos.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { signInForm } from '../../src/utils/rules/operations.js';
-import { hashNewPassword, storePassword } from '../data/passwords.js';
-import { grantAccess, revokeToken, startSession } from '../data/tokens.js';
+import { signInForm } from '../../src/utils/rules/forms.js';
+import { hashNewPassword, storePassword } from '../accounts/passwords.js';
+import { grantAccess, revokeToken, startSession } from '../accounts/tokens.js';
 import { refuse, valid } from '../Refusal.js';
 import {
   callerHolding,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RECORDS_PER_REQUEST } from '../../src/utils/rules/limits.js';
-import { timestampSchema } from '../../src/utils/rules/operations.js';
+import { timestampSchema } from '../../src/utils/rules/forms.js';
 
 // Room for a full batch of the longest notes.
 export const BATCH_MAX_BYTES = 2 * 1024 * 1024;

@@ -12,8 +12,8 @@ import {
 } from '../../src/utils/rules/businessSignIn.js';
 import en from '../../src/utils/words/en/install.js';
 import es from '../../src/utils/words/es/install.js';
-import { userWithIdentity } from '../data/identities.js';
-import { randomToken, startSession } from '../data/tokens.js';
+import { userWithIdentity } from '../accounts/identities.js';
+import { randomToken, startSession } from '../accounts/tokens.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
 import { openidProvider, problemCodeOf } from '../services/openid.js';
 import { createTickets } from '../services/openidTickets.js';

@@ -1,14 +1,20 @@
 /** Who is asking. Crew and role always come from the account as it is now, never from the request. */
 import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
-import { accountsWhere } from '../data/accounts.js';
-import { issueToken, LIFETIME_S, noteSeen, revokeToken, sessionHolding } from '../data/tokens.js';
+import { accountsWhere } from '../accounts/accounts.js';
+import {
+  issueToken,
+  LIFETIME_S,
+  noteSeen,
+  revokeToken,
+  sessionHolding,
+} from '../accounts/tokens.js';
 import { Refusal, refuse } from '../Refusal.js';
 
 /**
  * @import { FastifyReply, FastifyRequest } from 'fastify'
  * @import { User } from '../../src/utils/rules/snapshot.js'
- * @import { Business } from '../data/business.js'
- * @import { Session, TokenKind } from '../data/tokens.js'
+ * @import { Business } from '../db/business.js'
+ * @import { Session, TokenKind } from '../accounts/tokens.js'
  * @typedef {{ user: User, session: Session }} Caller
  */
 

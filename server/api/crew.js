@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { cachedDates, weekFrom } from '../../src/utils/rules/dates.js';
 import { POLL_HOLD_MS } from '../../src/utils/rules/limits.js';
-import { byDay, crewStops } from '../data/crewDays.js';
-import { listDeletionRequests, recordBatch } from '../data/work.js';
+import { byDay, crewStops } from '../work/crewDays.js';
+import { listDeletionRequests, recordBatch } from '../work/operations.js';
 import { valid } from '../Refusal.js';
 import { batchSchema, BATCH_MAX_BYTES } from './batch.js';
 import { callerOf, sessionOf, signedIn } from './callers.js';
@@ -35,7 +35,7 @@ export async function crewRoutes(app, { business, changes }) {
    * @param {FastifyReply} reply
    */
   function nextChange(crewId, dates, reply) {
-    /** @param {import('../data/changes.js').Change} change */
+    /** @param {import('../work/changes.js').Change} change */
     const concerns = (change) =>
       change.crewId === crewId && (change.date === '' || dates.includes(change.date));
     return new Promise((resolve) => {

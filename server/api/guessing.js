@@ -1,9 +1,9 @@
 /** Limits on guessing. A whole company signs in from the yard's one address. */
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { loginKey } from '../../src/utils/rules/logins.js';
-import { existingUser } from '../data/accounts.js';
-import { accountOpenedBy, storedPassword } from '../data/passwords.js';
-import { hashOf } from '../data/tokens.js';
+import { loginKey } from '../forms/logins.js';
+import { existingUser } from '../accounts/accounts.js';
+import { accountOpenedBy, storedPassword } from '../accounts/passwords.js';
+import { hashOf } from '../accounts/tokens.js';
 import { Refusal, refuse } from '../Refusal.js';
 
 const WINDOW_S = 15 * 60;
@@ -20,7 +20,7 @@ const tooMany = ({ msBeforeNext }) =>
 
 /**
  * Only an account's own wrong passwords ever lock it.
- * @param {import('../data/business.js').Business} business
+ * @param {import('../db/business.js').Business} business
  */
 export function createPasswordCheck(business) {
   const byAccount = limiter(WRONG_PASSWORDS_PER_ACCOUNT);

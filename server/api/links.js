@@ -5,8 +5,8 @@ import {
   addFirstAdministrator,
   checkSetupLink,
   inviteeOf,
-} from '../data/invitations.js';
-import { startSession } from '../data/tokens.js';
+} from '../accounts/invitations.js';
+import { startSession } from '../accounts/tokens.js';
 import { valid } from '../Refusal.js';
 import { requireAdmin, startOfficeSession } from './callers.js';
 import { createLinkCheck } from './guessing.js';

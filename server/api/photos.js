@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { z } from 'zod';
-import { photoPaths } from '../data/photoFolder.js';
-import { erasePhoto, maySeePhoto, photoById, thumbnailOf } from '../data/photos.js';
+import { photoPaths } from '../work/photoFolder.js';
+import { erasePhoto, maySeePhoto, photoById, thumbnailOf } from '../work/photos.js';
 import { refuse, valid } from '../Refusal.js';
 import { callerOf, signedIn } from './callers.js';
 

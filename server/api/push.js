@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { setPushToken } from '../data/pushTokens.js';
+import { setPushToken } from '../accounts/pushTokens.js';
 import { valid } from '../Refusal.js';
 import { openFirebase } from '../services/firebase.js';
 import { createFirebaseSender } from '../services/firebaseSender.js';

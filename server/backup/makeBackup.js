@@ -3,7 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { parseJson } from '../../src/utils/rules/json.js';
-import { DATABASE_FILE } from '../data/business.js';
+import { DATABASE_FILE } from '../db/business.js';
 import {
   copyPhotos,
   isWithin,

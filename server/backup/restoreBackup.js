@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
-import { messageOf } from '../../src/utils/words/english.js';
-import { DATABASE_FILE, openBusiness } from '../data/business.js';
-import { listPeople } from '../data/people.js';
+import { messageOf } from '../forms/english.js';
+import { DATABASE_FILE, openBusiness } from '../db/business.js';
+import { listPeople } from '../accounts/people.js';
 import {
   copyPhotos,
   copyPrivately,
@@ -18,7 +18,7 @@ import { countPhotos, photoHandlesIn, query } from './stored.js';
 /**
  * @typedef {'erased' | 'deactivated' | 'password' | 'administrator'} Undone
  *   A change to an account that was made after the backup, and that the restore takes back.
- * @typedef {import('../data/people.js').Person & { undone: Undone[] }} RestoredPerson
+ * @typedef {import('../accounts/people.js').Person & { undone: Undone[] }} RestoredPerson
  */
 
 const STAGING_FOLDER = 'restoring';

@@ -3,7 +3,7 @@ import select from '@inquirer/select';
 import { openQuestions } from '../import/planText.js';
 
 /**
- * @import { Plan, Question } from '../../src/utils/rules/schedule.js'
+ * @import { Plan, Question } from '../forms/schedule.js'
  * @typedef {NonNullable<Question['answer']>} Answer
  */
 

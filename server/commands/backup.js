@@ -1,4 +1,4 @@
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../forms/english.js';
 import { realPath } from '../backup/files.js';
 import { labelOf, makeBackup } from '../backup/makeBackup.js';
 import { restoreBackup } from '../backup/restoreBackup.js';

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'libsql';
-import { DATABASE_FILE, openBusiness } from '../data/business.js';
+import { DATABASE_FILE, openBusiness } from '../db/business.js';
 
 const LOCK_FILE = 'serve.lock';
 
@@ -56,7 +56,7 @@ export function openDataFolder(dir, { create }) {
 /**
  * @param {string} dir
  * @param {{ create: boolean }} options
- * @param {(business: import('../data/business.js').Business) => unknown} work
+ * @param {(business: import('../db/business.js').Business) => unknown} work
  */
 export async function withDataFolder(dir, options, work) {
   const business = openDataFolder(dir, options);

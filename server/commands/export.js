@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
-import { exportRange } from '../../src/utils/rules/records.js';
-import { visitsCsv } from '../records/visitsCsv.js';
+import { exportRange } from '../forms/records.js';
+import { visitsCsv } from '../reports/visitsCsv.js';
 import { valid } from '../Refusal.js';
 import { withDataFolder } from './dataFolder.js';
 

@@ -6,8 +6,8 @@ import { reportFromWorker } from '../import/inWorker.js';
 import { holdsBusiness } from './dataFolder.js';
 
 /**
- * @import { Answers, Plan } from '../../src/utils/rules/schedule.js'
- * @import { Layout, SheetProblem } from '../../src/utils/rules/sheet.js'
+ * @import { Answers, Plan } from '../forms/schedule.js'
+ * @import { Layout, SheetProblem } from '../forms/sheet.js'
  * @import { Job, Report } from '../import/job.js'
  * @typedef {{ dates?: 'mdy' | 'dmy', column?: string[] }} SheetOptions
  * @typedef {Omit<Job, 'task'>} Source

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
-import { issueSetupLink } from '../data/invitations.js';
-import { LINK_DAYS } from '../data/links.js';
+import { issueSetupLink } from '../accounts/invitations.js';
+import { LINK_DAYS } from '../accounts/links.js';
 import { lockDataFolder, openDataFolder } from './dataFolder.js';
 import { publicOrigin } from './publicUrl.js';
 
@@ -10,7 +10,7 @@ const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
 
 /**
  * Listens until the process is told to stop, and prints both addresses.
- * @param {import('../data/business.js').Business} business
+ * @param {import('../db/business.js').Business} business
  * @param {{ host: string, port: number } & Parameters<typeof buildApp>[1]} options
  */
 export async function listen(business, { host, port, ...options }) {

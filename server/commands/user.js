@@ -1,17 +1,17 @@
 import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { renderANSI } from 'uqr';
-import { addUser, changeUser, eraseUser, userByEmail } from '../data/accounts.js';
-import { crewNamed, listCrews } from '../data/crews.js';
-import { inviteUser, resetPassword } from '../data/invitations.js';
-import { LINK_DAYS } from '../data/links.js';
-import { listPeople } from '../data/people.js';
-import { revokeAllTokens } from '../data/tokens.js';
+import { addUser, changeUser, eraseUser, userByEmail } from '../accounts/accounts.js';
+import { crewNamed, listCrews } from '../accounts/crews.js';
+import { inviteUser, resetPassword } from '../accounts/invitations.js';
+import { LINK_DAYS } from '../accounts/links.js';
+import { listPeople } from '../accounts/people.js';
+import { revokeAllTokens } from '../accounts/tokens.js';
 import { withDataFolder } from './dataFolder.js';
 import { publicOrigin } from './publicUrl.js';
 
 /**
- * @import { Business } from '../data/business.js'
+ * @import { Business } from '../db/business.js'
  * @typedef {{ data: string }} Options
  * @typedef {Options & { role?: 'member' | 'lead', admin?: boolean, newCrew?: boolean }} AccountOptions
  */
@@ -28,7 +28,7 @@ export function describeUser({ email, displayName, crewName, role, isAdmin }) {
   return `${email.padEnd(20)} ${displayName}, ${crew}${isAdmin ? ', administrator' : ''}`;
 }
 
-/** @param {import('../data/people.js').Person} person */
+/** @param {import('../accounts/people.js').Person} person */
 function describePerson(person) {
   const [phone] = person.phones;
   const facts = [
@@ -64,7 +64,7 @@ async function mindingTypos(business, { crew, newCrew }, save) {
 }
 
 /**
- * @param {import('../data/links.js').Link} link
+ * @param {import('../accounts/links.js').Link} link
  * @param {string | undefined} origin
  */
 function printLink({ path }, origin) {

@@ -1,18 +1,18 @@
 /** Reads a sheet, then plans or loads it. It blocks its thread, so it runs in the worker. */
 import { holdsBusiness, openDataFolder } from '../commands/dataFolder.js';
 import { Refusal } from '../Refusal.js';
-import { loadSheet, planSheet } from '../schedule/loadSheet.js';
-import { parseChoices } from '../sheet/mapping.js';
-import { describeLayout, openSheet } from '../sheet/openSheet.js';
-import { readStops } from '../sheet/readSheet.js';
-import { SheetError } from '../sheet/SheetError.js';
+import { loadSheet, planSheet } from './loadSheet.js';
+import { parseChoices } from './read/mapping.js';
+import { describeLayout, openSheet } from './read/openSheet.js';
+import { readStops } from './read/readSheet.js';
+import { SheetError } from './read/SheetError.js';
 import { collectGarbage } from './collectGarbage.js';
 import { rememberColumns, rememberedColumns } from './layouts.js';
 
 /**
- * @import { Answers, Plan } from '../../src/utils/rules/schedule.js'
- * @import { Layout, SheetProblem } from '../../src/utils/rules/sheet.js'
- * @import { Business } from '../data/business.js'
+ * @import { Answers, Plan } from '../forms/schedule.js'
+ * @import { Layout, SheetProblem } from '../forms/sheet.js'
+ * @import { Business } from '../db/business.js'
  */
 
 /**

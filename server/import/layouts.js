@@ -1,11 +1,11 @@
 /** The owner's choice of columns, remembered for each header. */
-import { headerKey } from '../sheet/mapping.js';
+import { headerKey } from './read/mapping.js';
 
-/** @import { Business } from '../data/business.js' */
+/** @import { Business } from '../db/business.js' */
 
 /**
  * @param {Business} business
- * @returns {Map<string, import('../sheet/mapping.js').Choices>}
+ * @returns {Map<string, import('./read/mapping.js').Choices>}
  */
 export const rememberedColumns = ({ db }) =>
   new Map(
@@ -16,7 +16,7 @@ export const rememberedColumns = ({ db }) =>
 
 /**
  * @param {Business} business
- * @param {import('../sheet/mapping.js').Mapping} mapping
+ * @param {import('./read/mapping.js').Mapping} mapping
  */
 export function rememberColumns({ db }, { columns, choices }) {
   if (Object.keys(choices).length === 0) return;

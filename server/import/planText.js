@@ -1,7 +1,7 @@
 /** A plan in words, for a terminal or an error message. */
-import { counted } from '../../src/utils/words/english.js';
+import { counted } from '../forms/english.js';
 
-/** @import { FieldChange, Plan, PlanDay, PlanStop, Question } from '../../src/utils/rules/schedule.js' */
+/** @import { FieldChange, Plan, PlanDay, PlanStop, Question } from '../forms/schedule.js' */
 
 const QUESTIONS_LISTED = 50;
 

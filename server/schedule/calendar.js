@@ -32,7 +32,7 @@ export const aYearAfter = (date) => moment.utc(date).add(1, 'year').toISOString(
 
 /**
  * The office's date. It may differ from the server's, but only as far as time zones do.
- * @param {import('../data/business.js').Business} business
+ * @param {import('../db/business.js').Business} business
  * @param {string} [claimed]
  */
 export function officeToday(business, claimed) {

@@ -3,19 +3,19 @@
  * as edits. These are staged in temporary tables, which takes no lock, and then copied over with a
  * few statements, so that crews wait only briefly even for the largest sheet.
  */
-import { nameKey } from '../data/crews.js';
-import { settleStop } from '../data/placements.js';
-import { ON_ROUTE } from '../data/stops.js';
+import { nameKey } from '../accounts/crews.js';
+import { settle as settleStop } from '../work/stops.js';
+import { ON_ROUTE } from './storedStops.js';
 import { Refusal } from '../Refusal.js';
-import { CREW_DAY_MAX_BYTES, CREW_DAY_MAX_STOPS } from '../sheet/limits.js';
-import { asJsonChunks } from './bulk.js';
+import { CREW_DAY_MAX_BYTES, CREW_DAY_MAX_STOPS } from '../import/read/limits.js';
+import { asJsonChunks } from '../db/bulk.js';
 import { dayInWords } from './calendar.js';
 import { searchTextOf } from './places.js';
 
 /**
- * @import { Crew } from '../../src/utils/rules/schedule.js'
- * @import { Business } from '../data/business.js'
- * @import { Database } from '../data/database.js'
+ * @import { Crew } from '../forms/schedule.js'
+ * @import { Business } from '../db/business.js'
+ * @import { Database } from '../db/database.js'
  * @import { Entry, Property, Route } from './entries.js'
  */
 

@@ -1,12 +1,12 @@
 /** The schedule as it is stored: stops without their work, and properties. */
 import { Refusal } from '../Refusal.js';
-import { sharing } from '../sheet/sharing.js';
-import { grouped, readEach, readJson } from './bulk.js';
+import { sharing } from '../import/read/sharing.js';
+import { grouped, readEach, readJson } from '../db/bulk.js';
 
 /**
- * @import { Visit } from '../../src/utils/rules/schedule.js'
+ * @import { Visit } from '../forms/schedule.js'
  * @import { Status } from '../../src/utils/rules/snapshot.js'
- * @import { Database } from '../data/database.js'
+ * @import { Database } from '../db/database.js'
  * @typedef {{ crewId: string, date: string }} Route One crew's day.
  */
 

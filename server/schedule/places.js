@@ -1,6 +1,6 @@
 /** Making and correcting properties. */
-import { localityOf } from '../../src/utils/rules/schedule.js';
-import { searchText } from '../records/searchText.js';
+import { localityOf } from '../forms/schedule.js';
+import { searchText } from './searchText.js';
 import { detailsOf } from './entries.js';
 import { spellingKey, streetSpelling } from './spelling.js';
 

@@ -1,11 +1,11 @@
 /** What the office page reads of the schedule. */
-import { listCrews } from '../data/crews.js';
-import { ON_ROUTE, onRoute, removedWithWork, stopsOfCrew, stopsWhere } from '../data/stops.js';
+import { listCrews } from '../accounts/crews.js';
+import { ON_ROUTE, onRoute, removedWithWork, stopsOfCrew, stopsWhere } from './storedStops.js';
 import { AMONG_IDS } from './entries.js';
 
 /**
- * @import { CrewDay, NotDoneStop } from '../../src/utils/rules/schedule.js'
- * @import { Business } from '../data/business.js'
+ * @import { CrewDay, NotDoneStop } from '../forms/schedule.js'
+ * @import { Business } from '../db/business.js'
  */
 
 const NOT_DONE_LISTED = 500;

@@ -1,7 +1,7 @@
-import { count } from '../sheet/wording.js';
+import { count } from '../import/read/wording.js';
 import { dayInWords } from './calendar.js';
 
-/** @import { Slot } from '../../src/utils/rules/schedule.js' */
+/** @import { Slot } from '../forms/schedule.js' */
 
 /** @param {number} stops */
 export const stopCount = (stops) => `${count(stops)} ${stops === 1 ? 'stop' : 'stops'}`;

@@ -1,7 +1,7 @@
 /** Turns the schedule's changes into messages: few, late rather than in a write's way. */
 import pLimit from 'p-limit';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
-import { dropPushToken, phonesOfCrew } from '../data/pushTokens.js';
+import { dropPushToken, phonesOfCrew } from '../accounts/pushTokens.js';
 
 /**
  * @typedef {{ crewId: string, date: string, stopId: string }} Change
@@ -51,7 +51,7 @@ function newsByCrew(batch, today) {
 
 /**
  * @param {object} options
- * @param {import('../data/business.js').Business} options.business
+ * @param {import('../db/business.js').Business} options.business
  * @param {import('./firebase.js').Firebase} options.firebase
  * @param {(message: string) => void} options.warn
  */

@@ -3,7 +3,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { TEXT_MAX_CHARACTERS } from '../utils/rules/limits.js';
-import { characterCount } from '../utils/rules/operations.js';
+import { characterCount } from '../utils/rules/forms.js';
 import { problemText } from '../utils/words/problems.js';
 import { ScrollToContext } from './Page.js';
 import { Text, useTextStyle } from './Text.js';

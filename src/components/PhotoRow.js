@@ -12,7 +12,7 @@ import { Text } from './Text.js';
 
 /**
  * @param {object} props
- * @param {import('../utils/rules/operations.js').Phase} props.phase
+ * @param {import('../utils/rules/forms.js').Phase} props.phase
  * @param {Photo[]} props.photos
  * @param {(photo: Photo) => import('./Chip.js').UploadState} props.stateOf
  * @param {import('./Picture.js').LoadPicture} props.loadThumbnail

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
-import { SKIP_REASONS } from '../utils/rules/operations.js';
+import { SKIP_REASONS } from '../utils/rules/forms.js';
 import { Labelled, useBoxStyle } from './Field.js';
 import { Icon } from './Icon.js';
 import { useTextStyle } from './Text.js';

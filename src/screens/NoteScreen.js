@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { Text } from '../components/Text.js';
-import { noteForm } from '../utils/rules/operations.js';
+import { noteForm } from '../utils/rules/forms.js';
 import { useFrame } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
 import { useStopWork } from '../utils/state/useStopWork.js';

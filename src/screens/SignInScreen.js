@@ -7,7 +7,7 @@ import { Page, PageTitle } from '../components/Page.js';
 import { RouteMark } from '../components/RouteMark.js';
 import { Screen } from '../components/Screen.js';
 import { Text } from '../components/Text.js';
-import { signInForm } from '../utils/rules/operations.js';
+import { signInForm } from '../utils/rules/forms.js';
 import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
 import { useBusinessSignIn } from '../utils/state/useBusinessSignIn.js';
 import { useSchemaForm } from '../utils/state/useSchemaForm.js';

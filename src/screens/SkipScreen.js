@@ -3,7 +3,7 @@ import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { ReasonPicker } from '../components/ReasonPicker.js';
 import { Text } from '../components/Text.js';
-import { skipForm } from '../utils/rules/operations.js';
+import { skipForm } from '../utils/rules/forms.js';
 import { useFrame } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
 import { useStopWork } from '../utils/state/useStopWork.js';

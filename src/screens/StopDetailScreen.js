@@ -13,7 +13,7 @@ import { Screen } from '../components/Screen.js';
 import { StopFacts } from '../components/StopFacts.js';
 import { StopTrouble } from '../components/StopTrouble.js';
 import { Text } from '../components/Text.js';
-import { PHASES } from '../utils/rules/operations.js';
+import { PHASES } from '../utils/rules/forms.js';
 import { photosIn } from '../utils/rules/stops.js';
 import { useCrewSync, useFrame, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';

@@ -1,9 +1,9 @@
 /** The twelve acceptance checks. Their limits in seconds are measured by the benchmarks. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listDeletionRequests } from '../../server/data/work.js';
+import { listDeletionRequests } from '../../server/work/operations.js';
 import { addDays } from '../../src/utils/rules/dates.js';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { longDate } from '../../src/utils/words/times.js';
 import { startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';

@@ -1,7 +1,7 @@
 /** The business sign-in through a real provider's page, in the app and in the office. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { emailOf, startServer } from '../support/business.js';
 import { startWithOpenid } from '../support/openid.js';
 import { openOffice } from './support/office.js';

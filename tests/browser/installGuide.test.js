@@ -1,7 +1,7 @@
 /** The guide that an iPhone's browser shows before Sign-in. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { inviteUser } from '../../server/data/invitations.js';
+import { inviteUser } from '../../server/accounts/invitations.js';
 import { PASSWORD, startServer } from '../support/business.js';
 import { openPhone } from './support/phone.js';
 

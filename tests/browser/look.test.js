@@ -4,7 +4,7 @@
  */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { emailOf, ROWS } from '../support/business.js';
 import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openPhone } from './support/phone.js';

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildApp } from '../../server/app.js';
-import { openBusiness } from '../../server/data/business.js';
-import { addUser, changeUser } from '../../server/data/accounts.js';
+import { openBusiness } from '../../server/db/business.js';
+import { addUser, changeUser } from '../../server/accounts/accounts.js';
 import { signedInAs } from '../support/apiClient.js';
 import {
   businessHelpers,

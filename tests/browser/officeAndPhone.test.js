@@ -1,7 +1,7 @@
 /** The office page and the app, side by side. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { emailOf, startServer } from '../support/business.js';
 import { until } from '../support/until.js';
 import { openOffice } from './support/office.js';

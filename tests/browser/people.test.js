@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser, findUser, userByEmail } from '../../server/data/accounts.js';
-import { inviteUser, resetPassword } from '../../server/data/invitations.js';
+import { changeUser, findUser, userByEmail } from '../../server/accounts/accounts.js';
+import { inviteUser, resetPassword } from '../../server/accounts/invitations.js';
 import { signedInAs } from '../support/apiClient.js';
 import { credentialsOf, emailOf, PASSWORD, startServer } from '../support/business.js';
 import { outcomeOf, signIn } from '../support/sessions.js';

@@ -1,7 +1,7 @@
 /** The language, and Today's list or map: chosen on the phone, and remembered there. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { startServer } from '../support/business.js';
 import { until } from '../support/until.js';
 import { linesOf } from './support/pages.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { PASSWORD, startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';

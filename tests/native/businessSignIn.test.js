@@ -6,7 +6,7 @@ import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-libra
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
 import { startServices } from '../../src/utils/state/services.js';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { chooseAtProvider } from '../support/openidVisit.js';
 import { phone } from './phone.js';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { openBusiness } from '../../server/data/business.js';
+import { openBusiness } from '../../server/db/business.js';
 import { changeSchedule } from '../../server/schedule/edits.js';
-import { draftSheet } from '../../server/schedule/plan/draft.js';
+import { draftSheet } from '../../server/import/plan/draft.js';
 import { spellingKey } from '../../server/schedule/spelling.js';
 import { ROWS, sheetOf } from '../support/business.js';
 import {

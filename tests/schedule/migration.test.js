@@ -3,13 +3,13 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import Sqlite from 'libsql';
-import { DATABASE_FILE, openBusiness } from '../../server/data/business.js';
-import { MIGRATIONS } from '../../server/data/migrations.js';
-import { stopsWhere } from '../../server/data/stops.js';
+import { DATABASE_FILE, openBusiness } from '../../server/db/business.js';
+import { MIGRATIONS } from '../../server/db/migrations/index.js';
+import { stopsWhere } from '../../server/schedule/storedStops.js';
 import { correctProperty } from '../../server/schedule/actions/edit.js';
-import { scheduleAsSheet } from '../../server/schedule/download.js';
+import { scheduleAsSheet } from '../../server/import/download.js';
 import { BLANK_VISIT } from '../../server/schedule/entries.js';
-import { loadSheet } from '../../server/schedule/loadSheet.js';
+import { loadSheet } from '../../server/import/loadSheet.js';
 import { scratchDir } from '../support/business.js';
 import { day, sheetFrom } from './office.js';
 

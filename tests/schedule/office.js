@@ -1,8 +1,8 @@
 /** A real server on a made-up Tuesday, and the office's calls to it. */
 import assert from 'node:assert/strict';
 import { addDays } from '../../src/utils/rules/dates.js';
-import { loadSheet, planSheet } from '../../server/schedule/loadSheet.js';
-import { readSheet } from '../../server/sheet/readSheet.js';
+import { loadSheet, planSheet } from '../../server/import/loadSheet.js';
+import { readSheet } from '../../server/import/read/readSheet.js';
 import { signedInAs } from '../support/apiClient.js';
 import { sheetOf, startServer } from '../support/business.js';
 

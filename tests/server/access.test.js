@@ -1,7 +1,7 @@
 /** Every read and write is checked against crew and role. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { call, jpeg, signedInAs } from '../support/apiClient.js';
 import { credentialsOf, emailOf, startServer } from '../support/business.js';
 

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { test } from 'node:test';
-import { addUser, changeUser, eraseUser } from '../../server/data/accounts.js';
+import { addUser, changeUser, eraseUser } from '../../server/accounts/accounts.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { credentialsOf, emailOf, PASSWORD, startServer } from '../support/business.js';
 import { runCommand } from '../support/commandLine.js';

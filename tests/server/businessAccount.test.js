@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { nanoid } from 'nanoid';
-import { changeUser, eraseUser, userByEmail } from '../../server/data/accounts.js';
+import { changeUser, eraseUser, userByEmail } from '../../server/accounts/accounts.js';
 import { verifiedEmail } from '../../server/services/openidClaims.js';
 import { replyIn, RETURN_TO } from '../../src/utils/rules/businessSignIn.js';
 import { challengeOf, newAttempt } from '../../src/utils/rules/pkce.js';

@@ -4,7 +4,7 @@ import { chmodSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'libsql';
-import { DATABASE_FILE, openBusiness } from '../../server/data/business.js';
+import { DATABASE_FILE, openBusiness } from '../../server/db/business.js';
 import { call, jpeg, signedInAs } from '../support/apiClient.js';
 import { emailOf, scratchDir, startServer } from '../support/business.js';
 import { runCommand } from '../support/commandLine.js';

@@ -9,7 +9,7 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { demoSheet } from '../../server/commands/demoSheet.js';
-import { readSheet } from '../../server/sheet/readSheet.js';
+import { readSheet } from '../../server/import/read/readSheet.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { workbookOf } from '../sheet/workbooks.js';
 import { signedInAs } from '../support/apiClient.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { addDays, localTimestamp } from '../../src/utils/rules/dates.js';
 import { signedInAs } from '../support/apiClient.js';
 import { emailOf, startServer } from '../support/business.js';

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { buildApp } from '../../server/app.js';
-import { changeUser, eraseUser } from '../../server/data/accounts.js';
+import { changeUser, eraseUser } from '../../server/accounts/accounts.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { createVirtualClock } from '../simulation/virtualClock.js';
 import { call, signedInAs } from '../support/apiClient.js';

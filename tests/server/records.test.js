@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { visitsCsv } from '../../server/records/visitsCsv.js';
+import { visitsCsv } from '../../server/reports/visitsCsv.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { startServer, yards } from '../support/business.js';

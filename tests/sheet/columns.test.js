@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FIELDS, meaningOf } from '../../server/sheet/fields.js';
-import { headerKey, parseChoices } from '../../server/sheet/mapping.js';
-import { describeLayout, openCsv } from '../../server/sheet/openSheet.js';
+import { FIELDS, meaningOf } from '../../server/import/read/fields.js';
+import { headerKey, parseChoices } from '../../server/import/read/mapping.js';
+import { describeLayout, openCsv } from '../../server/import/read/openSheet.js';
 import { lines, read, refusalOf, sheetWith, stopWith } from './sample.js';
 
 test("reads another product's column names", () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SHEET_MAX_BYTES, SHEET_MAX_ROWS } from '../../server/sheet/limits.js';
+import { SHEET_MAX_BYTES, SHEET_MAX_ROWS } from '../../server/import/read/limits.js';
 import { lines, read, refusalOf, REQUIRED_HEADER, REQUIRED_ROW, sheetWith } from './sample.js';
 
 const rows = (count, rowAt) => Array.from({ length: count }, (_, n) => rowAt(n)).join('\n');

@@ -1,7 +1,7 @@
 // Every name, address and gate code in these tests is made up.
 import assert from 'node:assert/strict';
-import { readSheet } from '../../server/sheet/readSheet.js';
-import { SheetError } from '../../server/sheet/SheetError.js';
+import { readSheet } from '../../server/import/read/readSheet.js';
+import { SheetError } from '../../server/import/read/SheetError.js';
 
 export const REQUIRED_HEADER = 'Date,Crew,Customer,Address';
 export const REQUIRED_ROW = '2027-03-15,North,Ada Example,12 Sample St';

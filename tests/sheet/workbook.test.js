@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strToU8, zipSync } from 'fflate';
-import { WORKBOOK_MAX_BYTES } from '../../server/sheet/limits.js';
+import { WORKBOOK_MAX_BYTES } from '../../server/import/read/limits.js';
 import { edited, FIRST_TAB, readAny, workbookOf, workbookWithTabs } from './workbooks.js';
 
 const HEADER = ['Date', 'Crew', 'Customer', 'Address'];

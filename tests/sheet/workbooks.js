@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
-import { openSheet } from '../../server/sheet/openSheet.js';
-import { readStops } from '../../server/sheet/readSheet.js';
+import { openSheet } from '../../server/import/read/openSheet.js';
+import { readStops } from '../../server/import/read/readSheet.js';
 
 export const FIRST_TAB = 'xl/worksheets/sheet1.xml';
 

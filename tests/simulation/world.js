@@ -5,9 +5,9 @@ import { hash } from '@node-rs/argon2';
 import { buildApp } from '../../server/app.js';
 import { makeBackup } from '../../server/backup/makeBackup.js';
 import { restoreBackup } from '../../server/backup/restoreBackup.js';
-import { openBusiness } from '../../server/data/business.js';
-import { issueToken } from '../../server/data/tokens.js';
-import { userByEmail } from '../../server/data/accounts.js';
+import { openBusiness } from '../../server/db/business.js';
+import { issueToken } from '../../server/accounts/tokens.js';
+import { userByEmail } from '../../server/accounts/accounts.js';
 import { localDate } from '../../src/utils/rules/dates.js';
 import { jpeg } from '../support/apiClient.js';
 import {

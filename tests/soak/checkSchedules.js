@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { createWorld, HOUR, MINUTE, MORNING, seedWorld } from '../simulation/world.js';
 import { jpeg } from '../support/apiClient.js';
 import { emailOf } from '../support/business.js';

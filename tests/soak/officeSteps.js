@@ -1,7 +1,7 @@
 /** What the office does to the schedule, the accounts and the server. */
-import { changeUser, eraseUser } from '../../server/data/accounts.js';
-import { crewIdFor } from '../../server/data/crews.js';
-import { revokeAllTokens } from '../../server/data/tokens.js';
+import { changeUser, eraseUser } from '../../server/accounts/accounts.js';
+import { crewIdFor } from '../../server/accounts/crews.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
 import { emailOf, yards } from '../support/business.js';
 import { STOPS_A_DAY, USERS } from './schedules.js';

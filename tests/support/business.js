@@ -3,12 +3,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildApp } from '../../server/app.js';
-import { addUser } from '../../server/data/accounts.js';
-import { openBusiness } from '../../server/data/business.js';
-import { crewIdFor } from '../../server/data/crews.js';
-import { onRoute, stopsOfCrew } from '../../server/data/stops.js';
-import { loadSheet } from '../../server/schedule/loadSheet.js';
-import { readSheet } from '../../server/sheet/readSheet.js';
+import { addUser } from '../../server/accounts/accounts.js';
+import { openBusiness } from '../../server/db/business.js';
+import { crewIdFor } from '../../server/accounts/crews.js';
+import { onRoute, stopsOfCrew } from '../../server/schedule/storedStops.js';
+import { loadSheet } from '../../server/import/loadSheet.js';
+import { readSheet } from '../../server/import/read/readSheet.js';
 import { systemClock } from '../../src/utils/rules/clock.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
 

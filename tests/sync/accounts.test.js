@@ -1,8 +1,8 @@
 /** Work that waits while its author's account changes, or the server is restored. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser, eraseUser } from '../../server/data/accounts.js';
-import { revokeAllTokens } from '../../server/data/tokens.js';
+import { changeUser, eraseUser } from '../../server/accounts/accounts.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { createWorld, HOUR, MINUTE, seedWorld, startDay } from '../simulation/world.js';
 import { emailOf, ROWS } from '../support/business.js';
 

@@ -1,7 +1,7 @@
 /** Two phones and the office, acting on one stop. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { changeUser } from '../../server/data/accounts.js';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { HOUR, MINUTE, startDay } from '../simulation/world.js';
 import { emailOf } from '../support/business.js';
 

@@ -8,7 +8,7 @@ import {
   msUntilMidnight,
   weekFrom,
 } from '../../src/utils/rules/dates.js';
-import { english } from '../../src/utils/words/english.js';
+import { english } from '../../server/forms/english.js';
 import { timeWindow } from '../../src/utils/words/times.js';
 
 process.env.TZ = 'America/Chicago';

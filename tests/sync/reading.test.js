@@ -1,8 +1,8 @@
 /** The one reader: what wakes it, what it costs, and what it tells the crew. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { crewIdFor } from '../../server/data/crews.js';
-import { revokeAllTokens } from '../../server/data/tokens.js';
+import { crewIdFor } from '../../server/accounts/crews.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { answering, FATES } from '../simulation/radio.js';
 import { HOUR, MINUTE, startDay } from '../simulation/world.js';

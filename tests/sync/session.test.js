@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { revokeAllTokens } from '../../server/data/tokens.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { answering, FATES } from '../simulation/radio.js';
 import { MINUTE, startDay } from '../simulation/world.js';
 

@@ -5,19 +5,19 @@ import {
   changeUser,
   eraseUser,
   existingUser,
-} from '../../data/accounts.js';
-import { listCrews } from '../../data/crews.js';
-import { inviteUser, resetPassword } from '../../data/invitations.js';
-import { listPeople } from '../../data/people.js';
-import { revokeAllTokens } from '../../data/tokens.js';
-import { listDeletionRequests } from '../../data/work.js';
+} from '../../accounts/accounts.js';
+import { listCrews } from '../../accounts/crews.js';
+import { inviteUser, resetPassword } from '../../accounts/invitations.js';
+import { listPeople } from '../../accounts/people.js';
+import { revokeAllTokens } from '../../accounts/tokens.js';
+import { listDeletionRequests } from '../../work/operations.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { callerOf, sessionOf } from '../callers.js';
 
 /**
  * @import { FastifyRequest } from 'fastify'
  * @typedef {object} PeopleReply
- * @property {import('../../data/people.js').Person[]} people
+ * @property {import('../../accounts/people.js').Person[]} people
  * @property {{ id: string, name: string }[]} crews
  * @property {ReturnType<typeof listDeletionRequests>} deletionRequests
  * @property {string} callerId

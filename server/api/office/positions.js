@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { POSITIONS_PER_REQUEST } from '../../../src/utils/rules/records.js';
-import { findPositions, missingPositions } from '../../records/positions.js';
+import { POSITIONS_PER_REQUEST } from '../../forms/records.js';
+import { findPositions, missingPositions } from '../../schedule/positions.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { officeToday } from '../../schedule/calendar.js';
 import { mapboxOf } from '../../services/mapbox.js';

@@ -11,9 +11,9 @@ import {
   repeatForm,
   stopsForm,
   undoForm,
-} from '../../../src/utils/rules/schedule.js';
-import { listCrews } from '../../data/crews.js';
-import { listDeletionRequests } from '../../data/work.js';
+} from '../../forms/schedule.js';
+import { listCrews } from '../../accounts/crews.js';
+import { listDeletionRequests } from '../../work/operations.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { addCrew, renameCrew } from '../../schedule/actions/crews.js';
 import { addStop, correctProperty, editStop } from '../../schedule/actions/edit.js';
@@ -24,7 +24,7 @@ import { pushWeek } from '../../schedule/actions/pushWeek.js';
 import { repeatStops } from '../../schedule/actions/repeat.js';
 import { completeStop, reopenStop } from '../../schedule/actions/status.js';
 import { officeToday } from '../../schedule/calendar.js';
-import { scheduleAsSheet } from '../../schedule/download.js';
+import { scheduleAsSheet } from '../../import/download.js';
 import { crewsOnDay, hasStops, notDone } from '../../schedule/reads.js';
 import { callerOf } from '../callers.js';
 

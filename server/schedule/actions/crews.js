@@ -1,12 +1,12 @@
-import { crewIdFor, crewNamed } from '../../data/crews.js';
-import { ON_ROUTE } from '../../data/stops.js';
+import { crewIdFor, crewNamed } from '../../accounts/crews.js';
+import { ON_ROUTE } from '../storedStops.js';
 import { Refusal } from '../../Refusal.js';
 import { changeSchedule } from '../edits.js';
 import { stopCount } from '../wording.js';
 import { crewById } from './outcome.js';
 
 /**
- * @import { Crew } from '../../../src/utils/rules/schedule.js'
+ * @import { Crew } from '../../forms/schedule.js'
  * @import { Office, Result } from './outcome.js'
  */
 

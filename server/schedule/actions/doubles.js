@@ -1,9 +1,9 @@
-import { readEach } from '../bulk.js';
+import { readEach } from '../../db/bulk.js';
 import { dayInWords } from '../calendar.js';
 
 /**
  * Names each customer who, with these stops where they now are, has two visits on one day.
- * @param {import('../../data/business.js').Business} business
+ * @param {import('../../db/business.js').Business} business
  * @param {{ id: string }[]} stops
  */
 export function doubleVisitWarnings({ db }, stops) {

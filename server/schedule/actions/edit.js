@@ -1,11 +1,6 @@
 /** Adding a stop, editing one, and correcting a customer. */
 import { isDeepStrictEqual } from 'node:util';
-import {
-  addressOf,
-  BACKWARD_WINDOW,
-  localityOf,
-  windowRunsForward,
-} from '../../../src/utils/rules/schedule.js';
+import { addressOf, BACKWARD_WINDOW, localityOf, windowRunsForward } from '../../forms/schedule.js';
 import { Refusal } from '../../Refusal.js';
 import { refusePastDay } from '../calendar.js';
 import { changeSchedule, editOf } from '../edits.js';
@@ -19,7 +14,7 @@ import {
   servicesKey,
   VISIT_FIELDS,
 } from '../entries.js';
-import { stopSeed, unusedIds } from '../ids.js';
+import { stopSeed, unusedIds } from '../../db/ids.js';
 import { corrected, detailsAfterCorrection, inOtherTowns, newProperty } from '../places.js';
 import { spellingKey } from '../spelling.js';
 import { placeInWords, slotInWords, stopCount } from '../wording.js';
@@ -28,8 +23,8 @@ import { crewById, namesFor } from './outcome.js';
 
 /**
  * @import { z } from 'zod'
- * @import { addStopForm, editStopForm, placeForm, Visit } from '../../../src/utils/rules/schedule.js'
- * @import { Business } from '../../data/business.js'
+ * @import { addStopForm, editStopForm, placeForm, Visit } from '../../forms/schedule.js'
+ * @import { Business } from '../../db/business.js'
  * @import { Entry, Property } from '../entries.js'
  * @import { Office, Result } from './outcome.js'
  * @typedef {Partial<z.output<typeof placeForm>>} PlaceFields

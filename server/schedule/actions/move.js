@@ -7,8 +7,8 @@ import { doubleVisitWarnings } from './doubles.js';
 import { crewById, namesFor, sortOut } from './outcome.js';
 
 /**
- * @import { Undo } from '../../../src/utils/rules/schedule.js'
- * @import { Business } from '../../data/business.js'
+ * @import { Undo } from '../../forms/schedule.js'
+ * @import { Business } from '../../db/business.js'
  * @import { Entry, Route } from '../entries.js'
  * @import { Office, Result } from './outcome.js'
  */

@@ -1,4 +1,4 @@
-import { ON_ROUTE } from '../../data/stops.js';
+import { ON_ROUTE } from '../storedStops.js';
 import { Refusal } from '../../Refusal.js';
 import { changeSchedule, editOf } from '../edits.js';
 import { entriesWhere } from '../entries.js';

@@ -1,13 +1,13 @@
 /** Runs an office action, for good or only to say what it would do. */
-import { listCrews } from '../../data/crews.js';
+import { listCrews } from '../../accounts/crews.js';
 import { Refusal } from '../../Refusal.js';
 import { officeToday } from '../calendar.js';
 import { detailsOf, propertiesBy } from '../entries.js';
 
 /**
- * @import { NamedStop, Outcome } from '../../../src/utils/rules/schedule.js'
+ * @import { NamedStop, Outcome } from '../../forms/schedule.js'
  * @import { User } from '../../../src/utils/rules/snapshot.js'
- * @import { Business } from '../../data/business.js'
+ * @import { Business } from '../../db/business.js'
  * @import { Entry, Route } from '../entries.js'
  * @typedef {{ business: Business, today: string, admin: User }} Office
  */

@@ -1,6 +1,6 @@
 /** After a lost day, each remaining day of the week takes the place of the next working day. */
 import { addDays } from '../../../src/utils/rules/dates.js';
-import { ON_ROUTE } from '../../data/stops.js';
+import { ON_ROUTE } from '../storedStops.js';
 import { Refusal } from '../../Refusal.js';
 import { dayInWords, refusePastDay, weekdayOf } from '../calendar.js';
 import { entriesWhere } from '../entries.js';

@@ -4,7 +4,7 @@ import { Refusal } from '../../Refusal.js';
 import { aYearAfter, dayInWords, dayNumber, refusePastDay } from '../calendar.js';
 import { changeSchedule, editOf } from '../edits.js';
 import { chosenEntries, detailsOf, entriesNear, isOnRoute, servicesKey } from '../entries.js';
-import { stopSeed, unusedIds } from '../ids.js';
+import { stopSeed, unusedIds } from '../../db/ids.js';
 import { nameOrCount, stopCount } from '../wording.js';
 import { namesFor, sortOut } from './outcome.js';
 

@@ -1,5 +1,5 @@
 /** The office marks a stop complete for its crew, or reopens it. Both are recorded as work. */
-import { recordForOffice } from '../../data/work.js';
+import { recordForOffice } from '../../work/operations.js';
 import { Refusal } from '../../Refusal.js';
 import { changeSchedule, editOf } from '../edits.js';
 import { chosenEntries } from '../entries.js';

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { dateOf } from './dates.js';
 import { PHOTO_MAX_BYTES, UNDO_MS } from './limits.js';
-import { idSchema, noteForm, PHASES, skipForm, timestampSchema } from './operations.js';
+import { idSchema, noteForm, PHASES, skipForm, timestampSchema } from './forms.js';
 import { photoMendRefusal, withChange, withItem, withUndone } from './stops.js';
 
 /**

@@ -1,6 +1,6 @@
 /** What the server tells a phone. Replies and the stored cache are both checked against it. */
 import { z } from 'zod';
-import { PHASES } from './operations.js';
+import { PHASES } from './forms.js';
 
 export const ROLES = /** @type {const} */ (['member', 'lead']);
 

@@ -1,5 +1,5 @@
 /** A stop's status, and what follows from it. The server and the phone run the same functions. */
-import { SKIP_REASON_NAMES } from './operations.js';
+import { SKIP_REASON_NAMES } from './forms.js';
 
 /** @import { Photo, Stamp, StatusChange, Stop, User } from './snapshot.js' */
 
@@ -75,7 +75,7 @@ export function withItem(items, item) {
  * @param {{ id: string, tappedAt: string, follows: string | null }} operation
  * @param {Stamp} stamp
  * @param {Stop['status']} status
- * @param {{ reason: import('./operations.js').SkipReason, detail: string }} [skip]
+ * @param {{ reason: import('./forms.js').SkipReason, detail: string }} [skip]
  * @returns {Stop}
  */
 export function withChange(stop, { id, tappedAt, follows }, stamp, status, skip) {

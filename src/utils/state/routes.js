@@ -4,7 +4,7 @@
  *   Tabs: undefined, Today: undefined, Week: undefined, Account: undefined,
  *   Day: { date: string },
  *   StopDetail: { stopId: string, readOnly?: boolean },
- *   Camera: { stopId: string, phase: import('../rules/operations.js').Phase },
+ *   Camera: { stopId: string, phase: import('../rules/forms.js').Phase },
  *   Photo: { stopId: string, photoId: string, readOnly?: boolean },
  *   Note: { stopId: string, customerName: string },
  *   Skip: { stopId: string, customerName: string },

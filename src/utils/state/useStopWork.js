@@ -96,7 +96,7 @@ export function useStopWork(stopId) {
 
     /**
      * @param {string} photoId
-     * @param {import('../rules/operations.js').Phase} phase
+     * @param {import('../rules/forms.js').Phase} phase
      */
     async movePhoto(photoId, phase) {
       const operationId = await crew.setPhotoPhase(stopId, photoId, phase);

@@ -7,10 +7,10 @@ import { decidingChange, photosIn } from '../rules/stops.js';
 import { NEVER_READ } from './outbox.js';
 
 /**
- * @import { Phase } from '../rules/operations.js'
+ * @import { Phase } from '../rules/forms.js'
  * @import { Stop } from '../rules/snapshot.js'
  * @import { Entry } from './outbox.js'
- * @typedef {import('zod').infer<typeof import('../rules/operations.js').skipForm>} SkipForm
+ * @typedef {import('zod').infer<typeof import('../rules/forms.js').skipForm>} SkipForm
  */
 
 /** @param {import('../rules/problems.js').Problem} problem */

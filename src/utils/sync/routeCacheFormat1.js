@@ -1,6 +1,6 @@
 /** Brings the cache of 0.1.0, which had no version, to format 2. */
 import { z } from 'zod';
-import { skipReasonNamed } from '../rules/operations.js';
+import { skipReasonNamed } from '../rules/forms.js';
 
 const object = z.record(z.string(), z.any());
 

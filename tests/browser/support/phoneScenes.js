@@ -1,8 +1,8 @@
 /** Things that happen to a phone from outside: the office, the clock and a failing server. */
 import assert from 'node:assert/strict';
-import { userByEmail } from '../../../server/data/accounts.js';
-import { crewIdFor } from '../../../server/data/crews.js';
-import { revokeAllTokens } from '../../../server/data/tokens.js';
+import { userByEmail } from '../../../server/accounts/accounts.js';
+import { crewIdFor } from '../../../server/accounts/crews.js';
+import { revokeAllTokens } from '../../../server/accounts/tokens.js';
 import { addDays } from '../../../src/utils/rules/dates.js';
 import { jpeg, signedInAs } from '../../support/apiClient.js';
 import { businessHelpers, emailOf, startServer } from '../../support/business.js';

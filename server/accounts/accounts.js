@@ -1,0 +1,227 @@
+/** Adding, changing and erasing accounts. The office page and the command line both come here. */
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { identityForm, loginKey, nameSchema } from '../forms/logins.js';
+import { ROLES } from '../../src/utils/rules/snapshot.js';
+import { Refusal, valid } from '../Refusal.js';
+import { crewIdFor, listCrews } from './crews.js';
+import { endLinks } from './links.js';
+import { hashNewPassword, storePassword } from './passwords.js';
+import { keepStanding } from './standings.js';
+import { keepOnlyHandInTokens } from './tokens.js';
+
+/**
+ * @import { User } from '../../src/utils/rules/snapshot.js'
+ * @import { Business } from '../db/business.js'
+ */
+
+/** `crew` is a name, and starts that crew if need be. */
+export const accountSchema = identityForm.extend({
+  crew: nameSchema.nullable().optional(),
+  crewId: z.string().nullable().optional(),
+  role: z.enum(ROLES).optional(),
+  admin: z.boolean().optional(),
+});
+export const changesSchema = accountSchema.extend({ active: z.boolean() }).partial();
+
+/**
+ * @typedef {z.input<typeof accountSchema> & { password?: string }} Account
+ * @typedef {z.input<typeof changesSchema> & { password?: string }} Changes
+ * @typedef {{ user: User, deactivatedAt: number | null, erasedAt: number | null }} StoredAccount
+ */
+
+/**
+ * Erased accounts too, whose name and sign-in are empty.
+ * @param {Business} business
+ * @param {string} condition
+ * @param {string[]} parameters
+ * @returns {StoredAccount[]}
+ */
+export function accountsWhere({ db }, condition, ...parameters) {
+  const sql = `
+    SELECT users.id, coalesce(display_name, '') AS displayName, coalesce(email, '') AS email,
+      crew_id AS crewId, name AS crewName, role, is_admin AS isAdmin,
+      deactivated_at AS deactivatedAt, erased_at AS erasedAt
+    FROM users LEFT JOIN crews ON crews.id = crew_id
+    WHERE ${condition} ORDER BY email`;
+  return db.all(sql, ...parameters).map(({ deactivatedAt, erasedAt, ...user }) => ({
+    user: { ...user, isAdmin: user.isAdmin === 1 },
+    deactivatedAt,
+    erasedAt,
+  }));
+}
+
+/**
+ * @param {Business} business
+ * @param {string} id
+ * @returns {User | undefined}
+ */
+export const userById = (business, id) =>
+  accountsWhere(business, 'users.id = ? AND email IS NOT NULL', id)[0]?.user;
+
+/**
+ * @param {Business} business
+ * @param {string} id
+ */
+export function existingUser(business, id) {
+  const user = userById(business, id);
+  if (!user) throw new Refusal('notFound', 'The server does not know this person.');
+  return user;
+}
+
+/**
+ * @param {Business} business
+ * @param {string} email
+ */
+export function userByEmail(business, email) {
+  const user = findUser(business, email);
+  if (user) return user;
+  throw new Refusal('notFound', `No account has the email, phone or user name ${email}.`);
+}
+
+/**
+ * @param {Business} business
+ * @param {string} email
+ * @returns {User | undefined}
+ */
+export const findUser = (business, email) =>
+  accountsWhere(business, 'email = ?', loginKey(email))[0]?.user;
+
+/** @param {Business} business */
+export const administratorIds = (business) =>
+  accountsWhere(business, 'is_admin AND deactivated_at IS NULL').map(({ user }) => user.id);
+
+/**
+ * @param {Business} business
+ * @param {User} user
+ */
+function refuseIfLastAdministrator(business, { id, displayName }) {
+  const ids = administratorIds(business);
+  if (ids.length === 1 && ids[0] === id) {
+    throw new Refusal(
+      'conflict',
+      `${displayName} is the last administrator. Make someone else an administrator first.`,
+    );
+  }
+}
+
+/**
+ * @param {Business} business
+ * @param {string} email
+ */
+function refuseIfTaken(business, email) {
+  const [holder] = accountsWhere(business, 'email = ?', email);
+  if (!holder) return;
+  const advice = holder.deactivatedAt === null ? '' : ' It is deactivated: reactivate it instead.';
+  throw new Refusal('conflict', `${email} already has an account.${advice}`);
+}
+
+/**
+ * Undefined where no crew is mentioned, and null for none.
+ * @param {Business} business
+ * @param {Pick<Account, 'crew' | 'crewId'>} choice
+ */
+function chosenCrewId(business, { crew, crewId }) {
+  if (crew !== undefined) return crew === null ? null : crewIdFor(business, crew);
+  if (typeof crewId === 'string' && !listCrews(business).some(({ id }) => id === crewId)) {
+    throw new Refusal('notFound', 'That crew no longer exists. Pick another.');
+  }
+  return crewId;
+}
+
+/**
+ * @param {Business} business
+ * @param {Omit<Account, 'password'>} account
+ * @param {string | null} passwordHash Null for someone who will choose their own.
+ */
+export function insertUser(business, account, passwordHash) {
+  const { email, name, role = 'member', admin, ...choice } = valid(accountSchema, account);
+  const id = randomUUID();
+  return business.db.transaction(() => {
+    refuseIfTaken(business, email);
+    const crewId = chosenCrewId(business, choice) ?? null;
+    business.db.run(
+      `INSERT INTO users (id, email, display_name, password_hash, crew_id, role, is_admin)
+      VALUES (?, ?, ?, ?, ?, ?, ?)`,
+      ...[id, email, name, passwordHash, crewId, role, admin ? 1 : 0],
+    );
+    return existingUser(business, id);
+  });
+}
+
+/**
+ * @param {Business} business
+ * @param {Account & { password: string }} account
+ */
+export const addUser = async (business, account) =>
+  insertUser(business, account, await hashNewPassword(account.password));
+
+/**
+ * A new password signs the user out everywhere.
+ * @param {Business} business
+ * @param {string} email
+ * @param {Changes} changes
+ */
+export async function changeUser(business, email, { password, ...changes }) {
+  const { db, now } = business;
+  const wanted = valid(changesSchema, changes);
+  const passwordHash = password === undefined ? null : await hashNewPassword(password);
+  return db.transaction(() => {
+    const user = userByEmail(business, email);
+    const { name = user.displayName, role = user.role, admin = user.isAdmin, active } = wanted;
+    const { email: login = user.email } = wanted;
+    const chosen = chosenCrewId(business, wanted);
+    const crewId = chosen === undefined ? user.crewId : chosen;
+
+    if (login !== user.email) refuseIfTaken(business, login);
+    if (!admin || active === false) refuseIfLastAdministrator(business, user);
+    const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', user.id);
+    const isLeaving = active === false && deactivatedAt === null;
+    if (isLeaving || crewId !== user.crewId || role !== user.role) keepStanding(business, user.id);
+
+    db.run(
+      `UPDATE users SET email = ?, display_name = ?, crew_id = ?, role = ?, is_admin = ?,
+        deactivated_at = ? WHERE id = ?`,
+      ...[login, name, crewId, role, Number(admin)],
+      ...[isLeaving ? now() : active ? null : deactivatedAt, user.id],
+    );
+    // The business account was matched by the former email.
+    if (login !== user.email) db.run('DELETE FROM identities WHERE user_id = ?', user.id);
+    if (isLeaving) shutOut(business, user.id);
+    if (passwordHash) storePassword(business, user.id, passwordHash);
+    return existingUser(business, user.id);
+  });
+}
+
+/**
+ * @param {Business} business
+ * @param {string} id
+ */
+function shutOut(business, id) {
+  keepOnlyHandInTokens(business, id);
+  endLinks(business, id);
+}
+
+/**
+ * Erases name and sign-in at once. The work stays, unattributed.
+ * @param {Business} business
+ * @param {string} id
+ * @returns {Promise<boolean>} False while another program's read keeps the old row in the files.
+ */
+export function eraseUser(business, id) {
+  const { db, now } = business;
+  db.transaction(() => {
+    const user = userById(business, id);
+    if (!user) return;
+    refuseIfLastAdministrator(business, user);
+    keepStanding(business, id);
+    shutOut(business, id);
+    db.run('DELETE FROM identities WHERE user_id = ?', id);
+    db.run(
+      `UPDATE users SET email = NULL, display_name = NULL, password_hash = NULL, crew_id = NULL,
+        is_admin = 0, erased_at = ? WHERE id = ?`,
+      ...[now(), id],
+    );
+  });
+  return db.purge();
+}

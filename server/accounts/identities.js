@@ -1,0 +1,39 @@
+/** Which account belongs to a person at the business's sign-in provider. */
+import { refuse } from '../Refusal.js';
+import { findUser, userById } from './accounts.js';
+
+/**
+ * @import { Business } from '../db/business.js'
+ * @import { Identity } from '../services/openid.js'
+ */
+
+/**
+ * @param {Business} business
+ * @param {Identity} identity
+ * @returns {string} The account's id.
+ */
+function linkByEmail(business, { issuer, subject, email }) {
+  const { db } = business;
+  if (!email) throw refuse('emailUnverified');
+  const account = findUser(business, email);
+  if (!account) throw refuse('noAccount');
+  // An address that has passed to someone else does not bring the account with it.
+  const linked = 'SELECT 1 FROM identities WHERE issuer = ? AND user_id = ?';
+  if (db.all(linked, issuer, account.id).length > 0) throw refuse('signInRefused');
+  const sql = 'INSERT INTO identities (issuer, subject, user_id) VALUES (?, ?, ?)';
+  db.run(sql, issuer, subject, account.id);
+  return account.id;
+}
+
+/**
+ * Finds the account by a verified email the first time, and by issuer and subject ever after.
+ * @param {Business} business
+ * @param {Identity} identity
+ */
+export function userWithIdentity(business, identity) {
+  const sql = 'SELECT user_id FROM identities WHERE issuer = ? AND subject = ?';
+  const [known] = business.db.all(sql, identity.issuer, identity.subject);
+  const user = userById(business, known?.user_id ?? linkByEmail(business, identity));
+  if (!user) throw refuse('noAccount');
+  return user;
+}

@@ -1,0 +1,87 @@
+/** The ways in for someone who has no password yet, or has forgotten it. */
+import { Refusal, refuse } from '../Refusal.js';
+import { accountsWhere, administratorIds, existingUser, insertUser } from './accounts.js';
+import { checkLink, issueLink, spendLink } from './links.js';
+import { hashNewPassword, storePassword } from './passwords.js';
+
+/**
+ * @import { Account } from './accounts.js'
+ * @import { Business } from '../db/business.js'
+ */
+
+/**
+ * @param {Business} business
+ * @param {Omit<Account, 'password'>} account
+ */
+export const inviteUser = (business, account) =>
+  business.db.transaction(() => {
+    const user = insertUser(business, account, null);
+    return { user, link: issueLink(business, 'invitation', user.id) };
+  });
+
+/**
+ * The old password stops working now. Phones stay signed in until the new one is chosen.
+ * @param {Business} business
+ * @param {string} id
+ */
+export const resetPassword = (business, id) =>
+  business.db.transaction(() => {
+    const user = existingUser(business, id);
+    if (accountsWhere(business, 'users.id = ? AND deactivated_at IS NULL', id).length === 0) {
+      throw new Refusal('conflict', `${user.displayName} is deactivated. Reactivate them first.`);
+    }
+    business.db.run('UPDATE users SET password_hash = NULL WHERE id = ?', id);
+    return { user, link: issueLink(business, 'invitation', id) };
+  });
+
+/**
+ * @param {Business} business
+ * @param {string} token
+ */
+export const inviteeOf = (business, token) =>
+  existingUser(business, checkLink(business, 'invitation', token).userId);
+
+/**
+ * @param {Business} business
+ * @param {string} token
+ * @param {string} password
+ */
+export async function acceptInvitation(business, token, password) {
+  const passwordHash = await hashNewPassword(password);
+  return business.db.transaction(() => {
+    const { userId } = spendLink(business, 'invitation', token);
+    storePassword(business, userId, passwordHash);
+    return existingUser(business, userId);
+  });
+}
+
+/**
+ * Null once the business has an administrator.
+ * @param {Business} business
+ */
+export const issueSetupLink = (business) =>
+  administratorIds(business).length > 0 ? null : issueLink(business, 'setup', null);
+
+/**
+ * @param {Business} business
+ * @param {string} token
+ */
+export function checkSetupLink(business, token) {
+  checkLink(business, 'setup', token);
+  // The command line can make the first administrator too.
+  if (administratorIds(business).length > 0) throw refuse('linkUsed');
+}
+
+/**
+ * @param {Business} business
+ * @param {string} token
+ * @param {{ email: string, name: string, password: string }} account
+ */
+export async function addFirstAdministrator(business, token, { email, name, password }) {
+  const passwordHash = await hashNewPassword(password);
+  return business.db.transaction(() => {
+    checkSetupLink(business, token);
+    spendLink(business, 'setup', token);
+    return insertUser(business, { email, name, admin: true }, passwordHash);
+  });
+}

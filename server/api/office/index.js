@@ -1,0 +1,24 @@
+import { signedIn } from '../callers.js';
+import { liveRoutes } from './live.js';
+import { peopleRoutes } from './people.js';
+import { positionRoutes } from './positions.js';
+import { recordRoutes } from './reports.js';
+import { scheduleRoutes } from './schedule.js';
+import { sheetRoutes } from './sheet.js';
+import { workRoutes } from './work.js';
+
+const OFFICE_ROUTES = [
+  liveRoutes,
+  scheduleRoutes,
+  sheetRoutes,
+  peopleRoutes,
+  recordRoutes,
+  positionRoutes,
+  workRoutes,
+];
+
+/** @type {import('../../app.js').Routes} */
+export async function officeRoutes(app, { business, changes, env }) {
+  app.addHook('onRequest', signedIn(business, { office: true }));
+  for (const routes of OFFICE_ROUTES) await app.register(routes, { business, changes, env });
+}
