@@ -4,5 +4,6 @@ import entry from './entry.js';
 import install from './install.js';
 import map from './map.js';
 import problems from './problems.js';
+import stop from './stop.js';
 
-export default { ...app, background, entry, install, map, problems };
+export default { ...app, ...stop, background, entry, install, map, problems };
