@@ -89,3 +89,17 @@ export function settleStop(business, stopId, { status, placement }) {
     ...[place.crewId, place.date, stopId],
   );
 }
+
+/**
+ * The services that the business does most often, commonest first.
+ * @param {Business} business
+ * @returns {string[]}
+ */
+export const usualServices = ({ db }) =>
+  db
+    .all(
+      `SELECT service.value AS name
+      FROM (SELECT details FROM stops ORDER BY rowid DESC LIMIT 500), json_each(details, '$.services') AS service
+      GROUP BY lower(name) ORDER BY count(*) DESC, name LIMIT 12`,
+    )
+    .map(({ name }) => name);
