@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { KeyboardProvider } from './src/components/keyboard';
+import { useSystemBack } from './src/components/systemBack';
 import { TabBar } from './src/components/TabBar.js';
-import { screenChanged } from './src/components/Tap.js';
 import { ThemeProvider } from './src/components/theme.js';
 import { AccountScreen } from './src/screens/AccountScreen.js';
 import { CameraScreen } from './src/screens/CameraScreen.js';
@@ -55,9 +55,16 @@ function Tabs() {
 
 /** @param {{ crew: import('./src/utils/sync/crewSync.js').CrewSync }} props */
 function CrewScreens({ crew }) {
+  const navigation = useNavigationContainerRef();
+  const [canGoBack, setCanGoBack] = useState(false);
+  useSystemBack(canGoBack ? navigation.goBack : null);
   return (
     <CrewContext value={crew}>
-      <NavigationContainer documentTitle={{ enabled: false }} onStateChange={screenChanged}>
+      <NavigationContainer
+        documentTitle={{ enabled: false }}
+        ref={navigation}
+        onStateChange={() => setCanGoBack(navigation.canGoBack())}
+      >
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Day" component={DayScreen} />
@@ -81,7 +88,6 @@ function CurrentScreen() {
   const state = useStore(session.store);
   const invitation = useInvitationToken();
   const guide = useInstallGuide();
-  useEffect(screenChanged, [state.phase, invitation, guide.shown]);
 
   if (state.phase === 'opening') return <OpeningScreen onRetry={session.open} />;
   if (state.phase === 'unopenable')

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button.js';
-import { screenChanged, Tap } from './Tap.js';
+import { useSystemBack } from './systemBack';
+import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 import { GUTTER, ROUND, useTheme } from './theme.js';
 
@@ -21,10 +21,7 @@ export function ConfirmSheet({ question, detail, confirmLabel, destructive, onCo
   const { t } = useTranslation();
   const { ground } = useTheme().tones.plain;
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    screenChanged();
-    return screenChanged;
-  }, []);
+  useSystemBack(onClose);
 
   function confirm() {
     onClose();

@@ -32,7 +32,7 @@ export function DayScreen({ navigation, route: { params } }) {
           day={day}
           header={header}
           whenEmpty={<Message icon="route" title={t('week.emptyDay')} />}
-          onOpen={(stopId) => navigation.navigate('StopDetail', { stopId, readOnly: true })}
+          onOpen={(stopId) => navigation.navigate('StopDetail', { stopId })}
         />
       )}
     </Screen>

@@ -104,7 +104,6 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
           headers: { authorization },
           fields: { batch: JSON.stringify({ operations, sentAt: sentAt() }) },
           files: operations.map(({ id }) => ({ field: id, name: fileOf(id) })),
-          onProgress() {},
         });
       }),
 

@@ -5,20 +5,20 @@ import { Failure } from '../rules/failure.js';
 import { parseJson } from '../rules/json.js';
 import { WIRE_VERSION } from '../rules/limits.js';
 import { problemSchema, withoutEnglish } from '../rules/problems.js';
+import { createReach } from './reach.js';
 
-const PROBE_STALL_MS = 8_000;
 const REQUEST_STALL_MS = 20_000;
 // Progress is blind to bytes that wait in the socket's buffer, and on one bar they wait long.
 const UPLOAD_STALL_MS = 60_000;
 const MAY_PASS = [408, 426, 429];
 
-const healthSchema = z.object({ service: z.literal('lawn-care-crew') });
 const errorSchema = z.object({ error: problemSchema.required({ message: true }) });
 
 /**
  * @import { PhotoFiles, Upload } from '../device/contracts.js'
  * @typedef {{ status: number, body: any }} Reply
  * @typedef {import('axios').AxiosRequestConfig & { stallMs?: number, signal?: AbortSignal }} Call
+ *   A call with its own `stallMs` is expected to be quiet, as a long poll is.
  */
 
 /**
@@ -30,11 +30,15 @@ const errorSchema = z.object({ error: problemSchema.required({ message: true }) 
  */
 export function createTransport({ serverUrl, appVersion, clock, adapter }) {
   const baseURL = `${serverUrl}/api`;
-  const headers = { 'x-app-version': appVersion, 'x-wire-version': `${WIRE_VERSION}` };
+  const ownHeaders = () => ({
+    'x-app-version': appVersion,
+    'x-wire-version': `${WIRE_VERSION}`,
+    // A server whose own clock is far off can then tell, and does not sign the phone out.
+    'x-phone-time': `${clock.now()}`,
+  });
   const http = axios.create({
     baseURL,
     adapter,
-    headers,
     responseType: 'text',
     validateStatus: null,
   });
@@ -69,29 +73,28 @@ export function createTransport({ serverUrl, appVersion, clock, adapter }) {
     untilStalled(
       stallMs,
       async (signal, moved) => {
+        const headers = { ...ownHeaders(), ...config.headers };
         const watch = { signal, onUploadProgress: moved, onDownloadProgress: moved };
-        const { status, data } = await http.request({ ...config, ...watch });
+        const { status, data } = await http.request({ ...config, ...watch, headers });
         return { status, body: data };
       },
       config.signal,
     );
 
-  /** True only if our own server answers; a Wi-Fi login page does not count. */
-  async function isReachable() {
-    const reply = await request({ url: '/health', stallMs: PROBE_STALL_MS });
-    return parseJson(healthSchema, reply?.body) !== null;
-  }
+  const reach = createReach(clock, (stallMs) => request({ url: '/health', stallMs }));
 
   /** @param {Reply | null} reply */
   async function failureOf(reply) {
     const error = parseJson(errorSchema, reply?.body)?.error;
     if (reply && error) {
+      reach.noteAnswer();
       const mayPass = reply.status >= 500 || MAY_PASS.includes(reply.status);
       const kind = reply.status === 401 ? 'signedOut' : mayPass ? 'busy' : 'refused';
       return new Failure(kind, withoutEnglish(error));
     }
     // Not our server's words, so only the server can tell whether this request was at fault.
-    if (!(await isReachable())) return new Failure('offline', { code: 'unreachable' });
+    const outage = await reach.probe();
+    if (outage) return new Failure('offline', { code: outage });
     if (!reply) return new Failure('busy', { code: 'noAnswer' });
     if (reply.status === 413) return new Failure('refused', { code: 'proxyTooLarge' });
     return new Failure('busy', { code: 'strangeAnswer', params: { status: reply.status } });
@@ -105,11 +108,13 @@ export function createTransport({ serverUrl, appVersion, clock, adapter }) {
   async function expect(schema, reply) {
     const value = reply?.status === 200 ? parseJson(schema, reply.body) : null;
     if (value === null) throw await failureOf(reply);
+    reach.noteAnswer();
     return value;
   }
 
   return {
-    isReachable,
+    reach,
+    isReachable: async () => (await reach.probe()) === null,
 
     /**
      * The reply's value if it is a success of the expected shape; throws a Failure otherwise.
@@ -118,7 +123,7 @@ export function createTransport({ serverUrl, appVersion, clock, adapter }) {
      * @param {Call} call
      */
     async call(schema, call) {
-      const reply = await request(call);
+      const reply = await (call.stallMs ? request(call) : reach.checkIfSlow(request(call)));
       if (call.signal?.aborted) throw new Failure('busy', { code: 'noAnswer' });
       return expect(schema, reply);
     },
@@ -128,22 +133,23 @@ export function createTransport({ serverUrl, appVersion, clock, adapter }) {
      * @template Value
      * @param {z.ZodType<Value>} schema
      * @param {PhotoFiles['upload']} uploader
-     * @param {Omit<Upload, 'signal'>} upload
+     * @param {Omit<Upload, 'signal' | 'onProgress'> & Partial<Pick<Upload, 'onProgress'>>} upload
+     *   One that reports no progress is small, and should not take long.
      */
     async upload(schema, uploader, { url, onProgress, ...parts }) {
-      const reply = await untilStalled(UPLOAD_STALL_MS, (signal, moved) =>
+      const sending = untilStalled(UPLOAD_STALL_MS, (signal, moved) =>
         uploader({
           ...parts,
           url: baseURL + url,
-          headers: { ...headers, ...parts.headers },
+          headers: { ...ownHeaders(), ...parts.headers },
           signal,
           onProgress(fraction) {
             moved();
-            onProgress(fraction);
+            onProgress?.(fraction);
           },
         }),
       );
-      return expect(schema, reply);
+      return expect(schema, await (onProgress ? sending : reach.checkIfSlow(sending)));
     },
   };
 }

@@ -33,6 +33,17 @@ export function useCrewSync() {
  */
 export const useSync = (select) => useStore(useCrewSync().store, useShallow(select));
 
+/**
+ * The words' key for what keeps work from being sent, or null.
+ * @returns {'offline' | 'serverDown' | null}
+ */
+export function useOutage() {
+  const online = useSync((state) => state.online);
+  const outage = useStore(useServices().session.reach.store);
+  if (outage === 'serverDown') return outage;
+  return outage || !online ? 'offline' : null;
+}
+
 export const useUnsent = () =>
   useSync(({ unsent, unreadableCount }) => ({
     count: unsent.length + unreadableCount,
@@ -62,8 +73,10 @@ export function useFrame(stopId) {
   const isFocused = useIsFocused();
   const navigation = useNavigation();
   const aboveTabs = navigation.getState()?.type === 'tab';
+  const outage = useOutage();
   return {
     aboveTabs,
+    outage: isFocused ? outage : null,
     onBack: aboveTabs ? undefined : () => navigation.goBack(),
     offline: useSync(({ online }) => isFocused && !online),
     toasts: useStore(

@@ -1,4 +1,4 @@
-/** What was chosen on this phone. It belongs to no user, and outlasts a sign-out. */
+/** What this phone remembers. It belongs to no user, and outlasts a sign-out. */
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { notSaved } from '../rules/failure.js';
@@ -9,13 +9,17 @@ const KEY = 'preferences';
 const schema = z.object({
   language: z.enum(['en', 'es']).nullable().catch(null),
   mapView: z.boolean().catch(false),
+  /** The stop that Navigate was last tapped for. The map app may end this app meanwhile. */
+  navigatedTo: z.string().nullable().catch(null),
+  /** The business's privacy policy, kept so that its link shows without signal too. */
+  privacyUrl: z.string().catch(''),
 });
 
 /** @typedef {z.infer<typeof schema>} Preferences */
 
 /** @param {import('../device/contracts.js').Storage} storage */
 export function createPreferences(storage) {
-  const store = createStore(() => /** @type {Preferences} */ ({ language: null, mapView: false }));
+  const store = createStore(() => schema.parse({}));
   return {
     store,
 

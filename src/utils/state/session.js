@@ -190,6 +190,7 @@ export function createSession({ device, clock, adapter }) {
     store,
     log,
     call: transport.call,
+    reach: transport.reach,
     signInWith,
     /** @param {{ email: string, password: string }} credentials */
     signIn: (credentials) => signInWith('/auth/sign-in', credentials),

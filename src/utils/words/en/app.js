@@ -9,6 +9,7 @@ export default {
     gotIt: 'Got it',
   },
   offline: 'Offline — changes will sync.',
+  serverDown: 'The server is down. Changes will sync when it is back.',
   tab: {
     Today: 'Today',
     Week: 'Week',

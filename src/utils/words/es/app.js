@@ -10,6 +10,7 @@ export default {
     gotIt: 'Entendido',
   },
   offline: 'Sin señal. Se enviará después.',
+  serverDown: 'El servidor no responde. Se enviará cuando vuelva.',
   tab: {
     Today: 'Hoy',
     Week: 'Semana',
