@@ -8,7 +8,7 @@ import { photoFilesOf } from './photoFiles';
 import { secrets } from './secrets';
 import { serverUrl } from './serverUrl';
 import { openSettings, textScale } from './settings';
-import { storage } from './storage.js';
+import { storage } from './storage';
 
 /** @type {import('./contracts.js').Device} */
 export const device = {

@@ -1,5 +1,6 @@
-import { createStore, del, get, keys, setMany } from 'idb-keyval';
+import { del, get, keys, setMany } from 'idb-keyval';
 import { PHOTO_LONG_EDGE_PX, PHOTO_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '../rules/limits.js';
+import { openStore } from './database.web.js';
 import { postBlob } from './postBlob.web.js';
 
 /**
@@ -27,7 +28,7 @@ async function shrink(image, longEdge) {
 
 /** @type {import('./contracts.js').Device['photoFilesOf']} */
 export function photoFilesOf(userId) {
-  const store = createStore(`lawn-care-crew/photos/${userId}`, 'files');
+  const store = openStore(`lawn-care-crew/photos/${userId}`, 'files');
   /** @param {string} name */
   async function read(name) {
     /** @type {ArrayBuffer | Blob | undefined} */
