@@ -57,6 +57,64 @@ describe('the browser twins', () => {
     },
   });
 
+  test('storage and photo files go on after the browser has closed their databases', async () => {
+    const found = await page.evaluate(async () => {
+      const { storage, photoFilesOf } = window.device;
+      const files = photoFilesOf('ana');
+      const canvas = new OffscreenCanvas(40, 30);
+      canvas.getContext('2d');
+      const takePhoto = async (photo) =>
+        files.save(URL.createObjectURL(await canvas.convertToBlob()), {
+          photo,
+          thumbnail: 'small',
+        });
+      // As on an iPhone, no event says that this has happened.
+      const closeAll = () => window.connections.forEach((connection) => connection.close());
+
+      await Promise.all([storage.setMany({ before: '1', gone: '1' }), takePhoto('before')]);
+      closeAll();
+      await Promise.all([
+        storage.setMany({ after: 'first' }),
+        storage.setMany({ after: 'second' }),
+        storage.removeMany(['gone']),
+        takePhoto('after'),
+      ]);
+      closeAll();
+      return [await storage.getMany(['before', 'after', 'gone']), await files.list()];
+    });
+    assert.deepEqual(found, [
+      { before: '1', after: 'second', gone: null },
+      ['after', 'before', 'small'],
+    ]);
+  });
+
+  test('storage reads what earlier releases stored through async-storage', async () => {
+    const found = await page.evaluate(async () => {
+      await window.createAsyncStorage('lawn-care-crew').setMany({ waiting: 'work' });
+      return window.device.storage.getMany(['waiting']);
+    });
+    assert.deepEqual(found, { waiting: 'work' });
+  });
+
+  test('on an iPhone, Navigate, Text and Call open no window, and Navigate uses Apple Maps', async () => {
+    const userAgent = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Mobile/15E148';
+    const links = await page.evaluate(async (value) => {
+      Object.defineProperty(navigator, 'userAgent', { value });
+      await window.device.openDirections({ lat: null, lng: null, addressLine: '1 Oak & Elm #2' });
+      await window.openContact('sms', '+15125550100');
+      await window.openContact('tel', '+15125550100');
+      return { inPlace: window.followedInPlace, inWindows: window.openedUrls };
+    }, userAgent);
+    assert.deepEqual(links, {
+      inPlace: [
+        'maps://?daddr=1%20Oak%20%26%20Elm%20%232&dirflg=d',
+        'sms:+15125550100',
+        'tel:+15125550100',
+      ],
+      inWindows: [],
+    });
+  });
+
   test('NetInfo sends no probe', async () => {
     const probed = await page.evaluate(async () => {
       const urls = [];

@@ -1,7 +1,9 @@
 // The page on which the browser twins are tested.
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createElement, createRef } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useCameraAccess, Viewfinder } from '../../src/components/Viewfinder';
+import { openContact } from '../../src/utils/device/contact.js';
 import { device } from '../../src/utils/device/index.js';
 
 const camera = {
@@ -32,15 +34,33 @@ navigator.mediaDevices.getUserMedia = async (constraints) => {
   return stream;
 };
 
+const connections = [];
+const openDatabase = indexedDB.open.bind(indexedDB);
+indexedDB.open = (...parameters) => {
+  const request = openDatabase(...parameters);
+  request.addEventListener('success', () => connections.push(request.result));
+  return request;
+};
+
+window.navigation.addEventListener('navigate', (event) => {
+  if (event.navigationType === 'reload') return;
+  window.followedInPlace.push(event.destination.url);
+  event.preventDefault();
+});
+
 const root = createRoot(document.body.appendChild(document.createElement('div')));
 
 Object.assign(window, {
   device,
+  openContact,
+  connections,
+  createAsyncStorage,
   camera,
   showCamera: () => root.render(createElement(CameraScreen)),
   hideCamera: () => root.render(null),
 
   // Links are recorded, never followed.
+  followedInPlace: [],
   openedUrls: [],
   open: (url) => window.openedUrls.push(url),
 
