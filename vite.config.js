@@ -1,4 +1,6 @@
 /** Builds the app for browsers, and the office page. */
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
@@ -31,6 +33,17 @@ const icon = (pixels, purpose) => ({
   purpose,
 });
 
+/**
+ * Gives each file that the worker keeps its checksum. The browser then refuses any other answer,
+ * such as a proxy's login page, and the version in hand stays in force.
+ */
+const withChecksums = (outDir) => (entries) => ({
+  manifest: entries.map((entry) => {
+    const bytes = readFileSync(path.resolve(outDir, entry.url));
+    return { ...entry, integrity: `sha384-${createHash('sha384').update(bytes).digest('base64')}` };
+  }),
+});
+
 const installable = VitePWA({
   // device/offlineCopy.web.js registers the worker, and chooses when a new version takes over.
   injectRegister: false,
@@ -53,10 +66,28 @@ const installable = VitePWA({
     ignoreURLParametersMatching: [/./],
     inlineWorkboxRuntime: true,
   },
+  integration: {
+    configureOptions({ build }, { workbox }) {
+      workbox.manifestTransforms = [withChecksums(build.outDir)];
+    },
+  },
 });
 
+/** VitePWA links every page to the app's manifest, but the office installs as itself. */
+const officeManifest = {
+  name: 'office-manifest',
+  enforce: 'post',
+  transformIndexHtml: {
+    order: 'post',
+    handler: (html, page) =>
+      page.path.startsWith('/office/')
+        ? html.replace('/manifest.webmanifest', '/office.webmanifest')
+        : html,
+  },
+};
+
 export default defineConfig({
-  plugins: [jsxInJsFiles, installable],
+  plugins: [jsxInJsFiles, installable, officeManifest],
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     extensions: ['.web.js', '.js', '.mjs', '.json'],
