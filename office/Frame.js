@@ -1,24 +1,15 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { Link, NavLink, Outlet, ScrollRestoration } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { watchChanges } from './api/live.js';
-import { queryClient, readAgain, useWrite } from './api/queries.js';
-import { isOutage, request } from './api/request.js';
+import { queryClient, readAgain } from './api/queries.js';
+import { isOutage } from './api/request.js';
 import { useCrews } from './api/schedule.js';
-import { signedOut, useSession } from './api/session.js';
+import { useSession } from './api/session.js';
+import { Header } from './Header.js';
 import { closeDialog, DialogHost, useHasDialog } from './parts/DialogHost.js';
-import { dismissMessage, Message, tellFailure } from './parts/Message.js';
+import { dismissMessage, Message } from './parts/Message.js';
 import { Notice } from './parts/Notice.js';
 import { SignIn, SignInDialog } from './SignIn.js';
-
-const VIEWS = [
-  ['/office', 'Day'],
-  ['/office/not-done', 'Not done'],
-  ['/office/search', 'Search'],
-  ['/office/sheet', 'Sheet'],
-  ['/office/crews', 'Crews'],
-  ['/office/people', 'People'],
-  ['/office/export', 'Export'],
-];
 
 const reads = queryClient.getQueryCache();
 
@@ -42,30 +33,13 @@ function Office() {
   const problem = useSyncExternalStore(watchReads, outage);
   // One read on every view, so that each learns of an outage or of the session's end.
   useCrews();
-  const signOut = useWrite(() => request('DELETE', '/session').then(signedOut), {
-    onError: tellFailure,
-  });
 
   useEffect(() => (signedIn ? watchChanges(readAgain) : undefined), [signedIn]);
   useEffect(() => forgetAll, []);
 
   return (
     <>
-      <header className="top">
-        <Link to="/office" className="brand">
-          Lawn Care Crew
-        </Link>
-        <nav aria-label="Office">
-          {VIEWS.map(([path, name]) => (
-            <NavLink key={path} to={path} end>
-              {name}
-            </NavLink>
-          ))}
-        </nav>
-        <button className="plain" onClick={() => signOut.mutate()}>
-          Sign out
-        </button>
-      </header>
+      <Header />
       <div className="alerts">
         {problem && <Notice tone="caution">Not up to date. {problem}</Notice>}
       </div>

@@ -48,8 +48,8 @@ function PastDays({ stops, total }) {
       {total > stops.length && (
         <Notice tone="caution">{`These are the newest ${stops.length} of ${total}. Older ones appear as you deal with them.`}</Notice>
       )}
-      <Tick stops={stops} label="Tick all shown">
-        Tick all shown
+      <Tick stops={stops} label="Tick all">
+        Tick all
       </Tick>
       {dates.map((date) => (
         <PastDay key={date} date={date} stops={stops.filter((stop) => stop.date === date)} />

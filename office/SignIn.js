@@ -4,7 +4,7 @@ import { sessionStarted, useSession } from './api/session.js';
 import { BusinessSignIn } from './BusinessSignIn.js';
 import { Dialog } from './parts/Dialog.js';
 import { closeDialog } from './parts/DialogHost.js';
-import { Doorstep } from './parts/Doorstep.js';
+import { SignedOutPage } from './parts/SignedOutPage.js';
 import { Field } from './parts/Field.js';
 import { ErrorNotice, Notice } from './parts/Notice.js';
 
@@ -53,9 +53,9 @@ function SignInForm() {
 
 export function SignIn() {
   return (
-    <Doorstep title={TITLE}>
+    <SignedOutPage title={TITLE}>
       <SignInForm />
-    </Doorstep>
+    </SignedOutPage>
   );
 }
 

@@ -19,10 +19,41 @@ export const shortDate = (date) =>
 /** @param {string} timestamp */
 export const dateAndTime = (timestamp) => moment(timestamp).format('MMM D, YYYY, h:mm A');
 
-const useClock = create(() => ({ today: localDate(Date.now()) }));
-setInterval(() => useClock.setState({ today: localDate(Date.now()) }), CLOCK_CHECK_MS);
+/**
+ * The time alone, or with its date when that is not `date`.
+ * @param {string} date The day that the reader has in mind.
+ * @param {string | number} at
+ */
+export function timeOn(date, at) {
+  const time = moment(at);
+  return time.format(time.isSame(date, 'day') ? 'h:mm A' : 'MMM D, h:mm A');
+}
+
+/**
+ * "13 h 15", "2 h" or "45 min".
+ * @param {number} minutes
+ */
+export function duration(minutes) {
+  const [hours, rest] = [Math.floor(Math.round(minutes) / 60), Math.round(minutes) % 60];
+  if (hours === 0) return `${rest} min`;
+  return rest === 0 ? `${hours} h` : `${hours} h ${String(rest).padStart(2, '0')}`;
+}
+
+const MINUTE_MS = 60_000;
+
+/** @param {number} now */
+const clockAt = (now) => ({ today: localDate(now), minute: now - (now % MINUTE_MS) });
+
+const useClock = create(() => clockAt(Date.now()));
+
+export function startClock() {
+  setInterval(() => useClock.setState(clockAt(Date.now())), CLOCK_CHECK_MS);
+}
 
 export const useToday = () => useClock(({ today }) => today);
+
+/** The present time, to the minute. */
+export const useNow = () => useClock(({ minute }) => minute);
 
 /** Keeps a date input's year to four digits. */
 export const LAST_DATE = '9999-12-31';

@@ -1,10 +1,11 @@
 import { Smartphone } from 'lucide-react';
 import { memo } from 'react';
 import { counted, english } from '../../server/forms/english.js';
-import { authorOf, workloadLine } from '../../src/utils/words/stops.js';
+import { authorOf } from '../../src/utils/words/stops.js';
 import { photosOnPhones } from '../stops/photos.js';
 import { Tick } from '../stops/Selection.js';
 import { StopEntry } from '../stops/StopEntry.js';
+import { workloadOf } from './progress.js';
 import { SortableRoute } from './SortableRoute.js';
 import { useDayView } from './useDayView.js';
 
@@ -35,7 +36,7 @@ function Route({ crew }) {
       <div className="route-title">
         <Tick stops={stops} label={`Tick all of ${crew.name}`} />
         <h2>{crew.name}</h2>
-        <p className="grow">{workloadLine(english, crew.stops)}</p>
+        <p className="grow">{workloadOf(crew.stops)}</p>
         <StillOnPhones stops={[...crew.stops, ...crew.removedStops]} />
       </div>
       {show ? (

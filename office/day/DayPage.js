@@ -1,8 +1,7 @@
-import { CloudRain, Download, Plus, X } from 'lucide-react';
+import { CloudRain, Plus, X } from 'lucide-react';
 import { Link } from 'react-router';
 import { counted } from '../../server/forms/english.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';
-import { DownloadDialog } from '../actions/DownloadDialog.js';
 import { PushWeekDialog } from '../actions/PushWeekDialog.js';
 import { useRead } from '../api/queries.js';
 import { useCrews } from '../api/schedule.js';
@@ -12,8 +11,8 @@ import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { FindPositions } from '../positions/FindPositions.js';
 import { Selection, Tick } from '../stops/Selection.js';
+import { CrewCards } from './CrewCards.js';
 import { CrewRoute } from './CrewRoute.js';
-import { CrewStrip } from './CrewStrip.js';
 import { DayPicker } from './DayPicker.js';
 import { FirstSteps } from './FirstSteps.js';
 import { FILTERS, useDayView } from './useDayView.js';
@@ -30,10 +29,7 @@ function DayActions({ crewId }) {
   const { date, today } = useDayView();
   const firstOpen = date < today ? today : date;
   return (
-    <div className="actions">
-      <button className="plain" onClick={() => showDialog(<DownloadDialog date={date} />)}>
-        <Download /> Download
-      </button>
+    <>
       <button onClick={() => showDialog(<PushWeekDialog date={firstOpen} crewId={crewId} />)}>
         <CloudRain /> Push the week
       </button>
@@ -43,7 +39,7 @@ function DayActions({ crewId }) {
       >
         <Plus /> Add a stop
       </button>
-    </div>
+    </>
   );
 }
 
@@ -53,18 +49,16 @@ function Board({ crews }) {
   const shown = crews.filter(({ id }) => !crewId || id === crewId);
   const stops = shown.flatMap((crew) => crew.stops).filter(filter.keeps);
   const removed = shown.flatMap((crew) => crew.removedStops).filter(filter.keeps);
-  const isWholeDay = !crewId && !filter.key;
-  const tickAll = isWholeDay ? 'Tick the whole day' : 'Tick all shown';
   return (
     <Selection stops={[...stops, ...removed]}>
-      <CrewStrip crews={crews} />
+      <CrewCards crews={crews} />
       <div className="board-tools actions">
-        <Tick stops={stops} label={tickAll}>
-          {tickAll}
+        <Tick stops={stops} label="Tick all">
+          Tick all
         </Tick>
         {crewId && (
           <Link className="button plain" to={linkTo({ crew: '' })} preventScrollReset>
-            <X /> Show every crew
+            <X /> Every crew
           </Link>
         )}
         <nav className="filters" aria-label="Stops to show">
@@ -120,15 +114,10 @@ export function DayPage() {
   return (
     <Page
       title={fullDate(date)}
-      actions={
-        <>
-          <DayPicker />
-          <DayActions crewId={likelyCrew?.id ?? ''} />
-        </>
-      }
+      beside={<DayPicker />}
+      actions={<DayActions crewId={likelyCrew?.id ?? ''} />}
     >
       <FirstSteps />
-      <FindPositions />
       <Loaded read={day}>
         {({ crews, deletionRequests }) => (
           <>
@@ -143,6 +132,7 @@ export function DayPage() {
           </>
         )}
       </Loaded>
+      <FindPositions />
     </Page>
   );
 }

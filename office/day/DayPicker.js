@@ -1,4 +1,4 @@
-import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { CalendarDays, ChevronLeft, ChevronRight } from 'lucide-react';
 import { useEffect, useRef } from 'react';
 import { useNavigate } from 'react-router';
 import { addDays } from '../../src/utils/rules/dates.js';
@@ -38,22 +38,29 @@ export function DayPicker() {
   useEffect(() => () => clearTimeout(typed.current.timer), []);
 
   return (
-    <nav className="actions" aria-label="Choose a day">
-      <button className="icon" aria-label="Previous day" onClick={() => open(addDays(date, -1))}>
+    <nav className="day-picker" aria-label="Choose a day">
+      <button
+        className="plain icon"
+        aria-label="Previous day"
+        onClick={() => open(addDays(date, -1))}
+      >
         <ChevronLeft />
       </button>
-      <input
-        ref={input}
-        type="date"
-        aria-label="Day"
-        max={LAST_DATE}
-        onChange={type}
-        onBlur={({ target }) => isWholeDate(target.value) || (target.value = date)}
-      />
-      <button className="icon" aria-label="Next day" onClick={() => open(addDays(date, 1))}>
+      <span className="calendar">
+        <CalendarDays />
+        <input
+          ref={input}
+          type="date"
+          aria-label="Day"
+          max={LAST_DATE}
+          onChange={type}
+          onBlur={({ target }) => isWholeDate(target.value) || (target.value = date)}
+        />
+      </span>
+      <button className="plain icon" aria-label="Next day" onClick={() => open(addDays(date, 1))}>
         <ChevronRight />
       </button>
-      <button disabled={date === today} onClick={() => open(today)}>
+      <button className="plain" disabled={date === today} onClick={() => open(today)}>
         Today
       </button>
     </nav>

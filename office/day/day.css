@@ -1,93 +1,89 @@
-.strip {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(16rem, 100%), 1fr));
-  gap: 8px;
+.day-picker {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
 }
-.strip > a {
+.calendar > svg {
+  display: none;
+}
+
+.crew-cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(14.5rem, 100%), 1fr));
+  gap: 8px;
+  padding: 0;
+  list-style: none;
+}
+.crew-card {
+  position: relative;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
-  gap: 6px;
-  padding: 8px 10px;
+  gap: 4px;
+  padding: 8px 12px;
   border: 2px solid transparent;
   border-radius: 16px;
-  text-decoration: none;
+  font-size: 0.875rem;
   background: var(--raised);
 }
-.strip > a:hover {
+.crew-card:hover {
   border-color: var(--rule);
 }
-.strip > a[aria-current='true'] {
+.crew-card:has([aria-current='true']) {
   border-color: var(--text);
 }
-.strip-title {
+.crew-card > a {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: 8px;
+  gap: 0 8px;
+  font-weight: 700;
+  text-decoration: none;
 }
-.strip-title b {
+/* The whole card chooses its crew. */
+.crew-card > a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+.crew-card > a b {
+  font-size: 1rem;
   font-weight: 800;
 }
-.strip-title span {
-  max-width: 50%;
-  flex: none;
-  font-size: 0.875rem;
-}
-.strip-line {
+.progress {
   display: flex;
-  align-items: center;
-  justify-content: space-between;
   height: 14px;
   overflow: hidden;
-  background: linear-gradient(var(--text), var(--text)) center / 100% 4px no-repeat;
-}
-.strip-line > span {
-  flex: 0 1 14px;
-  aspect-ratio: 1;
-  border-radius: 50%;
+  border: 2px solid var(--text);
+  border-radius: 7px;
   background: var(--ground);
-  box-shadow: inset 0 0 0 2.5px var(--text);
 }
-.strip-line > .completed {
+.progress > .completed {
   background: var(--text);
 }
-.strip-line > .skipped {
-  background: var(--caution-ground);
-  box-shadow: inset 0 0 0 2.5px var(--caution);
+.progress > .skipped {
+  background: repeating-linear-gradient(120deg, var(--caution) 0 2px, var(--caution-ground) 0 5px);
 }
-/* Keeps its room while there is no news. */
-.strip-news {
+/* Keeps its room while there is no news, so that the stops below stay still. */
+.crew-news {
   display: flex;
   flex-wrap: wrap;
   gap: 4px;
-  min-height: 1.375rem;
+  min-height: 1.5rem;
 }
-.strip-news .chip {
+.crew-news .chip {
   position: relative;
+  min-height: 1.5rem;
   padding-inline: 6px;
   font-size: 0.8125rem;
 }
-.strip-news .chip:not(.caution) {
+.crew-news .chip:not(.caution) {
   background: var(--ground);
 }
 
-@media (max-width: 36rem) {
-  .strip {
-    grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
-  }
-  .strip .strip-title {
-    display: grid;
-    justify-content: start;
-    gap: 0;
-  }
-  .strip .strip-title span {
-    max-width: none;
-  }
-}
-
 .board-tools {
-  margin: -8px 0 -8px 4px;
+  margin-block: -8px;
 }
 .filters {
   display: flex;
@@ -97,6 +93,8 @@
 .filters a {
   display: flex;
   align-items: center;
+  justify-content: center;
+  min-width: 44px;
   min-height: 44px;
   padding: 0 14px;
   border-radius: 22px;
@@ -112,10 +110,70 @@
   outline-color: var(--text);
 }
 
+/* On a phone the day's controls take three short rows, and the crews one that slides. */
+@media (width < 40rem) {
+  .page-title:has(.day-picker) > h1 {
+    flex: 1 1 8rem;
+    font-size: 1.05rem;
+  }
+  .day-picker {
+    margin-right: -8px;
+  }
+  .day-picker > button:disabled {
+    display: none;
+  }
+  .calendar {
+    position: relative;
+    display: grid;
+    place-items: center;
+    width: 44px;
+    height: 44px;
+    border-radius: 22px;
+  }
+  .calendar:has(:focus-visible) {
+    outline: 3px solid currentColor;
+  }
+  .calendar > svg {
+    display: block;
+  }
+  .calendar > input,
+  .calendar > input::-webkit-calendar-picker-indicator {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    opacity: 0;
+  }
+  .crew-cards {
+    grid-auto-columns: minmax(min(10.5rem, 90%), 1fr);
+    grid-auto-flow: column;
+    grid-template-columns: none;
+    margin-inline: calc(-1 * var(--gutter));
+    padding-inline: var(--gutter);
+    overflow-x: auto;
+    scrollbar-width: none;
+  }
+  .crew-card {
+    padding-inline: 8px;
+    font-size: 0.8125rem;
+  }
+  .board-tools {
+    gap: 0;
+    margin-block: -4px;
+    font-size: 0.875rem;
+  }
+  .filters a {
+    padding-inline: 8px;
+  }
+}
+
+.route:has(.grip) {
+  --buttons-width: calc(9.25rem + 124px);
+}
 .grip {
   display: grid;
   place-items: center;
-  width: 44px;
+  width: 36px;
   height: 44px;
   color: var(--quiet);
   cursor: grab;

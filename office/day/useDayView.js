@@ -10,7 +10,7 @@ import { isWholeDate, useToday } from '../dates.js';
 
 /** @type {{ key: string, name: string, keeps: (stop: Stop) => boolean }[]} */
 export const FILTERS = [
-  { key: '', name: 'All stops', keeps: () => true },
+  { key: '', name: 'All', keeps: () => true },
   {
     key: 'to-do',
     name: 'To do',

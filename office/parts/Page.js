@@ -3,13 +3,21 @@ import { ErrorNotice } from './Notice.js';
 
 /** @import { ReactNode } from 'react' */
 
-/** @param {{ title: string, actions?: ReactNode, narrow?: boolean, children?: ReactNode }} props */
-export function Page({ title, actions, narrow = false, children }) {
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {ReactNode} [props.beside] What belongs to the title, such as a choice of day.
+ * @param {ReactNode} [props.actions]
+ * @param {boolean} [props.narrow]
+ * @param {ReactNode} [props.children]
+ */
+export function Page({ title, beside, actions, narrow = false, children }) {
   return (
     <main className={narrow ? 'narrow' : undefined}>
       <title>{`${title} · Lawn Care Crew`}</title>
       <div className="page-title">
         <h1>{title}</h1>
+        {beside}
         {actions && <div className="actions no-print">{actions}</div>}
       </div>
       {children}

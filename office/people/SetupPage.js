@@ -9,7 +9,7 @@ import { problemText } from '../../src/utils/words/problems.js';
 import { useWrite } from '../api/queries.js';
 import { hasCode, request } from '../api/request.js';
 import { sessionStarted } from '../api/session.js';
-import { Doorstep } from '../parts/Doorstep.js';
+import { SignedOutPage } from '../parts/SignedOutPage.js';
 import { Field } from '../parts/Field.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { IdentityFields } from './IdentityFields.js';
@@ -84,9 +84,9 @@ export function SetupPage() {
     refetchInterval: false,
   });
   return (
-    <Doorstep title="Set up your office">
+    <SignedOutPage title="Set up your office">
       {check.isPending && <p role="status">Checking the link…</p>}
       {check.data ? <SetupForm token={token} /> : <SetupProblem error={check.error} />}
-    </Doorstep>
+    </SignedOutPage>
   );
 }

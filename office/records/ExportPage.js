@@ -6,8 +6,10 @@ import { exportFileName, exportRange } from '../../server/forms/records.js';
 import { API } from '../api/request.js';
 import { fullDate, useToday } from '../dates.js';
 import { DateField } from '../parts/DateField.js';
+import { showDialog } from '../parts/DialogHost.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { Page } from '../parts/Page.js';
+import { DownloadDialog } from './DownloadDialog.js';
 
 /** @typedef {{ from: string, to: string }} Range */
 
@@ -92,7 +94,15 @@ export function ExportPage() {
   );
 
   return (
-    <Page title="Export visits" narrow>
+    <Page
+      title="Export visits"
+      narrow
+      actions={
+        <button onClick={() => showDialog(<DownloadDialog date={today} />)}>
+          Download the schedule
+        </button>
+      }
+    >
       <p>
         A spreadsheet with one row for each visit: its status, when and by whom, the skip reason,
         notes and photo counts, and your sheet’s own columns, such as Price. It holds gate notes

@@ -1,12 +1,14 @@
-import { Ban, Check, Circle, SkipForward } from 'lucide-react';
+import { Ban, Check, ChevronDown, Circle, KeyRound, SkipForward } from 'lucide-react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { english } from '../../server/forms/english.js';
 import { statusLine } from '../../src/utils/words/stops.js';
 import { timeWindow } from '../../src/utils/words/times.js';
 import { EditStopDialog } from '../actions/EditStopDialog.js';
 import { StatusDialog } from '../actions/StatusDialog.js';
-import { fullDate, useToday } from '../dates.js';
+import { duration, shortDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
+import { PhoneLinks } from '../parts/PhoneLinks.js';
 import { propertyPath } from '../records/paths.js';
 import { Tick } from './Selection.js';
 import { StopPhotos } from './StopPhotos.js';
@@ -26,6 +28,20 @@ const LOOKS = {
 
 /** @param {OfficeStop} stop */
 const isOffRoute = ({ cancelled, status }) => cancelled && status !== 'completed';
+
+/** @param {{ stop: OfficeStop, verb: 'complete' | 'reopen' }} props */
+function StatusButton({ stop, verb }) {
+  const word = verb === 'complete' ? 'Complete' : 'Reopen';
+  return (
+    <button
+      className="plain small"
+      aria-label={`${word} ${stop.customerName}`}
+      onClick={() => showDialog(<StatusDialog stop={stop} verb={verb} />)}
+    >
+      {word}
+    </button>
+  );
+}
 
 /** @param {{ stop: OfficeStop }} props */
 function StopStatus({ stop }) {
@@ -56,31 +72,21 @@ function StopStatus({ stop }) {
   );
 }
 
-/** @param {{ stop: OfficeStop }} props */
+/**
+ * Each button has its own place in every row, so that none moves when a crew's work arrives.
+ * @param {{ stop: OfficeStop }} props
+ */
 function StopButtons({ stop }) {
   const today = useToday();
-  const name = stop.customerName;
-  /** @param {'complete' | 'reopen'} verb */
-  const ask = (verb) => showDialog(<StatusDialog stop={stop} verb={verb} />);
+  const verb = stop.status === 'scheduled' ? 'complete' : 'reopen';
   return (
     <>
-      {stop.status !== 'scheduled' && (
-        <button className="plain small" aria-label={`Reopen ${name}`} onClick={() => ask('reopen')}>
-          Reopen
-        </button>
-      )}
-      {stop.status !== 'completed' && stop.date <= today && (
-        <button
-          className="plain small"
-          aria-label={`Complete ${name}`}
-          onClick={() => ask('complete')}
-        >
-          Complete
-        </button>
-      )}
+      <span className="status-button">
+        {(verb === 'reopen' || stop.date <= today) && <StatusButton stop={stop} verb={verb} />}
+      </span>
       <button
         className="plain small"
-        aria-label={`Edit ${name}`}
+        aria-label={`Edit ${stop.customerName}`}
         onClick={() => showDialog(<EditStopDialog stop={stop} />)}
       >
         Edit
@@ -90,7 +96,8 @@ function StopButtons({ stop }) {
 }
 
 /**
- * One visit, as an item of an `<ol className="route">` inside a `Selection`.
+ * One visit, as an item of an `<ol className="route">` inside a `Selection`. Its gate notes are
+ * folded away, and on a phone its buttons too.
  * @param {object} props
  * @param {OfficeStop} props.stop
  * @param {boolean} [props.dated] Among one customer's visits, the day is the heading.
@@ -100,33 +107,53 @@ function StopButtons({ stop }) {
  * @param {ReactNode} [props.children] More buttons.
  */
 export function StopEntry({ stop, dated = false, station, aside, item, children }) {
+  const [unfolded, setUnfolded] = useState(false);
   const heading = dated
-    ? { text: fullDate(stop.date), to: `/office?date=${stop.date}` }
+    ? { text: shortDate(stop.date), to: `/office?date=${stop.date}` }
     : { text: stop.customerName, to: propertyPath(stop.propertyId) };
-  const facts = [
-    dated ? stop.crewName : stop.streetLine,
-    (stop.windowStart || stop.windowEnd) && timeWindow(english, stop),
-    stop.services.join(', '),
-    stop.estMinutes !== null && `${stop.estMinutes} min`,
-  ];
+  const classes = ['stop', stop.status, unfolded && 'unfolded', item?.className];
   return (
-    <li {...item} className={`stop ${stop.status} ${item?.className ?? ''}`}>
+    <li {...item} className={classes.filter(Boolean).join(' ')}>
       <Tick stops={[stop]} label={`Tick ${heading.text}`} />
       <span className="station">{station}</span>
       <div className="stop-who">
         <h3>
           <Link to={heading.to}>{heading.text}</Link>
         </h3>
-        <p className="quiet">{facts.map((fact, n) => fact && <span key={n}>{fact}</span>)}</p>
+        <p className="quiet facts">
+          <span>{dated ? stop.crewName : stop.streetLine}</span>
+          {!dated && <PhoneLinks phone={stop.phone} />}
+        </p>
         {aside && <p className="quiet">{aside}</p>}
+      </div>
+      <div className="stop-work quiet">
+        <p>{stop.services.join(', ')}</p>
+        <p className="facts">
+          {stop.estMinutes !== null && <span>{duration(stop.estMinutes)}</span>}
+          {(stop.windowStart || stop.windowEnd) && <span>{timeWindow(english, stop)}</span>}
+        </p>
       </div>
       <StopStatus stop={stop} />
       <StopPhotos stop={stop} />
+      <button
+        className="plain icon stop-fold"
+        aria-label={`Details of ${heading.text}`}
+        aria-expanded={unfolded}
+        title="Gate notes and instructions"
+        onClick={() => setUnfolded(!unfolded)}
+      >
+        {(stop.accessNotes || stop.instructions) && <KeyRound />}
+        <ChevronDown />
+      </button>
       <div className="stop-buttons">
         {!isOffRoute(stop) && <StopButtons stop={stop} />}
         {children}
       </div>
-      <StopRecord stop={stop} />
+      <StopRecord stop={stop} unfolded={unfolded}>
+        {stop.status === 'skipped' && !isOffRoute(stop) && (
+          <StatusButton stop={stop} verb="complete" />
+        )}
+      </StopRecord>
     </li>
   );
 }

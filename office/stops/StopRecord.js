@@ -27,25 +27,34 @@ function Fact({ icon: Icon, label, text, by, className = '' }) {
 }
 
 /**
- * What the crew was told, and what it wrote back.
- * @param {{ stop: import('../../src/utils/rules/snapshot.js').Stop }} props
+ * What the crew wrote, and once unfolded, what it was told.
+ * @param {object} props
+ * @param {import('../../src/utils/rules/snapshot.js').Stop} props.stop
+ * @param {boolean} props.unfolded
+ * @param {import('react').ReactNode} props.children What can be done about a skip.
  */
-export function StopRecord({ stop }) {
+export function StopRecord({ stop, unfolded, children }) {
   const deciding = decidingChange(stop);
   const earlier = stop.changes.filter((change) => change !== deciding && !change.undone);
   return (
     <div className="stop-record">
-      <div className="briefing">
-        <Fact icon={KeyRound} label="Gate notes" text={stop.accessNotes} />
-        <Fact icon={ClipboardList} label="Instructions" text={stop.instructions} />
-      </div>
+      {unfolded && (
+        <div className="briefing">
+          <Fact icon={KeyRound} label="Gate notes" text={stop.accessNotes} />
+          <Fact icon={ClipboardList} label="Instructions" text={stop.instructions} />
+          {!stop.accessNotes && !stop.instructions && <p>No gate notes or instructions.</p>}
+        </div>
+      )}
       {stop.skip && (
-        <Fact
-          icon={SkipForward}
-          label="Reason"
-          text={skipLine(english, stop.skip)}
-          className="reason"
-        />
+        <div className="actions">
+          <Fact
+            icon={SkipForward}
+            label="Reason"
+            text={skipLine(english, stop.skip)}
+            className="reason"
+          />
+          {children}
+        </div>
       )}
       {stop.notes.map((note) => (
         <Fact

@@ -1,5 +1,6 @@
 /* A route is one thick line, and each stop a station on it. */
 .route {
+  --buttons-width: 9.25rem;
   container-type: inline-size;
   padding: 0;
   list-style: none;
@@ -17,7 +18,7 @@
   background: light-dark(var(--header), #22386b);
 }
 .route-title .tick {
-  margin-inline: -12px;
+  margin-inline: -16px -12px;
 }
 .route-title input {
   accent-color: #ffffff;
@@ -40,18 +41,19 @@
   position: relative;
   display: grid;
   grid-template:
-    'tick station who'
-    'tick station status'
-    'tick station record'
-    'tick station photos'
-    'tick station buttons'
-    / 44px 48px minmax(0, 1fr);
+    'tick station who fold'
+    'tick station work work'
+    'tick station status status'
+    'tick station photos photos'
+    'tick station record record'
+    'tick station buttons buttons'
+    / 44px 44px minmax(0, 1fr) 44px;
   align-content: start;
   align-items: start;
-  padding: 10px 4px;
+  padding: 8px 0;
   background:
-    linear-gradient(var(--text), var(--text)) 63px 0 / 6px var(--line-length, 100%) no-repeat,
-    linear-gradient(var(--rule), var(--rule)) 96px 100% / 100% 1px no-repeat var(--ground);
+    linear-gradient(var(--text), var(--text)) 59px 0 / 6px var(--line-length, 100%) no-repeat,
+    linear-gradient(var(--rule), var(--rule)) 88px 100% / 100% 1px no-repeat var(--ground);
 }
 .stop:last-child {
   --line-length: 24px;
@@ -90,9 +92,29 @@
 .stop-who a:not(:hover) {
   text-decoration-color: var(--rule);
 }
+.stop-work {
+  display: flex;
+  flex-wrap: wrap;
+  grid-area: work;
+  column-gap: 12px;
+}
 .stop-status {
+  display: flex;
+  flex-wrap: wrap;
   grid-area: status;
+  align-items: center;
+  gap: 0 8px;
   padding-block: 2px;
+}
+button.plain.stop-fold {
+  grid-area: fold;
+  justify-content: flex-end;
+  gap: 0;
+  padding: 0 2px;
+  font-size: 0.875rem;
+}
+.unfolded > .stop-fold > :last-child {
+  rotate: 180deg;
 }
 .stop-status a {
   font-size: 0.875rem;
@@ -102,11 +124,17 @@
   display: flex;
   flex-wrap: wrap;
   grid-area: buttons;
+  align-items: center;
   margin-left: -10px;
 }
+.status-button {
+  flex: none;
+  width: 6rem;
+}
 button.small.plain {
-  padding-inline: 8px;
+  padding-inline: 6px;
   font-size: 0.875rem;
+  white-space: nowrap;
 }
 
 .stop-record {
@@ -130,12 +158,8 @@ button.small.plain {
   display: flex;
   gap: 6px;
 }
-.fact .quiet,
-.stop-who .quiet > span {
+.fact .quiet {
   display: inline-block;
-}
-.stop-who .quiet > span:not(:last-child)::after {
-  content: '\a0·\a0';
 }
 .fact > svg {
   margin-top: 0.125em;
@@ -207,46 +231,56 @@ button.small.plain {
   flex-basis: 6rem;
 }
 
-@container (min-width: 46rem) {
+@container (width < 44rem) {
+  .stop:not(.unfolded) > .stop-buttons {
+    display: none;
+  }
+  /* An empty station already says that the stop is still to do. */
+  .stop.scheduled:not(.unfolded) .stop-status .chip:not(.danger) {
+    display: none;
+  }
+}
+@container (width >= 44rem) {
   .stop {
     grid-template:
-      'tick station who buttons'
-      'tick station status photos' auto
-      'tick station record photos' 1fr
-      / 44px 48px minmax(0, 1fr) minmax(22rem, 0.8fr);
-  }
-  .stop-status {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    gap: 0 8px;
+      'tick station who fold buttons'
+      'tick station work photos photos' auto
+      'tick station status photos photos' auto
+      'tick station record photos photos' 1fr
+      / 44px 44px minmax(0, 1fr) 44px var(--buttons-width);
   }
   .stop-buttons {
     flex-wrap: nowrap;
-    justify-content: flex-end;
-    white-space: nowrap;
+    margin: 0;
   }
 }
-/* Photos have their room before they arrive, so that no button moves when they do. */
-@container (min-width: 68rem) {
+/* A table. Photos have their room before they arrive, so that no button moves when they do. */
+@container (width >= 70rem) {
   .stop {
     grid-template:
-      'tick station who status photos buttons' auto
-      'tick station record record photos buttons' 1fr
-      / 44px 48px minmax(0, 4.2fr) minmax(0, 2.3fr) minmax(0, 3.5fr) 22rem;
-    min-height: 76px;
+      'tick station who work status photos fold buttons' minmax(48px, auto)
+      'tick station record record record record record record' auto
+      / 44px 44px minmax(0, 4fr) minmax(0, 3fr) 12rem 8rem 44px var(--buttons-width);
   }
   .stop-who,
-  .stop-status,
-  .stop-record {
-    padding-right: 16px;
+  .stop-work {
+    padding-inline: 4px 8px;
   }
+  .stop-work,
   .stop-status {
     display: block;
+    padding-block: 2px 0;
   }
   .stop-photos {
     position: absolute;
-    inset: -6px 0 -10px;
+    inset: -4px 0 -8px;
+    gap: 6px;
+  }
+  .stop-photos figcaption {
+    font-size: 0.75rem;
+  }
+  .stop-photos .thumbnail {
+    height: 38px;
   }
 }
 

@@ -43,45 +43,47 @@ main :is(a, button, input) {
   flex-wrap: wrap;
   gap: 2px;
 }
-.top nav a {
+.top nav > a {
   display: flex;
   align-items: center;
   min-height: 44px;
-  padding: 0 16px;
+  padding: 0 clamp(10px, 1.1vw, 16px);
   border-radius: 22px;
   outline-color: #ffffff;
   font-weight: 700;
   text-decoration: none;
 }
-.top nav a:hover {
+.top nav > a:hover {
   background: rgb(255 255 255 / 14%);
 }
-.top nav a.active {
+.top nav > a.active {
   color: var(--navy);
   background: #ffffff;
 }
-@media (max-width: 64rem) {
-  .top {
-    justify-content: space-between;
-    gap: 0;
-  }
-  .top nav {
-    order: 1;
-    width: 100%;
-  }
-  .top nav a {
-    padding: 0 10px;
+.top .menu {
+  margin-left: auto;
+}
+@media (width < 70rem) {
+  .top a.brand {
+    display: none;
   }
 }
-@media (max-width: 36rem) {
-  .brand {
-    font-size: 0.95rem;
+/* On a phone the header is one row, and the menu takes the views that do not fit. */
+@media (width < 50rem) {
+  .top {
+    min-height: 0;
+    padding-block: 4px;
   }
   .top nav {
-    font-size: 0.875rem;
+    font-size: 0.9375rem;
   }
-  .top > button.plain {
-    padding-inline: 4px;
+  .top nav > a.second {
+    display: none;
+  }
+}
+@media (width >= 50rem) {
+  .top .menu a.second {
+    display: none;
   }
 }
 
@@ -102,16 +104,34 @@ main.narrow {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
   gap: 12px 24px;
   min-height: 44px;
 }
-.page-title > .actions {
-  column-gap: 20px;
+.page-title > h1 {
+  margin-right: auto;
 }
-.doorstep {
+.signed-out {
   width: min(28rem, 100%);
   margin: 32px auto;
+}
+@media (width < 40rem) {
+  main {
+    gap: 12px;
+    padding-top: 8px;
+  }
+  h1 {
+    font-size: 1.3rem;
+  }
+  .page-title {
+    gap: 4px 8px;
+  }
+  .page-title > .actions {
+    column-gap: 6px;
+    font-size: 0.875rem;
+  }
+  .page-title > .actions :is(button, .button):not(.icon) {
+    padding-inline: 10px;
+  }
 }
 
 .alerts,

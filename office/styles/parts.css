@@ -34,6 +34,12 @@
 .actions.end {
   justify-content: flex-end;
 }
+/* Short facts side by side, each of which wraps as a whole. */
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 12px;
+}
 .grow {
   flex: 1 1 12rem;
 }
@@ -137,6 +143,43 @@ dialog::backdrop {
   background: var(--ground);
 }
 
-button.icon {
+button.icon,
+button.plain.icon {
   padding: 0;
+}
+
+.menu {
+  position: relative;
+}
+.menu > div {
+  position: absolute;
+  inset: calc(100% + 4px) 0 auto auto;
+  z-index: 5;
+  width: max-content;
+  min-width: 12rem;
+  max-width: 90vw;
+  padding: 8px;
+  border: 2px solid var(--text);
+  border-radius: 16px;
+  font-size: 1rem;
+  color: var(--text);
+  background: var(--ground);
+}
+.menu > div > :is(a, button) {
+  display: flex;
+  align-items: center;
+  justify-content: flex-start;
+  width: 100%;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 10px;
+  font-weight: 700;
+  text-decoration: none;
+}
+.menu > div > :is(a:hover, .active) {
+  background: var(--raised);
+}
+.menu hr {
+  margin-block: 4px;
 }

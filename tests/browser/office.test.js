@@ -70,7 +70,7 @@ test('the page says when it is out of date, recovers by itself, and signs out', 
 
   await office.sees('1 of 3 done');
   await office.page.getByText(/Not up to date|Can't reach/).waitFor({ state: 'detached' });
-  await office.tap('Sign out');
+  await office.signOut();
   await office.sees('Password');
   await office.page.reload();
   await office.sees('Password');
@@ -124,7 +124,7 @@ test('eight tabs stay live on one stream, also after the tab that held it is clo
   await allShow('2 of 3 done');
   await until(() => streams === 1);
 
-  await tabs[3].getByRole('button', { name: 'Sign out' }).click();
+  for (const name of ['More', 'Sign out']) await tabs[3].getByRole('button', { name }).click();
   await allShow('Sign in to the office');
 });
 
@@ -159,6 +159,7 @@ test('a form that is open when the session ends keeps its text, and saves after 
   await office.field('Password').waitFor({ state: 'detached' });
   await office.confirm('Save');
 
+  await office.tap('Details of Alder Court');
   await office.entry('Alder Court').getByText('Mind the new roses').waitFor();
 });
 

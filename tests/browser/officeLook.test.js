@@ -43,6 +43,7 @@ for (const [look, settings] of Object.entries(LOOKS)) {
     await check('sign-in');
     await office.signIn('admin');
     await office.tick('Cedar Dental');
+    await office.tap('Details of Cedar Dental');
     await check('day');
     for (const button of ['Repeat', 'Push the week', 'Add a stop', 'Edit Cedar Dental']) {
       await office.tap(button);
@@ -56,9 +57,9 @@ for (const [look, settings] of Object.entries(LOOKS)) {
       await check(link);
       await office.go('Day');
     }
-    for (const view of ['Not done', 'Search', 'Sheet', 'Crews', 'People', 'Export']) {
+    for (const view of ['Not done', 'Customers', 'Reports', 'Sheet', 'People']) {
       await office.go(view);
-      await page.locator('a.active', { hasText: view }).waitFor();
+      await page.locator('a.active', { hasText: view }).waitFor({ state: 'attached' });
       await check(view);
     }
 

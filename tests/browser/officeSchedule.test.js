@@ -71,7 +71,7 @@ test('cancelling a whole day leaves finished work, and can be undone', async (t)
   await (await signedInAs(server, 'member')).send('complete', server.stop('Alder Court'));
   const office = await openOffice(t, server);
 
-  await office.tick('the whole day');
+  await office.tick('all');
   await office.tap('Cancel');
   await office
     .dialog()
@@ -208,6 +208,7 @@ test('a stop is added for a known customer, with the gate notes of the last visi
   await office.confirm('Add stop');
 
   assert.deepEqual(await office.names(), ['Dogwood School', 'Alder Court']);
+  await office.tap('Details of Alder Court');
   await office.entry('Alder Court').getByText('Gate code 2468').waitFor();
   await office.entry('Alder Court').getByText('Water').waitFor();
 });
@@ -256,6 +257,7 @@ test('an edit is for one visit, or for later ones too, and only of what was chan
   ]);
   assert.deepEqual(all('accessNotes'), Array(3).fill('Gate code 1357'));
   assert.deepEqual(all('estMinutes'), [30, 37, 44]);
+  await office.tap('Details of Alder Court');
   await office.entry('Alder Court').getByText('Gate code 1357').waitFor();
   await office.entry('Alder Court').getByText('Bag the clippings').waitFor();
 });
@@ -268,7 +270,7 @@ test('an open form outlives its stop leaving the page', async (t) => {
 
   const move = { stopIds: [server.stop('Alder Court').id], date: addDays(server.today, 1) };
   await (await signedInAs(server, 'admin')).request('PUT', '/office/move', move);
-  await office.page.locator('li', { hasText: 'Alder Court' }).waitFor({ state: 'detached' });
+  await office.page.locator('li.stop', { hasText: 'Alder Court' }).waitFor({ state: 'detached' });
   await office.confirm('Save');
 
   assert.equal(server.stop('Alder Court').accessNotes, 'Dog out back');
@@ -328,7 +330,8 @@ test('a crew is added, renamed, and merged only when that is asked for', async (
 test('the downloaded schedule loads back with no change', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);
-  await office.tap('Download');
+  await office.go('Reports');
+  await office.tap('Download the schedule');
   await office.field('To').fill(addDays(server.today, -1));
   await office.sees('This is before the first day.');
   await office.checkAccess();

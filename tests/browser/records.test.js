@@ -45,7 +45,7 @@ test('a search opens the property, with its past visits and the schedule’s act
   const { server, office, page, look } = await start(t);
   const visits = (name) => page.getByRole('region', { name }).locator('ol > li');
   const shows = (name, count) => until(async () => (await visits(name).count()) === count);
-  await office.go('Search');
+  await office.go('Customers');
   await office.field('Customer or address').fill('nobody');
   await office.sees(/No customer or address matches/);
   await office.field('Customer or address').fill('NUNEZ pena');
@@ -106,7 +106,7 @@ test('the proof of a visit that is not completed says so', async (t) => {
 
 test('the export downloads a range, and explains a wrong one or a failure', async (t) => {
   const { server, office, page, look } = await start(t);
-  await office.go('Export');
+  await office.go('Reports');
   await office.field('First day').fill(addDays(server.today, 30));
   await office.tap('Download CSV');
   await office.sees('The last day is before the first. Swap them.');

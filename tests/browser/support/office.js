@@ -11,14 +11,25 @@ export async function openOffice(t, { origin }, who = 'admin', options = {}) {
   const { page, field, tap } = base;
   const dialog = () => page.getByRole('dialog').last();
   const link = (name) => page.getByRole('link', { name, exact: true });
+  const header = page.getByRole('navigation', { name: 'Office' });
   const office = {
     ...base,
     dialog,
     link,
-    entry: (customer) => page.getByRole('listitem').filter({ hasText: customer }),
+    entry: (customer) => page.locator('li.stop').filter({ hasText: customer }),
     /** The stops on the page, from the top. */
     names: () => page.getByRole('heading', { level: 3 }).allTextContents(),
-    go: (view) => page.getByRole('navigation', { name: 'Office' }).getByText(view).click(),
+    /** Opens a view, from the menu if the header has no room for it. */
+    async go(view) {
+      await base.button('More').waitFor();
+      const target = header.getByRole('link', { name: view, exact: true });
+      if (!(await target.isVisible())) await tap('More');
+      await target.click();
+    },
+    async signOut() {
+      await tap('More');
+      await tap('Sign out');
+    },
     choose: (name, label) =>
       page.getByRole('combobox', { name, exact: true }).selectOption({ label }),
 
@@ -59,7 +70,7 @@ export async function openOffice(t, { origin }, who = 'admin', options = {}) {
   };
   if (who) {
     await office.signIn(who);
-    await office.button('Sign out').waitFor();
+    await office.button('More').waitFor();
   }
   return office;
 }

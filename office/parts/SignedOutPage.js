@@ -4,13 +4,13 @@ import { Page } from './Page.js';
  * A page for someone who is not signed in.
  * @param {{ title: string, children: import('react').ReactNode }} props
  */
-export function Doorstep({ title, children }) {
+export function SignedOutPage({ title, children }) {
   return (
     <>
       <header className="top">
         <span className="brand">Lawn Care Crew</span>
       </header>
-      <div className="doorstep">
+      <div className="signed-out">
         <Page title={title}>{children}</Page>
       </div>
     </>

@@ -1,0 +1,2 @@
+/** @param {{ phone: string }} props */
+export const PhoneLinks = ({ phone }) => phone && <span>{phone}</span>;
