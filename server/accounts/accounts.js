@@ -2,25 +2,28 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { identityForm, loginKey, nameSchema } from '../forms/logins.js';
+import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
+import { idFrom } from '../db/ids.js';
 import { Refusal, valid } from '../Refusal.js';
 import { crewIdFor, listCrews } from './crews.js';
 import { endLinks } from './links.js';
 import { hashNewPassword, storePassword } from './passwords.js';
 import { keepStanding } from './standings.js';
-import { keepOnlyHandInTokens } from './tokens.js';
+import { endSessions, letEndedSessionsSend } from './tokens.js';
 
 /**
  * @import { User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../db/business.js'
  */
 
-/** `crew` is a name, and starts that crew if need be. */
+/** `crew` is a name, and starts that crew if need be. `takeLogin` takes the login from a leaver. */
 export const accountSchema = identityForm.extend({
   crew: nameSchema.nullable().optional(),
   crewId: z.string().nullable().optional(),
   role: z.enum(ROLES).optional(),
   admin: z.boolean().optional(),
+  takeLogin: z.boolean().optional(),
 });
 export const changesSchema = accountSchema.extend({ active: z.boolean() }).partial();
 
@@ -92,28 +95,72 @@ export const administratorIds = (business) =>
   accountsWhere(business, 'is_admin AND deactivated_at IS NULL').map(({ user }) => user.id);
 
 /**
+ * Someone must be left who can sign in to the office. An invitation that is still open may be lost.
  * @param {Business} business
  * @param {User} user
  */
-function refuseIfLastAdministrator(business, { id, displayName }) {
-  const ids = administratorIds(business);
-  if (ids.length === 1 && ids[0] === id) {
+export function refuseIfLastAdministrator(business, { id, displayName }) {
+  const joined = accountsWhere(
+    business,
+    `is_admin AND deactivated_at IS NULL
+      AND (password_hash IS NOT NULL OR users.id IN (SELECT user_id FROM identities))`,
+  ).map(({ user }) => user.id);
+  /** @param {string[]} ids */
+  const isAloneIn = (ids) => ids.length === 1 && ids[0] === id;
+  if (isAloneIn(administratorIds(business))) {
     throw new Refusal(
       'conflict',
       `${displayName} is the last administrator. Make someone else an administrator first.`,
     );
   }
+  if (isAloneIn(joined)) {
+    throw new Refusal(
+      'conflict',
+      `${displayName} is the last administrator who can sign in. Wait until another one has chosen a password.`,
+    );
+  }
 }
 
 /**
+ * A login can pass from a leaver to someone else, as a company phone does. The leaver keeps their
+ * name and their work, under a spare login.
+ * @param {Business} business
+ * @param {string} email
+ * @param {Pick<Account, 'takeLogin'>} choice
+ */
+function claimLogin(business, email, { takeLogin }) {
+  const [holder] = accountsWhere(business, 'email = ?', email);
+  if (!holder) return;
+  if (holder.deactivatedAt === null) {
+    throw new Refusal('conflict', `${email} already has an account.`);
+  }
+  const { id, displayName } = holder.user;
+  if (!takeLogin) {
+    throw new Refusal(
+      'conflict',
+      `${email} already has an account: that of ${displayName}, which is deactivated. For the same person, reactivate it instead.`,
+      { leaver: displayName },
+    );
+  }
+  let number = 1;
+  while (findUser(business, `former-${number}`)) number++;
+  business.db.run('UPDATE users SET email = ? WHERE id = ?', `former-${number}`, id);
+  business.db.run('DELETE FROM identities WHERE user_id = ?', id);
+}
+
+/**
+ * Someone who is added again after a restore gets the id that they had, and with it the work on
+ * their phone. The first account's id is random, and makes this business's ids its own.
  * @param {Business} business
  * @param {string} email
  */
-function refuseIfTaken(business, email) {
-  const [holder] = accountsWhere(business, 'email = ?', email);
-  if (!holder) return;
-  const advice = holder.deactivatedAt === null ? '' : ' It is deactivated: reactivate it instead.';
-  throw new Refusal('conflict', `${email} already has an account.${advice}`);
+function newUserId(business, email) {
+  const [first] = business.db.all('SELECT id FROM users ORDER BY rowid LIMIT 1');
+  if (!first) return randomUUID();
+  for (let attempt = 0; ; attempt++) {
+    const id = idFrom(`${first.id} ${email}`, attempt);
+    if (accountsWhere(business, 'users.id = ?', id).length === 0) return id;
+  }
 }
 
 /**
@@ -136,9 +183,9 @@ function chosenCrewId(business, { crew, crewId }) {
  */
 export function insertUser(business, account, passwordHash) {
   const { email, name, role = 'member', admin, ...choice } = valid(accountSchema, account);
-  const id = randomUUID();
   return business.db.transaction(() => {
-    refuseIfTaken(business, email);
+    claimLogin(business, email, choice);
+    const id = newUserId(business, email);
     const crewId = chosenCrewId(business, choice) ?? null;
     business.db.run(
       `INSERT INTO users (id, email, display_name, password_hash, crew_id, role, is_admin)
@@ -173,7 +220,7 @@ export async function changeUser(business, email, { password, ...changes }) {
     const chosen = chosenCrewId(business, wanted);
     const crewId = chosen === undefined ? user.crewId : chosen;
 
-    if (login !== user.email) refuseIfTaken(business, login);
+    if (login !== user.email) claimLogin(business, login, wanted);
     if (!admin || active === false) refuseIfLastAdministrator(business, user);
     const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', user.id);
     const isLeaving = active === false && deactivatedAt === null;
@@ -198,7 +245,7 @@ export async function changeUser(business, email, { password, ...changes }) {
  * @param {string} id
  */
 function shutOut(business, id) {
-  keepOnlyHandInTokens(business, id);
+  endSessions(business, id, { maySend: true });
   endLinks(business, id);
 }
 
@@ -216,6 +263,9 @@ export function eraseUser(business, id) {
     refuseIfLastAdministrator(business, user);
     keepStanding(business, id);
     shutOut(business, id);
+    // A phone that was signed out may send too: its owner can never sign in on it again.
+    const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', id);
+    letEndedSessionsSend(business, id, (deactivatedAt ?? now()) + HAND_IN_MS);
     db.run('DELETE FROM identities WHERE user_id = ?', id);
     db.run(
       `UPDATE users SET email = NULL, display_name = NULL, password_hash = NULL, crew_id = NULL,

@@ -3,6 +3,7 @@ import { Refusal, refuse } from '../Refusal.js';
 import { accountsWhere, administratorIds, existingUser, insertUser } from './accounts.js';
 import { checkLink, issueLink, spendLink } from './links.js';
 import { hashNewPassword, storePassword } from './passwords.js';
+import { endSessions } from './tokens.js';
 
 /**
  * @import { Account } from './accounts.js'
@@ -20,17 +21,19 @@ export const inviteUser = (business, account) =>
   });
 
 /**
- * The old password stops working now. Phones stay signed in until the new one is chosen.
+ * The old password stops working now. Their phones read nothing more, and may send what they hold.
  * @param {Business} business
  * @param {string} id
+ * @param {string} [sparedSession] The session that asked, which goes on.
  */
-export const resetPassword = (business, id) =>
+export const resetPassword = (business, id, sparedSession) =>
   business.db.transaction(() => {
     const user = existingUser(business, id);
     if (accountsWhere(business, 'users.id = ? AND deactivated_at IS NULL', id).length === 0) {
       throw new Refusal('conflict', `${user.displayName} is deactivated. Reactivate them first.`);
     }
     business.db.run('UPDATE users SET password_hash = NULL WHERE id = ?', id);
+    endSessions(business, id, { maySend: true, spared: sparedSession });
     return { user, link: issueLink(business, 'invitation', id) };
   });
 

@@ -1,7 +1,7 @@
 /** One-time links: an invitation to choose a password, or the first administrator's setup. */
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { refuse } from '../Refusal.js';
-import { hashOf, randomToken } from './tokens.js';
+import { hashOf, isUnexpired, randomToken } from './tokens.js';
 
 /**
  * @import { Business } from '../db/business.js'
@@ -10,6 +10,7 @@ import { hashOf, randomToken } from './tokens.js';
  */
 
 export const LINK_DAYS = 3;
+const LINK_MS = LINK_DAYS * 86_400_000;
 
 // A browser never sends the fragment, so no log holds the token and no link preview can spend it.
 const PATH_BEFORE_TOKEN = { invitation: '/#invite=', setup: '/office/setup#' };
@@ -18,8 +19,8 @@ const PATH_BEFORE_TOKEN = { invitation: '/#invite=', setup: '/office/setup#' };
  * @param {Business} business
  * @param {string | null} userId Null for the setup link.
  */
-export function endLinks({ db, now }, userId) {
-  db.run('UPDATE links SET expires_at = 0 WHERE user_id IS ? AND expires_at > ?', userId, now());
+export function endLinks({ db }, userId) {
+  db.run('UPDATE links SET expires_at = 0 WHERE user_id IS ?', userId);
 }
 
 /**
@@ -32,7 +33,7 @@ export function endLinks({ db, now }, userId) {
 export function issueLink(business, kind, userId) {
   const { db, now } = business;
   const token = randomToken();
-  const expiresAt = now() + LINK_DAYS * 86_400_000;
+  const expiresAt = now() + LINK_MS;
   db.transaction(() => {
     endLinks(business, userId);
     db.run(
@@ -50,12 +51,12 @@ export function issueLink(business, kind, userId) {
  * @param {string} token
  * @returns {{ userId: string }}
  */
-export function checkLink({ db, now }, kind, token) {
+export function checkLink(business, kind, token) {
   const sql = 'SELECT user_id, expires_at, used_at FROM links WHERE hash = ? AND kind = ?';
-  const [link] = db.all(sql, hashOf(token), kind);
+  const [link] = business.db.all(sql, hashOf(token), kind);
   if (!link) throw refuse('linkInvalid');
   if (link.used_at !== null) throw refuse('linkUsed');
-  if (link.expires_at <= now()) throw refuse('linkExpired');
+  if (!isUnexpired(business, link.expires_at, LINK_MS)) throw refuse('linkExpired');
   return { userId: link.user_id };
 }
 

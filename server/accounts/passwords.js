@@ -3,7 +3,7 @@ import { loginKey } from '../forms/logins.js';
 import { choosePasswordForm, PASSWORD_MIN_CHARACTERS } from '../../src/utils/rules/passwords.js';
 import { refuse, valid } from '../Refusal.js';
 import { endLinks } from './links.js';
-import { revokeAllTokens } from './tokens.js';
+import { endSessions } from './tokens.js';
 
 /** @import { Business } from '../db/business.js' */
 
@@ -23,7 +23,7 @@ export async function hashNewPassword(password) {
 export function storePassword(business, userId, passwordHash, sparedSession) {
   business.db.transaction(() => {
     business.db.run('UPDATE users SET password_hash = ? WHERE id = ?', passwordHash, userId);
-    revokeAllTokens(business, userId, sparedSession);
+    endSessions(business, userId, { maySend: false, spared: sparedSession });
     endLinks(business, userId);
   });
 }

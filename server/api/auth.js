@@ -24,7 +24,8 @@ export async function authRoutes(app, { business, changes, env }) {
 
   /** @param {import('fastify').FastifyRequest} request */
   async function userSigningIn({ body, ip }) {
-    const user = await userWithPassword(ip, valid(signInForm, body));
+    const { email, password } = valid(signInForm, body);
+    const user = await userWithPassword(ip, email, [password]);
     if (!user) throw refuse('wrongPassword');
     return user;
   }
@@ -35,7 +36,7 @@ export async function authRoutes(app, { business, changes, env }) {
 
   app.post('/auth/refresh', async (request) => {
     const { refreshToken } = valid(refreshBody, request.body);
-    const { user } = callerHolding(business, 'refresh', refreshToken);
+    const { user } = callerHolding(business, request, 'refresh', refreshToken);
     return grantAccess(business, user.id, refreshToken);
   });
 
@@ -44,18 +45,25 @@ export async function authRoutes(app, { business, changes, env }) {
     return {};
   });
 
-  const stillSignedIn = signedIn(business);
-  app.post('/auth/password', { onRequest: stillSignedIn }, async (request) => {
-    const { currentPassword, password } = valid(passwordBody, request.body);
-    const { id, email } = callerOf(request);
-    const user = await userWithPassword(request.ip, { email, password: currentPassword });
-    if (!user) throw refuse('currentPasswordWrong');
-    const passwordHash = await hashNewPassword(password);
-    // The office may have shut this phone out, or erased the account, during the hashing.
-    await stillSignedIn(request);
-    storePassword(business, id, passwordHash, sessionOf(request));
-    return {};
+  /** @param {ReturnType<typeof signedIn>} stillSignedIn */
+  const changePassword = (stillSignedIn) => ({
+    onRequest: stillSignedIn,
+    /** @param {import('fastify').FastifyRequest} request */
+    async handler(request) {
+      const { currentPassword, password } = valid(passwordBody, request.body);
+      const { id, email } = callerOf(request);
+      // After a lost reply, the new password is already the right one.
+      const user = await userWithPassword(request.ip, email, [currentPassword, password]);
+      if (!user) throw refuse('currentPasswordWrong');
+      const passwordHash = await hashNewPassword(password);
+      // The office may have shut this phone out, or erased the account, during the hashing.
+      await stillSignedIn(request);
+      storePassword(business, id, passwordHash, sessionOf(request));
+      return {};
+    },
   });
+  app.post('/auth/password', changePassword(signedIn(business)));
+  app.put('/office/password', changePassword(signedIn(business, { office: true })));
 
   app.post('/office/session', async (request, reply) =>
     startOfficeSession(business, reply, await userSigningIn(request)),

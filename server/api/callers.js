@@ -1,5 +1,4 @@
 /** Who is asking. Crew and role always come from the account as it is now, never from the request. */
-import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
 import { accountsWhere } from '../accounts/accounts.js';
 import {
   issueToken,
@@ -9,6 +8,7 @@ import {
   sessionHolding,
 } from '../accounts/tokens.js';
 import { Refusal, refuse } from '../Refusal.js';
+import { isDisputed, notePhoneClock } from './phoneClocks.js';
 
 /**
  * @import { FastifyReply, FastifyRequest } from 'fastify'
@@ -30,21 +30,33 @@ const callers = new WeakMap();
 
 /**
  * @param {Business} business
+ * @param {FastifyRequest} request
  * @param {TokenKind} kind
  * @param {string} token
- * @param {boolean} [handIn] Admits an account that ended within the week, with no crew or rights.
+ * @param {boolean} [handIn] Admits a session that has ended while it may still send its work.
  * @returns {Caller}
  */
-export function callerHolding(business, kind, token, handIn = false) {
+export function callerHolding(business, request, kind, token, handIn = false) {
   const session = sessionHolding(business, kind, token);
   if (!session) throw refuse('sessionEnded');
-  const [account] = accountsWhere(business, 'users.id = ?', session.userId);
-  const endedAt = account.deactivatedAt ?? account.erasedAt;
-  if (endedAt === null) return { user: account.user, session };
-  if (handIn && business.now() < endedAt + HAND_IN_MS) {
-    return { user: { ...account.user, crewId: null, crewName: null, isAdmin: false }, session };
+  const [{ user, deactivatedAt, erasedAt }] = accountsWhere(
+    business,
+    'users.id = ?',
+    session.userId,
+  );
+  if (kind !== 'office') notePhoneClock(business, request, user.id);
+
+  const isOpen = session.endedAt === null;
+  const goodUntil = isOpen ? session.expiresAt : handIn ? session.sendsUntil : 0;
+  if (business.now() < goodUntil) {
+    if (isOpen) return { user, session };
+    const crew = deactivatedAt === null ? {} : { crewId: null, crewName: null };
+    return { user: { ...user, ...crew, isAdmin: false }, session };
   }
-  throw refuse(account.erasedAt === null ? 'accountDeactivated' : 'accountErased');
+  // A phone's word grants nothing, but while the server's clock is in doubt, the phone only waits.
+  if (goodUntil > 0 && isDisputed(business, request, goodUntil)) throw refuse('serverBusy');
+  if (erasedAt !== null) throw refuse('accountErased');
+  throw refuse(deactivatedAt === null ? 'sessionEnded' : 'accountDeactivated');
 }
 
 /** @param {User} user */
@@ -83,10 +95,10 @@ export function signedIn(business, { office = false, handIn = false } = {}) {
     const kind = handIn && scheme === 'Refresh' ? 'refresh' : 'access';
     const caller =
       office && !scheme
-        ? callerHolding(business, 'office', request.cookies[OFFICE_COOKIE] ?? '')
-        : callerHolding(business, kind, token, handIn);
+        ? callerHolding(business, request, 'office', request.cookies[OFFICE_COOKIE] ?? '')
+        : callerHolding(business, request, kind, token, handIn);
     if (office) requireAdmin(caller.user);
-    else notePhone(business, request, caller.session);
+    else if (!handIn) notePhone(business, request, caller.session);
     callers.set(request, caller);
   };
 }
@@ -101,11 +113,14 @@ function identified(request) {
 /** @param {FastifyRequest} request */
 export const callerOf = (request) => identified(request).user;
 
+/** @param {FastifyRequest} request */
+export const callerSession = (request) => identified(request).session;
+
 /**
  * The hash of the phone's refresh token, or of the office's cookie.
  * @param {FastifyRequest} request
  */
-export const sessionOf = (request) => identified(request).session.id;
+export const sessionOf = (request) => callerSession(request).id;
 
 /**
  * Signs a browser in to the office page, and gives the reply.

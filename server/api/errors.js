@@ -1,6 +1,5 @@
+import { isDiskFull } from '../db/diskFull.js';
 import { Refusal, refuse } from '../Refusal.js';
-
-const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
 /**
  * @param {import('fastify').FastifyError} error
@@ -16,7 +15,7 @@ function describe(error, request) {
   if (error.statusCode && error.statusCode < 500) {
     return { statusCode: error.statusCode, code: 'badRequest', message: error.message };
   }
-  if (DISK_FULL.includes(error.code)) return refuse('diskFull');
+  if (isDiskFull(error)) return refuse('diskFull');
   return refuse(error.code === 'SQLITE_BUSY' ? 'serverBusy' : 'internal');
 }
 

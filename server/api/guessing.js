@@ -29,16 +29,17 @@ export function createPasswordCheck(business) {
   /**
    * The user, or undefined for a wrong password.
    * @param {string} ip
-   * @param {{ email: string, password: string }} credentials
+   * @param {string} email
+   * @param {string[]} passwords Any one of them may be the right one.
    */
-  return async function userWithPassword(ip, credentials) {
+  return async function userWithPassword(ip, email, passwords) {
     // The address is in the key so that a stranger cannot lock a crew member out, and the stored
     // hash so that a new password, whichever process sets it, lifts the lock.
-    const { email } = credentials;
     const account = `${ip} ${loginKey(email)} ${storedPassword(business, email)?.hash}`;
     // A try is charged first and refunded if right, so that a burst cannot slip through.
     await byAccount.consume(account).catch((limit) => Promise.reject(tooMany(limit)));
-    const id = await accountOpenedBy(business, credentials);
+    let id;
+    for (const password of passwords) id ??= await accountOpenedBy(business, { email, password });
     if (id) {
       const user = existingUser(business, id);
       await byAccount.delete(account);

@@ -13,7 +13,7 @@ import { publicOrigin } from './publicUrl.js';
 /**
  * @import { Business } from '../db/business.js'
  * @typedef {{ data: string }} Options
- * @typedef {Options & { role?: 'member' | 'lead', admin?: boolean, newCrew?: boolean }} AccountOptions
+ * @typedef {Options & { role?: 'member' | 'lead', admin?: boolean, newCrew?: boolean, takeLogin?: boolean }} AccountOptions
  */
 
 /** Never from an argument, which other users and the shell's history could see. */

@@ -107,13 +107,13 @@ test("only an administrator's invitation opens the office", async (t) => {
   assert.equal(people.status, 200);
 });
 
-test('a reset ends the password at once, and the phone once the new one is chosen', async (t) => {
+test('a reset ends the password and the phone at once', async (t) => {
   const { server, reset, accept } = await startOffice(t);
   const phone = await signedInAs(server, 'lead');
 
   const token = tokenIn((await reset(emailOf('lead'))).body.link.path);
   assert.equal(outcomeOf(await signIn(server, credentialsOf('lead'))), 'wrongPassword');
-  assert.equal(outcomeOf(await refresh(server, phone)), 'ok');
+  assert.equal(outcomeOf(await refresh(server, phone)), 'sessionEnded');
 
   await accept(token);
   assert.equal(outcomeOf(await refresh(server, phone)), 'sessionEnded');

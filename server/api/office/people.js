@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import {
   accountSchema,
+  accountsWhere,
   changesSchema,
   changeUser,
   eraseUser,
   existingUser,
+  refuseIfLastAdministrator,
 } from '../../accounts/accounts.js';
 import { listCrews } from '../../accounts/crews.js';
 import { inviteUser, resetPassword } from '../../accounts/invitations.js';
 import { listPeople } from '../../accounts/people.js';
 import { revokeAllTokens } from '../../accounts/tokens.js';
-import { listDeletionRequests } from '../../work/operations.js';
+import { declineDeletionRequest, listDeletionRequests } from '../../work/deletionRequests.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { callerOf, sessionOf } from '../callers.js';
 
@@ -32,6 +34,9 @@ const idParams = z.object({ id: z.string() });
 /** @param {FastifyRequest} request */
 const idOf = ({ params }) => valid(idParams, params).id;
 
+const unknownRequest = () =>
+  new Refusal('notFound', 'The server does not know this deletion request.');
+
 /** @type {import('../../app.js').Routes} */
 export async function peopleRoutes(app, { business, changes }) {
   // `user remove` may have ended before another program's read let it finish an erasure.
@@ -43,7 +48,7 @@ export async function peopleRoutes(app, { business, changes }) {
   const personOf = (request) => existingUser(business, idOf(request));
 
   app.get('/office/people', async (request) => ({
-    people: listPeople(business),
+    people: listPeople(business, sessionOf(request)),
     crews: listCrews(business),
     deletionRequests: listDeletionRequests(business),
     callerId: callerOf(request).id,
@@ -55,7 +60,20 @@ export async function peopleRoutes(app, { business, changes }) {
     user: await changeUser(business, personOf(request).email, valid(changesBody, request.body)),
   }));
 
-  app.put('/office/people/:id/reset', async (request) => resetPassword(business, idOf(request)));
+  app.delete('/office/people/:id', async (request) => {
+    const [account] = accountsWhere(business, 'users.id = ?', idOf(request));
+    if (account?.erasedAt === null && account.deactivatedAt === null) {
+      throw new Refusal('conflict', `Deactivate ${account.user.displayName} first.`);
+    }
+    return { purged: await eraseUser(business, (account?.user ?? personOf(request)).id) };
+  });
+
+  app.put('/office/people/:id/reset', async (request) => {
+    const person = personOf(request);
+    // The command line may do this: it is how the last administrator gets back in.
+    refuseIfLastAdministrator(business, person);
+    return resetPassword(business, person.id, sessionOf(request));
+  });
 
   app.delete('/office/people/:id/sessions', async (request) => {
     revokeAllTokens(business, personOf(request).id, sessionOf(request));
@@ -64,7 +82,12 @@ export async function peopleRoutes(app, { business, changes }) {
 
   app.put('/office/deletion-requests/:id/done', async (request) => {
     const found = listDeletionRequests(business).find(({ id }) => id === idOf(request));
-    if (!found) throw new Refusal('notFound', 'The server does not know this deletion request.');
+    if (!found) throw unknownRequest();
     return { purged: await eraseUser(business, found.userId) };
+  });
+
+  app.put('/office/deletion-requests/:id/declined', async (request) => {
+    if (!declineDeletionRequest(business, idOf(request))) throw unknownRequest();
+    return {};
   });
 }

@@ -13,6 +13,7 @@ const withAccountOptions = (command) =>
     .option('--crew <name>', "the crew's name, as in the route sheet")
     .option('--new-crew', 'start that crew, though no route sheet has named it')
     .addOption(new Option('--role <role>', 'role on the crew').choices(ROLES))
+    .option('--take-login', 'take the login from a deactivated account that has it')
     .option('--admin', 'may use the office page');
 
 /** @param {Command} program */

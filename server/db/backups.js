@@ -1,0 +1,49 @@
+/** What a data folder knows of its last backup and its last restore. */
+import { randomUUID } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { parseJson } from '../../src/utils/rules/json.js';
+
+/** @import { Business } from './business.js' */
+
+/** A file of its own, because a backup writes nothing to the database that it copies. */
+export const LAST_BACKUP_FILE = 'last-backup.json';
+
+const backupSchema = z.object({
+  madeAt: z.number(),
+  onSameDisk: z.boolean(),
+  missingPhotos: z.number(),
+});
+
+/** @typedef {z.infer<typeof backupSchema>} Backup */
+
+/** @param {Business} business */
+export function lastBackup({ dir }) {
+  const file = path.join(dir, LAST_BACKUP_FILE);
+  return existsSync(file) ? parseJson(backupSchema, readFileSync(file, 'utf8')) : null;
+}
+
+/**
+ * When the last whole backup began. It holds everything that was confirmed before then.
+ * @param {Business} business
+ */
+export const lastBackupAt = (business) => lastBackup(business)?.madeAt ?? null;
+
+/**
+ * @param {Business} business
+ * @returns {{ id: string, at: number, backupMadeAt: number | null } | null}
+ */
+export const lastRestore = ({ db }) =>
+  db.all(
+    'SELECT id, at, backup_made_at AS backupMadeAt FROM restores ORDER BY rowid DESC LIMIT 1',
+  )[0] ?? null;
+
+/**
+ * @param {Business} business
+ * @param {number | null} backupMadeAt Null for a plain copy of a data folder.
+ */
+export function noteRestore({ db, now }, backupMadeAt) {
+  const sql = 'INSERT INTO restores (id, at, backup_made_at) VALUES (?, ?, ?)';
+  db.run(sql, randomUUID(), now(), backupMadeAt);
+}
