@@ -6,7 +6,6 @@ import { Section } from './Page.js';
 import { Thumbnail } from './Picture.js';
 import { SideScroll } from './SideScroll.js';
 import { Tap } from './Tap.js';
-import { Text } from './Text.js';
 
 /** @import { Photo } from '../utils/rules/snapshot.js' */
 
@@ -18,15 +17,14 @@ import { Text } from './Text.js';
  * @param {import('./Picture.js').LoadPicture} props.loadThumbnail
  * @param {boolean} props.offline
  * @param {(photoId: string) => void} props.onOpen
- * @param {import('react').ReactNode} props.children The button that adds one.
  */
-export function PhotoRow({ phase, photos, stateOf, loadThumbnail, offline, onOpen, children }) {
+export function PhotoRow({ phase, photos, stateOf, loadThumbnail, offline, onOpen }) {
   const { t } = useTranslation();
   const count = photos.length;
   const failed = photos.filter((photo) => stateOf(photo) === 'failed').length;
   return (
     <Section
-      title={dotted(t(`phase.${phase}`), count > 0 && t('photo.count', { count }))}
+      title={dotted(t(`phase.${phase}`), count > 0 ? t('photo.count', { count }) : t('photo.none'))}
       aside={
         failed > 0 && (
           <Chip label={t('upload.failedCount', { count: failed })} icon="warning" tone="danger" />
@@ -48,7 +46,6 @@ export function PhotoRow({ phase, photos, stateOf, loadThumbnail, offline, onOpe
           ))}
         </SideScroll>
       )}
-      {children || (count === 0 && <Text>{t('photo.none')}</Text>)}
     </Section>
   );
 }

@@ -27,14 +27,17 @@ export function ReasonPicker({ label, name, control, decides }) {
   const { field, fieldState } = useController({ name, control, rules: { deps: decides } });
   const [open, setOpen] = useState(false);
   const box = useBoxStyle(fieldState.invalid);
+  const textStyle = useTextStyle('body', 'plain');
   return (
     <Labelled label={label} name={name} control={control}>
       <DropDownPicker
+        // Its rows ignore a new style, and would stay dark on a ground that has turned dark.
+        key={textStyle.color}
         items={SKIP_REASONS.map((value) => ({ value, label: t(`skipReason.${value}`) }))}
         open={open}
         setOpen={setOpen}
         onOpen={Keyboard.dismiss}
-        value={field.value ?? null}
+        value={field.value || null}
         setValue={(update) => field.onChange(update(field.value))}
         placeholder={t('skip.choose')}
         listMode="SCROLLVIEW"
@@ -43,7 +46,7 @@ export function ReasonPicker({ label, name, control, decides }) {
         props={{ ...BUTTON, 'aria-expanded': open }}
         itemProps={BUTTON}
         style={box}
-        textStyle={useTextStyle('body', 'plain')}
+        textStyle={textStyle}
         dropDownContainerStyle={[box, styles.list]}
         listItemContainerStyle={styles.item}
         ArrowDownIconComponent={ArrowDown}

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterContext } from './Button.js';
 import { Icon } from './Icon.js';
 import { KeyboardStickyView } from './keyboard';
 import { Notice } from './Notice.js';
+import { StopNews } from './StopNews.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
 import { GUTTER, TOUCH_SIZE, useTheme } from './theme.js';
@@ -19,10 +21,15 @@ import { Toast } from './Toast.js';
  * @param {ReactNode} [props.topAction] An action to keep far from the main ones.
  * @param {() => void} [props.onBack]
  * @param {boolean} [props.aboveTabs] The tab bar already keeps clear of the home bar.
- * @param {boolean} [props.offline]
+ * @param {boolean} [props.inFront]
+ * @param {'offline' | 'serverDown' | null} [props.outage]
+ * @param {import('../utils/words/stopNews.js').NewsItem[]} [props.news] About the stop in hand.
+ * @param {() => void} [props.onOpenQueue]
  * @param {import('../utils/state/toasts.js').Toast[]} [props.toasts]
  */
-export function Screen({ children, footer, topAction, onBack, aboveTabs, offline, toasts = [] }) {
+export function Screen(props) {
+  const { children, footer, topAction, onBack, aboveTabs, inFront = true } = props;
+  const { outage, news = [], onOpenQueue, toasts = [] } = props;
   const { t } = useTranslation();
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
@@ -47,18 +54,21 @@ export function Screen({ children, footer, topAction, onBack, aboveTabs, offline
           </View>
         )}
       </View>
-      {offline && (
-        <Notice compact tone="caution" icon="offline">
-          {t('offline')}
+      {outage && (
+        <Notice compact tone="caution" icon={outage === 'offline' ? 'offline' : 'warning'}>
+          {t(outage)}
         </Notice>
       )}
       <View style={styles.fill}>{children}</View>
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={ground}>
+        {news.length > 0 && <StopNews items={news} onOpenQueue={onOpenQueue} />}
         {toasts.map((toast) => (
           <Toast key={toast.id} toast={toast} />
         ))}
         {footer && (
-          <View style={[styles.footer, { borderColor: tones.raised.ground }]}>{footer}</View>
+          <View style={[styles.footer, { borderColor: tones.raised.ground }]}>
+            <FooterContext value={inFront}>{footer}</FooterContext>
+          </View>
         )}
       </KeyboardStickyView>
     </View>

@@ -10,6 +10,7 @@ const KINDS = /** @type {const} */ ({
   strong: { size: 17, weight: '700', maxScale: 2 },
   caption: { size: 14, weight: '600', maxScale: 2 },
   label: { size: 15, weight: '700', maxScale: 1.3 },
+  small: { size: 14, weight: '700', maxScale: 1.15 },
 });
 
 /**

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: TOUCH_SIZE,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8,
+    paddingVertical: 4,
   },
   message: { flex: 1, minWidth: 0 },
   undo: { minWidth: 96 },

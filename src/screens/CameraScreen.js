@@ -12,11 +12,12 @@ import { GUTTER } from '../components/theme.js';
 import { useCameraAccess, Viewfinder } from '../components/Viewfinder';
 import { PHOTOS_PER_PHASE as limit } from '../utils/rules/limits.js';
 import { photosIn } from '../utils/rules/stops.js';
-import { useCrewSync, useFrame, useServices } from '../utils/state/hooks.js';
+import { useCrewSync, useServices } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useHandOff } from '../utils/state/useHandOff.js';
 import { useLeaveAfter } from '../utils/state/useLeaveAfter.js';
-import { useStopInHand } from '../utils/state/useStop.js';
+import { useStopFrame } from '../utils/state/useStopFrame.js';
+import { dotted } from '../utils/words/stops.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Camera'>} props */
 export function CameraScreen({ navigation, route }) {
@@ -25,10 +26,11 @@ export function CameraScreen({ navigation, route }) {
   const crew = useCrewSync();
   const { device, session, toasts } = useServices();
   const { openSettings } = useHandOff();
-  const stop = useStopInHand(stopId);
+  const { stop, frame } = useStopFrame(stopId);
   const access = useCameraAccess();
   const viewfinder = useRef(/** @type {{ capture: () => Promise<string> } | null} */ (null));
   const [camera, setCamera] = useState(/** @type {'stopped' | 'running' | 'broken'} */ ('stopped'));
+  const [takesSeveral, setTakesSeveral] = useState(false);
   const { busy, run } = useAction();
   // Leaving stops the camera, which would drop a photo that is still being taken.
   useLeaveAfter(busy);
@@ -38,11 +40,16 @@ export function CameraScreen({ navigation, route }) {
   const isFull = photos.length >= limit;
   const state = camera === 'broken' ? camera : access;
 
-  async function takePhoto() {
+  const canShoot = camera === 'running' && !busy && !isFull;
+
+  /** @param {boolean} staysOpen */
+  async function takePhoto(staysOpen) {
+    setTakesSeveral(staysOpen);
     const capture = await viewfinder.current?.capture().catch(() => null);
     if (!capture) return toasts.warn(t('camera.notTaken'));
     await crew.addPhoto(stopId, phase, capture);
     device.signalSuccess();
+    if (!staysOpen && navigation.isFocused()) navigation.goBack();
   }
 
   function fail() {
@@ -50,12 +57,13 @@ export function CameraScreen({ navigation, route }) {
     setCamera('broken');
   }
 
-  const title = (
-    <TopTitle
-      above={stop?.customerName}
-      title={t('camera.counter', { phase: t(`phase.${phase}`), number: photos.length, limit })}
-    />
-  );
+  // Two phones without signal can take more than the limit between them, and all are kept.
+  const name = t(`phase.${phase}`);
+  const counter =
+    photos.length > limit
+      ? dotted(name, t('photo.count', { count: photos.length }))
+      : t('camera.counter', { phase: name, number: photos.length, limit });
+  const title = <TopTitle above={stop?.customerName} title={counter} />;
   const footer = (
     <>
       {isFull && (
@@ -64,15 +72,24 @@ export function CameraScreen({ navigation, route }) {
         </Notice>
       )}
       <ButtonRow>
-        <Button main label={t('camera.done')} onPress={navigation.goBack} />
+        {state === 'granted' && !takesSeveral && !isFull ? (
+          <Button
+            main
+            label={t('camera.takeSeveral')}
+            disabled={!canShoot}
+            onPress={() => run(() => takePhoto(true))}
+          />
+        ) : (
+          <Button main label={t('camera.done')} onPress={navigation.goBack} />
+        )}
         {state === 'granted' && (
           <Button
             main
             tone="next"
             label={t('camera.take')}
             icon="camera"
-            disabled={camera !== 'running' || busy || isFull}
-            onPress={() => run(takePhoto)}
+            disabled={!canShoot}
+            onPress={() => run(() => takePhoto(takesSeveral))}
           />
         )}
         {state === 'denied' && (
@@ -91,7 +108,7 @@ export function CameraScreen({ navigation, route }) {
   );
 
   return (
-    <Screen {...useFrame()} topAction={title} footer={footer}>
+    <Screen {...frame} topAction={title} footer={footer}>
       {state === 'granted' ? (
         <>
           <Viewfinder

@@ -32,7 +32,9 @@ export function DayScreen({ navigation, route: { params } }) {
           day={day}
           header={header}
           whenEmpty={<Message icon="route" title={t('week.emptyDay')} />}
-          onOpen={(stopId) => navigation.navigate('StopDetail', { stopId })}
+          onOpen={(stopId) =>
+            navigation.navigate('StopDetail', { stopId, readOnly: params.date > freshness.today })
+          }
         />
       )}
     </Screen>

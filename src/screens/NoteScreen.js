@@ -3,22 +3,23 @@ import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { Text } from '../components/Text.js';
 import { noteForm } from '../utils/rules/forms.js';
-import { useFrame } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
+import { useStopFrame } from '../utils/state/useStopFrame.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Note'>} props */
 export function NoteScreen({ route }) {
   const { t } = useTranslation();
-  const { stopId, customerName } = route.params;
+  const { stopId } = route.params;
+  const { stop, frame } = useStopFrame(stopId);
   const { addNote } = useStopWork(stopId);
-  const form = useStopForm(noteForm, { stopId, textField: 'text' }, ({ text }) => addNote(text));
+  const form = useStopForm(noteForm, { stopId, fields: ['text'] }, ({ text }) => addNote(text));
   return (
     <FormScreen
-      frame={useFrame()}
+      frame={frame}
       form={form}
       title={t('note.title')}
-      about={customerName}
+      about={stop?.customerName ?? ''}
       submitLabel={t('note.save')}
     >
       <Field multiline autoFocus label={t('note.label')} name="text" control={form.control} />

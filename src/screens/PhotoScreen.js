@@ -7,11 +7,12 @@ import { FullPhoto } from '../components/FullPhoto.js';
 import { Message } from '../components/Message.js';
 import { Page } from '../components/Page.js';
 import { Screen, TopTitle } from '../components/Screen.js';
+import { PHASES } from '../utils/rules/forms.js';
 import { PHOTOS_PER_PHASE as limit } from '../utils/rules/limits.js';
 import { mayMendPhoto, photosIn } from '../utils/rules/stops.js';
-import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
+import { useCrewSync, useServices, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
-import { useStop } from '../utils/state/useStop.js';
+import { useStopFrame } from '../utils/state/useStopFrame.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
 import { authorOf } from '../utils/words/stops.js';
 import { timeSeenFrom } from '../utils/words/times.js';
@@ -20,10 +21,9 @@ import { timeSeenFrom } from '../utils/words/times.js';
 export function PhotoScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { stopId, photoId, readOnly } = route.params;
-  const frame = useFrame(stopId);
+  const { stop, frame } = useStopFrame(stopId, { readOnly });
   const crew = useCrewSync();
   const { toasts } = useServices();
-  const stop = useStop(stopId);
   const { user, today } = useSync((state) => ({ user: state.user, today: state.today }));
   const work = useStopWork(stopId);
   const { run } = useAction();
@@ -40,13 +40,13 @@ export function PhotoScreen({ navigation, route }) {
     );
   }
 
-  const otherPhase = photo.phase === 'before' ? 'after' : 'before';
   const number = photosIn(stop, photo.phase).indexOf(photo) + 1;
   const name = t(`photo.name.${photo.phase}`, { number });
 
-  const move = () =>
-    photosIn(stop, otherPhase).length < limit
-      ? run(() => work.movePhoto(photoId, otherPhase))
+  /** @param {import('../utils/rules/forms.js').Phase} phase */
+  const moveTo = (phase) =>
+    photosIn(stop, phase).length < limit
+      ? run(() => work.movePhoto(photoId, phase))
       : toasts.warn(t('problems.photoLimit', { limit }));
 
   async function remove() {
@@ -54,11 +54,22 @@ export function PhotoScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  // Each move has a place of its own, so that a second tap cannot move the photo back.
   const footer = !readOnly && mayMendPhoto(stop, photo, user, today) && (
-    <ButtonRow>
+    <>
+      <ButtonRow>
+        {PHASES.map((phase) => (
+          <Button
+            compact
+            key={phase}
+            label={t(`photo.moveTo.${phase}`)}
+            disabled={phase === photo.phase}
+            onPress={() => moveTo(phase)}
+          />
+        ))}
+      </ButtonRow>
       <Button main tone="danger" label={t('photo.remove')} onPress={() => setAsking(true)} />
-      <Button main label={t(`photo.moveTo.${otherPhase}`)} onPress={move} />
-    </ButtonRow>
+    </>
   );
   const taken = `${authorOf(t, photo)}, ${timeSeenFrom(t, photo.at, stop.date)}`;
   return (

@@ -4,22 +4,25 @@ import { FormScreen } from '../components/FormScreen.js';
 import { ReasonPicker } from '../components/ReasonPicker.js';
 import { Text } from '../components/Text.js';
 import { skipForm } from '../utils/rules/forms.js';
-import { useFrame } from '../utils/state/hooks.js';
+import { useSync } from '../utils/state/hooks.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
+import { useStopFrame } from '../utils/state/useStopFrame.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Skip'>} props */
 export function SkipScreen({ route }) {
   const { t } = useTranslation();
-  const { stopId, customerName } = route.params;
+  const { stopId } = route.params;
+  const { stop, frame } = useStopFrame(stopId);
+  const isToday = useSync(({ today }) => stop?.date === today);
   const { skip } = useStopWork(stopId);
-  const form = useStopForm(skipForm, { stopId, textField: 'detail' }, skip);
+  const form = useStopForm(skipForm, { stopId, fields: ['reason', 'detail'] }, skip);
   return (
     <FormScreen
-      frame={useFrame()}
+      frame={frame}
       form={form}
       title={t('skip.title')}
-      about={customerName}
+      about={stop?.customerName ?? ''}
       submitLabel={t('skip.submit')}
     >
       <ReasonPicker
@@ -29,7 +32,7 @@ export function SkipScreen({ route }) {
         control={form.control}
       />
       <Field multiline label={t('skip.details')} name="detail" control={form.control} />
-      <Text tone="quiet">{t('skip.reversible')}</Text>
+      {isToday && <Text tone="quiet">{t('skip.reversible')}</Text>}
     </FormScreen>
   );
 }

@@ -76,6 +76,7 @@ export function useFrame(stopId) {
   const outage = useOutage();
   return {
     aboveTabs,
+    inFront: isFocused,
     outage: isFocused ? outage : null,
     onBack: aboveTabs ? undefined : () => navigation.goBack(),
     offline: useSync(({ online }) => isFocused && !online),

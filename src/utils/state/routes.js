@@ -1,13 +1,14 @@
 /**
  * Every screen, with what it must be told.
  * @typedef {{
- *   Tabs: undefined, Today: undefined, Week: undefined, Account: undefined,
+ *   Tabs: { screen: 'Today' } | undefined,
+ *   Today: undefined, Week: undefined, Account: undefined,
  *   Day: { date: string },
  *   StopDetail: { stopId: string, readOnly?: boolean },
  *   Camera: { stopId: string, phase: import('../rules/forms.js').Phase },
  *   Photo: { stopId: string, photoId: string, readOnly?: boolean },
- *   Note: { stopId: string, customerName: string },
- *   Skip: { stopId: string, customerName: string },
+ *   Note: { stopId: string },
+ *   Skip: { stopId: string },
  *   SyncQueue: undefined,
  *   ChangePassword: undefined,
  * }} Routes
@@ -17,7 +18,7 @@
  * @template {keyof Routes} Name
  * @typedef {{
  *   route: import('@react-navigation/native').RouteProp<Routes, Name>,
- *   navigation: import('@react-navigation/native').NavigationProp<Routes>,
+ *   navigation: import('@react-navigation/native-stack').NativeStackNavigationProp<Routes, Name>,
  * }} ScreenProps
  */
 

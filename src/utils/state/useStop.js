@@ -1,19 +1,6 @@
 import { useSync } from './hooks.js';
 
 /**
- * Undefined once the stop has left the route.
- * @param {string} stopId
- */
-export const useStop = (stopId) => useSync(({ stopsById }) => stopsById.get(stopId));
-
-/**
- * Also gives a stop that has just left the route, so that work in hand can be finished.
- * @param {string} stopId
- */
-export const useStopInHand = (stopId) =>
-  useSync(({ stopsById, goneStops }) => stopsById.get(stopId) ?? goneStops.get(stopId));
-
-/**
  * A stop's work that will not be sent unless someone acts.
  * @param {string} stopId
  */

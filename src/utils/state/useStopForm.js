@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useCrewSync } from './hooks.js';
 import { useScreenForm } from './useScreenForm.js';
 
@@ -6,33 +6,38 @@ import { useScreenForm } from './useScreenForm.js';
 const ignore = () => {};
 
 /**
- * A form about a stop. Its text is kept as a draft, which outlasts an ended session or a closed app.
+ * A form about a stop. Each field is kept as a draft, which outlasts an ended session or a closed
+ * app. Drafts go by the field's name, so two of these forms must not share one.
  * @template {import('react-hook-form').FieldValues} Values
  * @param {import('zod').ZodType<Values, any>} schema
- * @param {{ stopId: string, textField: string }} about
+ * @param {{ stopId: string, fields: string[] }} about
  * @param {(values: Values) => Promise<unknown>} save
  */
-export function useStopForm(schema, { stopId, textField }, save) {
+export function useStopForm(schema, { stopId, fields }, save) {
   const crew = useCrewSync();
-  const draftKey = `${stopId}/${textField}`;
-  const dropDraft = () => crew.saveDraft(draftKey, '').catch(ignore);
-  const form = useScreenForm(schema, { [textField]: '' }, save, dropDraft);
+  const [blank] = useState(() => Object.fromEntries(fields.map((name) => [name, ''])));
+  const dropDrafts = () =>
+    fields.forEach((name) => crew.saveDraft(`${stopId}/${name}`, '').catch(ignore));
+  const form = useScreenForm(schema, blank, save, dropDrafts);
 
   const { setValue, subscribe } = form;
   useEffect(() => {
-    let typed = '';
-    crew.readDraft(draftKey).then((draft) => {
-      if (draft && !typed) setValue(textField, draft, { shouldDirty: true });
-    }, ignore);
+    const entered = { ...blank };
+    for (const name of Object.keys(blank)) {
+      crew.readDraft(`${stopId}/${name}`).then((draft) => {
+        if (draft && !entered[name]) setValue(name, draft, { shouldDirty: true });
+      }, ignore);
+    }
     return subscribe({
       formState: { values: true },
       callback({ values }) {
-        if (values[textField] === typed) return;
-        typed = values[textField];
-        crew.saveDraft(draftKey, typed).catch(ignore);
+        for (const name of Object.keys(blank).filter((one) => values[one] !== entered[one])) {
+          entered[name] = values[name];
+          crew.saveDraft(`${stopId}/${name}`, entered[name]).catch(ignore);
+        }
       },
     });
-  }, [crew, draftKey, textField, setValue, subscribe]);
+  }, [crew, stopId, blank, setValue, subscribe]);
 
   return form;
 }

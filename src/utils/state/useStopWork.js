@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { UNDO_MS } from '../rules/limits.js';
+import { decidingChange } from '../rules/stops.js';
+import { changeLine } from '../words/stops.js';
 import { useCrewSync, useServices } from './hooks.js';
 
 /**
@@ -17,15 +19,22 @@ export function useStopWork(stopId) {
   const crew = useCrewSync();
   const { toasts, device } = useServices();
 
+  function stopNow() {
+    const { goneStops, stopsById } = crew.store.getState();
+    return goneStops.get(stopId) ?? stopsById.get(stopId);
+  }
+  /** A message outlasts its screen, so each names the customer. */
+  const named = () => ({ name: stopNow()?.customerName });
+
   /**
    * @param {Claim} claim
    * @param {{ undo: () => unknown, ms: number }} [offer]
    */
   function tell({ operationId, message, status }, offer) {
     function isTrue() {
-      const { unsent, stopsById } = crew.store.getState();
+      const { unsent } = crew.store.getState();
       const entry = unsent.find(({ operation }) => operation.id === operationId);
-      const stop = stopsById.get(stopId);
+      const stop = stopNow();
       return entry?.state !== 'failed' && (!status || !stop || stop.status === status);
     }
     if (!isTrue()) return () => {};
@@ -52,41 +61,51 @@ export function useStopWork(stopId) {
     }
   }
 
-  async function unskip() {
-    const operationId = await crew.unskip(stopId);
-    tell({ operationId, message: t('stop.unskipped'), status: 'scheduled' });
+  /**
+   * A crewmate's own completion or skip outlasts this user's Undo, and the message then says so.
+   * @param {string} operationId
+   * @param {string} reopened What to say if the stop is open again.
+   */
+  function tellUndone(operationId, reopened) {
+    const stop = stopNow();
+    const standing = stop && stop.status !== 'scheduled' && decidingChange(stop);
+    if (!standing) return tell({ operationId, message: reopened, status: 'scheduled' });
+    const change = changeLine(t, standing, stop.date);
+    const message = t('stop.undoneButStands', { ...named(), change });
+    return tell({ operationId, message, status: standing.status });
   }
 
-  /** @param {string} completionId */
-  async function uncomplete(completionId) {
-    const operationId = await crew.undo(stopId, completionId);
-    tell({ operationId, message: t('stop.completionUndone') });
+  /** @param {string} [skipId] Without it, every skip of the stop is taken back. */
+  async function unskip(skipId) {
+    tellUndone(await crew.unskip(stopId, skipId), t('stop.unskipped', named()));
   }
 
   return {
     unskip,
 
-    /** @param {string} name The customer's. */
-    async complete(name) {
+    /** @param {() => void} onUndone */
+    async complete(onUndone) {
       const tappedAt = Date.now();
       const operationId = await crew.complete(stopId);
       device.signalSuccess();
-      const message = t('stop.completed', { name });
-      offerUndo({ operationId, message, status: 'completed' }, tappedAt, () =>
-        uncomplete(operationId),
-      );
+      const message = t('stop.completed', named());
+      offerUndo({ operationId, message, status: 'completed' }, tappedAt, async () => {
+        tellUndone(await crew.undo(stopId, operationId), t('stop.completionUndone', named()));
+        onUndone();
+      });
     },
 
     /** @param {Parameters<typeof crew.skip>[1]} form */
     async skip(form) {
       const tappedAt = Date.now();
       const operationId = await crew.skip(stopId, form);
-      offerUndo({ operationId, message: t('stop.skipped'), status: 'skipped' }, tappedAt, unskip);
+      const message = t('stop.skipped', named());
+      offerUndo({ operationId, message, status: 'skipped' }, tappedAt, () => unskip(operationId));
     },
 
     /** @param {string} text */
     async addNote(text) {
-      tell({ operationId: await crew.addNote(stopId, text), message: t('note.saved') });
+      tell({ operationId: await crew.addNote(stopId, text), message: t('note.saved', named()) });
     },
 
     /** @param {string} photoId */

@@ -1,4 +1,5 @@
 import { emailOf, PASSWORD } from '../../support/business.js';
+import { until } from '../../support/until.js';
 import { wordsIn } from '../../support/words.js';
 import { openPage } from './pages.js';
 
@@ -7,6 +8,14 @@ export const PHONE = {
   hasTouch: true,
   permissions: ['camera'],
 };
+
+/** Runs in the page. */
+export function isInSight(element) {
+  const { x, top, bottom, width } = element.getBoundingClientRect();
+  return [top + 2, bottom - 2].every((y) =>
+    element.contains(document.elementFromPoint(x + width / 2, y)),
+  );
+}
 
 /** Signed in as `who`, unless that is null. `say` gives the words of the page's `locale`. */
 export async function openPhone(t, { origin }, who, options) {
@@ -28,8 +37,18 @@ export async function openPhone(t, { origin }, who, options) {
     choose: (name) => page.getByRole('radio', { name }).click(),
     setOffline: (offline) => page.context().setOffline(offline),
 
+    mainAction: () => page.getByTestId('main-action'),
+    /** Waits until this is the customer whose stop is on screen. */
+    isAt: (customer) => page.getByRole('heading', { name: customer, exact: true }).waitFor(),
+
+    /** Waits until these words are wholly inside the viewport, with nothing over them. */
+    async hasInSight(words) {
+      await sees(words);
+      await until(() => base.text(words).first().evaluate(isInSight));
+    },
+
     /** Two real touches on one spot, the second `afterMs` after the first, and once `until` is there. */
-    async doubleTap(target, { afterMs = 150, until, across = 0.5 } = {}) {
+    async doubleTap(target, { afterMs = 150, until: shown, across = 0.5 } = {}) {
       await target.click({ trial: true });
       const { x, y, width, height } = await target.boundingBox();
       const touch = () => page.touchscreen.tap(x + width * across, y + height / 2);
@@ -44,7 +63,7 @@ export async function openPhone(t, { origin }, who, options) {
 
       await setStopwatch(1_000);
       await touch();
-      await until?.waitFor();
+      await shown?.waitFor();
       await setStopwatch(afterMs);
       await touch();
       await page.evaluate(() => {
@@ -60,19 +79,21 @@ export async function openPhone(t, { origin }, who, options) {
       await tap(say(`photo.add.${phase}`));
       const counter = page.getByRole('heading', { name: /· \d+ \w+ 10$/ });
       const taken = Number((await counter.textContent()).match(/\d+/));
-      for (let number = taken + 1; number <= taken + count; number++) {
-        await tap(say('camera.take'));
-        await sees(say('camera.counter', { phase: say(`phase.${phase}`), number, limit: 10 }));
+      await tap(say(count === 1 ? 'camera.take' : 'camera.takeSeveral'));
+      if (count > 1) {
+        for (let number = taken + 1; number <= taken + count; number++) {
+          await sees(say('camera.counter', { phase: say(`phase.${phase}`), number, limit: 10 }));
+          await tap(say(number < taken + count ? 'camera.take' : 'camera.done'));
+        }
       }
-      await tap(say('camera.done'));
       await counter.waitFor({ state: 'detached' });
     },
 
-    /** From Stop detail, for a stop without an after photo. */
+    /** From Stop detail, for a stop without an after photo. The next open stop then shows. */
     async completeAnyway() {
       await tap(say('stop.complete'));
       await tap(say('stop.completeAnyway'));
-      await button(say('stop.complete')).waitFor({ state: 'detached' });
+      await button(say('stop.completeAnyway')).waitFor({ state: 'detached' });
     },
 
     async skip(reason, details = '') {
