@@ -64,16 +64,25 @@ function readAccount(path) {
 }
 
 /**
+ * Only a high-priority message wakes an Android phone in a pocket, and Android demotes an app that
+ * sends many of those without showing anything. So the office's changes get it, and a crewmate's
+ * taps do not. Each has its own collapse key, lest the second kind replace the first on its way.
+ */
+const ANDROID = {
+  urgent: { priority: 'HIGH', collapseKey: 'route' },
+  ordinary: { priority: 'NORMAL', collapseKey: 'work' },
+};
+
+/**
  * Data only, so that nothing is shown and the phone needs no permission.
  * @param {string} token
  * @param {MessageData} data
+ * @param {boolean} isUrgent
  */
-const messageFor = (token, data) => ({
+const messageFor = (token, data, isUrgent) => ({
   token,
   data,
-  // Android demotes an app whose high-priority messages show nothing. One key does for all, since
-  // any message makes the phone read its whole week.
-  android: { priority: 'NORMAL', collapseKey: 'route', ttl: '43200s' },
+  android: { ...(isUrgent ? ANDROID.urgent : ANDROID.ordinary), ttl: '43200s' },
   apns: {
     headers: { 'apns-push-type': 'background', 'apns-priority': '5' },
     payload: { aps: { 'content-available': 1 } },
@@ -165,15 +174,16 @@ export function openFirebase({ FIREBASE_SERVICE_ACCOUNT: path, FIREBASE_URL: sta
      * Never rejects.
      * @param {string} token
      * @param {MessageData} data
+     * @param {boolean} isUrgent
      * @returns {Promise<Outcome>}
      */
-    async send(token, data) {
+    async send(token, data, isUrgent) {
       try {
         const access = await credentials.getAccessToken();
         const response = await request(sendUrl, {
           method: 'POST',
           headers: { authorization: `Bearer ${access.token}`, 'content-type': 'application/json' },
-          body: JSON.stringify({ message: messageFor(token, data) }),
+          body: JSON.stringify({ message: messageFor(token, data, isUrgent) }),
         });
         return await outcomeOf(response);
       } catch (error) {

@@ -5,8 +5,9 @@ import { dropPushToken, phonesOfCrew } from '../accounts/pushTokens.js';
 
 /**
  * @typedef {{ crewId: string, date: string, stopId: string }} Change
+ * @typedef {Change & { isUrgent: boolean }} News It is urgent if any of it is the office's.
  * @typedef {object} Phone
- * @property {Change | null} news What it has not been told yet.
+ * @property {News | null} news What it has not been told yet.
  * @property {number} failures
  * @property {() => void} cancel
  */
@@ -23,28 +24,33 @@ const LAST_DAY = 7;
 
 /**
  * A phone reads its whole week on any message, so one message names the earliest day for all.
- * @param {Change | null | undefined} known
- * @param {Change} change
- * @returns {Change}
+ * @param {News | null | undefined} known
+ * @param {News} change
+ * @returns {News}
  */
 function merge(known, change) {
   if (known?.crewId !== change.crewId) return change;
   const sameStop = known.date === change.date && known.stopId === change.stopId;
-  return sameStop ? known : { ...(known.date < change.date ? known : change), stopId: '' };
+  return {
+    ...(known.date < change.date ? known : change),
+    stopId: sameStop ? known.stopId : '',
+    isUrgent: known.isUrgent || change.isUrgent,
+  };
 }
 
 /**
  * @param {Change[]} batch
  * @param {string} today
+ * @param {boolean} isUrgent
  */
-function newsByCrew(batch, today) {
+function newsByCrew(batch, today, isUrgent) {
   const [first, last] = [addDays(today, FIRST_DAY), addDays(today, LAST_DAY)];
-  /** @type {Map<string, Change>} */
+  /** @type {Map<string, News>} */
   const news = new Map();
   for (const { crewId, stopId, ...change } of batch) {
     const date = change.date || today;
     if (date < first || date > last) continue;
-    news.set(crewId, merge(news.get(crewId), { crewId, date, stopId }));
+    news.set(crewId, merge(news.get(crewId), { crewId, date, stopId, isUrgent }));
   }
   return news;
 }
@@ -70,7 +76,7 @@ export function createFirebaseSender({ business, firebase, warn }) {
    * Gives the wait before this phone's next turn.
    * @param {string} sessionId
    * @param {Phone} phone
-   * @param {Change} news
+   * @param {News} news
    */
   async function tell(sessionId, phone, news) {
     // The session may have ended, or its user changed crews, during the wait.
@@ -78,10 +84,9 @@ export function createFirebaseSender({ business, firebase, warn }) {
       phonesOfCrew(business, news.crewId).find((each) => each.sessionId === sessionId) ?? {};
     if (!pushToken) return 0;
 
-    const outcome = await firebase.send(pushToken, {
-      type: news.stopId ? 'stopChanged' : 'routeDayChanged',
-      routeDayId: `${news.crewId}/${news.date}`,
-    });
+    const type = news.stopId ? 'stopChanged' : 'routeDayChanged';
+    const routeDayId = `${news.crewId}/${news.date}`;
+    const outcome = await firebase.send(pushToken, { type, routeDayId }, news.isUrgent);
     if (closed) return 0;
     if (outcome.result === 'deadToken') dropPushToken(business, pushToken);
     if ('reason' in outcome) warn(`Firebase took no message: ${outcome.reason}`);
@@ -126,7 +131,7 @@ export function createFirebaseSender({ business, firebase, warn }) {
 
   /**
    * @param {string} sessionId
-   * @param {Change} news
+   * @param {News} news
    */
   function keepFor(sessionId, news) {
     const phone = phones.get(sessionId) ?? { news: null, failures: 0, cancel() {} };
@@ -140,11 +145,13 @@ export function createFirebaseSender({ business, firebase, warn }) {
     /**
      * Only takes note, and never throws: it runs as a write ends.
      * @param {Change[]} batch
-     * @param {string | null} madeBy The session that made the changes, and so knows of them.
+     * @param {string | null} madeBy The session of the phone that made the changes, and so knows
+     *   of them. The office and the command line have none.
      */
     changed(batch, madeBy) {
       try {
-        for (const [crewId, news] of newsByCrew(batch, localDate(clock.now()))) {
+        const today = localDate(clock.now());
+        for (const [crewId, news] of newsByCrew(batch, today, madeBy === null)) {
           for (const { sessionId } of phonesOfCrew(business, crewId)) {
             if (sessionId !== madeBy) keepFor(sessionId, news);
           }

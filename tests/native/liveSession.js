@@ -44,6 +44,12 @@ export async function completeAsCrewmate(stopId) {
   await send('POST', '/api/operations', { operations }, { authorization: `Bearer ${accessToken}` });
 }
 
+/** Moves a stop to another day, as the office does. */
+export async function moveInOffice(move) {
+  const { accessToken } = await send('POST', '/api/auth/sign-in', credentialsOf('admin'));
+  await send('PUT', '/api/office/move', move, { authorization: `Bearer ${accessToken}` });
+}
+
 /** Signs in, and waits for the route. */
 export async function signIn(session, who = 'lead') {
   await until(() => session.store.getState().phase === 'signedOut');

@@ -80,6 +80,23 @@ describe('who is told what', () => {
     assert.doesNotMatch(JSON.stringify(message), /Alder|Sample|Gate|Dog/);
   });
 
+  test("the office's change has high priority, even among a crewmate's taps, which have not", async (t) => {
+    const { clock, fcm, addNote, move } = await setUp(t);
+    await addNote();
+    await clock.pass(BURST);
+    await addNote();
+    await move('Dogwood School', 3);
+    await addNote();
+    await clock.pass(MINUTE);
+    await addNote();
+    await clock.pass(MINUTE);
+
+    assert.deepEqual(
+      fcm.delivered.map(({ android }) => `${android.priority} ${android.collapseKey}`),
+      ['NORMAL work', 'HIGH route', 'NORMAL work'],
+    );
+  });
+
   test('a stop that moves to another crew is news to both', async (t) => {
     const { clock, member, phoneOf, move, today } = await setUp(t);
     const other = await phoneOf('other');

@@ -26,13 +26,15 @@ export const firebase = {
     emit('messaging_token_refresh', { token: firebase.token });
   },
 
-  /** Resolves when the system would let the app sleep again. */
-  receive(data) {
+  /** Takes a message as FCM was given it. Resolves when the system would let the app sleep again. */
+  receive({ data, android }) {
     const message = { messageId: 'made-up', data };
     if (system.appState === 'active') {
       emit('messaging_message_received', message);
       return Promise.resolve();
     }
+    // Android refuses the service that ReactNativeFirebaseMessagingReceiver starts for any other.
+    if (Platform.OS === 'android' && android?.priority !== 'HIGH') return Promise.resolve();
     return new Promise((resolve) => {
       onHandled = resolve;
       if (Platform.OS === 'ios') return emit('messaging_message_received_background', message);
