@@ -98,13 +98,15 @@ export async function businessAccountRoutes(app, { business, env }) {
   });
 
   /** @param {FastifyRequest} request */
-  async function redeem({ body }) {
+  async function redeem({ body, log }) {
     const { code, codeVerifier } = valid(finishBody, body);
     const result = results.take(code);
     if (result?.codeChallenge !== (await calculatePKCECodeChallenge(codeVerifier))) {
       throw refuse('signInRefused');
     }
     if (result.outcome instanceof Refusal) throw result.outcome;
+    const { fault } = result.outcome;
+    if (fault) log.error(`A business sign-in came without a verified email: ${fault}.`);
     return result.outcome;
   }
 

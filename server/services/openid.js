@@ -4,8 +4,8 @@ import { choosesAccounts, verifiedEmail } from './openidClaims.js';
 
 /**
  * @typedef {{ state: string, nonce: string, codeVerifier: string, redirectUri: string }} Checks
- * @typedef {{ issuer: string, subject: string, email: string | null }} Identity
- *   The email is null unless the provider vouches for it.
+ * @typedef {{ issuer: string, subject: string, email: string | null, fault?: string }} Identity
+ *   The email is null unless the provider vouches for it, and `fault` then says why.
  */
 
 const SETTINGS = ['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'];
@@ -82,7 +82,7 @@ export function openidProvider(env) {
         claims.email || !config.serverMetadata().userinfo_endpoint
           ? claims
           : await client.fetchUserInfo(config, tokens.access_token, claims.sub);
-      return { issuer: claims.iss, subject: claims.sub, email: verifiedEmail(claims.iss, profile) };
+      return { issuer: claims.iss, subject: claims.sub, ...verifiedEmail(claims.iss, profile) };
     },
   };
 }
