@@ -5,7 +5,8 @@ import { z } from 'zod';
 export const SEARCH_MAX_CHARACTERS = 200;
 export const PAST_DAYS_AT_FIRST = 5;
 export const PAST_DAYS_MAX = 400;
-export const POSITIONS_PER_REQUEST = 100;
+// Mapbox's reference gives both 1,000 and 50 as a batch's limit, and the price is the same.
+export const POSITIONS_PER_REQUEST = 50;
 
 /** @param {string} which */
 const day = (which) =>

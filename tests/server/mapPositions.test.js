@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { POSITIONS_PER_REQUEST } from '../../server/forms/records.js';
 import { mapboxOf, mapOrigins } from '../../server/services/mapbox.js';
 import { call, signedInAs } from '../support/apiClient.js';
 import { startServer } from '../support/business.js';
@@ -86,6 +87,13 @@ test('each property is asked about once, permanently, and only a sure match is k
   assert.ok(stop('Weekly').positionFound && stop('Weekly').lat > 30 && stop('Weekly').lng < -97);
   assert.deepEqual([stop('Given').positionFound, stop('Given').lat], [false, 30.25]);
   assert.equal(stop('Doubtful').lat, null);
+});
+
+test("the office's largest request is a batch that Mapbox takes", async (t) => {
+  const rows = Array.from({ length: 120 }, (_, n) => yard(`Yard ${n}`, `${n + 1} Sample St`));
+  const { missing, send } = await start(t, rows);
+  const { body } = await send((await missing()).waiting.slice(0, POSITIONS_PER_REQUEST));
+  assert.equal(body.found, POSITIONS_PER_REQUEST);
 });
 
 test('a corrected address drops its position, and can be looked up again', async (t) => {

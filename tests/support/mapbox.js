@@ -82,8 +82,9 @@ function directions({ params, query }, reply) {
 }
 
 function geocoding({ body }, reply) {
-  if (!Array.isArray(body) || body.length < 1 || body.length > 1000) {
-    return invalid(reply, 'Give 1 to 1000 queries.');
+  // The lower of the two limits that Mapbox's reference gives.
+  if (!Array.isArray(body) || body.length < 1 || body.length > 50) {
+    return invalid(reply, 'Give 1 to 50 queries.');
   }
   const isWrong = ({ q }) =>
     !q || q.length > 256 || q.includes(';') || q.split(/[^\p{L}\p{N}]+/u).length > 20;
