@@ -7,6 +7,7 @@ import { startMapbox } from '../support/mapbox.js';
 import { until } from '../support/until.js';
 import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openOffice } from './support/office.js';
+import { loadedWidth } from './support/pages.js';
 import { openPhone } from './support/phone.js';
 
 const ESTIMATE = /^(\d+ h )?\d+ min · [\d.]+ mi$/;
@@ -88,6 +89,16 @@ describe('the map', { concurrency: 2 }, () => {
 
     await phone.page.reload();
     await phone.seesStreets();
+  });
+
+  test("Mapbox's logo is on the streets", async (t) => {
+    const phone = await start(t, loop(6));
+    await phone.choose('Map');
+    const logo = phone.map.getByRole('img', { name: 'Mapbox' });
+    assert.equal(await loadedWidth(logo), 88);
+
+    const [inner, outer] = await Promise.all([logo.boundingBox(), phone.map.boundingBox()]);
+    assert.ok(inner.x >= outer.x && inner.y + inner.height <= outer.y + outer.height);
   });
 
   test("the office's new order moves the pins and is estimated again", async (t) => {

@@ -7,7 +7,7 @@ import { canDrawStreets } from '../../src/utils/device/streetMaps.js';
 import { MAPBOX_HOST } from '../../src/utils/rules/drive.js';
 import { NO_WORK } from '../../src/utils/rules/stops.js';
 import '../../src/utils/state/language.js';
-import { linkMapbox, mapbox, mapEvent } from './fakes/mapbox.js';
+import { CAMERA_MODES, linkMapbox, mapbox, mapEvent } from './fakes/mapbox.js';
 
 const stop = (sequence, lat) => ({
   ...NO_WORK,
@@ -82,6 +82,13 @@ test('the map is made after the token is set and telemetry is off, and then take
 
   fireEvent(map, 'mapChange', mapEvent('MapLoadingError'));
   expect(views('MarkerView')).toHaveLength(3);
+});
+
+test('the camera goes to the route at once, without a flight', async () => {
+  linkMapbox();
+  show(ANSWERED);
+  await nativeMap();
+  expect(views('Camera')[0].props.stop.mode).toBe(CAMERA_MODES.Move);
 });
 
 test('streets that fail to load leave the pins and straight lines', async () => {

@@ -60,7 +60,7 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
         onZoom(properties.zoom);
       }}
     >
-      <Camera key={returns} defaultSettings={camera} {...camera} animationMode="none" />
+      <Camera key={returns} defaultSettings={camera} {...camera} animationMode="moveTo" />
       {layers.map(({ id, shape, color, width }) => (
         <ShapeSource key={id} id={id} shape={shape}>
           <LineLayer

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../Text.js';
 import { GUTTER } from '../theme.js';
+import logo from './mapbox-logo.svg?no-inline';
 import { tileStyle, useStreetLayers, useStyleName } from './streetLayers.js';
 
 /**
@@ -85,6 +86,7 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
 
   return (
     <div ref={container} style={size}>
+      {drawn && <MapboxLogo />}
       {drawn &&
         pins.map((pin, n) => (
           <Marker key={pin.key} drawn={drawn} position={pinPositions[n]}>
@@ -114,6 +116,9 @@ function Marker({ drawn: { library, map }, position, children }) {
   return createPortal(children, marker.getElement());
 }
 
+/** Mapbox's terms require its logo on the map itself. A tap goes through it to any pin below. */
+export const MapboxLogo = () => <img src={logo} alt="Mapbox" width={88} height={23} style={LOGO} />;
+
 /** The credits that Mapbox asks for beside its tiles. */
 export function StreetCredits() {
   const { t } = useTranslation();
@@ -133,5 +138,7 @@ export function StreetCredits() {
   );
 }
 
+/** @type {import('react').CSSProperties} */
+const LOGO = { position: 'absolute', left: 6, bottom: 6, zIndex: 1, pointerEvents: 'none' };
 const LINK = { display: 'inline-block', padding: '6px 12px 6px 0', color: 'inherit' };
 const styles = StyleSheet.create({ credits: { paddingLeft: GUTTER } });

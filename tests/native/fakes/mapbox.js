@@ -1,5 +1,5 @@
 /** The native half of @rnmapbox/maps, as far as RNMBXModule.kt and RNMBXModule.swift take it. */
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 const EVENT_TYPES = {
   MapIdle: 'mapidle',
@@ -22,6 +22,12 @@ const OTHER_MODULES = [
   'Viewport',
 ];
 
+// iOS exports no None, and its camera flies when it is given no mode.
+export const CAMERA_MODES = Platform.select({
+  ios: { Flight: 1, Ease: 2, Linear: 3, Move: 5 },
+  android: { Flight: 1, Ease: 2, Linear: 3, Move: 4, None: 5 },
+});
+
 const emitter = () => ({ addListener() {}, removeListeners() {} });
 
 export const mapbox = { token: null, telemetry: true, libraryLoaded: false };
@@ -38,7 +44,7 @@ export function linkMapbox() {
     },
     StyleURL: { Street: 'mapbox://styles/mapbox/streets-v11' },
     StyleSource: { DefaultSourceID: 'composite' },
-    CameraModes: { Flight: 1, Ease: 2, Linear: 3, Move: 4, None: 5 },
+    CameraModes: CAMERA_MODES,
     OfflineCallbackName: {},
     LocationCallbackName: {},
     // Android sets it later, on its UI thread.
