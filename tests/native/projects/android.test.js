@@ -85,3 +85,11 @@ test('the Google services plugin is the version that React Native Firebase was m
   const [, version] = read('android/build.gradle').match(/google-services:([\d.]+)/);
   expect(version).toBe(sdkVersions.android.gmsGoogleServicesGradle);
 });
+
+test('Gradle has the memory that a release build needs', () => {
+  const [, heapGb, metaspaceMb] = read('android/gradle.properties').match(
+    /^org\.gradle\.jvmargs=-Xmx(\d+)g -XX:MaxMetaspaceSize=(\d+)m$/m,
+  );
+  expect(Number(heapGb)).toBeGreaterThanOrEqual(4);
+  expect(Number(metaspaceMb)).toBeGreaterThanOrEqual(1536);
+});

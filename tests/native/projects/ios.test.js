@@ -28,17 +28,41 @@ test('every object of the Xcode project is defined once and used, and its files 
   expect(files.filter((file) => !fs.existsSync(inProject('ios', file)))).toEqual([]);
 });
 
-test("each permission has its words in each of the app's languages", () => {
-  const permissions = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-  expect(permissions).toEqual(['NSCameraUsageDescription']);
+// App Store Connect refuses an upload that links one of these without its text, used or not.
+const GUARDED_CODE = {
+  NSCameraUsageDescription: /AVCaptureDevice/,
+  NSLocationWhenInUseUsageDescription: /CLLocation|CoreLocation/,
+  NSMicrophoneUsageDescription: /AVAudioSession/,
+  NSPhotoLibraryUsageDescription: /PHAsset|PHPhotoLibrary/,
+  NSContactsUsageDescription: /CNContactStore/,
+  NSMotionUsageDescription: /CMMotionActivityManager|CMPedometer/,
+};
+const permissions = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
 
+test("Info.plist has a purpose text for whatever the libraries' code links, and no other", () => {
+  const sources = Object.keys(packageJson.devDependencies)
+    .map((name) => `node_modules/${name}/ios`)
+    .filter((folder) => fs.existsSync(inProject(folder)))
+    .flatMap((folder) =>
+      fs
+        .readdirSync(inProject(folder), { recursive: true })
+        .filter((file) => /\.(m|mm|swift)$/.test(file))
+        .map((file) => read(folder, file)),
+    );
+  const needed = Object.keys(GUARDED_CODE).filter((key) =>
+    sources.some((source) => GUARDED_CODE[key].test(source)),
+  );
+  expect(permissions).toEqual(needed);
+});
+
+test("each permission has its words in each of the app's languages", () => {
   const folders = fs.readdirSync(inProject('src/utils/words'), { withFileTypes: true });
   const languages = folders.filter((entry) => entry.isDirectory()).map(({ name }) => name);
   expect(allOf(/path = LawnCareCrew\/(\w+)\.lproj\/InfoPlist/g)).toEqual(languages);
   for (const language of languages) {
     const strings = read(TARGET, `${language}.lproj/InfoPlist.strings`);
     expect(allOf(/^"(\w+)" = ".+";$/gm, strings)).toEqual(permissions);
-    expect(strings.includes(info.NSCameraUsageDescription)).toBe(language === 'en');
+    for (const key of permissions) expect(strings.includes(info[key])).toBe(language === 'en');
   }
 });
 
