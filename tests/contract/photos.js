@@ -107,6 +107,14 @@ export function photoContract(test, harness) {
     assert.deepEqual(await list(), []);
   });
 
+  test('a failed save keeps the capture for a caller that will try again', async () => {
+    const taken = await capture();
+    await harness.fillDisk();
+    const names = { photo: 'p.jpg', thumbnail: 'p.thumb.jpg' };
+    await assert.rejects(call('save', [taken, names, { willRetry: true }]));
+    assert.notEqual(await harness.read(taken), null);
+  });
+
   test("one user never sees or removes another's photos", async () => {
     await save(await capture());
     assert.deepEqual(await call('list', [], 'ben'), []);

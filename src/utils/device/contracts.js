@@ -31,10 +31,11 @@
 /**
  * One user's photo files, known by name because their folder can move in an update.
  * @typedef {object} PhotoFiles
- * @property {(capture: string, names: { photo: string, thumbnail: string }) =>
- *   Promise<{ size: number, width: number, height: number }>} save
+ * @property {(capture: string, names: { photo: string, thumbnail: string },
+ *   options?: { willRetry?: boolean }) => Promise<{ size: number, width: number, height: number }>} save
  *   Stores a viewfinder capture as two JPEGs without metadata, releases the capture, and describes
- *   the larger file. Rejects unless both files are whole.
+ *   the larger file. Rejects unless both files are whole. With `willRetry`, a failure keeps the
+ *   capture, and the caller must save it again.
  * @property {() => Promise<string[]>} list
  * @property {(name: string) => Promise<void>} remove A missing file is no error.
  * @property {(name: string) => Promise<string | null>} uri For an Image; null for a missing file.

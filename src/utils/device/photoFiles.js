@@ -40,16 +40,16 @@ export function photoFilesOf(userId) {
   const pathOf = (name) => `${folder}/${name}`;
 
   return {
-    async save(capture, names) {
+    async save(capture, names, { willRetry = false } = {}) {
       const photo = pathOf(names.photo);
-      const leftovers = [capture];
+      let leftovers = [capture];
       try {
         await prepareFolder(folder);
         const saved = await shrinkTo(capture, PHOTO_LONG_EDGE_PX, photo);
         await shrinkTo(photo, THUMBNAIL_LONG_EDGE_PX, pathOf(names.thumbnail));
         return saved;
       } catch (error) {
-        leftovers.push(photo);
+        leftovers = willRetry ? [photo] : [capture, photo];
         throw error;
       } finally {
         // A file that will not go must neither undo a save nor hide why one failed.

@@ -39,7 +39,7 @@ export function photoFilesOf(userId) {
   const urlKey = (name) => `${userId}/${name}`;
 
   return {
-    async save(capture, names) {
+    async save(capture, names, { willRetry = false } = {}) {
       try {
         const image = new Image();
         image.src = capture;
@@ -53,9 +53,11 @@ export function photoFilesOf(userId) {
           ],
           store,
         );
-        return { size: bytes.byteLength, width, height };
-      } finally {
         URL.revokeObjectURL(capture);
+        return { size: bytes.byteLength, width, height };
+      } catch (error) {
+        if (!willRetry) URL.revokeObjectURL(capture);
+        throw error;
       }
     },
 
