@@ -19,5 +19,7 @@ module.exports = {
   dependencies: {
     '@react-native-firebase/app': firebase,
     '@react-native-firebase/messaging': firebase,
+    // Only iOS signs in through a sheet.
+    'react-native-inappbrowser-reborn': { platforms: { android: null } },
   },
 };

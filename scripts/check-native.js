@@ -20,6 +20,7 @@ const PLATFORMS = ['ios', 'android'];
 const PROJECT_FILES = [...PLATFORMS, 'package.json', 'react-native.config.cjs'];
 const BUILD_OUTPUT = ['build', 'Pods', '.gradle', '.cxx'];
 const FIREBASE_FILES = ['android/app/google-services.json', 'ios/GoogleService-Info.plist'];
+const IOS_ONLY = ['react-native-inappbrowser-reborn'];
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -67,7 +68,8 @@ async function checkAutolinking(folder, { linked, unlinked }) {
   for (const platform of PLATFORMS) {
     if (!project[platform]) throw new Error(`No ${platform} project was found.`);
     const links = ({ name }) => Boolean(dependencies[name]?.platforms[platform]);
-    const missing = linked.find((library) => !links(library));
+    const isWanted = ({ name }) => platform === 'ios' || !IOS_ONLY.includes(name);
+    const missing = linked.find((library) => isWanted(library) && !links(library));
     if (missing) throw new Error(`${missing.name} does not link on ${platform}.`);
     const extra = unlinked.find(links);
     if (extra) throw new Error(`${extra.name} links on ${platform} without its config file.`);

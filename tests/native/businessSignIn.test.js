@@ -1,8 +1,10 @@
-/** The business sign-in through the system browser, against the connected demo. */
+/** The business sign-in through iOS's sheet and Android's browser, against the connected demo. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { setTimeout as pause } from 'node:timers/promises';
 import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import App from '../../App.js';
 import { device } from '../../src/utils/device/index.js';
 import { startServices } from '../../src/utils/state/services.js';
@@ -45,46 +47,85 @@ async function quit() {
 
 const sees = (text) => screen.findAllByText(text, {}, PATIENT);
 
-/** Gives the link with which the system browser would open the app. */
-async function signInAtProvider(email) {
+/** Gives the link with which the provider's page, whose address `shownUrl` gives, would end. */
+async function signInAtProvider(email, shownUrl) {
   const name = 'Sign in with your business account';
   fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
-  await waitFor(() => expect(phone.system.openedUrls).toHaveLength(1), PATIENT);
-  phone.system.setAppState('background');
-  const callback = await chooseAtProvider(phone.system.openedUrls[0], email);
+  await waitFor(() => expect(shownUrl()).toBeDefined(), PATIENT);
+  const callback = await chooseAtProvider(shownUrl(), email);
   return (await fetch(callback, { redirect: 'manual' })).headers.get('location');
 }
 
-test('the redirect opens the app and signs in', async () => {
-  const link = await signInAtProvider('lead@demo.test');
-  expect(link).toMatch(/^app\.lawncarecrew:\/\/signed-in#/);
+const seesToday = () => sees(/^\d+ of \d+ done/);
 
-  phone.system.setAppState('active');
-  phone.system.deliverUrl(link);
+function testTheSheet() {
+  const { signInSheet, system } = phone;
 
-  await sees(/^0 of \d+ done/);
-});
+  test('the sheet signs in, also after a visit to an authenticator, and Safari never opens', async () => {
+    const link = await signInAtProvider('lead@demo.test', signInSheet.url);
+    system.setAppState('background');
+    system.setAppState('active');
+    await pause(1_200);
+    expect(screen.queryByText(english('problems.signInCancelled'))).toBeNull();
 
-test('it signs in though the phone ended the app meanwhile', async () => {
-  const link = await signInAtProvider('lead@demo.test');
-  await quit();
+    signInSheet.redirectTo(link);
 
-  phone.system.initialUrl = link;
-  phone.system.setAppState('active');
-  launch();
+    await seesToday();
+    expect(system.openedUrls).toEqual([]);
+  });
 
-  await sees(/^0 of \d+ done/);
-});
+  test('closing the sheet cancels, and a second try signs in', async () => {
+    await signInAtProvider('member@demo.test', signInSheet.url);
+    signInSheet.cancel();
+    await sees(english('problems.signInCancelled'));
 
-test('coming back without a link cancels, and the sign-in can still be finished', async () => {
-  const link = await signInAtProvider('member@demo.test');
+    signInSheet.redirectTo(await signInAtProvider('member@demo.test', signInSheet.url));
+    await seesToday();
+  });
+}
 
-  phone.system.setAppState('active');
-  await sees(english('problems.signInCancelled'));
+function testTheBrowser() {
+  const { system } = phone;
 
-  phone.system.deliverUrl(link.replace(/state=.*/, 'state=another'));
-  await sees(english('problems.signInRefused'));
+  async function signInInBrowser(email) {
+    const link = await signInAtProvider(email, () => system.openedUrls[0]);
+    system.setAppState('background');
+    return link;
+  }
 
-  phone.system.deliverUrl(link);
-  await sees(/^0 of \d+ done/);
-});
+  test('the redirect opens the app and signs in', async () => {
+    const link = await signInInBrowser('lead@demo.test');
+    expect(link).toMatch(/^app\.lawncarecrew:\/\/signed-in#/);
+
+    system.setAppState('active');
+    system.deliverUrl(link);
+
+    await seesToday();
+  });
+
+  test('it signs in though the phone ended the app meanwhile', async () => {
+    const link = await signInInBrowser('lead@demo.test');
+    await quit();
+
+    system.initialUrl = link;
+    system.setAppState('active');
+    launch();
+
+    await seesToday();
+  });
+
+  test('coming back without a link cancels, and the sign-in can still be finished', async () => {
+    const link = await signInInBrowser('member@demo.test');
+
+    system.setAppState('active');
+    await sees(english('problems.signInCancelled'));
+
+    system.deliverUrl(link.replace(/state=.*/, 'state=another'));
+    await sees(english('problems.signInRefused'));
+
+    system.deliverUrl(link);
+    await seesToday();
+  });
+}
+
+Platform.select({ ios: testTheSheet, android: testTheBrowser })();

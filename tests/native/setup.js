@@ -1,5 +1,5 @@
 // Fakes stand in for native code only. Each library's own JavaScript runs as it does on a phone.
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { asyncStorageModule } from './fakes/asyncStorage.js';
 import { backgroundActionsModule } from './fakes/backgroundActions.js';
 import { blobUtilModule } from './fakes/blobUtil.js';
@@ -7,6 +7,7 @@ import { imageResizerModule } from './fakes/imageResizer.js';
 import { keychainModule } from './fakes/keychain.js';
 import { netInfoModule } from './fakes/network.js';
 import { fileReaderModule, networkingModule } from './fakes/networking.js';
+import { inAppBrowserModule } from './fakes/signInSheet.js';
 import {
   appStateModule,
   hapticsModule,
@@ -57,10 +58,14 @@ Object.assign(NativeModules, {
   RNCNetInfo: netInfoModule,
   RNGetRandomValues: randomModule,
   RNHapticFeedback: hapticsModule,
+  RNInAppBrowser: Platform.OS === 'ios' ? inAppBrowserModule : undefined,
   RNKeychainManager: keychainModule,
   SettingsManager: settingsModule,
   ShareModule: shareModule,
 });
+
+// The preset gives iOS no version, and libraries choose their native calls by it.
+if (Platform.OS === 'ios') jest.spyOn(Platform, 'Version', 'get').mockReturnValue('18.0');
 
 // React Native's globals, in place of Node's.
 delete global.crypto;

@@ -57,7 +57,8 @@ export function createBusinessSignIn({ session, device }, links) {
       },
     });
     await storage.setMany({ [ATTEMPT_KEY]: JSON.stringify(attempt) });
-    await links.open(url);
+    const sheet = await links.open(url);
+    if (sheet) await comeBack(sheet.link);
   }
 
   /** @param {string | null} link */
