@@ -90,8 +90,7 @@ function CurrentScreen() {
   const guide = useInstallGuide();
 
   if (state.phase === 'opening') return <OpeningScreen onRetry={session.open} />;
-  if (state.phase === 'unopenable')
-    return <OpeningScreen problem={state.problem} onRetry={session.open} />;
+  if (state.phase === 'unopenable') return <OpeningScreen failed onRetry={session.open} />;
   if (invitation) return <InvitationScreen key={invitation} token={invitation} />;
   if (guide.shown) return <InstallScreen onContinue={guide.dismiss} />;
   if (state.phase === 'signedOut')

@@ -2,6 +2,7 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import Fastify from 'fastify';
+import { aboutRoutes } from './api/about.js';
 import { authRoutes } from './api/auth.js';
 import { businessAccountRoutes } from './api/businessAccount.js';
 import { crewRoutes } from './api/crew.js';
@@ -26,6 +27,7 @@ const IDLE_CONNECTION_MS = 120_000;
 const OLDEST_WIRE_VERSION = 1;
 
 const ROUTES = [
+  aboutRoutes,
   authRoutes,
   businessAccountRoutes,
   crewRoutes,

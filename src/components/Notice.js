@@ -14,10 +14,19 @@ import { GUTTER, useLargeText, useTheme } from './theme.js';
  */
 export function Notice({ children, tone, icon = 'warning', compact, action }) {
   const { ground } = useTheme().tones[tone];
-  const needsTheWidth = useLargeText() && !compact;
+  const largeText = useLargeText();
+  const needsTheWidth = largeText && !compact;
+  const hasActionBeside = !!action && compact && !largeText;
   return (
-    <View style={[styles.notice, !compact && styles.roomy, { backgroundColor: ground }]}>
-      <View role="alert" style={styles.words}>
+    <View
+      style={[
+        styles.notice,
+        !compact && styles.roomy,
+        hasActionBeside && styles.row,
+        { backgroundColor: ground },
+      ]}
+    >
+      <View role="alert" style={[styles.words, styles.row]}>
         {!needsTheWidth && <Icon name={icon} tone={tone} size={20} />}
         <Text kind={compact ? 'label' : 'strong'} tone={tone}>
           {children}
@@ -30,6 +39,7 @@ export function Notice({ children, tone, icon = 'warning', compact, action }) {
 
 const styles = StyleSheet.create({
   notice: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  words: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, gap: 10 },
   roomy: { paddingVertical: 12, borderRadius: 12 },
 });

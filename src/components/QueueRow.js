@@ -16,10 +16,11 @@ import { GUTTER, useTheme } from './theme.js';
  * @param {object} props
  * @param {import('../utils/sync/outbox.js').Entry} props.entry
  * @param {number | undefined} props.sentFraction
+ * @param {'offline' | 'serverDown' | null} props.outage
  * @param {(id: string) => unknown} props.onRetry
  * @param {(id: string) => unknown} props.onDiscard
  */
-function Row({ entry, sentFraction, onRetry, onDiscard }) {
+function Row({ entry, sentFraction, outage, onRetry, onDiscard }) {
   const { t } = useTranslation();
   const { ground } = useTheme().tones.raised;
   const { operation, customerName, problem } = entry;
@@ -45,7 +46,10 @@ function Row({ entry, sentFraction, onRetry, onDiscard }) {
           {problemText(t, problem)}
         </Text>
       )}
-      {problem && !isUploading && !isFailed && (
+      {outage && !isFailed && !isUploading && (
+        <Text tone="quiet">{t(`queue.waitsFor.${outage}`)}</Text>
+      )}
+      {problem && !isUploading && !isFailed && !outage && (
         <Button label={t('queue.sendNow')} onPress={retry} />
       )}
       {isFailed && (

@@ -1,33 +1,60 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../utils/words/problems.js';
 import { Button } from './Button.js';
 import { Message } from './Message.js';
 import { StopRow } from './StopRow.js';
 
+/** @import { Stop } from '../utils/rules/snapshot.js' */
+
 // A reorder should move the rows, not the scroll position.
 const LET_ROWS_MOVE = { disabled: true };
 
-/** @param {import('../utils/rules/snapshot.js').Stop} stop */
+/** @param {Stop} stop */
 const keyOf = (stop) => stop.id;
+
+/**
+ * Brings the next stop to the top when the list opens, loads or is returned to. A crewmate's work
+ * never moves a list that someone is looking at.
+ * @param {Stop[] | undefined} stops
+ * @param {string | undefined} nextStopId
+ * @param {boolean} inFront
+ */
+function useScrollToNext(stops, nextStopId, inFront) {
+  const list = useRef(
+    /** @type {import('@shopify/flash-list').FlashListRef<Stop> | null} */ (null),
+  );
+  const index = stops?.findIndex(({ id }) => id === nextStopId) ?? -1;
+  const [firstIndex] = useState(index);
+  const shownId = useRef(nextStopId);
+  const showNext = useEffectEvent(() => {
+    if (index < 0 || shownId.current === nextStopId) return;
+    shownId.current = nextStopId;
+    if (index === 0) list.current?.scrollToTop({ animated: false });
+    else list.current?.scrollToIndex({ index, animated: false });
+  });
+
+  const date = stops?.[0]?.date;
+  useEffect(() => {
+    if (inFront) showNext();
+  }, [inFront, date]);
+  return { list, firstIndex };
+}
 
 /**
  * @param {object} props
  * @param {import('../utils/state/useDay.js').DayState} props.day
  * @param {import('react').ReactElement} props.header
  * @param {import('react').ReactElement} props.whenEmpty
- * @param {string} [props.nextStopId]
- * @param {string} [props.news] Whenever this changes to a text, the list scrolls up to its header.
+ * @param {string} [props.nextStopId] The list opens at this stop, and comes back to it.
+ * @param {boolean} [props.inFront] False while another screen covers the list.
  * @param {(stopId: string) => void} props.onOpen
  */
-export function StopList({ day, header, whenEmpty, nextStopId, news, onOpen }) {
+export function StopList({ day, header, whenEmpty, nextStopId, inFront = true, onOpen }) {
   const { t } = useTranslation();
   const { stops, failedStopIds, fetching, readProblem, refetch } = day;
-  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<any> | null} */ (null));
-  useEffect(() => {
-    if (news) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [news]);
+  const { list, firstIndex } = useScrollToNext(stops, nextStopId, inFront);
 
   const notFetched =
     fetching && !readProblem ? (
@@ -44,6 +71,7 @@ export function StopList({ day, header, whenEmpty, nextStopId, news, onOpen }) {
   return (
     <FlashList
       ref={list}
+      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
       data={stops ?? []}
       keyExtractor={keyOf}
       maintainVisibleContentPosition={LET_ROWS_MOVE}

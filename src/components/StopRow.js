@@ -8,7 +8,7 @@ import { Chip, StatusChip } from './Chip.js';
 import { Station } from './Station.js';
 import { Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { GUTTER, useTheme } from './theme.js';
+import { GUTTER, useLargeText, useTheme } from './theme.js';
 
 /**
  * @param {object} props
@@ -21,6 +21,7 @@ import { GUTTER, useTheme } from './theme.js';
 function Row({ stop, isLast, isNext, hasFailedWork, onOpen }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const largeText = useLargeText();
   const { sequence, customerName, streetLine, services, status } = stop;
   const work = dotted(timeWindow(t, stop), services.join(', '));
   const photos = t('today.photoCounts', {
@@ -40,21 +41,27 @@ function Row({ stop, isLast, isNext, hasFailedWork, onOpen }) {
       />
       <View style={styles.words}>
         {isNext && <Text kind="caption">{t('today.nextMark')}</Text>}
-        <Text kind="heading">{customerName}</Text>
-        <Text>{streetLine}</Text>
-        <Text kind="caption" tone="quiet">
-          {work}
-        </Text>
-        <View style={styles.state}>
+        <View style={styles.line}>
+          <Text kind="strong" style={largeText ? styles.wholeLine : styles.besideChip}>
+            {customerName}
+          </Text>
           <StatusChip status={status} />
-          {hasFailedWork && <Chip label={t('today.notSent')} icon="warning" tone="danger" />}
-          {noteCount > 0 && (
-            <Chip label={t('today.notes', { count: noteCount })} icon="note" tone="caution" />
-          )}
+        </View>
+        <View style={styles.line}>
+          <Text kind="caption">{streetLine}</Text>
           <Text kind="caption" tone="quiet">
             {photos}
           </Text>
         </View>
+        <View style={styles.line}>
+          <Text kind="caption" tone="quiet">
+            {work}
+          </Text>
+          {noteCount > 0 && (
+            <Chip label={t('today.notes', { count: noteCount })} icon="note" tone="caution" />
+          )}
+        </View>
+        {hasFailedWork && <Chip label={t('today.notSent')} icon="warning" tone="danger" />}
       </View>
     </Tap>
   );
@@ -63,14 +70,16 @@ function Row({ stop, isLast, isNext, hasFailedWork, onOpen }) {
 export const StopRow = memo(Row);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER },
-  words: { flex: 1, gap: 2, paddingVertical: 14 },
-  state: {
+  row: { flexDirection: 'row', gap: 10, paddingHorizontal: GUTTER },
+  words: { flex: 1, gap: 2, paddingVertical: 10 },
+  besideChip: { flex: 1 },
+  wholeLine: { width: '100%' },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 10,
-    rowGap: 4,
-    marginTop: 4,
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
   },
 });

@@ -12,12 +12,14 @@ import {
   useChooseLanguage,
   useCrewSync,
   useFrame,
+  useOutage,
   useServices,
   useSync,
   useUnsent,
 } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useHandOff } from '../utils/state/useHandOff.js';
+import { useLinks } from '../utils/state/useLinks.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Account'>} props */
 export function AccountScreen({ navigation }) {
@@ -25,6 +27,7 @@ export function AccountScreen({ navigation }) {
   const user = useSync((state) => state.user);
   const { count } = useUnsent();
   const { shareLog } = useHandOff();
+  const { openOffice, openPrivacyPolicy } = useLinks();
 
   return (
     <Screen {...useFrame()}>
@@ -44,6 +47,11 @@ export function AccountScreen({ navigation }) {
             onPress={() => navigation.navigate('SyncQueue')}
           />
         </Section>
+        {user.isAdmin && (
+          <Section title={t('account.administrator')}>
+            <Button label={t('account.office')} onPress={openOffice} />
+          </Section>
+        )}
         <Section title={t('language.title')}>
           <LanguageSwitch onChange={useChooseLanguage()} />
         </Section>
@@ -52,8 +60,9 @@ export function AccountScreen({ navigation }) {
             label={t('entry.changePassword')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
-          <SignOut unsentCount={count} />
+          <SignOut />
           <DataDeletion />
+          {openPrivacyPolicy && <Button label={t('privacyPolicy')} onPress={openPrivacyPolicy} />}
         </Section>
         <Section title={t('account.version', { version })}>
           <Button label={t('log.share')} icon="share" onPress={shareLog} />
@@ -66,22 +75,27 @@ export function AccountScreen({ navigation }) {
   );
 }
 
-/** @param {{ unsentCount: number }} props */
-function SignOut({ unsentCount: count }) {
+function SignOut() {
   const { t } = useTranslation();
   const { session } = useServices();
-  const online = useSync((state) => state.online);
+  const outage = useOutage();
+  const { count, failed } = useUnsent();
+  const { run, busy } = useAction();
   const [asking, setAsking] = useState(false);
+
+  async function askOrSignOut() {
+    // A link can hang with no sign of it, and signing in again needs the server.
+    if (outage || count > 0 || (await session.reach.check())) setAsking(true);
+    else await session.signOut();
+  }
   const warnings = [
-    !online && t('account.signOutOfflineDetail'),
-    count > 0 && t('account.signOutUnsentDetail'),
+    outage && t(`account.signOutDuring.${outage}`),
+    count > failed && t('account.signOutUnsentDetail'),
+    failed > 0 && t('account.signOutFailed', { count: failed }),
   ].filter(Boolean);
   return (
     <>
-      <Button
-        label={t('account.signOut')}
-        onPress={() => (warnings.length > 0 ? setAsking(true) : session.signOut())}
-      />
+      <Button label={t('account.signOut')} disabled={busy} onPress={() => run(askOrSignOut)} />
       {asking && (
         <ConfirmSheet
           destructive

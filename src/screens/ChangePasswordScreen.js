@@ -4,9 +4,19 @@ import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
 import { NewPasswordField } from '../components/NewPasswordField.js';
 import { Text } from '../components/Text.js';
+import { Failure, problemOf } from '../utils/rules/failure.js';
 import { changePasswordForm } from '../utils/rules/passwords.js';
 import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
 import { useScreenForm } from '../utils/state/useScreenForm.js';
+
+/** The server may have taken the new password, and it answers a repeat as it did the first time. */
+const LOST_REPLIES = ['unreachable', 'noAnswer'];
+
+/** @param {unknown} error */
+function explainLostReply(error) {
+  const mayBeLost = LOST_REPLIES.includes(problemOf(error).code);
+  throw mayBeLost ? new Failure('busy', { code: 'passwordUnconfirmed' }) : error;
+}
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
@@ -15,7 +25,9 @@ export function ChangePasswordScreen() {
   const login = useSync(({ user }) => user.email);
   const empty = { currentPassword: '', password: '' };
   const form = useScreenForm(changePasswordForm, empty, async (data) => {
-    await crew.call(z.object({}), { method: 'POST', url: '/auth/password', data });
+    await crew
+      .call(z.object({}), { method: 'POST', url: '/auth/password', data })
+      .catch(explainLostReply);
     toasts.show({ message: t('entry.passwordChanged') });
   });
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Message } from '../components/Message.js';
 import { Page, PageTitle } from '../components/Page.js';
-import { StaleNotice } from '../components/RouteNotices.js';
+import { StaleNotice } from '../components/StaleNotice.js';
 import { Screen } from '../components/Screen.js';
 import { StopList } from '../components/StopList.js';
 import { useFrame } from '../utils/state/hooks.js';

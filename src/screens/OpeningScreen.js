@@ -3,20 +3,24 @@ import { Button } from '../components/Button.js';
 import { Message } from '../components/Message.js';
 import { Page, PageTitle } from '../components/Page.js';
 import { Screen } from '../components/Screen.js';
-import { problemText } from '../utils/words/problems.js';
+import { useHandOff } from '../utils/state/useHandOff.js';
 
 /**
- * Shown while the phone's data opens, or with the reason that it cannot.
- * @param {{ problem?: import('../utils/rules/problems.js').Problem, onRetry: () => void }} props
+ * Shown while the phone's data opens, or when it cannot. The reason is the system's own English, so
+ * it goes to the log.
+ * @param {{ failed?: boolean, onRetry: () => void }} props
  */
-export function OpeningScreen({ problem, onRetry }) {
+export function OpeningScreen({ failed, onRetry }) {
   const { t } = useTranslation();
+  const { shareLog } = useHandOff();
   const retry = <Button main tone="next" label={t('action.tryAgain')} onPress={onRetry} />;
   return (
-    <Screen footer={problem && retry}>
+    <Screen footer={failed && retry}>
       <Page title={<PageTitle title={t('appName')} />}>
-        {problem ? (
-          <Message icon="warning" title={t('opening.failed')} detail={problemText(t, problem)} />
+        {failed ? (
+          <Message icon="warning" title={t('opening.failed')} detail={t('opening.advice')}>
+            <Button label={t('log.share')} icon="share" onPress={shareLog} />
+          </Message>
         ) : (
           <Message title={t('opening.wait')} />
         )}

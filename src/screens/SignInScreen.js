@@ -10,6 +10,7 @@ import { Text } from '../components/Text.js';
 import { signInForm } from '../utils/rules/forms.js';
 import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
 import { useBusinessSignIn } from '../utils/state/useBusinessSignIn.js';
+import { useLinks } from '../utils/state/useLinks.js';
 import { useSchemaForm } from '../utils/state/useSchemaForm.js';
 import { problemText } from '../utils/words/problems.js';
 
@@ -34,6 +35,7 @@ export function SignInScreen({ ending, waiting }) {
       <LanguageSwitch tone="header" onChange={useChooseLanguage()} />
     </PageTitle>
   );
+  const { openPrivacyPolicy } = useLinks();
   const business = useBusinessSignIn();
   const refusal = business.problem ? problemText(t, business.problem) : failure;
   function signInWithPassword() {
@@ -95,6 +97,7 @@ export function SignInScreen({ ending, waiting }) {
             onPress={business.start}
           />
         )}
+        {openPrivacyPolicy && <Button label={t('privacyPolicy')} onPress={openPrivacyPolicy} />}
       </Page>
     </Screen>
   );

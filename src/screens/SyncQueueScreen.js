@@ -8,7 +8,7 @@ import { Notice } from '../components/Notice.js';
 import { PageTitle } from '../components/Page.js';
 import { QueueRow } from '../components/QueueRow.js';
 import { Screen } from '../components/Screen.js';
-import { useCrewSync, useFrame, useServices, useSync } from '../utils/state/hooks.js';
+import { useCrewSync, useFrame, useOutage, useServices, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { operationName } from '../utils/words/operations.js';
 import { dotted } from '../utils/words/stops.js';
@@ -22,6 +22,7 @@ export function SyncQueueScreen() {
     ...state.unsent.filter((entry) => entry.state === 'failed'),
     ...state.unsent.filter((entry) => entry.state !== 'failed'),
   ]);
+  const outage = useOutage();
   const uploading = useSync((state) => state.uploading);
   const unreadableCount = useSync((state) => state.unreadableCount);
   const [discardId, setDiscardId] = useState('');
@@ -66,6 +67,7 @@ export function SyncQueueScreen() {
           <QueueRow
             entry={item}
             sentFraction={uploading[item.operation.id]}
+            outage={outage}
             onRetry={retry}
             onDiscard={setDiscardId}
           />

@@ -5,16 +5,18 @@ import { Button } from '../components/Button.js';
 import { ButtonRow } from '../components/ButtonRow.js';
 import { RouteMap } from '../components/map/RouteMap.js';
 import { Message } from '../components/Message.js';
-import { PageTitle } from '../components/Page.js';
-import { RouteNews, StaleNotice } from '../components/RouteNotices.js';
-import { RouteProgress } from '../components/RouteProgress.js';
+import { Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
+import { StaleNotice } from '../components/StaleNotice.js';
 import { StopList } from '../components/StopList.js';
+import { useLargeText } from '../components/theme.js';
+import { TodayHeader } from '../components/TodayHeader.js';
 import { UnsentButton } from '../components/UnsentButton.js';
-import { useCrewSync, useFrame, usePreference, useSync, useUnsent } from '../utils/state/hooks.js';
-import { useDay, useFreshness } from '../utils/state/useDay.js';
+import { Yesterday } from '../components/Yesterday.js';
+import { useFrame, usePreference, useSync, useUnsent } from '../utils/state/hooks.js';
+import { useDay, useFreshness, useUnfinished } from '../utils/state/useDay.js';
 import { useRouteMap } from '../utils/state/useRouteMap.js';
-import { longDate } from '../utils/words/times.js';
+import { useTodayPrompt } from '../utils/state/useTodayPrompt.js';
 
 /** @type {import('../utils/rules/snapshot.js').Stop[]} */
 const NO_STOPS = [];
@@ -23,22 +25,17 @@ const NO_STOPS = [];
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const frame = useFrame();
-  const crew = useCrewSync();
-  const { today, crewName, routeNews } = useSync((state) => ({
+  const inFront = useIsFocused();
+  const { today, crewName } = useSync((state) => ({
     today: state.today,
     crewName: state.user.crewName,
-    routeNews: state.routeNews,
   }));
   const unsent = useUnsent();
   const freshness = useFreshness();
+  const unfinished = useUnfinished();
   const day = useDay(today);
   const { stops = NO_STOPS } = day;
   const next = stops.find(({ status }) => status === 'scheduled');
-
-  // Far down a long list, nobody would see it.
-  const news = useIsFocused()
-    ? [...routeNews.gained, ...routeNews.lost].map(({ id }) => id).join()
-    : '';
 
   const [mapView, setMapView] = usePreference('mapView');
   const showsMap = mapView && stops.length > 0;
@@ -49,15 +46,24 @@ export function TodayScreen({ navigation }) {
     [navigation],
   );
 
+  // In large text, a header that stayed put would leave no room for the stops.
+  const headerScrolls = useLargeText();
   const header = (
     <>
-      <PageTitle above={crewName} title={longDate(t, today)}>
-        {stops.length > 0 && (
-          <RouteProgress stops={stops} mapView={mapView} onMapView={setMapView} />
-        )}
-      </PageTitle>
+      <TodayHeader {...{ today, crewName, stops, mapView }} onMapView={setMapView} />
       <StaleNotice {...freshness} />
-      <RouteNews news={routeNews} onSeen={crew.seeRouteNews} />
+    </>
+  );
+  const aboveStops = (
+    <>
+      {headerScrolls && header}
+      {unfinished.length > 0 && (
+        <Yesterday
+          stops={unfinished}
+          onOpen={open}
+          onOpenDay={() => navigation.navigate('Day', { date: unfinished[0].date })}
+        />
+      )}
     </>
   );
   const whenEmpty = crewName ? (
@@ -75,14 +81,29 @@ export function TodayScreen({ navigation }) {
       )}
     </ButtonRow>
   );
-  const route = { header, nextStopId: next?.id, onOpen: open };
+  const route = { header: aboveStops, nextStopId: next?.id, onOpen: open };
   return (
     <Screen {...frame} footer={footer}>
+      {!headerScrolls && header}
       {showsMap ? (
         <RouteMap {...route} map={map} stops={stops} />
       ) : (
-        <StopList {...route} day={day} news={news} whenEmpty={whenEmpty} />
+        <StopList {...route} day={day} inFront={inFront} whenEmpty={whenEmpty} />
       )}
+      <Prompt />
     </Screen>
+  );
+}
+
+/** It stands above the buttons, where it is seen however far the list has been scrolled. */
+function Prompt() {
+  const prompt = useTodayPrompt();
+  if (!prompt) return null;
+  const { icon, text, label, answer } = prompt;
+  const action = <Button compact tone="caution" label={label} onPress={answer} />;
+  return (
+    <Notice compact tone="caution" icon={icon} action={action}>
+      {text}
+    </Notice>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { DayRow } from '../components/DayRow.js';
 import { PageTitle } from '../components/Page.js';
-import { StaleNotice } from '../components/RouteNotices.js';
+import { StaleNotice } from '../components/StaleNotice.js';
 import { Screen } from '../components/Screen.js';
 import { weekFrom } from '../utils/rules/dates.js';
 import { useFrame, useSync } from '../utils/state/hooks.js';

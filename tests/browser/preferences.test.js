@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { english } from '../../server/forms/english.js';
 import { startServer } from '../support/business.js';
 import { until } from '../support/until.js';
+import { wordsIn } from '../support/words.js';
 import { linesOf } from './support/pages.js';
 import { openPhone } from './support/phone.js';
 
@@ -20,7 +21,7 @@ test("a Spanish phone works a stop in Spanish; typed words and the office's reas
   await phone.sees(/^(Lunes|Martes|Miércoles|Jueves|Viernes|Sábado|Domingo) \d+ de [a-z]+$/);
   assert.equal(await pageLanguage(phone), 'es');
   assert.deepEqual(await linesOf(phone.row('Alder Court')), [
-    '1 | SIGUIENTE PARADA | Alder Court | 12 Sample St | 7:00 a.m. – 8:30 a.m. · Mow, Edge | Pendiente | 0 antes · 0 después',
+    '1 | SIGUIENTE PARADA | Alder Court | Pendiente | 12 Sample St | 0 antes · 0 después | 7:00 a.m. – 8:30 a.m. · Mow, Edge',
   ]);
   await phone.openStop('Alder Court');
   await phone.skip('Portón cerrado', 'Candado nuevo {{name}} $t(offline)');
@@ -65,6 +66,24 @@ test("the switches on Sign-in and Account beat the phone's language, and are rem
   await phone.tap('Cerrar sesión');
   await phone.sees('Contraseña');
   assert.equal(await pageLanguage(phone), 'es');
+});
+
+test('the chosen language holds in a second tab, and when the storage cannot be opened', async (t) => {
+  const server = await startServer(t);
+  const phone = await openPhone(t, server, null);
+  const enEspanol = wordsIn('es');
+  await phone.choose('Español');
+
+  const second = await phone.page.context().newPage();
+  await second.goto(server.origin);
+  await second.getByText(enEspanol('install.otherTab')).waitFor();
+  await second.close();
+  await phone.page.addInitScript(() => delete IDBObjectStore.prototype.get);
+  await phone.page.reload();
+
+  await phone.sees(enEspanol('opening.failed'));
+  await phone.sees(enEspanol('opening.advice'));
+  assert.equal(await phone.page.getByText(/is not a function/).count(), 0);
 });
 
 test('Today remembers List or Map', async (t) => {

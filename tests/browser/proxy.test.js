@@ -8,6 +8,7 @@ import { restartableServer } from './support/installed.js';
 import { openOffice } from './support/office.js';
 import { loadedWidth } from './support/pages.js';
 import { openPhone } from './support/phone.js';
+import { inSight } from './support/sight.js';
 
 const SELF_SIGNED = { ignoreHTTPSErrors: true };
 
@@ -59,16 +60,18 @@ test("a crewmate's tap and the office's change reach an open phone", async (t) =
   await until(async () => /^2\b/.test(await member.row('Cedar Dental').innerText()));
 });
 
-test("the proxy's 502 counts as offline, and work arrives when the server is back", async (t) => {
+test("the proxy's 502 is told as the server's trouble, and work arrives when it is back", async (t) => {
   const server = await behindCaddy(t, await restartableServer(t));
   const phone = await openPhone(t, server, 'member', SELF_SIGNED);
   await phone.openStop('Alder Court');
   await server.shutDown();
   await phone.takePhotos('after');
   await phone.tap('Complete');
-  await phone.sees('Offline — changes will sync.');
+  await inSight(phone.text(phone.say('serverDown')));
   await phone.tap('Back');
   await phone.tap('2 unsent');
+  await inSight(phone.text('Waiting for the server').first());
+  assert.equal(await phone.text('Offline — changes will sync.').count(), 0);
 
   await server.startUp();
 

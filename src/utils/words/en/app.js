@@ -10,6 +10,7 @@ export default {
   },
   offline: 'Offline — changes will sync.',
   serverDown: 'The server is down. Changes will sync when it is back.',
+  privacyPolicy: 'Privacy policy',
   tab: {
     Today: 'Today',
     Week: 'Week',
@@ -74,6 +75,7 @@ export default {
     staleSince: 'Route not updated since {{time}}',
   },
   opening: {
+    advice: 'If this phone is full, free some space. If that does not help, restart the phone.',
     wait: 'Opening…',
     failed: "The app couldn't start. Unsent work is kept.",
   },
@@ -116,6 +118,15 @@ export default {
     map: 'Map',
     gained: 'Added to today: {{names}}',
     lost: 'Taken off today: {{names}}',
+    andMore: '{{names}} and {{more}} more',
+    newCrew: 'The office moved you to the crew {{crewName}}. This is its route.',
+    unfinished_one: '{{count}} stop unfinished yesterday',
+    unfinished_other: '{{count}} stops unfinished yesterday',
+    allOfYesterday: "All of yesterday's stops",
+    photosFailed_one: "{{count}} photo wasn't sent.",
+    photosFailed_other: "{{count}} photos weren't sent.",
+    newVersion: 'A new version is ready.',
+    update: 'Update',
   },
   week: {
     title: 'The week ahead',
@@ -138,6 +149,10 @@ export default {
       "This version can't read {{count}} saved items. Nothing was deleted. Update the app, or tell the office.",
     progress: '{{what}} upload',
     retry: 'Retry',
+    waitsFor: {
+      offline: 'Waiting for signal',
+      serverDown: 'Waiting for the server',
+    },
     sendNow: 'Send now',
     retryAll: 'Retry all',
     discardQuestion: 'Discard this for good?',
@@ -170,17 +185,24 @@ export default {
     signOutUnsent_one: 'Sign out with {{count}} unsent item?',
     signOutUnsent_other: 'Sign out with {{count}} unsent items?',
     signOutUnsentDetail:
-      'Unsent work stays on this phone, and is sent when the app is open with signal.',
-    signOutOfflineDetail: "Signing in needs signal. Until then, you won't see your route.",
+      'Unsent work stays on this phone, and the app goes on trying to send it. If it cannot, you will have to sign in here again.',
+    signOutFailed_one: '{{count}} item has failed. It may wait until you sign in here again.',
+    signOutFailed_other: '{{count}} items have failed. They may wait until you sign in here again.',
+    signOutDuring: {
+      offline: "Signing in needs signal. Until then, you won't see your route.",
+      serverDown: "The server is down. Until it is back, you can't sign in or see your route.",
+    },
+    administrator: 'Administrator',
+    office: 'Open the office',
     deletion: 'Request data deletion',
     deletionQuestion: 'Ask the office to delete your data?',
     deletionDetail:
-      'The office will erase your name, email and sign-in. The business keeps its job records, photos and notes, without your name on them.',
+      'The office will erase your name, email and sign-in within 30 days. The business keeps its job records, photos and notes, without your name on them.',
     deletionConfirm: 'Request deletion',
     deletionRequested: 'Data deletion requested',
     deletionState: {
       waiting: 'Your data deletion request has not been sent yet.',
-      sent: 'The office has your data deletion request.',
+      sent: 'The office has your data deletion request, and will erase your data within 30 days of it.',
     },
   },
 };

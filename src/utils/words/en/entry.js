@@ -5,7 +5,7 @@ export default {
   choosePassword: 'Choose a password to get started.',
   signInAs: 'You sign in as',
   replacesUser:
-    'This phone is signed in as {{name}}. Going on signs them out; their unsent work is still sent.',
+    'This phone is signed in as {{name}}. Going on signs them out. Their unsent work is kept, though some may wait until they sign in here again.',
   newPassword: 'New password',
   passwordHint: 'At least {{min}} characters.',
   showPassword: 'Show password',

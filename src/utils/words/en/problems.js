@@ -11,6 +11,8 @@ export default {
   linkExpired: 'This link has expired. Ask the office for a new one.',
   passwordTooShort: 'Use at least 8 characters',
   currentPasswordWrong: 'Your current password is wrong.',
+  passwordUnconfirmed:
+    'No answer came, so the password may or may not have changed. Save it again with signal.',
   noAccount: 'That business account has no account here. Ask the office to add you.',
   signInCancelled: 'The sign-in was cancelled.',
   providerDown: "The business account's service is not answering. Try again, or use your password.",
@@ -43,6 +45,7 @@ export default {
   serverBusy: 'The server is busy. Try again in a moment.',
   internal: 'The server failed. Try again later.',
   unreachable: "Can't reach the server. Check your signal and try again.",
+  serverDown: 'Your signal is fine, but the server is down. Tell the office if it lasts.',
   noAnswer: 'The server did not answer in time.',
   strangeAnswer: 'Something in front of the server answered {{status}}. Tell the office.',
   proxyTooLarge: "The server's proxy does not accept uploads this large. Tell the office.",

@@ -11,6 +11,7 @@ export default {
   },
   offline: 'Sin señal. Se enviará después.',
   serverDown: 'El servidor no responde. Se enviará cuando vuelva.',
+  privacyPolicy: 'Aviso de privacidad',
   tab: {
     Today: 'Hoy',
     Week: 'Semana',
@@ -75,6 +76,7 @@ export default {
     staleSince: 'Ruta sin actualizar desde: {{time}}',
   },
   opening: {
+    advice: 'Si este teléfono está lleno, libera espacio. Si no ayuda, reinicia el teléfono.',
     wait: 'Abriendo…',
     failed: 'La app no pudo abrir. El trabajo sin enviar sigue guardado.',
   },
@@ -117,6 +119,15 @@ export default {
     map: 'Mapa',
     gained: 'Se agregó a la ruta de hoy: {{names}}',
     lost: 'Se quitó de la ruta de hoy: {{names}}',
+    andMore: '{{names}} y {{more}} más',
+    newCrew: 'La oficina te pasó a la cuadrilla {{crewName}}. Esta es su ruta.',
+    unfinished_one: '{{count}} parada sin terminar de ayer',
+    unfinished_other: '{{count}} paradas sin terminar de ayer',
+    allOfYesterday: 'Todas las paradas de ayer',
+    photosFailed_one: 'No se envió {{count}} foto.',
+    photosFailed_other: 'No se enviaron {{count}} fotos.',
+    newVersion: 'Hay una versión nueva.',
+    update: 'Actualizar',
   },
   week: {
     title: 'Los próximos 7 días',
@@ -139,6 +150,10 @@ export default {
       'Esta versión no puede leer {{count}} cambios guardados. No se borró nada. Actualiza la app o avisa a la oficina.',
     progress: 'Envío: {{what}}',
     retry: 'Reintentar',
+    waitsFor: {
+      offline: 'Esperando señal',
+      serverDown: 'Esperando al servidor',
+    },
     sendNow: 'Enviar ahora',
     retryAll: 'Reintentar todo',
     discardQuestion: '¿Descartar esto para siempre?',
@@ -171,17 +186,25 @@ export default {
     signOutUnsent_one: '¿Cerrar sesión con {{count}} cambio sin enviar?',
     signOutUnsent_other: '¿Cerrar sesión con {{count}} cambios sin enviar?',
     signOutUnsentDetail:
-      'El trabajo sin enviar se queda en este teléfono y se envía cuando la app esté abierta y haya señal.',
-    signOutOfflineDetail: 'Para volver a entrar necesitas señal. Mientras, no verás tu ruta.',
+      'El trabajo sin enviar se queda en este teléfono y la app sigue intentando enviarlo. Si no puede, tendrás que volver a entrar aquí.',
+    signOutFailed_one: '{{count}} cambio falló. Puede que espere hasta que vuelvas a entrar aquí.',
+    signOutFailed_other:
+      '{{count}} cambios fallaron. Puede que esperen hasta que vuelvas a entrar aquí.',
+    signOutDuring: {
+      offline: 'Para volver a entrar necesitas señal. Mientras, no verás tu ruta.',
+      serverDown: 'El servidor no responde. Hasta que vuelva, no podrás entrar ni ver tu ruta.',
+    },
+    administrator: 'Administrador',
+    office: 'Abrir la oficina',
     deletion: 'Pedir que borren mis datos',
     deletionQuestion: '¿Pedir a la oficina que borre tus datos?',
     deletionDetail:
-      'La oficina borrará tu nombre, tu correo y tu acceso. El negocio se queda con los registros de trabajo, las fotos y las notas, sin tu nombre.',
+      'La oficina borrará tu nombre, tu correo y tu acceso en un plazo de 30 días. El negocio se queda con los registros de trabajo, las fotos y las notas, sin tu nombre.',
     deletionConfirm: 'Pedir que los borren',
     deletionRequested: 'Pediste que borren tus datos',
     deletionState: {
       waiting: 'Tu solicitud para borrar tus datos todavía no se envía.',
-      sent: 'La oficina ya tiene tu solicitud para borrar tus datos.',
+      sent: 'La oficina ya tiene tu solicitud, y borrará tus datos en un plazo de 30 días.',
     },
   },
 };

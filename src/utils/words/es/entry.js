@@ -5,7 +5,7 @@ export default {
   choosePassword: 'Elige una contraseña para empezar.',
   signInAs: 'Vas a entrar como',
   replacesUser:
-    'Este teléfono tiene abierta la sesión de {{name}}. Si sigues, se cierra; su trabajo pendiente se envía de todos modos.',
+    'Este teléfono tiene abierta la sesión de {{name}}. Si sigues, se cierra. Su trabajo sin enviar se guarda, aunque puede que espere hasta que vuelva a entrar aquí.',
   newPassword: 'Contraseña nueva',
   passwordHint: 'Mínimo {{min}} caracteres.',
   showPassword: 'Mostrar contraseña',

@@ -11,6 +11,8 @@ export default {
   linkExpired: 'Este enlace ya venció. Pide uno nuevo a la oficina.',
   passwordTooShort: 'Usa por lo menos 8 caracteres',
   currentPasswordWrong: 'Tu contraseña actual está mal.',
+  passwordUnconfirmed:
+    'No hubo respuesta, y no se sabe si cambió la contraseña. Guárdala otra vez con señal.',
   noAccount:
     'Esa cuenta de la empresa no está dada de alta aquí. Pide a la oficina que te agregue.',
   signInCancelled: 'Se canceló el inicio de sesión.',
@@ -46,6 +48,7 @@ export default {
   serverBusy: 'El servidor está ocupado. Intenta otra vez en un momento.',
   internal: 'Falló el servidor. Intenta más tarde.',
   unreachable: 'No hay conexión con el servidor. Revisa tu señal e intenta otra vez.',
+  serverDown: 'Tienes señal, pero el servidor no responde. Avisa a la oficina si sigue así.',
   noAnswer: 'El servidor no contestó a tiempo.',
   strangeAnswer: 'Algo delante del servidor contestó {{status}}. Avisa a la oficina.',
   proxyTooLarge: 'El proxy del servidor no acepta envíos tan grandes. Avisa a la oficina.',

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newVersion } from '../device/newVersion';
+import { REFUSAL_STATUS } from '../rules/problems.js';
+import { routeNewsText } from '../words/routeNews.js';
+import { useCrewSync, useSync } from './hooks.js';
+import { useAction } from './useAction.js';
+
+/** A second try would end in the same way. */
+const HOPELESS = [
+  'fileMissing',
+  'proxyTooLarge',
+  ...Object.entries(REFUSAL_STATUS).flatMap(([code, status]) => (status < 500 ? code : [])),
+];
+
+/** The photos that ran out of tries while the server was in trouble. */
+const useStalledPhotoIds = () =>
+  useSync(({ unsent }) =>
+    unsent
+      .filter(({ state, operation }) => state === 'failed' && operation.type === 'photo')
+      .filter(({ problem }) => !HOPELESS.includes(problem?.code ?? ''))
+      .map(({ operation }) => operation.id),
+  );
+
+/** The most pressing thing that Today has to say, with the one tap that answers it. */
+export function useTodayPrompt() {
+  const { t } = useTranslation();
+  const crew = useCrewSync();
+  const news = useSync(({ routeNews }) => routeNewsText(t, routeNews));
+  const photoIds = useStalledPhotoIds();
+  const { run } = useAction();
+  const [hasNewVersion, setHasNewVersion] = useState(false);
+  useEffect(() => newVersion.watch(() => setHasNewVersion(true)), []);
+
+  if (news) {
+    return /** @type {const} */ ({
+      icon: 'route',
+      text: news,
+      label: t('action.gotIt'),
+      answer: crew.seeRouteNews,
+    });
+  }
+  if (photoIds.length > 0) {
+    const text = t('today.photosFailed', { count: photoIds.length });
+    return /** @type {const} */ ({
+      icon: 'warning',
+      text,
+      label: t('queue.retry'),
+      answer: () => run(() => Promise.all(photoIds.map(crew.retry))),
+    });
+  }
+  if (hasNewVersion) {
+    return /** @type {const} */ ({
+      icon: 'up',
+      text: t('today.newVersion'),
+      label: t('today.update'),
+      answer: newVersion.start,
+    });
+  }
+  return null;
+}
