@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { cachedDates, weekFrom } from '../../src/utils/rules/dates.js';
 import { POLL_HOLD_MS } from '../../src/utils/rules/limits.js';
-import { byDay, crewStops } from '../work/crewDays.js';
-import { listDeletionRequests, recordBatch } from '../work/operations.js';
+import { changesFor, crewDays, everythingFor } from '../work/crewDays.js';
+import { recordBatch } from '../work/operations.js';
 import { valid } from '../Refusal.js';
 import { batchSchema, BATCH_MAX_BYTES } from './batch.js';
 import { callerOf, sessionOf, signedIn } from './callers.js';
 
-/** @import { FastifyReply, FastifyRequest } from 'fastify' */
+/** @import { FastifyReply } from 'fastify' */
 
 const weekQuery = z.object({ from: z.iso.date() });
 const changesQuery = z.object({
@@ -24,8 +24,7 @@ export async function crewRoutes(app, { business, changes }) {
   app.get('/days', { onRequest: identify }, async (request) => {
     const user = callerOf(request);
     const dates = weekFrom(valid(weekQuery, request.query).from);
-    const stops = db.reading(() => crewStops(business, user.crewId ?? '', dates));
-    return { user, days: byDay(dates, stops) };
+    return { user, days: db.reading(() => crewDays(business, user, dates)) };
   });
 
   /**
@@ -51,33 +50,15 @@ export async function crewRoutes(app, { business, changes }) {
   }
 
   /**
-   * @param {FastifyRequest} request
-   * @param {string[]} dates
+   * @param {import('../../src/utils/rules/snapshot.js').User} user
+   * @param {string} today
    * @param {string} [after]
    */
-  function readChanges(request, dates, after) {
-    const user = callerOf(request);
-    const crewId = user.crewId ?? '';
-    const changed = changes.since(after, crewId, dates);
-    if (!changed) {
-      const deletionRequested = listDeletionRequests(business).some(
-        (one) => one.userId === user.id,
-      );
-      const days = byDay(dates, crewStops(business, crewId, dates));
-      return { user: { ...user, deletionRequested }, days, stops: [] };
-    }
-    const wholeDays = changed.filter(({ stopId }) => stopId === '').map(({ date }) => date);
-    const stopIds = new Set(changed.map(({ stopId }) => stopId));
-    const stops = crewStops(
-      business,
-      crewId,
-      changed.map(({ date }) => date),
-      ({ id, date }) => wholeDays.includes(date) || stopIds.has(id),
-    );
-    return {
-      days: byDay(wholeDays, stops),
-      stops: stops.filter(({ date }) => !wholeDays.includes(date)),
-    };
+  function readChanges(user, today, after) {
+    const changed = changes.since(after, user.crewId ?? '', cachedDates(today));
+    return changed
+      ? changesFor(business, user, today, changed)
+      : everythingFor(business, user, today);
   }
 
   app.get('/changes', { onRequest: identify }, async (request, reply) => {
@@ -96,7 +77,7 @@ export async function crewRoutes(app, { business, changes }) {
     return db.reading(() => ({
       cursor,
       receivedAt,
-      ...readChanges(request, dates, after),
+      ...readChanges(callerOf(request), today, after),
       repliedAt: clock.now(),
     }));
   });

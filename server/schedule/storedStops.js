@@ -47,7 +47,6 @@ export const stopsBeforeWork = ({ db }, condition, ...parameters) =>
         ...JSON.parse(row.details),
         placement: row.placement,
         cancelled: row.cancelled === 1,
-        lastVisit: null,
         ...NO_WORK,
       },
       crewId: row.crew_id,

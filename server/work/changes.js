@@ -2,7 +2,8 @@
 import { randomBytes } from 'node:crypto';
 
 /**
- * An empty `stopId` is the whole day, and an empty `date` the whole crew or its people.
+ * An empty `stopId` is the whole day. An empty `date` is the whole crew, or with the `stopId`
+ * "hours" only its people's hours.
  * @typedef {{ crewId: string, date: string, stopId: string }} Change
  * @typedef {(batch: Change[], sessionId: string | null) => void} Watcher
  */
@@ -73,7 +74,7 @@ export function followChanges({ db }) {
         WHERE crew_id = ? AND date IN (SELECT value FROM json_each(?)) AND +position > ?`,
         ...[crewId, JSON.stringify(['', ...dates]), Number(position)],
       );
-      return changed.some(({ date }) => date === '') ? null : changed;
+      return changed.some(({ date, stopId }) => date === '' && stopId === '') ? null : changed;
     },
 
     close() {

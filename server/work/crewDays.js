@@ -1,59 +1,148 @@
-/** A crew's days as its phones read them: each stop with its property's last visit. */
+/** What a crew's phones read: their days, their people and hours, and what changed in them. */
+import { addDays, cachedDates } from '../../src/utils/rules/dates.js';
+import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
+import { NO_YARD } from '../../src/utils/rules/stops.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
-import { earlierVisits, stopsOnRoutes, stopsWithIds } from '../schedule/stops.js';
+import { accountsWhere } from '../accounts/accounts.js';
+import { listCrews } from '../accounts/crews.js';
+import { businessDate, settingsOf } from '../db/settings.js';
+import { stopsThatLeft } from '../schedule/placements.js';
+import { stopsOnRoutes, stopsWithIds, usualServices } from '../schedule/stops.js';
+import { hoursForPhone } from './hours.js';
+import { listDeletionRequests } from './operations.js';
+import { phoneNumbersIn } from './phoneNumbers.js';
 import { withWork } from './stops.js';
+import { readYards } from './yards.js';
 
 /**
- * @import { Day, Stop } from '../../src/utils/rules/snapshot.js'
+ * @import { Day, Stop, User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../db/business.js'
  */
 
-const VISITS_LOOKED_BACK = 10;
+/** How the change log names a crew's hours, in place of a stop. */
+const HOURS = 'hours';
+
+/** Whatever could tell how to get into a yard. */
+const WITHHELD = { accessNotes: '', instructions: '', phone: '', ...NO_YARD };
 
 /**
- * @param {Stop} visit
- * @returns {Stop['lastVisit']}
+ * The days that a phone can be holding at this time: its own, and one more each way for time zones.
+ * @param {Business} business
+ * @param {number} [at]
  */
-function asLastVisit({ date, status, skip, notes, photos }) {
-  const after = photos.findLast(
-    ({ phase, received }) => phase === 'after' && received !== 'record',
-  );
-  return { date, status, skip, notes, photoId: after?.id ?? null };
+export function presentDays(business, at) {
+  const today = businessDate(business, at);
+  return { from: addDays(today, -2), to: addDays(today, WEEK_DAYS) };
 }
+
+/** @param {string[]} dates */
+const rangeOf = (dates) => ({ from: dates.toSorted()[0], to: dates.toSorted()[dates.length - 1] });
 
 /**
  * The stops of these days that are wanted, by default all, each numbered within its whole route.
  * @param {Business} business
- * @param {string} crewId
+ * @param {User} user
  * @param {string[]} dates
  * @param {(stop: { id: string, date: string }) => boolean} [isWanted]
  * @returns {Stop[]}
  */
-export function crewStops(business, crewId, dates, isWanted = () => true) {
+function crewStops(business, user, dates, isWanted = () => true) {
   if (dates.length === 0) return [];
-  const sorted = dates.toSorted();
-  const range = { crewId, from: sorted[0], to: sorted[sorted.length - 1] };
-  const stops = stopsOnRoutes(business, range).filter(
+  const stops = stopsOnRoutes(business, { crewId: user.crewId ?? '', ...rangeOf(dates) }).filter(
     (stop) => dates.includes(stop.date) && isWanted(stop),
   );
-  const finished = earlierVisits(
+  const yardOf = readYards(
     business,
     stops.map(({ id }) => id),
-    VISITS_LOOKED_BACK,
-  ).filter(({ status }) => status !== 'scheduled');
-  const lastIds = new Map(finished.reverse().map(({ stopId, id }) => [stopId, id]));
-  const lastVisits = withWork(business, stopsWithIds(business, [...lastIds.values()]));
-  const byId = new Map(lastVisits.map((visit) => [visit.id, asLastVisit(visit)]));
-  // The schema lets through only what a phone may hold, and so never a price.
+  );
+  const { from, to } = presentDays(business);
   return withWork(business, stops).map((stop) =>
-    stopSchema.parse({ ...stop, lastVisit: byId.get(lastIds.get(stop.id) ?? '') ?? null }),
+    // The schema lets through only what a phone may hold, and so never a price.
+    stopSchema.parse(
+      stop.date >= from && stop.date <= to
+        ? { ...stop, ...yardOf(stop), phones: phoneNumbersIn(stop.phone) }
+        : { ...stop, ...WITHHELD },
+    ),
   );
 }
 
 /**
+ * @param {Business} business
+ * @param {User} user
  * @param {string[]} dates
- * @param {Stop[]} stops
  * @returns {Day[]}
  */
-export const byDay = (dates, stops) =>
-  dates.map((date) => ({ date, stops: stops.filter((stop) => stop.date === date) }));
+export function crewDays(business, user, dates) {
+  if (dates.length === 0) return [];
+  const stops = crewStops(business, user, dates);
+  const left = stopsThatLeft(business, { crewId: user.crewId ?? '', ...rangeOf(dates) });
+  const leftIds = left.map(({ id }) => id);
+  const whereNow = stopsWithIds(business, leftIds);
+  const crewNames = new Map(listCrews(business).map(({ id, name }) => [id, name]));
+  return dates.map((date) => ({
+    date,
+    stops: stops.filter((stop) => stop.date === date),
+    movedAway: whereNow
+      .filter(({ id }) => left.some((one) => one.id === id && one.leftDate === date))
+      .filter(({ cancelled, status }) => !cancelled || status === 'completed')
+      .map(({ id, date: to, crewId }) => ({
+        id,
+        date: to,
+        crewName: crewId === user.crewId ? null : (crewNames.get(crewId) ?? null),
+      })),
+  }));
+}
+
+/**
+ * Those whose hours this user may tap.
+ * @param {Business} business
+ * @param {User} user
+ */
+function peopleOf(business, user) {
+  const crew = accountsWhere(business, 'crew_id = ? AND deactivated_at IS NULL', user.crewId ?? '');
+  return crew
+    .map(({ user: { id, displayName } }) => ({ id, displayName }))
+    .filter(({ id }) => user.role === 'lead' || id === user.id)
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+}
+
+/**
+ * @param {Business} business
+ * @param {User} user
+ * @param {string} today
+ */
+export function everythingFor(business, user, today) {
+  const deletionRequested = listDeletionRequests(business).some((one) => one.userId === user.id);
+  const { trackHours, privacyUrl } = settingsOf(business);
+  const people = peopleOf(business, user);
+  return {
+    user: { ...user, deletionRequested },
+    settings: { trackHours, privacyUrl, usualServices: usualServices(business) },
+    people,
+    hours: hoursForPhone(business, user, people, today),
+    days: crewDays(business, user, cachedDates(today)),
+    stops: [],
+  };
+}
+
+/**
+ * @param {Business} business
+ * @param {User} user
+ * @param {string} today
+ * @param {import('./changes.js').Change[]} changed
+ */
+export function changesFor(business, user, today, changed) {
+  const wholeDays = changed.filter(({ stopId }) => stopId === '').map(({ date }) => date);
+  const single = changed.filter(
+    ({ date, stopId }) => !wholeDays.includes(date) && stopId !== HOURS,
+  );
+  const stopIds = new Set(single.map(({ stopId }) => stopId));
+  const dates = single.map(({ date }) => date);
+  return {
+    days: crewDays(business, user, wholeDays),
+    stops: crewStops(business, user, dates, ({ id }) => stopIds.has(id)),
+    ...(changed.some(({ stopId }) => stopId === HOURS) && {
+      hours: hoursForPhone(business, user, peopleOf(business, user), today),
+    }),
+  };
+}

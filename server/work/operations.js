@@ -5,23 +5,25 @@ import {
   contextSchema,
   definitionOf,
   meaningOf,
+  operationSchema,
   refusalOf,
   targetOf,
 } from '../../src/utils/rules/operationTable.js';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
 import { placementsOf } from '../schedule/stops.js';
+import { accountsWhere } from '../accounts/accounts.js';
 import { standingsAt } from '../accounts/standings.js';
 import { settle, stopById, stopToJudge } from './stops.js';
 import { trueTapTime } from './tapTime.js';
 
 /**
- * @import { Operation, StopOperation, TapContext } from '../../src/utils/rules/operationTable.js'
+ * @import { HoursOperation, Operation, StopOperation, TapContext } from '../../src/utils/rules/operationTable.js'
  * @import { User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../db/business.js'
  * @typedef {import('./tapTime.js').Delivery & { user: User }} Sender
  * @typedef {{ type?: unknown, context?: unknown }} Input An operation as it arrived.
- * @typedef {{ operation: Operation, userId: string, at: number, placement: number, services?: string[] }} Admitted
+ * @typedef {{ operation: Operation, userId: string, at: number, placement: number, services?: string[], byOffice?: boolean }} Admitted
  */
 
 // Far beyond any real stop. It bounds the replay that every read does.
@@ -78,6 +80,35 @@ function judge(business, operation, context, user, at) {
 }
 
 /**
+ * @param {Business} business
+ * @param {HoursOperation} operation
+ * @param {TapContext} context
+ * @param {User} user
+ * @param {number} at
+ */
+function judgeHours(business, { personId }, context, user, at) {
+  const roles = standingsAt(business, user, at, context.readAt);
+  if (roles.length === 0) throw refuse('noCrew');
+  if (personId === user.id) return;
+  const led = roles.filter(({ role }) => role === 'lead').map(({ crewId }) => crewId);
+  if (led.length === 0) throw refuse('leadsHours');
+  const [person] = accountsWhere(business, 'users.id = ?', personId);
+  const crews = person ? standingsAt(business, person.user, at, context.readAt) : [];
+  if (!crews.some(({ crewId }) => led.includes(crewId))) throw refuse('notOnCrew');
+}
+
+/**
+ * A completion keeps the services that its crew saw, unless it finds the stop completed already.
+ * @param {Business} business
+ * @param {string} stopId
+ * @param {TapContext} context
+ */
+function servicesDone(business, stopId, context) {
+  const stop = stopById(business, stopId);
+  return stop.status === 'completed' ? stop.services : context.services;
+}
+
+/**
  * Throws a Refusal unless the operation is allowed. Null for a repeat, which needs no recording.
  * @param {Business} business
  * @param {Input} input
@@ -102,7 +133,9 @@ export function admit(business, input, sender) {
   const context = valid(contextSchema, input.context ?? {});
   const at = trueTapTime(operation.tappedAt, context, sender);
   const placement = 'stopId' in operation ? judge(business, operation, context, user, at) : 0;
-  const services = operation.type === 'complete' ? context.services : undefined;
+  if (operation.type === 'hours') judgeHours(business, operation, context, user, at);
+  const services =
+    operation.type === 'complete' ? servicesDone(business, operation.stopId, context) : undefined;
   return { operation, userId: user.id, at, placement, services };
 }
 
@@ -110,13 +143,13 @@ export function admit(business, input, sender) {
  * @param {Business} business
  * @param {Admitted} admitted
  */
-function store(business, { operation, userId, at, placement, services }) {
+function store(business, { operation, userId, at, placement, services, byOffice }) {
   const stopId = 'stopId' in operation ? operation.stopId : null;
   business.db.run(
-    `INSERT INTO operations (id, stop_id, user_id, at, placement, services, body)
-    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO operations (id, stop_id, user_id, at, placement, services, body, by_office)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     ...[operation.id, stopId, userId, utcTimestamp(at), placement],
-    ...[services ? JSON.stringify(services) : null, JSON.stringify(operation)],
+    ...[services ? JSON.stringify(services) : null, JSON.stringify(operation), byOffice ? 1 : 0],
   );
   if (stopId && definitionOf(operation)?.changesStatus) settle(business, stopId);
 }
@@ -158,18 +191,23 @@ export function recordBatch(business, inputs, sender) {
  * already has changes nothing.
  * @param {Business} business
  * @param {User} admin
- * @param {{ stopId: string } & ({ type: 'reopen' | 'complete' } | { type: 'removePhoto', photoId: string })} action
+ * @param {{ stopId: string } & ({ type: 'reopen' | 'complete' } | { type: 'removePhoto', photoId: string } |
+ *   { type: 'unpin', noteId: string } | { type: 'extra', service: string } |
+ *   { type: 'removeExtra', extraId: string })} action
+ * @returns {string | undefined} The operation's id.
  */
 export function recordForOffice(business, admin, action) {
-  business.db.transaction(() => {
+  return business.db.transaction(() => {
     const stop = stopById(business, action.stopId);
     if (action.type === 'reopen' && stop.status === 'scheduled') return;
     if (action.type === 'complete' && stop.status === 'completed') return;
     if (action.type === 'complete' && stop.date > latestToday(business)) throw refuse('futureStop');
     const at = business.now();
     const follows = decidingChange(stop)?.id ?? null;
-    const operation = { ...action, id: randomUUID(), tappedAt: utcTimestamp(at), follows };
-    store(business, { operation, userId: admin.id, at, placement: stop.placement });
+    const tap = { id: randomUUID(), tappedAt: utcTimestamp(at), follows };
+    const operation = valid(operationSchema, { ...action, ...tap });
+    store(business, { operation, userId: admin.id, at, placement: stop.placement, byOffice: true });
+    return operation.id;
   });
 }
 
@@ -184,4 +222,4 @@ export const listDeletionRequests = ({ db }) =>
     SELECT operations.id, user_id AS userId, min(at) AS createdAt, display_name AS displayName, email,
       iif(email IS NULL, 'done', 'open') AS state
     FROM operations JOIN users ON users.id = user_id
-    WHERE stop_id IS NULL GROUP BY user_id ORDER BY createdAt`);
+    WHERE type = 'deletionRequest' GROUP BY user_id ORDER BY createdAt`);

@@ -1,8 +1,7 @@
 /** What the server has of each photo beyond its record: a preview, and then the full file. */
 import fs from 'node:fs/promises';
-import { addDays, dateOf, utcTimestamp } from '../../src/utils/rules/dates.js';
-import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { refuse } from '../Refusal.js';
+import { presentDays } from './crewDays.js';
 import { photoPaths } from './photoFolder.js';
 import { stopsOnRoutes, stopsWithIds } from '../schedule/stops.js';
 import { recordForOffice } from './operations.js';
@@ -22,7 +21,7 @@ export const findPhoto = ({ db }, id) =>
   db.all(
     `SELECT operations.id, stop_id AS stopId, remote_handle AS remoteHandle, erased
     FROM operations LEFT JOIN photos ON photos.id = operations.id
-    WHERE operations.id = ? AND body ->> 'type' = 'photo'`,
+    WHERE operations.id = ? AND type = 'photo'`,
     id,
   )[0];
 
@@ -45,13 +44,7 @@ export function photoById(business, id) {
 export function maySeePhoto(business, user, { stopId }) {
   const [visit] = stopsWithIds(business, [stopId]);
   if (user.isAdmin || visit.crewId === user.crewId) return true;
-  // A day wider than a phone's own days, for time zones.
-  const today = dateOf(utcTimestamp(business.now()));
-  const range = {
-    crewId: user.crewId ?? '',
-    from: addDays(today, -2),
-    to: addDays(today, WEEK_DAYS),
-  };
+  const range = { crewId: user.crewId ?? '', ...presentDays(business) };
   return stopsOnRoutes(business, range).some(({ propertyId }) => propertyId === visit.propertyId);
 }
 

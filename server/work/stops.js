@@ -21,17 +21,18 @@ import { settleStop, stopsWithIds } from '../schedule/stops.js';
  */
 export function withWork({ db }, stops, condition = 'TRUE', ...parameters) {
   /** @type {Map<string, any>} */
-  const byId = new Map(stops.map((stop) => [stop.id, { ...stop, lastVisit: null, ...NO_WORK }]));
+  const byId = new Map(stops.map((stop) => [stop.id, { ...stop, ...NO_WORK }]));
   const rows = db.all(
-    `SELECT stop_id, operations.id, body, services, at, placement, user_id, display_name,
+    `SELECT stop_id, operations.id, body, services, at, placement, user_id, display_name, by_office,
       CASE WHEN erased THEN 'erased' WHEN remote_handle IS NOT NULL THEN 'full'
         WHEN photos.id IS NOT NULL THEN 'preview' ELSE 'record' END AS received
     FROM operations JOIN users ON users.id = user_id LEFT JOIN photos ON photos.id = operations.id
     WHERE stop_id IN (SELECT value FROM json_each(?)) AND ${condition} ORDER BY position`,
     ...[JSON.stringify([...byId.keys()]), ...parameters],
   );
-  for (const { stop_id, body, at, placement, user_id, display_name } of rows) {
-    const stamp = { at, authorId: user_id, authorName: display_name, placement };
+  for (const { stop_id, body, at, placement, user_id, display_name, by_office } of rows) {
+    const author = { authorId: user_id, authorName: display_name, byOffice: by_office === 1 };
+    const stamp = { at, placement, ...author };
     byId.set(stop_id, applyOperation(byId.get(stop_id), JSON.parse(body), stamp));
   }
 
@@ -64,12 +65,21 @@ function scheduledStop(business, id) {
 export const stopById = (business, id) => withWork(business, [scheduledStop(business, id)])[0];
 
 /**
- * A stop with only one of its operations applied, which is all that it takes to judge another.
+ * A stop with only the operation applied that another amends, which is all that it takes to judge
+ * that other. It may be one of another visit to the same yard, if it is a note.
  * @param {Business} business
  * @param {string} id
  */
-export const stopToJudge = (business, id, operationId = '') =>
-  withWork(business, [scheduledStop(business, id)], 'operations.id = ?', operationId)[0];
+export function stopToJudge(business, id, targetId = '') {
+  const stop = scheduledStop(business, id);
+  const sql = "SELECT stop_id FROM operations WHERE id = ? AND type = 'note'";
+  const noteStopIds = business.db.all(sql, targetId).map(({ stop_id }) => stop_id);
+  const visit = stopsWithIds(business, noteStopIds).find(
+    (one) => one.propertyId === stop.propertyId,
+  );
+  const [judged, other] = withWork(business, [stop, visit ?? stop], 'operations.id = ?', targetId);
+  return { ...judged, pinnedNotes: (other ?? judged).pinnedNotes };
+}
 
 /**
  * Tells the schedule the status that a stop's operations give it.

@@ -115,7 +115,7 @@ test('what today gains and loses is named until it is seen, across a restart', a
   assert.deepEqual([namesOf(gained), namesOf(lost)], [['Elm Crew Yard'], ['Alder Court']]);
   await act.seeRouteNews();
   await world.clock.finish(phone.launch());
-  assert.deepEqual(phone.shown.routeNews, { gained: [], lost: [] });
+  assert.deepEqual(phone.shown.routeNews, { gained: [], lost: [], newCrewName: null });
 });
 
 test('a stop in hand keeps its photo and note when the office moves it away', async (t) => {

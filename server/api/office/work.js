@@ -1,2 +1,23 @@
+/** The office's part in the crews' work. */
+import { z } from 'zod';
+import { valid } from '../../Refusal.js';
+import { recordForOffice } from '../../work/operations.js';
+import { pinnedNotes } from '../../work/yards.js';
+import { callerOf } from '../callers.js';
+
+const idParams = z.object({ id: z.string() });
+
 /** @type {import('../../app.js').Routes} */
-export async function workRoutes() {}
+export async function workRoutes(app, { business }) {
+  app.get('/office/properties/:id/pinned-notes', async (request) => {
+    const { id } = valid(idParams, request.params);
+    return { notes: pinnedNotes(business).filter(({ propertyId }) => propertyId === id) };
+  });
+
+  app.delete('/office/pinned-notes/:id', async (request) => {
+    const { id } = valid(idParams, request.params);
+    const { stopId } = pinnedNotes(business).find((note) => note.id === id) ?? {};
+    if (stopId) recordForOffice(business, callerOf(request), { type: 'unpin', stopId, noteId: id });
+    return {};
+  });
+}

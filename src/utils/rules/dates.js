@@ -25,6 +25,14 @@ export const localTimestamp = (now) => format(moment(now), 'YYYY-MM-DDTHH:mm:ss.
 /** @param {string} timestamp */
 export const dateOf = (timestamp) => timestamp.slice(0, DATE.length);
 
+/**
+ * The date at a moment, in the time zone of a timestamp.
+ * @param {string} at
+ * @param {string} timestamp
+ */
+export const dateAt = (at, timestamp) =>
+  format(moment(at).utcOffset(moment.parseZone(timestamp).format('Z')), DATE);
+
 /** @param {number} time */
 export const utcTimestamp = (time) => new Date(time).toISOString();
 

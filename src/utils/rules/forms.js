@@ -46,6 +46,8 @@ export const signInForm = z.object({
 
 export const noteForm = z.object({ text: freeText.min(1, 'noteMissing') });
 
+export const extraForm = z.object({ service: freeText.min(1, 'serviceMissing') });
+
 export const skipForm = z
   .object({
     reason: z.preprocess(

@@ -1,8 +1,9 @@
 /** Every write is an operation. The server and the phone judge and apply it by this one table. */
 import { z } from 'zod';
-import { dateOf } from './dates.js';
+import { addDays, dateOf } from './dates.js';
 import { PHOTO_MAX_BYTES, UNDO_MS } from './limits.js';
-import { idSchema, noteForm, PHASES, skipForm, timestampSchema } from './forms.js';
+import { extraForm, idSchema, noteForm, PHASES, skipForm, timestampSchema } from './forms.js';
+import { HOURS_EVENTS } from './hours.js';
 import { photoMendRefusal, withChange, withItem, withUndone } from './stops.js';
 
 /**
@@ -41,6 +42,9 @@ const statusChange = { ...onStop, follows: idSchema.nullable().default(null) };
  */
 const isWithinUndo = (change, tappedAt) =>
   Date.parse(tappedAt) - Date.parse(change.tappedAt) <= UNDO_MS;
+
+/** @param {Stamp} stamp */
+const madeBy = ({ at, authorId, authorName }) => ({ at, authorId, authorName });
 
 const mendingPhoto = {
   /** @param {{ photoId: string }} operation */
@@ -106,11 +110,31 @@ const OPERATIONS = {
   }),
 
   note: define({
-    schema: noteForm.extend({ type: z.literal('note'), ...onStop }),
+    schema: noteForm.extend({
+      type: z.literal('note'),
+      ...onStop,
+      pinned: z.boolean().default(false),
+    }),
     leadsOnly: 'leadsNote',
-    effect: (stop, { id, text }, { placement: _, ...made }) => ({
+    effect(stop, { id, text, pinned }, stamp) {
+      const note = { id, ...madeBy(stamp), text };
+      const pinnedNotes = pinned
+        ? withItem(stop.pinnedNotes, { ...note, date: stop.date })
+        : stop.pinnedNotes;
+      return { ...stop, notes: withItem(stop.notes, note), pinnedNotes };
+    },
+  }),
+
+  /** The note may be of any visit to this stop's yard. */
+  unpin: define({
+    schema: z.object({ type: z.literal('unpin'), ...onStop, noteId: idSchema }),
+    leadsOnly: 'leadsUnpin',
+    target: ({ noteId }) => noteId,
+    refusal: (stop, { noteId }) =>
+      stop.pinnedNotes.some(({ id }) => id === noteId) ? null : 'unknownNote',
+    effect: (stop, { noteId }) => ({
       ...stop,
-      notes: withItem(stop.notes, { id, ...made, text }),
+      pinnedNotes: stop.pinnedNotes.filter(({ id }) => id !== noteId),
     }),
   }),
 
@@ -123,10 +147,10 @@ const OPERATIONS = {
       width: z.int().min(1),
       height: z.int().min(1),
     }),
-    effect(stop, { id, phase, width, height }, { placement: _, ...made }) {
+    effect(stop, { id, phase, width, height }, stamp) {
       if (stop.removedPhotos.some((removed) => removed.id === id)) return stop;
       const received = /** @type {const} */ ('record');
-      const photo = { id, ...made, phase, phaseAt: null, width, height, received };
+      const photo = { id, ...madeBy(stamp), phase, phaseAt: null, width, height, received };
       return { ...stop, photos: withItem(stop.photos, photo) };
     },
   }),
@@ -155,6 +179,42 @@ const OPERATIONS = {
     }),
   }),
 
+  extra: define({
+    schema: extraForm.extend({
+      type: z.literal('extra'),
+      ...onStop,
+      photoId: idSchema.nullable().default(null),
+    }),
+    leadsOnly: 'leadsExtra',
+    effect: (stop, { id, service, photoId }, stamp) => ({
+      ...stop,
+      extraWork: withItem(stop.extraWork, { id, ...madeBy(stamp), service, photoId }),
+    }),
+  }),
+
+  removeExtra: define({
+    schema: z.object({ type: z.literal('removeExtra'), ...onStop, extraId: idSchema }),
+    leadsOnly: 'leadsExtra',
+    target: ({ extraId }) => extraId,
+    refusal(stop, { extraId, tappedAt }) {
+      if (!stop.extraWork.some(({ id }) => id === extraId)) return 'unknownExtra';
+      return dateOf(tappedAt) <= addDays(stop.date, 1) ? null : 'notItsDay';
+    },
+    effect: (stop, { extraId }) => ({
+      ...stop,
+      extraWork: stop.extraWork.filter(({ id }) => id !== extraId),
+    }),
+  }),
+
+  hours: define({
+    schema: z.object({
+      type: z.literal('hours'),
+      ...base,
+      personId: idSchema,
+      event: z.enum(HOURS_EVENTS),
+    }),
+  }),
+
   deletionRequest: define({ schema: z.object({ type: z.literal('deletionRequest'), ...base }) }),
 };
 
@@ -162,6 +222,7 @@ const OPERATIONS = {
  * @typedef {z.infer<(typeof OPERATIONS)[keyof typeof OPERATIONS]['schema']>} Operation
  * @typedef {Extract<Operation, { stopId: string }>} StopOperation
  * @typedef {Extract<Operation, { type: 'photo' }>} PhotoOperation
+ * @typedef {Extract<Operation, { type: 'hours' }>} HoursOperation
  */
 
 /** @type {Map<unknown, Definition<z.ZodType<any>>>} */

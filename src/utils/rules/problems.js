@@ -29,7 +29,13 @@ export const REFUSAL_STATUS = {
   stopFull: 422,
   leadsSkip: 422,
   leadsNote: 422,
+  leadsUnpin: 422,
   leadsUnskip: 422,
+  leadsExtra: 422,
+  leadsHours: 422,
+  notOnCrew: 403,
+  unknownNote: 404,
+  unknownExtra: 404,
   notYourCompletion: 422,
   undoTooLate: 422,
   notASkip: 422,
@@ -47,8 +53,17 @@ export const REFUSAL_STATUS = {
   internal: 500,
 };
 
-/** A change to the route may lift these, so the phone offers the work again after one. */
-export const ROUTE_REFUSALS = ['unknownStop', 'otherCrew', 'futureStop', 'unknownPhoto'];
+/** A change on the server may lift these, so the phone sends the work again after one. */
+export const ROUTE_REFUSALS = [
+  'unknownStop',
+  'otherCrew',
+  'futureStop',
+  'notOnCrew',
+  'unknownPhoto',
+  'unknownNote',
+  'unknownExtra',
+  'notASkip',
+];
 
 /** `message` is the server's English, kept only for a code that this release has no words for. */
 export const problemSchema = z.object({

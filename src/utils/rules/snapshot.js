@@ -1,6 +1,7 @@
 /** What the server tells a phone. Replies and the stored cache are both checked against it. */
 import { z } from 'zod';
 import { PHASES } from './forms.js';
+import { HOURS_EVENTS } from './hours.js';
 
 export const ROLES = /** @type {const} */ (['member', 'lead']);
 
@@ -30,6 +31,9 @@ const skipSchema = z.object({ reason: z.string(), detail: z.string() }).nullable
 
 const noteSchema = work.extend({ text: z.string() });
 
+/** A note of any visit to the yard, with that visit's date. */
+const yardNotes = z.array(noteSchema.extend({ date: z.string() })).default([]);
+
 const photoSchema = work.extend({
   phase: z.enum(PHASES),
   /** When it was last switched between Before and After. */
@@ -40,6 +44,7 @@ const photoSchema = work.extend({
   received: z.enum(['record', 'preview', 'full', 'erased']),
 });
 
+/** A field with a default is one that an older cache lacks. */
 export const stopSchema = z.object({
   id: z.string(),
   date: z.string(),
@@ -56,6 +61,8 @@ export const stopSchema = z.object({
   instructions: z.string(),
   accessNotes: z.string(),
   phone: z.string(),
+  /** Each number in `phone`, as it is written and as it is dialled. */
+  phones: z.array(z.object({ text: z.string(), number: z.string() })).default([]),
   /** The position was looked up from the address, so Navigate keeps to the address. */
   positionFound: z.boolean(),
   /** Counts the crews and days that the stop has been given to. */
@@ -70,6 +77,11 @@ export const stopSchema = z.object({
       photoId: z.string().nullable(),
     })
     .nullable(),
+  lastMown: z.object({ date: z.string(), photoId: z.string() }).nullable().default(null),
+  /** Oldest first. */
+  pinnedNotes: yardNotes,
+  /** Of earlier visits, newest first. */
+  recentNotes: yardNotes,
 
   status: statusSchema,
   completedAt: z.string().nullable(),
@@ -85,21 +97,57 @@ export const stopSchema = z.object({
       skipReason: z.string().nullable(),
       tappedAt: z.string(),
       undone: z.boolean(),
+      byOffice: z.boolean().default(false),
     }),
   ),
   notes: z.array(noteSchema),
   photos: z.array(photoSchema),
   removedPhotos: z.array(photoSchema),
+  extraWork: z
+    .array(work.extend({ service: z.string(), photoId: z.string().nullable() }))
+    .default([]),
 });
 
-export const daySchema = z.object({ date: z.string(), stops: z.array(stopSchema) });
+/** Where a stop is now. `crewName` is null unless another crew has it. */
+const whereabouts = z.object({ date: z.string(), crewName: z.string().nullable() });
+
+export const daySchema = z.object({
+  date: z.string(),
+  stops: z.array(stopSchema),
+  movedAway: z.array(whereabouts.extend({ id: z.string() })).default([]),
+});
+
+/** A stop as it was when it left the route. With `crewChanged`, it is the user who was moved. */
+export const goneStopSchema = stopSchema.extend({
+  gone: whereabouts.extend({ cause: z.enum(['moved', 'cancelled', 'crewChanged']) }),
+});
+
+/** What a phone holds beside its days. */
+export const crewSchema = z.object({
+  user: userSchema,
+  settings: z.object({
+    trackHours: z.boolean(),
+    privacyUrl: z.string(),
+    usualServices: z.array(z.string()),
+  }),
+  /** Those whose hours the user may tap. */
+  people: z.array(z.object({ id: z.string(), displayName: z.string() })),
+  hours: z.array(
+    z.object({
+      id: z.string(),
+      personId: z.string(),
+      event: z.enum(HOURS_EVENTS),
+      at: z.string(),
+      date: z.string(),
+    }),
+  ),
+});
 
 /** A long poll's reply: whole days, and single stops of other days. With `user`, it is everything. */
-export const changesSchema = z.object({
+export const changesSchema = crewSchema.partial().extend({
   cursor: z.string(),
   receivedAt: z.number(),
   repliedAt: z.number(),
-  user: userSchema.optional(),
   days: z.array(daySchema),
   stops: z.array(stopSchema),
 });
@@ -107,13 +155,17 @@ export const changesSchema = z.object({
 /**
  * @typedef {z.infer<typeof userSchema>} User
  * @typedef {z.infer<typeof stopSchema>} Stop
+ * @typedef {z.infer<typeof goneStopSchema>} GoneStop
  * @typedef {Stop['status']} Status
  * @typedef {Stop['changes'][number]} StatusChange
  * @typedef {Stop['photos'][number]} Photo
+ * @typedef {Stop['pinnedNotes'][number]} YardNote
  * @typedef {z.infer<typeof daySchema>} Day
  * @typedef {z.infer<typeof changesSchema>} Changes
- * @typedef {{ date: string, stops: { id: string, customerName: string }[] }} SeenRoute
- * @typedef {{ user: User, days: Day[], readAt: string | null, seenRoute: SeenRoute | null }} Snapshot
- * @typedef {Omit<z.infer<typeof work>, 'id'> & { placement: number }} Stamp
+ * @typedef {{ date: string, crewId?: string | null, stops: { id: string, customerName: string }[] }} SeenRoute
+ * @typedef {z.infer<typeof crewSchema> & {
+ *   days: Day[], goneStops: GoneStop[], readAt: string | null, seenRoute: SeenRoute | null
+ * }} Snapshot
+ * @typedef {Omit<z.infer<typeof work>, 'id'> & { placement: number, byOffice?: boolean }} Stamp
  *   When an operation counts, who made it, and on which placement.
  */

@@ -4,23 +4,20 @@ import { SKIP_REASON_NAMES } from './forms.js';
 /** @import { Photo, Stamp, StatusChange, Stop, User } from './snapshot.js' */
 
 /**
- * The change that decides the status. Each placement has its latest change that was not undone. A
- * completion counts on any placement, a skip only on the one in force, and a reopening ends all
- * that came before it.
+ * The change that decides the status. A reopening ends all that came before it. Since then, the
+ * first completion stands, wherever the stop has been moved. Failing that, the latest skip counts,
+ * unless the stop has been moved since.
  * @param {Pick<Stop, 'changes' | 'placement'>} stop
  */
 export function decidingChange({ changes, placement }) {
-  const skippedPlacements = new Set();
-  /** @type {StatusChange | undefined} */
-  let skip;
-  for (const change of changes.filter(({ undone }) => !undone).reverse()) {
-    if (change.status === 'scheduled') return skip ?? change;
-    if (skippedPlacements.has(change.placement)) continue;
-    if (change.status === 'completed') return change;
-    skippedPlacements.add(change.placement);
-    if (change.placement === placement) skip = change;
-  }
-  return skip;
+  const standing = changes.filter(({ undone }) => !undone);
+  const reopening = standing.filter(({ status }) => status === 'scheduled').pop();
+  const since = standing.slice(reopening ? standing.indexOf(reopening) + 1 : 0);
+  return (
+    since.find(({ status }) => status === 'completed') ??
+    since.filter((skip) => skip.placement === placement).pop() ??
+    reopening
+  );
 }
 
 /**
@@ -51,11 +48,16 @@ function statusFields({ changes, placement }) {
   };
 }
 
+export const NO_YARD = { pinnedNotes: [], recentNotes: [], lastVisit: null, lastMown: null };
+
 export const NO_WORK = {
+  ...NO_YARD,
+  phones: [],
   ...statusFields({ changes: [], placement: 1 }),
   notes: [],
   photos: [],
   removedPhotos: [],
+  extraWork: [],
 };
 
 /**
@@ -92,6 +94,7 @@ export function withChange(stop, { id, tappedAt, follows }, stamp, status, skip)
       : null,
     tappedAt,
     undone: false,
+    byOffice: stamp.byOffice ?? false,
   });
   return { ...stop, ...statusFields({ ...stop, changes }) };
 }

@@ -10,7 +10,9 @@ import { openCrewSync } from '../sync/crewSync.js';
 import { startHandIn } from '../sync/handIn.js';
 import { createLog } from '../sync/log.js';
 import { countUnsent } from '../sync/outbox.js';
-import { CACHE_PREFIX, readCache, removeUnder, writeCache } from '../sync/routeCache.js';
+import { CACHE_PREFIX, readCache, writeCache } from '../sync/routeCache.js';
+import { emptySnapshot } from '../sync/snapshots.js';
+import { removeUnder } from '../sync/storage.js';
 import { openVault } from './vault.js';
 
 /**
@@ -172,7 +174,7 @@ export function createSession({ device, clock, adapter }) {
       try {
         if (vault.present) await leave(null);
         if (!user.crewId) throw new Failure('refused', { code: 'noCrew' });
-        const snapshot = { user, days: [], readAt: null, seenRoute: null };
+        const snapshot = emptySnapshot(user);
         await writeCache(storage, snapshot).catch(notSaved);
         await vault.save(login, vault.departed).catch(notSaved);
         await begin(login, snapshot, access);

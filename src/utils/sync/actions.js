@@ -1,9 +1,10 @@
 /** What a crew member can do. Each resolves once the work is safe on the phone, else rejects. */
 import { dateOf, localTimestamp } from '../rules/dates.js';
 import { Failure, notSaved } from '../rules/failure.js';
+import { EVENTS_WHEN, hoursState } from '../rules/hours.js';
 import { PHOTOS_PER_PHASE } from '../rules/limits.js';
 import { definitionOf, refusalOf, targetOf } from '../rules/operationTable.js';
-import { decidingChange, photosIn } from '../rules/stops.js';
+import { decidingChange, mayMendPhoto, photosIn } from '../rules/stops.js';
 import { NEVER_READ } from './outbox.js';
 
 /**
@@ -78,18 +79,15 @@ export function createActions(
       return entries[0].operation.id;
     });
 
-  /** @param {Stop | undefined} stop */
-  function found(stop) {
-    if (!stop) throw refused({ code: 'notOnRoute' });
-    return stop;
-  }
-
   /**
    * What was begun on a stop can be finished, though the office has moved it meanwhile.
    * @param {string} stopId
    */
-  const stopInHand = (stopId) =>
-    found(view().goneStops.get(stopId) ?? view().stopsById.get(stopId));
+  function stopInHand(stopId) {
+    const stop = view().goneStops.get(stopId) ?? view().stopsById.get(stopId);
+    if (!stop) throw refused({ code: 'notOnRoute' });
+    return stop;
+  }
 
   /**
    * @param {string} stopId
@@ -110,7 +108,11 @@ export function createActions(
     return enqueue(() => {
       const stop = stopInHand(stopId);
       const entry = entryFor(fields, stop);
-      if (stop.date !== dateOf(entry.operation.tappedAt)) throw refused({ code: 'notItsDay' });
+      const photo = stop.photos.find(({ id }) => id === fields.photoId);
+      if (!photo) throw refused({ code: 'unknownPhoto' });
+      if (!mayMendPhoto(stop, photo, view().user, dateOf(entry.operation.tappedAt))) {
+        throw refused({ code: 'notItsDay' });
+      }
       return [entry];
     });
   }
@@ -135,9 +137,12 @@ export function createActions(
   function changeStatus(stopId, change) {
     const entryFor = tap();
     return enqueue(() => {
-      const stop = found(view().stopsById.get(stopId));
+      const stop = stopInHand(stopId);
       if (stop.status === 'completed') throw refused({ code: 'alreadyCompleted' });
-      if (stop.status === 'skipped') throw refused({ code: 'alreadySkipped' });
+      // A skip may arrive while the yard is being mown, and must not keep it from being completed.
+      if (stop.status === 'skipped' && change.type === 'skip') {
+        throw refused({ code: 'alreadySkipped' });
+      }
       const follows = decidingChange(stop)?.id ?? null;
       return [entryFor({ ...change, follows }, stop), ...withoutRefusedChanges(stopId)];
     });
@@ -150,14 +155,24 @@ export function createActions(
     /** @type {(stopId: string, form: SkipForm) => Promise<string>} */
     skip: (stopId, form) => changeStatus(stopId, { type: 'skip', ...form }),
 
-    /** @type {(stopId: string, completionId: string) => Promise<string>} */
-    undo(stopId, completionId) {
+    /**
+     * Takes back one completion or skip, and leaves any other that stands.
+     * @type {(stopId: string, changeId: string) => Promise<string>}
+     */
+    undo(stopId, changeId) {
       const entryFor = tap();
-      return enqueue(() =>
-        outbox.get(completionId)?.state === 'failed'
-          ? withoutRefusedChanges(stopId)
-          : [entryFor({ type: 'undo', completionId }, stopInHand(stopId))],
-      );
+      return enqueue(() => {
+        if (outbox.get(changeId)?.state === 'failed') return withoutRefusedChanges(stopId);
+        const stop = stopInHand(stopId);
+        const isSkip = stop.changes.some(
+          ({ id, status }) => id === changeId && status === 'skipped',
+        );
+        return [
+          isSkip
+            ? entryFor({ type: 'unskip', skipId: changeId }, stop)
+            : entryFor({ type: 'undo', completionId: changeId }, stop),
+        ];
+      });
     },
 
     /**
@@ -182,8 +197,17 @@ export function createActions(
       });
     },
 
-    /** @type {(stopId: string, text: string) => Promise<string>} */
-    addNote: (stopId, text) => onStop(stopId, { type: 'note', text }),
+    /** @type {(stopId: string, text: string, options?: { pinned?: boolean }) => Promise<string>} */
+    addNote: (stopId, text, options) => onStop(stopId, { type: 'note', text, ...options }),
+
+    /** @type {(stopId: string, noteId: string) => Promise<string>} */
+    unpinNote: (stopId, noteId) => onStop(stopId, { type: 'unpin', noteId }),
+
+    /** @type {(stopId: string, extra: { service: string, photoId?: string | null }) => Promise<string>} */
+    addExtra: (stopId, extra) => onStop(stopId, { type: 'extra', ...extra }),
+
+    /** @type {(stopId: string, extraId: string) => Promise<string>} */
+    removeExtra: (stopId, extraId) => onStop(stopId, { type: 'removeExtra', extraId }),
 
     /** @type {(stopId: string, phase: Phase, capture: string) => Promise<string>} */
     async addPhoto(stopId, phase, capture) {
@@ -205,6 +229,30 @@ export function createActions(
     /** @type {(stopId: string, photoId: string, phase: Phase) => Promise<string>} */
     setPhotoPhase: (stopId, photoId, phase) =>
       mendPhoto(stopId, { type: 'setPhase', photoId, phase }),
+
+    /**
+     * Passes over anyone for whom it would change nothing.
+     * @param {import('../rules/hours.js').HoursEvent} event
+     * @param {string[]} [personIds]
+     */
+    recordHours(event, personIds = [view().user.id]) {
+      const { now } = clockWatch.look();
+      const taps = personIds.map((personId) => ({ personId, entryFor: tap() }));
+      return enqueue(() => {
+        const { user, people, workedDays } = view();
+        const entries = taps.flatMap(({ personId, entryFor }) => {
+          const person = [user, ...people].find(({ id }) => id === personId);
+          if (!person) throw refused({ code: user.role === 'lead' ? 'notOnCrew' : 'leadsHours' });
+          if (!EVENTS_WHEN[hoursState(workedDays, personId, now).state].includes(event)) return [];
+          return {
+            ...entryFor({ type: 'hours', personId, event }),
+            customerName: person.displayName,
+          };
+        });
+        if (entries.length === 0) throw refused({ code: 'hoursUnchanged' });
+        return entries;
+      });
+    },
 
     requestDeletion() {
       const entryFor = tap();

@@ -1,6 +1,6 @@
 /** Ties one signed-in user's outbox, reader and cached days together, and reports their state. */
 import { createStore } from 'zustand/vanilla';
-import { cachedDates, localDate, msUntilMidnight } from '../rules/dates.js';
+import { localDate, msUntilMidnight } from '../rules/dates.js';
 import { notSaved } from '../rules/failure.js';
 import { createActions } from './actions.js';
 import { createDrafts } from './drafts.js';
@@ -11,10 +11,10 @@ import { createReader } from './reader.js';
 import { writeCache } from './routeCache.js';
 import { openSending } from './sending.js';
 import { routeAsSeen, routeNewsOf, withChanges } from './snapshots.js';
-import { queueView, stopsView } from './view.js';
+import { crewView, overlayOf, queueView, stopsView } from './view.js';
 
 /**
- * @import { Changes, Snapshot, Stop } from '../rules/snapshot.js'
+ * @import { Changes, Snapshot } from '../rules/snapshot.js'
  * @import { Entry } from './outbox.js'
  * @typedef {import('./view.js').View & import('./sender.js').SenderState & {
  *   today: string,
@@ -37,8 +37,6 @@ export async function openCrewSync(tools, snapshot) {
   const { getState, setState: show } = store;
   /** @type {Snapshot | undefined} */
   let saved;
-  /** @type {Stop[]} */
-  let gone = [];
   let cancelMidnight = () => {};
   let closed = false;
 
@@ -75,7 +73,8 @@ export async function openCrewSync(tools, snapshot) {
   });
 
   const workView = () => ({
-    ...stopsView(snapshot, gone, outbox.all()),
+    ...stopsView(snapshot, outbox.all(), localDate(clock.now())),
+    ...crewView(snapshot, outbox.all()),
     ...queueView(snapshot.user, outbox.all(), getState().setbacks ?? {}),
   });
 
@@ -94,14 +93,10 @@ export async function openCrewSync(tools, snapshot) {
    * @param {Entry[]} included
    */
   async function takeIn(changes, included) {
-    const { today, stopsById, goneStops } = getState();
-    const inHand = cachedDates(today).filter((date) => date <= today);
+    const { today } = getState();
     snapshot = withChanges(snapshot, changes, today);
-    const present = snapshot.days.flatMap(({ date, stops }) => (date <= today ? stops : []));
-    const presentIds = new Set(present.map(({ id }) => id));
-    gone = [...goneStops.values(), ...stopsById.values()].filter(
-      ({ id, date }) => inHand.includes(date) && !presentIds.has(id),
-    );
+    // The server tells nothing more of a stop that is gone, so its confirmed work is written in.
+    snapshot.goneStops = snapshot.goneStops.map(overlayOf(included, snapshot.user));
     show({ ...workView(), ...routeView() });
 
     await save();
@@ -112,14 +107,14 @@ export async function openCrewSync(tools, snapshot) {
   }
 
   function cachedPhotoIds() {
-    const stops = [...snapshot.days.flatMap((day) => day.stops), ...gone];
+    const stops = [...snapshot.days.flatMap((day) => day.stops), ...snapshot.goneStops];
     return new Set(stops.flatMap((stop) => stop.photos.map(({ id }) => id)));
   }
 
   /** Reads now, and again at midnight. */
   async function read() {
     if (closed) return;
-    show(routeView());
+    show({ ...workView(), ...routeView() });
     cancelMidnight();
     cancelMidnight = clock.after(msUntilMidnight(clock.now()), read);
     await reader.wake();

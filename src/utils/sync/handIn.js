@@ -2,8 +2,8 @@
 import { kindOf, problemOf } from '../rules/failure.js';
 import { draftPrefix } from './drafts.js';
 import { isUnsent, outboxPrefix } from './outbox.js';
-import { removeUnder } from './routeCache.js';
 import { openSending } from './sending.js';
+import { removeUnder } from './storage.js';
 
 const RETRY_MS = 15_000;
 

@@ -1,7 +1,8 @@
 /** Where a photo's picture comes from: this phone if it has one, or else the server. */
 import { addDays } from '../rules/dates.js';
 import { kindOf } from '../rules/failure.js';
-import { CACHE_PREFIX, removeUnder } from './routeCache.js';
+import { CACHE_PREFIX } from './routeCache.js';
+import { removeUnder } from './storage.js';
 
 const PREFIX = `${CACHE_PREFIX}preview/`;
 
@@ -44,7 +45,7 @@ export function createPictures({ api, storage }, { photos, inTurn }) {
     photoUri: async (id) => (await photos.photoUri(id)) ?? api.fetchPicture(id, 'photo'),
 
     /**
-     * Stores the last visits' previews for today, and for a tomorrow that may begin without signal.
+     * Stores the last mown previews for today, and for a tomorrow that may begin without signal.
      * What fails is tried again after the next read.
      * @param {import('../rules/snapshot.js').Snapshot} snapshot
      * @param {string} today
@@ -52,7 +53,7 @@ export function createPictures({ api, storage }, { photos, inTurn }) {
     async fetchAhead({ days }, today) {
       const ids = days
         .filter(({ date }) => date === today || date === addDays(today, 1))
-        .flatMap(({ stops }) => stops.flatMap(({ lastVisit }) => lastVisit?.photoId ?? []));
+        .flatMap(({ stops }) => stops.flatMap(({ lastMown }) => lastMown?.photoId ?? []));
       if (isFetching || ids.join() === fetched) return;
       isFetching = true;
       await fetchAll(ids).catch(() => {});

@@ -1,33 +1,42 @@
 /** The signed-in user and their days, as the server last told them. It holds gate codes. */
 import { z } from 'zod';
 import { parseJson } from '../rules/json.js';
-import { daySchema, userSchema } from '../rules/snapshot.js';
+import { crewSchema, daySchema, goneStopSchema } from '../rules/snapshot.js';
 import { dayFromFormat1, headFromFormat1 } from './routeCacheFormat1.js';
+import { emptySnapshot } from './snapshots.js';
+import { removeUnder } from './storage.js';
 
 /**
  * @import { Storage } from '../device/contracts.js'
  * @import { Snapshot } from '../rules/snapshot.js'
  */
 
-const FORMAT = 2;
+const FORMAT = 3;
 export const CACHE_PREFIX = 'cache/';
 const HEAD_KEY = `${CACHE_PREFIX}user`;
 // A key a day, because Android cannot read a value above about 2 MB.
 const DAY_PREFIX = `${CACHE_PREFIX}day/`;
 
-const headSchema = z.object({
+const headSchema = crewSchema.extend({
   format: z.literal(FORMAT),
-  user: userSchema,
+  goneStops: z.array(goneStopSchema),
   dayKeys: z.array(z.string()),
   readAt: z.string().nullable(),
   seenRoute: z
     .object({
       date: z.string(),
+      crewId: z.string().nullable().optional(),
       stops: z.array(z.object({ id: z.string(), customerName: z.string() })),
     })
     .nullable(),
 });
-const storedHead = z.union([headSchema, headFromFormat1.pipe(headSchema)]);
+const headFromFormat2 = z
+  .looseObject({ format: z.literal(2), user: crewSchema.shape.user })
+  .transform(
+    (head) => /** @type {any} */ ({ ...emptySnapshot(head.user), ...head, format: FORMAT }),
+  )
+  .pipe(headSchema);
+const storedHead = z.union([headSchema, headFromFormat2, headFromFormat1.pipe(headFromFormat2)]);
 const storedDay = z.union([daySchema, dayFromFormat1.pipe(daySchema)]);
 
 /**
@@ -38,10 +47,10 @@ const storedDay = z.union([daySchema, dayFromFormat1.pipe(daySchema)]);
 export async function readCache(storage) {
   const head = parseJson(storedHead, (await storage.getMany([HEAD_KEY]))[HEAD_KEY]);
   if (!head) return null;
-  const { user, readAt, seenRoute, dayKeys } = head;
+  const { format: _, dayKeys, ...rest } = head;
   const stored = await storage.getMany(dayKeys).catch(() => ({}));
   const days = Object.values(stored).flatMap((text) => parseJson(storedDay, text) ?? []);
-  return { user, readAt, seenRoute, days: days.sort((a, b) => a.date.localeCompare(b.date)) };
+  return { ...rest, days: days.sort((a, b) => a.date.localeCompare(b.date)) };
 }
 
 /**
@@ -58,16 +67,4 @@ export async function writeCache(storage, { days, ...head }, saved) {
     ...Object.fromEntries(changed.map((day) => [DAY_PREFIX + day.date, JSON.stringify(day)])),
   });
   if (changed.length === days.length) await removeUnder(storage, DAY_PREFIX, dayKeys);
-}
-
-/**
- * @param {Storage} storage
- * @param {string} prefix
- * @param {string[]} [kept]
- */
-export async function removeUnder(storage, prefix, kept = []) {
-  const keys = (await storage.getAllKeys()).filter(
-    (key) => key.startsWith(prefix) && !kept.includes(key),
-  );
-  if (keys.length > 0) await storage.removeMany(keys);
 }

@@ -1,19 +1,68 @@
 /** How a reply changes the snapshot, and what that means for today's route. */
-import { utcTimestamp } from '../rules/dates.js';
+import { addDays, utcTimestamp } from '../rules/dates.js';
 
-/** @import { Changes, Snapshot } from '../rules/snapshot.js' */
+/** @import { Changes, GoneStop, Snapshot, Stop, User } from '../rules/snapshot.js' */
+
+/**
+ * What a phone knows before its first read.
+ * @param {User} user
+ * @returns {Snapshot}
+ */
+export const emptySnapshot = (user) => ({
+  user,
+  settings: { trackHours: false, privacyUrl: '', usualServices: [] },
+  people: [],
+  hours: [],
+  days: [],
+  goneStops: [],
+  readAt: null,
+  seenRoute: null,
+});
 
 /**
  * Today's route as it stands, for comparing later ones with.
- * @param {Pick<Snapshot, 'days'>} snapshot
+ * @param {Pick<Snapshot, 'user' | 'days'>} snapshot
  * @param {string} today
  * @returns {Snapshot['seenRoute']}
  */
-export function routeAsSeen({ days }, today) {
+export function routeAsSeen({ user, days }, today) {
   const stops = days.find(({ date }) => date === today)?.stops;
-  return stops
-    ? { date: today, stops: stops.map(({ id, customerName }) => ({ id, customerName })) }
-    : null;
+  if (!stops) return null;
+  const names = stops.map(({ id, customerName }) => ({ id, customerName }));
+  return { date: today, crewId: user.crewId, stops: names };
+}
+
+/**
+ * The stops that a crew may have in hand, and that are no longer on its route, each with the cause.
+ * @param {Snapshot} before
+ * @param {Pick<Snapshot, 'user' | 'days'>} after
+ * @param {string} today
+ * @returns {Snapshot['goneStops']}
+ */
+function goneStopsOf(before, { user, days }, today) {
+  /** @param {{ date: string }} one */
+  const isInHand = ({ date }) => date === today || date === addDays(today, -1);
+  const presentIds = new Set(
+    days.flatMap(({ stops }) => stops.filter(isInHand).map(({ id }) => id)),
+  );
+  const moves = days.flatMap(({ movedAway }) => movedAway);
+
+  /**
+   * @param {Stop | GoneStop} stop
+   * @returns {GoneStop['gone']}
+   */
+  function causeOf(stop) {
+    const move = moves.find(({ id }) => id === stop.id);
+    if (move) return { cause: 'moved', date: move.date, crewName: move.crewName };
+    if ('gone' in stop && stop.gone.cause === 'crewChanged') return stop.gone;
+    return user.crewId === before.user.crewId
+      ? { cause: 'cancelled', date: stop.date, crewName: null }
+      : { cause: 'crewChanged', date: stop.date, crewName: user.crewName };
+  }
+
+  return [...before.goneStops, ...before.days.flatMap(({ stops }) => stops)]
+    .filter((stop) => isInHand(stop) && !presentIds.has(stop.id))
+    .map((stop) => ({ ...stop, gone: causeOf(stop) }));
 }
 
 /**
@@ -24,6 +73,8 @@ export function routeAsSeen({ days }, today) {
  * @returns {Snapshot}
  */
 export function withChanges(snapshot, changes, today) {
+  const { user = snapshot.user, settings = snapshot.settings } = changes;
+  const { people = snapshot.people, hours = snapshot.hours } = changes;
   const changed = new Map(changes.stops.map((stop) => [stop.id, stop]));
   const days = changes.user
     ? changes.days
@@ -33,13 +84,17 @@ export function withChanges(snapshot, changes, today) {
         return { ...day, stops: day.stops.map((stop) => changed.get(stop.id) ?? stop) };
       });
   return {
-    user: changes.user ?? snapshot.user,
+    user,
+    settings,
+    people,
+    hours,
     days,
+    goneStops: goneStopsOf(snapshot, { user, days }, today),
     readAt: utcTimestamp(changes.repliedAt),
     seenRoute:
       snapshot.seenRoute?.date === today
         ? snapshot.seenRoute
-        : (routeAsSeen(snapshot, today) ?? routeAsSeen({ days }, today)),
+        : (routeAsSeen(snapshot, today) ?? routeAsSeen({ user, days }, today)),
   };
 }
 
@@ -49,9 +104,12 @@ export function withChanges(snapshot, changes, today) {
  * @param {string} today
  */
 export function routeNewsOf(snapshot, today) {
+  const { user, seenRoute } = snapshot;
   const present = routeAsSeen(snapshot, today)?.stops ?? [];
-  const seen = snapshot.seenRoute?.date === today ? snapshot.seenRoute.stops : present;
+  const { stops: seen = present, crewId = user.crewId } =
+    seenRoute?.date === today ? seenRoute : {};
+  if (crewId !== user.crewId) return { gained: [], lost: [], newCrewName: user.crewName };
   /** @type {(stops: typeof seen, others: typeof seen) => typeof seen} */
   const without = (stops, others) => stops.filter(({ id }) => !others.some((one) => one.id === id));
-  return { gained: without(present, seen), lost: without(seen, present) };
+  return { gained: without(present, seen), lost: without(seen, present), newCrewName: null };
 }

@@ -1,5 +1,6 @@
 /** What screens show: the snapshot, with the outbox applied on top. */
-import { utcTimestamp } from '../rules/dates.js';
+import { addDays, utcTimestamp } from '../rules/dates.js';
+import { hoursTapOf, workedDays } from '../rules/hours.js';
 import { applyOperation } from '../rules/operationTable.js';
 import { isApplied, isUnsent } from './outbox.js';
 import { RECORDS } from './sender.js';
@@ -16,6 +17,10 @@ import { RECORDS } from './sender.js';
  */
 const replays = new WeakMap();
 
+/** @param {Entry} entry */
+const timeOf = ({ operation, context }) =>
+  utcTimestamp(Date.parse(operation.tappedAt) - context.clockErrorMs);
+
 /**
  * @param {Stop} stop
  * @param {Entry[]} entries
@@ -27,12 +32,12 @@ function replay(stop, entries, user) {
   if (last?.applied === applied) return last.result;
 
   let result = stop;
-  for (const { operation, context } of entries) {
-    result = applyOperation(result, operation, {
-      at: utcTimestamp(Date.parse(operation.tappedAt) - context.clockErrorMs),
+  for (const entry of entries) {
+    result = applyOperation(result, entry.operation, {
+      at: timeOf(entry),
       authorId: user.id,
       authorName: user.displayName,
-      placement: context.placement ?? stop.placement,
+      placement: entry.context.placement ?? stop.placement,
     });
   }
   const sent = entries.filter(({ state }) => state === 'confirmed').map((one) => one.operation.id);
@@ -47,11 +52,12 @@ function replay(stop, entries, user) {
 }
 
 /**
- * @param {Snapshot} snapshot
- * @param {Stop[]} gone Stops that left today's route while the app was open.
+ * Gives a way to lay these entries over a stop.
  * @param {Entry[]} entries
+ * @param {User} user
+ * @returns {<Shown extends Stop>(stop: Shown) => Shown}
  */
-export function stopsView({ user, days }, gone, entries) {
+export function overlayOf(entries, user) {
   /** @type {Map<string, Entry[]>} */
   const entriesByStop = new Map();
   for (const entry of entries.filter(isApplied)) {
@@ -59,19 +65,39 @@ export function stopsView({ user, days }, gone, entries) {
     const { stopId } = entry.operation;
     entriesByStop.set(stopId, [...(entriesByStop.get(stopId) ?? []), entry]);
   }
-  /** @param {Stop} stop */
-  const shown = (stop) => replay(stop, entriesByStop.get(stop.id) ?? [], user);
-  /** @param {Stop[]} stops */
-  const byId = (stops) => new Map(stops.map((stop) => [stop.id, stop]));
+  return (stop) => /** @type {any} */ (replay(stop, entriesByStop.get(stop.id) ?? [], user));
+}
 
+/**
+ * @param {Snapshot} snapshot
+ * @param {Entry[]} entries
+ * @param {string} today
+ */
+export function stopsView({ user, days, goneStops }, entries, today) {
+  const shown = overlayOf(entries, user);
   // A date that is missing here has not been fetched.
   const stopsByDate = new Map(days.map(({ date, stops }) => [date, stops.map(shown)]));
+  const yesterdays = stopsByDate.get(addDays(today, -1)) ?? [];
   return {
-    user,
     stopsByDate,
-    stopsById: byId([...stopsByDate.values()].flat()),
-    goneStops: byId(gone.map(shown)),
+    stopsById: new Map([...stopsByDate.values()].flat().map((stop) => [stop.id, stop])),
+    goneStops: new Map(goneStops.map((stop) => [stop.id, shown(stop)])),
+    unfinished: yesterdays.filter(({ status }) => status === 'scheduled'),
   };
+}
+
+/**
+ * @param {Snapshot} snapshot
+ * @param {Entry[]} entries
+ */
+export function crewView({ user, settings, people, hours }, entries) {
+  const own = entries
+    .filter(isApplied)
+    .flatMap((entry) =>
+      entry.operation.type === 'hours' ? hoursTapOf(entry.operation, timeOf(entry)) : [],
+    )
+    .filter(({ id }) => !hours.some((tap) => tap.id === id));
+  return { user, settings, people, workedDays: workedDays([...hours, ...own]) };
 }
 
 /**
@@ -91,4 +117,4 @@ export function queueView(user, entries, setbacks) {
   return { unsent, deletionRequest };
 }
 
-/** @typedef {ReturnType<typeof stopsView> & ReturnType<typeof queueView>} View */
+/** @typedef {ReturnType<typeof stopsView> & ReturnType<typeof crewView> & ReturnType<typeof queueView>} View */

@@ -1,4 +1,82 @@
-/** Format 3's work. */
+/** Format 3's work: hours, pinned notes, the office's own entries, and completions that stand. */
 
-/** @type {(db: import('../../database.js').Database) => void} */
-export const migrate = () => {};
+/** @import { Database } from '../../database.js' */
+
+const OPERATIONS = `
+  ALTER TABLE operations ADD COLUMN type TEXT GENERATED ALWAYS AS (body ->> 'type') VIRTUAL;
+  CREATE INDEX operations_by_type ON operations (type, stop_id);
+  CREATE INDEX operations_hours ON operations (type, at) WHERE type = 'hours';
+  CREATE INDEX operations_pinned ON operations (type, at) WHERE type = 'note' AND body ->> 'pinned';
+
+  -- Format 2 did not say so, but only the office wrote the server's own time as the tap's.
+  ALTER TABLE operations ADD COLUMN by_office INTEGER NOT NULL DEFAULT 0;
+  UPDATE operations SET by_office = 1
+  WHERE type = 'reopen' OR type = 'complete' AND services IS NULL AND body ->> 'tappedAt' = at
+    AND user_id IN (SELECT id FROM users WHERE is_admin OR crew_id IS NULL);
+`;
+
+const LOG = `
+  DROP TRIGGER work_recorded;
+  CREATE TRIGGER work_recorded AFTER INSERT ON operations WHEN NEW.stop_id IS NOT NULL BEGIN
+    INSERT INTO log_stop (id, was_finished) VALUES (NEW.stop_id, 0);
+  END;
+  -- A note shows on the yard's next visits, and a pinned one on any that a phone still holds.
+  CREATE TRIGGER note_recorded AFTER INSERT ON operations WHEN NEW.type IN ('note', 'unpin') BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT other.crew_id, other.date, other.id
+      FROM stops JOIN stops AS other ON other.property_id = stops.property_id
+      WHERE stops.id = NEW.stop_id AND other.date >= date(NEW.at, '-3 days');
+  END;
+  CREATE TRIGGER hours_recorded AFTER INSERT ON operations WHEN NEW.type = 'hours' BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT coalesce(crew_id, ''), '', 'hours' FROM users WHERE id = NEW.body ->> 'personId';
+  END;
+  CREATE TRIGGER deletion_requested AFTER INSERT ON operations WHEN NEW.type = 'deletionRequest' BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id)
+      SELECT coalesce(crew_id, ''), '', '' FROM users WHERE id = NEW.user_id;
+  END;
+
+  -- A lead's phone lists the crew's people, and every phone holds some settings.
+  DROP TRIGGER user_added;
+  CREATE TRIGGER user_added AFTER INSERT ON users BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) VALUES (coalesce(NEW.crew_id, ''), '', '');
+  END;
+  CREATE TRIGGER setting_written AFTER INSERT ON settings BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) SELECT id, '', '' FROM crews;
+  END;
+  CREATE TRIGGER setting_removed AFTER DELETE ON settings BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) SELECT id, '', '' FROM crews;
+  END;
+`;
+
+/**
+ * In format 2 a later skip beat a completion, and the last of two completions counted. Now the
+ * first completion since the last reopening stands, on the crew and day where it was done.
+ * @param {Database} db
+ */
+function letCompletionsStand(db) {
+  const standing = db.all(`
+    SELECT stop_id, placement, min(at) FROM operations AS completion
+    WHERE type = 'complete' AND NOT EXISTS (
+      SELECT 1 FROM operations AS other WHERE other.stop_id = completion.stop_id AND (
+        other.body ->> 'completionId' = completion.id
+        OR other.body ->> 'type' = 'reopen' AND (other.body ->> 'follows' = completion.id
+          OR other.at > completion.at AND completion.body ->> 'follows' IS NOT other.id)))
+    GROUP BY stop_id`);
+  for (const { stop_id, placement } of standing) {
+    db.run(
+      `UPDATE stops SET status = 'completed', crew_id = place.crew_id, date = place.date
+      FROM placements AS place
+      WHERE id = ? AND place.stop_id = id AND place.number = ?
+        AND (status, stops.crew_id, stops.date) <> ('completed', place.crew_id, place.date)`,
+      ...[stop_id, placement],
+    );
+  }
+}
+
+/** @param {Database} db */
+export function migrate(db) {
+  db.exec(OPERATIONS);
+  db.exec(LOG);
+  letCompletionsStand(db);
+}
