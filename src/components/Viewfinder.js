@@ -20,7 +20,7 @@ import {
 
 /**
  * @typedef {object} ViewfinderHandle
- * @property {() => Promise<string>} capture Gives the capture that PhotoFiles.save takes.
+ * @property {() => Promise<import('../utils/device/contracts.js').Capture>} capture
  */
 
 /**

@@ -67,9 +67,7 @@ function watchVisibility(onChange) {
 /** @param {HTMLVideoElement | null} video */
 async function captureFrame(video) {
   if (!video?.videoWidth) throw new Error('The camera is not ready.');
-  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-  canvas.getContext('2d')?.drawImage(video, 0, 0);
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 }));
+  return createImageBitmap(video);
 }
 
 /** @param {ViewfinderProps} props */

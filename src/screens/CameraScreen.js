@@ -28,7 +28,9 @@ export function CameraScreen({ navigation, route }) {
   const { openSettings } = useHandOff();
   const { stop, frame } = useStopFrame(stopId);
   const access = useCameraAccess();
-  const viewfinder = useRef(/** @type {{ capture: () => Promise<string> } | null} */ (null));
+  const viewfinder = useRef(
+    /** @type {import('../components/Viewfinder.js').ViewfinderHandle | null} */ (null),
+  );
   const [camera, setCamera] = useState(/** @type {'stopped' | 'running' | 'broken'} */ ('stopped'));
   const [takesSeveral, setTakesSeveral] = useState(false);
   const { busy, run } = useAction();

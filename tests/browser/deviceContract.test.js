@@ -32,6 +32,9 @@ const liveTracks = () =>
 describe('the browser twins', () => {
   inChromium();
 
+  /** The file that each captured frame was made from. A frame that is closed has no width. */
+  const sources = new Map();
+
   deviceContract(test, {
     run: async (action, input) =>
       (await page.evaluateHandle(() => window.device)).evaluate(action, input),
@@ -43,12 +46,24 @@ describe('the browser twins', () => {
       await setHidden(false);
     },
     openedUrls: () => page.evaluate(() => window.openedUrls),
-    captureOf: (bytes) =>
-      page.evaluate(
-        async (dataUrl) => URL.createObjectURL(await (await fetch(dataUrl)).blob()),
+    async captureOf(bytes) {
+      const frame = await page.evaluateHandle(
+        // A camera gives no broken frames, so bytes that are no picture stand for a failed frame.
+        async (dataUrl) =>
+          createImageBitmap(await (await fetch(dataUrl)).blob()).catch(() => ({
+            width: 1,
+            close() {
+              this.width = 0;
+            },
+          })),
         `data:image/jpeg;base64,${bytes.toString('base64')}`,
-      ),
+      );
+      sources.set(frame, bytes);
+      return frame;
+    },
     async read(uri) {
+      if (sources.has(uri))
+        return (await uri.evaluate(({ width }) => width)) ? sources.get(uri) : null;
       const bytes = await page.evaluate(async (url) => {
         const response = await fetch(url).catch(() => null);
         return response && new Uint8Array(await response.arrayBuffer());
@@ -64,7 +79,7 @@ describe('the browser twins', () => {
       const canvas = new OffscreenCanvas(40, 30);
       canvas.getContext('2d');
       const takePhoto = async (photo) =>
-        files.save(URL.createObjectURL(await canvas.convertToBlob()), {
+        files.save(await createImageBitmap(canvas), {
           photo,
           thumbnail: 'small',
         });

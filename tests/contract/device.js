@@ -13,7 +13,7 @@ import { photoContract } from './photos.js';
  * @property {(connected: boolean) => Promise<void>} setConnected
  * @property {() => Promise<void>} leaveAndReturn
  * @property {() => Promise<string[]>} openedUrls
- * @property {(bytes: Buffer) => Promise<string>} captureOf What the viewfinder would hand over.
+ * @property {(bytes: Buffer) => Promise<unknown>} captureOf What the viewfinder would hand over.
  * @property {(uri: string) => Promise<Buffer | null>} read Takes a capture or a photo's uri.
  */
 

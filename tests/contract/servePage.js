@@ -18,8 +18,11 @@ export async function servePage() {
     },
   });
   const server = http.createServer(({ url }, response) => {
-    const [type, body] =
-      url === '/page.js' ? ['text/javascript', output[0].code] : ['text/html', HTML];
+    const script =
+      url === '/page.js' ? output[0] : output.find((file) => url === `/${file.fileName}`);
+    const [type, body] = script
+      ? ['text/javascript', script.code ?? script.source]
+      : ['text/html', HTML];
     response.writeHead(200, { 'content-type': `${type}; charset=utf-8` }).end(body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -28,10 +28,12 @@
  * @property {(sentFraction: number) => void} onProgress
  */
 
+/** @typedef {any} Capture A viewfinder's picture: a file's path on a phone, a bitmap in a browser. */
+
 /**
  * One user's photo files, known by name because their folder can move in an update.
  * @typedef {object} PhotoFiles
- * @property {(capture: string, names: { photo: string, thumbnail: string },
+ * @property {(capture: Capture, names: { photo: string, thumbnail: string },
  *   options?: { willRetry?: boolean }) => Promise<{ size: number, width: number, height: number }>} save
  *   Stores a viewfinder capture as two JPEGs without metadata, releases the capture, and describes
  *   the larger file. Rejects unless both files are whole. With `willRetry`, a failure keeps the

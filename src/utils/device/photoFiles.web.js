@@ -1,30 +1,13 @@
 import { del, get, keys, setMany } from 'idb-keyval';
-import { PHOTO_LONG_EDGE_PX, PHOTO_QUALITY, THUMBNAIL_LONG_EDGE_PX } from '../rules/limits.js';
 import { openStore } from './database.web.js';
 import { postBlob } from './postBlob.web.js';
+import { shrink } from './shrink.web.js';
 
 /**
  * One address a file, so that asking again neither reloads an Image nor holds a second copy.
  * @type {Map<string, string>}
  */
 const objectUrls = new Map();
-
-/**
- * @param {HTMLImageElement} image
- * @param {number} longEdge
- */
-async function shrink(image, longEdge) {
-  const scale = Math.min(1, longEdge / Math.max(image.width, image.height));
-  const width = Math.round(image.width * scale);
-  const height = Math.round(image.height * scale);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = /** @type {OffscreenCanvasRenderingContext2D} */ (canvas.getContext('2d'));
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(image, 0, 0, width, height);
-  const file = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });
-  // Bytes, because WebKit cannot keep a Blob in IndexedDB in a private session.
-  return { bytes: await file.arrayBuffer(), width, height };
-}
 
 /** @type {import('./contracts.js').Device['photoFilesOf']} */
 export function photoFilesOf(userId) {
@@ -41,22 +24,18 @@ export function photoFilesOf(userId) {
   return {
     async save(capture, names, { willRetry = false } = {}) {
       try {
-        const image = new Image();
-        image.src = capture;
-        await image.decode();
-        const { bytes, width, height } = await shrink(image, PHOTO_LONG_EDGE_PX);
-        const thumbnail = await shrink(image, THUMBNAIL_LONG_EDGE_PX);
+        const { photo, thumbnail } = await shrink(capture);
         await setMany(
           [
-            [names.photo, bytes],
+            [names.photo, photo.bytes],
             [names.thumbnail, thumbnail.bytes],
           ],
           store,
         );
-        URL.revokeObjectURL(capture);
-        return { size: bytes.byteLength, width, height };
+        capture.close();
+        return { size: photo.bytes.byteLength, width: photo.width, height: photo.height };
       } catch (error) {
-        if (!willRetry) URL.revokeObjectURL(capture);
+        if (!willRetry) capture.close();
         throw error;
       }
     },
