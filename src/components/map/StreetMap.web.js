@@ -117,7 +117,7 @@ function Marker({ drawn: { library, map }, position, children }) {
 }
 
 /** Mapbox's terms require its logo on the map itself. A tap goes through it to any pin below. */
-export const MapboxLogo = () => <img src={logo} alt="Mapbox" width={88} height={23} style={LOGO} />;
+const MapboxLogo = () => <img src={logo} alt="Mapbox" width={88} height={23} style={LOGO} />;
 
 /** The credits that Mapbox asks for beside its tiles. */
 export function StreetCredits() {
