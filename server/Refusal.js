@@ -1,5 +1,6 @@
 import { REFUSAL_STATUS } from '../src/utils/rules/problems.js';
 import { english } from './forms/english.js';
+import { labelOf } from './forms/fields.js';
 import { problemText } from '../src/utils/words/problems.js';
 
 /** @import { Problem, RefusalCode } from '../src/utils/rules/problems.js' */
@@ -13,7 +14,11 @@ const STATUS = {
   tooLarge: 413,
   invalid: 422,
   dateOrderUnclear: 422,
+  folderGone: 503,
 };
+
+/** Parts of a request that only hold other fields, and have no label of their own. */
+const CONTAINERS = ['operations', 'plan'];
 
 /** A deliberate no, in words meant for whoever asked. */
 export class Refusal extends Error {
@@ -49,5 +54,7 @@ export function valid(schema, input) {
   const [{ path, message }] = result.error.issues;
   // The app's forms give a problem code in place of a message.
   const text = /^\w+$/.test(message) ? problemText(english, { code: message, message }) : message;
-  throw new Refusal('invalid', path.length > 0 ? `${path.join('.')}: ${text}` : text);
+  const names = path.filter((step) => typeof step === 'string');
+  const name = names.find((one) => !CONTAINERS.includes(one)) ?? names[0];
+  throw new Refusal('invalid', name ? `${labelOf(name)}: ${text}` : text);
 }

@@ -10,6 +10,7 @@ import { sendError } from './api/errors.js';
 import { addFaultSwitch } from './api/faults.js';
 import { mapRoutes } from './api/map.js';
 import { officeRoutes } from './api/office/index.js';
+import { serverRoutes } from './api/office/server.js';
 import { photoRoutes } from './api/photos.js';
 import { pushRoutes } from './api/push.js';
 import { uploadRoutes } from './api/uploads.js';
@@ -35,6 +36,7 @@ const ROUTES = [
   photoRoutes,
   mapRoutes,
   pushRoutes,
+  serverRoutes,
 ];
 
 /**
@@ -71,6 +73,7 @@ export async function buildApp(business, { tls, faultSwitch = false, env = {} } 
       api.addHook('onRequest', async ({ headers }, reply) => {
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
         if (Number(headers['x-wire-version'] ?? 1) < OLDEST_WIRE_VERSION) throw refuse('updateApp');
+        business.db.requireInPlace();
       });
       api.get('/health', async () => ({ service: 'lawn-care-crew' }));
       for (const routes of [...ROUTES, officeRoutes]) await api.register(routes, context);

@@ -15,6 +15,19 @@ function parsePort(text) {
   return Number(text);
 }
 
+/** @param {string} text */
+function parseDays(text) {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Use a whole number, from 1.');
+  return Number(text);
+}
+
+/** @param {string} text */
+function parseDate(text) {
+  const isDate = new Date(text).toJSON()?.slice(0, 10) === text;
+  if (!isDate) throw new InvalidArgumentError('Write a date as YYYY-MM-DD.');
+  return text;
+}
+
 const port = () => new Option('--port <n>', 'port to listen on').default(8080).argParser(parsePort);
 
 const program = new Command('lawn-care-crew').version(version);
@@ -51,15 +64,30 @@ program
   .command('backup <dest>')
   .description('copy the data folder, also while the server runs')
   .addOption(data().makeOptionMandatory())
+  .option('--keep <days>', 'how many days of backups to keep (default: 7)', parseDays)
+  .option('--then <command>', 'copies the backup off this machine; the office warns if it fails')
   .action(async (dest, options) => (await import('./commands/backup.js')).backup(dest, options));
 
 program
   .command('restore <source>')
   .description('bring a backup back, and end every session')
   .addOption(data().makeOptionMandatory())
+  .option('--day <date>', "an earlier day's backup, as YYYY-MM-DD", parseDate)
   .action(async (source, options) =>
     (await import('./commands/backup.js')).restore(source, options),
   );
+
+program
+  .command('prune')
+  .description('free the full files of old photos; their previews and records stay')
+  .addOption(data().makeOptionMandatory())
+  .requiredOption(
+    '--before <date>',
+    'the first day whose photos stay whole, as YYYY-MM-DD',
+    parseDate,
+  )
+  .option('--dry-run', 'only say what it would free')
+  .action(async (options) => (await import('./commands/prune.js')).prune(options));
 
 try {
   await program.parseAsync();

@@ -38,3 +38,35 @@ export function crewIdFor(business, name) {
  * @returns {Crew[]}
  */
 export const listCrews = ({ db }) => db.all('SELECT id, name FROM crews ORDER BY rowid');
+
+/**
+ * @param {Business} business
+ * @param {string} id
+ * @param {string} name
+ */
+export function nameCrew({ db }, id, name) {
+  db.run('UPDATE crews SET name = ?, name_key = ? WHERE id = ?', name.trim(), nameKey(name), id);
+}
+
+/**
+ * @param {Business} business
+ * @param {string} id
+ * @returns {number}
+ */
+export const peopleOnCrew = ({ db }, id) =>
+  db.all('SELECT count(*) AS count FROM users WHERE crew_id = ?', id)[0].count;
+
+/**
+ * Moves a crew's people to another, and deletes it. The schedule moves its own rows first.
+ * @param {Business} business
+ * @param {string} fromId
+ * @param {string} toId
+ */
+export function mergeCrews({ db }, fromId, toId) {
+  db.transaction(() => {
+    for (const table of ['users', 'former_standings']) {
+      db.run(`UPDATE ${table} SET crew_id = ? WHERE crew_id = ?`, toId, fromId);
+    }
+    db.run('DELETE FROM crews WHERE id = ?', fromId);
+  });
+}

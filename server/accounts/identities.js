@@ -26,14 +26,37 @@ function linkByEmail(business, { issuer, subject, email }) {
 }
 
 /**
+ * @param {Business} business
+ * @param {Identity} identity
+ * @returns {string | undefined}
+ */
+const linkedUserId = ({ db }, { issuer, subject }) =>
+  db.all('SELECT user_id FROM identities WHERE issuer = ? AND subject = ?', issuer, subject)[0]
+    ?.user_id;
+
+/**
  * Finds the account by a verified email the first time, and by issuer and subject ever after.
  * @param {Business} business
  * @param {Identity} identity
  */
 export function userWithIdentity(business, identity) {
-  const sql = 'SELECT user_id FROM identities WHERE issuer = ? AND subject = ?';
-  const [known] = business.db.all(sql, identity.issuer, identity.subject);
-  const user = userById(business, known?.user_id ?? linkByEmail(business, identity));
+  const user = userById(
+    business,
+    linkedUserId(business, identity) ?? linkByEmail(business, identity),
+  );
   if (!user) throw refuse('noAccount');
   return user;
+}
+
+/**
+ * Signs in whoever has this identity. A first sign-in that is refused links nothing. A later one
+ * needs no transaction, and so works on a full disk.
+ * @template Reply
+ * @param {Business} business
+ * @param {Identity} identity
+ * @param {(user: import('../../src/utils/rules/snapshot.js').User) => Reply} startSession
+ */
+export function signInByIdentity(business, identity, startSession) {
+  const signIn = () => startSession(userWithIdentity(business, identity));
+  return linkedUserId(business, identity) ? signIn() : business.db.transaction(signIn);
 }

@@ -23,6 +23,9 @@ export function endLinks({ db }, userId) {
   db.run('UPDATE links SET expires_at = 0 WHERE user_id IS ?', userId);
 }
 
+/** @param {Business} business */
+export const endAllLinks = ({ db }) => db.run('UPDATE links SET expires_at = 0');
+
 /**
  * Ends the link that was made before it.
  * @param {Business} business

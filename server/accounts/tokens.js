@@ -191,3 +191,17 @@ export function revokeAllTokens(business, userId, spared) {
     letEndedSessionsSend(business, userId, 0);
   });
 }
+
+/**
+ * After a restore, which cannot know whose phone has been signed out since.
+ * @param {Business} business
+ */
+export function signEveryoneOut({ db, now }) {
+  db.transaction(() => {
+    db.run("DELETE FROM tokens WHERE kind != 'refresh'");
+    db.run(
+      'UPDATE tokens SET ended_at = ?, sends_until = 0, push_token = NULL WHERE ended_at IS NULL',
+      now(),
+    );
+  });
+}

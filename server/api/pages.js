@@ -12,8 +12,11 @@ const HASHED_DIR = path.join(PAGES_DIR, 'assets', path.sep);
  * A file whose name holds its hash never changes. The rest name those files, so they are checked.
  * @param {string} file
  */
-const cachingOf = (file) =>
-  file.startsWith(HASHED_DIR) ? 'public, max-age=31536000, immutable' : 'no-cache';
+function cachingOf(file) {
+  if (file.startsWith(HASHED_DIR)) return 'public, max-age=31536000, immutable';
+  // The installed app keeps a page only if its checksum is right, so no proxy may add to it.
+  return file.endsWith('.html') ? 'no-cache, no-transform' : 'no-cache';
+}
 
 /** @type {import('../app.js').Routes} */
 export async function pageRoutes(app, { env }) {

@@ -1,11 +1,6 @@
-/** Copies that are private to their owner, and on disk when the promise resolves. */
+/** Files that are private to their owner, and on disk when the promise resolves. */
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import pLimit from 'p-limit';
-
-export const PHOTOS_FOLDER = 'photos';
-
-const COPIES_AT_ONCE = 8;
 
 /**
  * A photo can be erased, and a business may have none yet.
@@ -15,6 +10,9 @@ export function nullIfMissing(error) {
   if (error.code !== 'ENOENT') throw error;
   return null;
 }
+
+/** @param {string} dir */
+export const namesIn = async (dir) => (await fs.readdir(dir).catch(nullIfMissing)) ?? [];
 
 /** @param {string} dir */
 export async function makePrivateFolder(dir) {
@@ -38,35 +36,19 @@ export async function copyPrivately(from, to) {
   await seal(to);
 }
 
-/**
- * Every photo and thumbnail in a data folder or a backup, as paths within it.
- * @param {string} dir
- */
-export async function photoFilesIn(dir) {
-  const listing = fs.readdir(path.join(dir, PHOTOS_FOLDER), { recursive: true });
-  const names = (await listing.catch(nullIfMissing)) ?? [];
-  return names.filter((name) => name.endsWith('.jpg')).map((n) => path.join(PHOTOS_FOLDER, n));
-}
+/** @param {string} file */
+export const draftOf = (file) => `${file}.new`;
 
 /**
- * A photo's file never changes, so one that `to` holds whole is not copied again.
- * @param {string} from
- * @param {string} to
+ * Replaces the file whole or not at all. It belongs to its folder's owner, also if root writes it.
+ * @param {string} file
+ * @param {string} text
  */
-export async function copyPhotos(from, to) {
-  /** @param {string} file */
-  async function copy(file) {
-    const [source, target] = [path.join(from, file), path.join(to, file)];
-    const { size } = await fs.stat(source);
-    if ((await fs.stat(target).catch(nullIfMissing))?.size !== size) {
-      await fs.mkdir(path.dirname(target), { recursive: true, mode: 0o700 });
-      await copyPrivately(source, target);
-    }
-  }
-  const files = await photoFilesIn(from);
-  const limit = pLimit(COPIES_AT_ONCE);
-  const copies = files.map((file) => limit(copy, file).catch(nullIfMissing));
-  await Promise.all(copies).finally(limit.clearQueue);
+export async function writeWhole(file, text) {
+  await fs.writeFile(draftOf(file), text, { mode: 0o600, flush: true });
+  const { uid, gid } = await fs.stat(path.dirname(file));
+  if (process.getuid?.() === 0 && uid !== 0) await fs.chown(draftOf(file), uid, gid);
+  await fs.rename(draftOf(file), file);
 }
 
 /**

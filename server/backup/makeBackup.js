@@ -1,107 +1,78 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
-import { parseJson } from '../../src/utils/rules/json.js';
-import { DATABASE_FILE } from '../db/business.js';
-import {
-  copyPhotos,
-  isWithin,
-  makePrivateFolder,
-  nullIfMissing,
-  PHOTOS_FOLDER,
-  photoFilesIn,
-  realPath,
-  seal,
-} from './files.js';
-import { businessIdOf, countPhotos, handleOf, photoHandlesIn, query } from './stored.js';
+import { LAST_BACKUP_FILE } from '../db/backups.js';
+import { databaseIn } from '../db/dataFolder.js';
+import { isDiskFull } from '../db/diskFull.js';
+import { openStored, readStored } from '../db/stored.js';
+import { addDay, claimFolder, daysIn, UNFINISHED_FILE } from './backupFolder.js';
+import { isWithin, realPath, seal, writeWhole } from './files.js';
+import { copyPhotos, dropUnusedPhotos } from './photoFiles.js';
 
-const LABEL_FILE = 'backup.json';
-const UNFINISHED_FILE = 'unfinished.db';
-const BACKUP_ENTRIES = [
-  LABEL_FILE,
-  UNFINISHED_FILE,
-  `${UNFINISHED_FILE}-journal`,
-  DATABASE_FILE,
-  PHOTOS_FOLDER,
-];
-
-/** `madeAt` is null until the first backup into the folder is whole. */
-const labelSchema = z.object({ businessId: z.string().nullable(), madeAt: z.string().nullable() });
+const DAYS_KEPT = 7;
 
 /**
- * Null for a folder that `backup` did not make.
- * @param {string} dir
- */
-export async function labelOf(dir) {
-  const text = await fs.readFile(path.join(dir, LABEL_FILE), 'utf8').catch(nullIfMissing);
-  return parseJson(labelSchema, text);
-}
-
-/**
- * @param {string} dir
- * @param {z.infer<typeof labelSchema>} label
- */
-const writeLabel = (dir, label) =>
-  fs.writeFile(path.join(dir, LABEL_FILE), JSON.stringify(label), { mode: 0o600, flush: true });
-
-/**
- * Writes over nothing but an earlier backup of the same business, that no server has since used.
- * So a server that has lost its data, and started afresh, cannot empty its backup the next night.
+ * @param {string} dataDir
  * @param {string} dest
- * @param {string | null} businessId
+ * @param {Parameters<typeof addDay>[1]} backup
  */
-async function claim(dest, businessId) {
-  const entries = (await fs.readdir(dest).catch(nullIfMissing)) ?? [];
-  const label = await labelOf(dest);
-  const isEarlierBackup =
-    label &&
-    [null, businessId].includes(label.businessId) &&
-    entries.every((name) => BACKUP_ENTRIES.includes(name));
-  if (entries.length > 0 && !isEarlierBackup) {
-    throw new Error(
-      `${dest} holds something other than a backup of this business. Name a new or empty folder.`,
-    );
+async function copyBusiness(dataDir, dest, backup) {
+  const copy = path.join(dest, UNFINISHED_FILE);
+  const discard = () =>
+    Promise.all([copy, `${copy}-journal`].map((file) => fs.rm(file, { force: true })));
+  await discard();
+  try {
+    // A photo is on disk before its row is, so copying the database first leaves none out.
+    readStored(databaseIn(dataDir), (stored) => stored.copyTo(copy));
+    await seal(copy);
+    const stored = openStored(copy);
+    const counts = await copyPhotos(stored, dataDir, dest).finally(stored.close);
+    await addDay(dest, backup);
+    const days = (await daysIn(dest)).map(({ database }) => openStored(database));
+    await dropUnusedPhotos(dest, days).finally(() => days.forEach((day) => day.close()));
+    return counts;
+  } finally {
+    await discard();
   }
-  await makePrivateFolder(dest);
-  if (!isEarlierBackup) await writeLabel(dest, { businessId, madeAt: null });
 }
 
 /**
- * One read of the database, which no write holds up or starves. It is copied in whatever format it
- * has, so that a backup made before an upgrade can go back to the old release.
- * @param {string} from
- * @param {string} to
- */
-async function snapshot(from, to) {
-  await fs.rm(`${to}-journal`, { force: true });
-  await fs.writeFile(to, '', { mode: 0o600 });
-  query(from, 'VACUUM INTO ?', to);
-  await seal(to);
-}
-
-/**
- * Safe while the server runs. If it is cut off, an earlier backup in `destination` stays whole.
+ * Safe while the server runs. If it is cut off, the earlier days in `destination` stay whole.
  * @param {string} data
  * @param {string} destination
+ * @param {number} [now]
+ * @param {object} [options]
+ * @param {number} [options.keep] How many days, this one included.
+ * @param {() => void} [options.copyOffSite] The backup counts as made only once this has succeeded.
  */
-export async function makeBackup(data, destination) {
+export async function makeBackup(data, destination, now = Date.now(), options = {}) {
+  const { keep = DAYS_KEPT, copyOffSite } = options;
   const [dataDir, dest] = await Promise.all([realPath(data), realPath(destination)]);
   if (isWithin(dataDir, dest)) throw new Error('Put the backup outside the data folder.');
-  const [database, copy] = [path.join(dataDir, DATABASE_FILE), path.join(dest, UNFINISHED_FILE)];
-  const businessId = businessIdOf(database);
-  await claim(dest, businessId);
-  const madeAt = utcTimestamp(Date.now());
+  const businessId = readStored(databaseIn(dataDir), (stored) => stored.businessId());
+  let letGo = () => {};
+  let counts;
+  try {
+    letGo = await claimFolder(dest, businessId);
+    counts = await copyBusiness(dataDir, dest, { businessId, madeAt: utcTimestamp(now), keep });
+    copyOffSite?.();
+  } catch (error) {
+    if (!isDiskFull(error)) throw error;
+    throw new Error(`The disk of ${dest} is full. Make room there, and run the backup again.`);
+  } finally {
+    letGo();
+  }
 
-  // A photo is on disk before its row is, so copying the database first leaves none out.
-  await snapshot(database, copy);
-  await copyPhotos(dataDir, dest);
-  const handles = photoHandlesIn(copy);
-  await fs.rename(copy, path.join(dest, DATABASE_FILE));
-  await writeLabel(dest, { businessId, madeAt });
-
-  // The database says what was erased. A file that the data folder has merely lost stays here.
-  const files = await photoFilesIn(dest);
-  for (const file of files) if (!handles.has(handleOf(file))) await fs.rm(path.join(dest, file));
-  return countPhotos(handles, files);
+  const [from, to] = await Promise.all([fs.stat(dataDir), fs.stat(dest)]);
+  /** @type {import('../db/backups.js').Backup} */
+  const made = {
+    madeAt: now,
+    onSameDisk: from.dev === to.dev && !copyOffSite,
+    missingPhotos: counts.missing,
+  };
+  // A backup of a full disk is as good as any, though the office cannot be told of it.
+  await writeWhole(path.join(dataDir, LAST_BACKUP_FILE), JSON.stringify(made)).catch((error) => {
+    if (!isDiskFull(error)) throw error;
+  });
+  return counts;
 }

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
 import { leftOutLine, planLines, questionsText, summaryOf } from '../import/planText.js';
 import { reportFromWorker } from '../import/inWorker.js';
-import { holdsBusiness } from './dataFolder.js';
+import { holdsBusiness } from '../db/dataFolder.js';
 
 /**
  * @import { Answers, Plan } from '../forms/schedule.js'

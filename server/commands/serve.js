@@ -3,7 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
 import { issueSetupLink } from '../accounts/invitations.js';
 import { LINK_DAYS } from '../accounts/links.js';
-import { lockDataFolder, openDataFolder } from './dataFolder.js';
+import { lockDataFolder, openDataFolder } from '../db/dataFolder.js';
 import { publicOrigin } from './publicUrl.js';
 
 const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
@@ -51,7 +51,8 @@ export async function serve({ data, host, port, cert, key }) {
   if (setup) {
     console.log(`
 There is no administrator yet. This link makes the first one. It works once, for ${LINK_DAYS} days,
-and until then each start prints a new one.
+and until then each start prints a new one. If this folder had a business before, stop the server
+and restore its backup instead.
 Setup:  ${address ?? origin}${setup.path}`);
   }
 }

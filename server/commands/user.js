@@ -7,7 +7,7 @@ import { inviteUser, resetPassword } from '../accounts/invitations.js';
 import { LINK_DAYS } from '../accounts/links.js';
 import { listPeople } from '../accounts/people.js';
 import { revokeAllTokens } from '../accounts/tokens.js';
-import { withDataFolder } from './dataFolder.js';
+import { withDataFolder } from '../db/dataFolder.js';
 import { publicOrigin } from './publicUrl.js';
 
 /**
@@ -35,6 +35,7 @@ function describePerson(person) {
     describeUser(person),
     !person.active && 'deactivated',
     !person.hasPassword && (person.linkExpiresAt ? 'invited' : 'no password'),
+    person.officeSessions > 0 && 'signed in to the office',
     phone?.seenAt && `last synced ${phone.seenAt.replace(/T(\d+:\d+).*/, ' $1')} UTC`,
     phone?.appVersion && `app ${phone.appVersion}`,
   ];
@@ -95,7 +96,7 @@ export async function add(email, { data, invite, url, ...options }) {
 
 /** @param {Options} options */
 export const list = ({ data }) =>
-  withDataFolder(data, { create: false }, (business) => {
+  withDataFolder(data, { create: false, readOnly: true }, (business) => {
     console.log(listPeople(business).map(describePerson).join('\n') || 'There is no account yet.');
   });
 

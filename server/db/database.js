@@ -1,6 +1,8 @@
+import { statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'libsql';
 import { Refusal } from '../Refusal.js';
+import { isLocked } from './lock.js';
 import { MIGRATIONS } from './migrations/index.js';
 
 /** @typedef {string | number | Buffer | null} Parameter */
@@ -8,6 +10,9 @@ import { MIGRATIONS } from './migrations/index.js';
 const LOCK_WAIT_MS = 5_000;
 const PURGE_RETRY_MS = 100;
 const PURGE_PATIENCE_MS = 2_000;
+
+/** @param {string} file */
+const inodeOf = (file) => statSync(file, { bigint: true, throwIfNoEntry: false })?.ino;
 
 /** @param {string} file */
 function connect(file) {
@@ -19,7 +24,10 @@ function connect(file) {
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
+    PRAGMA user_version;
   `);
+  // The read above has opened the write-ahead log, so both files exist.
+  const opened = [file, `${file}-wal`].map((name) => ({ name, inode: inodeOf(name) }));
 
   /** @type {Map<string, Sqlite.Statement>} */
   const statements = new Map();
@@ -32,6 +40,16 @@ function connect(file) {
   /** libsql aborts the whole process if it is used once closed, as by a request that ends late. */
   function requireOpen() {
     if (closed) throw new Error('The database is closed.');
+  }
+
+  /** Writes to a deleted or moved file still succeed, but the next start would not find them. */
+  function requireInPlace() {
+    if (opened.every(({ name, inode }) => inodeOf(name) === inode)) return;
+    throw new Refusal(
+      'folderGone',
+      "The server's data folder was deleted, moved or replaced while it was in use. " +
+        'Stop the server, put the folder back or restore a backup, and start it again.',
+    );
   }
 
   /** @param {string} sql */
@@ -61,7 +79,10 @@ function connect(file) {
       if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
       throw error;
     }
-    if (mode === 'IMMEDIATE') for (const watcher of commitWatchers) watcher();
+    if (mode === 'IMMEDIATE') {
+      requireInPlace();
+      for (const watcher of commitWatchers) watcher();
+    }
     return result;
   }
 
@@ -92,6 +113,7 @@ function connect(file) {
 
   return {
     unlessLocked,
+    requireInPlace,
 
     /**
      * @param {string} sql
@@ -153,18 +175,33 @@ function connect(file) {
 /**
  * Opens the SQLite file and brings it to the present format.
  * @param {string} file
+ * @param {{ migrateAlone?: boolean }} [options] Refuses to migrate a file that others have open.
  */
-export function openDatabase(file) {
+export function openDatabase(file, { migrateAlone } = {}) {
   const db = connect(file);
   const version = () => db.all('PRAGMA user_version')[0].user_version;
   if (version() > MIGRATIONS.length) {
     throw new Refusal('conflict', `A newer release wrote ${file}. Upgrade to open it.`);
   }
-  if (version() < MIGRATIONS.length) {
+  if (version() === MIGRATIONS.length) return db;
+
+  // An older release that is serving would go on writing its own format. Every open connection
+  // holds a shared lock on the file, so an exclusive one shows that there is none.
+  const mustBeAlone = migrateAlone && version() > 0;
+  if (mustBeAlone) db.exec('PRAGMA locking_mode = EXCLUSIVE');
+  try {
     db.transaction(() => {
       for (const migrate of MIGRATIONS.slice(version())) migrate(db);
       db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
+  } catch (error) {
+    if (!mustBeAlone || !isLocked(error)) throw error;
+    throw new Refusal(
+      'conflict',
+      `An older release is using ${file}, so nothing was changed. Stop that server, and try again.`,
+    );
+  } finally {
+    if (mustBeAlone) db.exec('PRAGMA locking_mode = NORMAL; PRAGMA user_version');
   }
   return db;
 }
