@@ -15,6 +15,7 @@ import { CameraScreen } from './src/screens/CameraScreen.js';
 import { ChangePasswordScreen } from './src/screens/ChangePasswordScreen.js';
 import { CrashScreen } from './src/screens/CrashScreen.js';
 import { DayScreen } from './src/screens/DayScreen.js';
+import { HoursScreen } from './src/screens/HoursScreen.js';
 import { InstallScreen } from './src/screens/InstallScreen.js';
 import { InvitationScreen } from './src/screens/InvitationScreen.js';
 import { NoteScreen } from './src/screens/NoteScreen.js';
@@ -70,6 +71,7 @@ function CrewScreens({ crew }) {
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="StopDetail" component={StopDetailScreen} />
           <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="Hours" component={HoursScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Group screenOptions={NO_SWIPE_BACK}>
             <Stack.Screen name="Camera" component={CameraScreen} />

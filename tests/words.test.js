@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { operationSchema } from '../src/utils/rules/operationTable.js';
 import { PHASES, SKIP_REASONS } from '../src/utils/rules/forms.js';
 import { numberToDial } from '../src/utils/rules/phoneNumber.js';
+import { HOURS_EVENTS } from '../src/utils/rules/hours.js';
 import { REFUSAL_STATUS } from '../src/utils/rules/problems.js';
 import { ROLES } from '../src/utils/rules/snapshot.js';
 import en from '../src/utils/words/en/index.js';
@@ -83,10 +84,13 @@ test('every key is used', () => {
 
 test('every code that the rules know has its words', () => {
   const thrown = [...source.matchAll(/Failure\('\w+', \{ code: '(\w+)'/g)].map(([, code]) => code);
+  const variants = PHASES.flatMap((phase) => HOURS_EVENTS.map((event) => ({ phase, event })));
   const operations = operationSchema.options
     .map(({ shape }) => shape.type.value)
     .filter((type) => type !== 'reopen')
-    .flatMap((type) => PHASES.map((phase) => operationName((key) => key, { type, phase })));
+    .flatMap((type) =>
+      variants.map((variant) => operationName((key) => key, { type, ...variant })),
+    );
   const needed = [
     ...[...Object.keys(REFUSAL_STATUS), ...thrown].map((code) => `problems.${code}`),
     ...SKIP_REASONS.map((reason) => `skipReason.${reason}`),

@@ -14,10 +14,13 @@ import { GUTTER, ROUND, useTheme } from './theme.js';
  * @param {string} [props.detail]
  * @param {string} props.confirmLabel
  * @param {boolean} [props.destructive]
+ * @param {boolean} [props.disabled] The answer is not complete yet.
+ * @param {import('react').ReactNode} [props.children]
  * @param {() => unknown} props.onConfirm
  * @param {() => void} props.onClose Called on either answer.
  */
-export function ConfirmSheet({ question, detail, confirmLabel, destructive, onConfirm, onClose }) {
+export function ConfirmSheet(props) {
+  const { question, detail, confirmLabel, destructive, disabled, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const { ground } = useTheme().tones.plain;
   const insets = useSafeAreaInsets();
@@ -58,11 +61,13 @@ export function ConfirmSheet({ question, detail, confirmLabel, destructive, onCo
               {question}
             </Text>
             {!!detail && <Text>{detail}</Text>}
+            {props.children}
           </ScrollView>
           <Button
             main
             label={confirmLabel}
             tone={destructive ? 'danger' : 'next'}
+            disabled={disabled}
             onPress={confirm}
           />
           <Button main label={t('action.cancel')} onPress={onClose} />

@@ -38,6 +38,7 @@ function Row({ entry, sentFraction, outage, onRetry, onDiscard }) {
         {dotted(customerName, dateAndTime(t, operation.tappedAt))}
       </Text>
       {operation.type === 'note' && <Text>{operation.text}</Text>}
+      {operation.type === 'extra' && <Text>{operation.service}</Text>}
       {isUploading && (
         <ProgressBar label={t('queue.progress', { what: title })} fraction={sentFraction} />
       )}

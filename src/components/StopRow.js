@@ -28,7 +28,9 @@ function Row({ stop, isLast, isNext, hasFailedWork, onOpen }) {
     before: photosIn(stop, 'before').length,
     after: photosIn(stop, 'after').length,
   });
-  const noteCount = stop.notes.length + (stop.lastVisit?.notes.length ?? 0);
+  // Older notes are on the stop's own screen. Counted here, they would mark nearly every row.
+  const notes = [...stop.notes, ...stop.pinnedNotes, ...(stop.lastVisit?.notes ?? [])];
+  const noteCount = new Set(notes.map(({ id }) => id)).size;
   return (
     <Tap
       onPress={() => onOpen(stop.id)}

@@ -25,6 +25,7 @@ import { useLinks } from '../utils/state/useLinks.js';
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSync((state) => state.user);
+  const tracksHours = useSync(({ settings }) => settings.trackHours);
   const { count } = useUnsent();
   const { shareLog } = useHandOff();
   const { openOffice, openPrivacyPolicy } = useLinks();
@@ -47,6 +48,15 @@ export function AccountScreen({ navigation }) {
             onPress={() => navigation.navigate('SyncQueue')}
           />
         </Section>
+        {tracksHours && (
+          <Section title={t('hours.title')}>
+            <Button
+              label={t('hours.mine')}
+              icon="clock"
+              onPress={() => navigation.navigate('Hours')}
+            />
+          </Section>
+        )}
         {user.isAdmin && (
           <Section title={t('account.administrator')}>
             <Button label={t('account.office')} onPress={openOffice} />

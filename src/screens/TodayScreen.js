@@ -3,6 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { ButtonRow } from '../components/ButtonRow.js';
+import { HoursBar } from '../components/HoursBar.js';
+import { HoursSheet } from '../components/HoursSheet.js';
 import { RouteMap } from '../components/map/RouteMap.js';
 import { Message } from '../components/Message.js';
 import { Notice } from '../components/Notice.js';
@@ -13,8 +15,10 @@ import { useLargeText } from '../components/theme.js';
 import { TodayHeader } from '../components/TodayHeader.js';
 import { UnsentButton } from '../components/UnsentButton.js';
 import { Yesterday } from '../components/Yesterday.js';
+import { EVENTS_WHEN } from '../utils/rules/hours.js';
 import { useFrame, usePreference, useSync, useUnsent } from '../utils/state/hooks.js';
 import { useDay, useFreshness, useUnfinished } from '../utils/state/useDay.js';
+import { useHours } from '../utils/state/useHours.js';
 import { useRouteMap } from '../utils/state/useRouteMap.js';
 import { useTodayPrompt } from '../utils/state/useTodayPrompt.js';
 
@@ -36,6 +40,9 @@ export function TodayScreen({ navigation }) {
   const day = useDay(today);
   const { stops = NO_STOPS } = day;
   const next = stops.find(({ status }) => status === 'scheduled');
+  const hours = useHours();
+  // Once the stops are done, ending the day is the main action.
+  const endsDay = hours.isTracked && !next && hours.me.state !== 'off';
 
   const [mapView, setMapView] = usePreference('mapView');
   const showsMap = mapView && stops.length > 0;
@@ -51,6 +58,13 @@ export function TodayScreen({ navigation }) {
   const header = (
     <>
       <TodayHeader {...{ today, crewName, stops, mapView }} onMapView={setMapView} />
+      {hours.isTracked && (
+        <HoursBar
+          hours={hours}
+          events={EVENTS_WHEN[hours.me.state].filter((event) => event !== 'end' || !endsDay)}
+          onOpen={() => navigation.navigate('Hours')}
+        />
+      )}
       <StaleNotice {...freshness} />
     </>
   );
@@ -71,13 +85,16 @@ export function TodayScreen({ navigation }) {
   ) : (
     <Message icon="account" title={t('problems.noCrew')} />
   );
-  const footer = (next || unsent.count > 0) && (
+  const footer = (next || endsDay || unsent.count > 0) && (
     <ButtonRow>
       {unsent.count > 0 && (
         <UnsentButton {...unsent} onPress={() => navigation.navigate('SyncQueue')} />
       )}
       {next && (
         <Button main tone="next" label={t('today.nextStop')} onPress={() => open(next.id)} />
+      )}
+      {endsDay && (
+        <Button main tone="next" label={t('hours.event.end')} onPress={() => hours.ask('end')} />
       )}
     </ButtonRow>
   );
@@ -91,6 +108,7 @@ export function TodayScreen({ navigation }) {
         <StopList {...route} day={day} inFront={inFront} whenEmpty={whenEmpty} />
       )}
       <Prompt />
+      <HoursSheet hours={hours} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@
  *   Photo: { stopId: string, photoId: string, readOnly?: boolean },
  *   Note: { stopId: string },
  *   Skip: { stopId: string },
+ *   Hours: undefined,
  *   SyncQueue: undefined,
  *   ChangePassword: undefined,
  * }} Routes

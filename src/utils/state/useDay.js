@@ -1,4 +1,3 @@
-import { addDays } from '../rules/dates.js';
 import { useCrewSync, useSync } from './hooks.js';
 
 /**
@@ -21,17 +20,8 @@ export function useDay(date) {
 /** @typedef {ReturnType<typeof useDay>} DayState */
 
 /** Yesterday's stops that are neither done nor dealt with. Those that were begun come first. */
-export function useUnfinished() {
-  const yesterday = addDays(
-    useSync(({ today }) => today),
-    -1,
-  );
-  return useSync(({ stopsByDate }) =>
-    (stopsByDate.get(yesterday) ?? [])
-      .filter(({ status }) => status === 'scheduled')
-      .sort((a, b) => b.photos.length - a.photos.length),
-  );
-}
+export const useUnfinished = () =>
+  useSync(({ unfinished }) => [...unfinished].sort((a, b) => b.photos.length - a.photos.length));
 
 /** The props of `StaleNotice`. While the route is current, a new read re-renders nothing. */
 export const useFreshness = () =>

@@ -3,7 +3,8 @@
  * @param {import('i18next').TFunction} t
  * @param {import('../rules/operationTable.js').Operation} operation
  */
-export const operationName = (t, operation) =>
-  operation.type === 'photo'
-    ? t(`operation.photo.${operation.phase}`)
-    : t(`operation.${operation.type}`);
+export function operationName(t, operation) {
+  if (operation.type === 'photo') return t(`operation.photo.${operation.phase}`);
+  if (operation.type === 'hours') return t(`operation.hours.${operation.event}`);
+  return t(`operation.${operation.type}`);
+}

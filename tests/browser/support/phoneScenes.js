@@ -39,19 +39,24 @@ export async function serverWithLastVisit(t, rows) {
   return now;
 }
 
-/** A server and a phone's options that share a clock, which stands at five minutes to midnight. */
-export async function beforeMidnight(t) {
-  let ahead = new Date().setHours(23, 55, 0, 0) - Date.now();
+/** A server and phones' options that share a clock, which starts at `time`. */
+export async function sharedClock(t, time, serverOptions) {
+  let ahead = time - Date.now();
   const now = () => Date.now() + ahead;
   return {
-    server: await startServer(t, { now }),
+    server: await startServer(t, { ...serverOptions, now }),
     options: { beforeLoad: (page) => page.clock.install({ time: now() }) },
-    async passMinutes({ page }, minutes) {
+    /** For one phone, or a list of them. */
+    async passMinutes(phones, minutes) {
       ahead += minutes * 60_000;
-      await page.clock.fastForward(minutes * 60_000);
+      await Promise.all(
+        [phones].flat().map(({ page }) => page.clock.fastForward(minutes * 60_000)),
+      );
     },
   };
 }
+
+export const beforeMidnight = (t) => sharedClock(t, new Date().setHours(23, 55, 0, 0));
 
 /** Ends a user's sessions while the phone has no signal, and gives the signal back. */
 export async function endSession({ business }, phone, who) {

@@ -171,6 +171,15 @@ export default {
     },
     removePhoto: 'Photo removal',
     setPhase: 'Photo move',
+    unpin: 'Note unpinned',
+    extra: 'Extra work',
+    removeExtra: 'Extra work removal',
+    hours: {
+      start: 'Start of day',
+      break: 'Start of break',
+      resume: 'End of break',
+      end: 'End of day',
+    },
     deletionRequest: 'Data deletion request',
   },
   account: {

@@ -172,6 +172,15 @@ export default {
     },
     removePhoto: 'Quitar foto',
     setPhase: 'Cambio de foto',
+    unpin: 'Quitar nota fija',
+    extra: 'Trabajo extra',
+    removeExtra: 'Quitar trabajo extra',
+    hours: {
+      start: 'Inicio del día',
+      break: 'Inicio de pausa',
+      resume: 'Fin de pausa',
+      end: 'Fin del día',
+    },
     deletionRequest: 'Solicitud para borrar datos',
   },
   account: {

@@ -1,0 +1,38 @@
+export default {
+  title: 'Hours',
+  mine: 'My hours',
+  event: {
+    start: 'Start day',
+    break: 'Break',
+    resume: 'Resume',
+    end: 'End day',
+  },
+  state: {
+    off: 'Not started',
+    working: 'Since {{time}}',
+    onBreak: 'Break since {{time}}',
+    ended: '{{length}} today',
+  },
+  who: {
+    start: 'Who is aboard?',
+    break: 'Who is taking a break?',
+    resume: 'Who is back at work?',
+    end: 'Whose day is over?',
+  },
+  endQuestion: 'End your day now?',
+  recorded: {
+    start: 'Day started: {{names}}',
+    break: 'Break started: {{names}}',
+    resume: 'Back at work: {{names}}',
+    end: 'Day ended: {{names}}',
+  },
+  length: '{{hours}}\u00a0h\u00a0{{minutes}}',
+  crew: 'The crew today',
+  thisWeek: 'This week',
+  lastWeek: 'Last week',
+  none: 'No hours',
+  breaks: '{{minutes}} min break',
+  running: 'Not ended yet',
+  neverEnded: 'Never ended, so not counted. Tell the office.',
+  mistakes: 'If a time is wrong, the office can correct it.',
+};

@@ -1,0 +1,38 @@
+export default {
+  title: 'Horas',
+  mine: 'Mis horas',
+  event: {
+    start: 'Empezar día',
+    break: 'Pausa',
+    resume: 'Seguir',
+    end: 'Cerrar día',
+  },
+  state: {
+    off: 'Sin empezar',
+    working: 'Desde {{time}}',
+    onBreak: 'En pausa: {{time}}',
+    ended: '{{length}} hoy',
+  },
+  who: {
+    start: '¿Quién va hoy?',
+    break: '¿Quién toma una pausa?',
+    resume: '¿Quién vuelve al trabajo?',
+    end: '¿Quién ya terminó su día?',
+  },
+  endQuestion: '¿Cerrar tu día ahora?',
+  recorded: {
+    start: 'Día empezado: {{names}}',
+    break: 'En pausa: {{names}}',
+    resume: 'De vuelta al trabajo: {{names}}',
+    end: 'Día cerrado: {{names}}',
+  },
+  length: '{{hours}}\u00a0h\u00a0{{minutes}}',
+  crew: 'La cuadrilla hoy',
+  thisWeek: 'Esta semana',
+  lastWeek: 'La semana pasada',
+  none: 'Sin horas',
+  breaks: '{{minutes}} min de pausa',
+  running: 'Todavía sin cerrar',
+  neverEnded: 'Nunca se cerró y no cuenta. Avisa a la oficina.',
+  mistakes: 'Si una hora está mal, la oficina puede corregirla.',
+};
