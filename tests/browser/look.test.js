@@ -5,6 +5,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { changeUser } from '../../server/accounts/accounts.js';
+import { writeSettings } from '../../server/db/settings.js';
 import { emailOf, ROWS } from '../support/business.js';
 import { inspector, LOOKS, optionsFor } from './support/look.js';
 import { openPhone } from './support/phone.js';
@@ -218,8 +219,34 @@ async function emptyStates({ phone, server, see, tap }) {
   await see(say('opening.failed'), 'cannot-start');
 }
 
+async function keepingHours({ phone, server, see, scrollTo, tap }) {
+  const { page, say } = phone;
+  const confirm = (key) =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: say(key) })
+      .click();
+  writeSettings(server.business, { trackHours: true });
+  await scrollTo(say('hours.event.start'), 'today-hours');
+  await tap('hours.event.start');
+  await see(say('hours.who.start'), 'hours-aboard');
+  await confirm('hours.event.start');
+  await scrollTo(say('hours.event.end'), 'today-working');
+  await tap('hours.event.break');
+  await scrollTo(say('hours.event.resume'), 'today-break');
+  await tap('hours.event.end');
+  await see(say('hours.endQuestion'), 'hours-end');
+  await confirm('hours.event.end');
+  await page.getByRole('button', { name: say('hours.mine') }).click();
+  await see(say('hours.crew'), 'hours');
+  await scrollTo(say('hours.mistakes'), 'hours-week');
+  await tap('action.back');
+  writeSettings(server.business, { trackHours: false });
+}
+
 const TOUR = [
   signingIn,
+  keepingHours,
   workingAStop,
   skippingAStop,
   weekAndAccount,
@@ -231,6 +258,7 @@ const TOUR = [
 for (const [look, settings] of Object.entries(LOOKS)) {
   test(`every screen of the app holds at ${look}`, async (t) => {
     const server = await serverWithLastVisit(t, rows);
+    writeSettings(server.business, { privacyUrl: 'https://example.test/privacy' });
     const phone = await openPhone(t, server, null, optionsFor(settings));
     const { inspect, faults } = inspector(look, 48);
     let step = 0;

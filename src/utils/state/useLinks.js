@@ -14,10 +14,10 @@ export function useLinks() {
   useEffect(() => {
     session
       .call(aboutSchema, { url: '/about' })
-      .then(
-        (about) =>
-          about.privacyUrl === preferences.store.getState().privacyUrl || preferences.choose(about),
-      )
+      .then(async (about) => {
+        if (about.privacyUrl !== preferences.store.getState().privacyUrl)
+          await preferences.choose(about);
+      })
       // Without signal, the link stays as it was.
       .catch(() => {});
   }, [session, preferences]);
