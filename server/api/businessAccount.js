@@ -12,7 +12,7 @@ import {
 } from '../../src/utils/rules/businessSignIn.js';
 import en from '../../src/utils/words/en/install.js';
 import es from '../../src/utils/words/es/install.js';
-import { userWithIdentity } from '../accounts/identities.js';
+import { signInByIdentity } from '../accounts/identities.js';
 import { randomToken, startSession } from '../accounts/tokens.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
 import { openidProvider, problemCodeOf } from '../services/openid.js';
@@ -110,18 +110,13 @@ export async function businessAccountRoutes(app, { business, env }) {
     return result.outcome;
   }
 
-  // In one transaction, so that a refused sign-in links nothing.
-  app.post(`${BUSINESS_SIGN_IN}/finish`, async (request) => {
-    const identity = await redeem(request);
-    return business.db.transaction(() =>
-      startSession(business, userWithIdentity(business, identity)),
-    );
-  });
+  app.post(`${BUSINESS_SIGN_IN}/finish`, async (request) =>
+    signInByIdentity(business, await redeem(request), (user) => startSession(business, user)),
+  );
 
-  app.post(`${OFFICE_SIGN_IN}/finish`, async (request, reply) => {
-    const identity = await redeem(request);
-    return business.db.transaction(() =>
-      startOfficeSession(business, reply, userWithIdentity(business, identity)),
-    );
-  });
+  app.post(`${OFFICE_SIGN_IN}/finish`, async (request, reply) =>
+    signInByIdentity(business, await redeem(request), (user) =>
+      startOfficeSession(business, reply, user),
+    ),
+  );
 }
