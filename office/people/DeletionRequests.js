@@ -1,16 +1,17 @@
+import moment from 'moment';
 import { request } from '../api/request.js';
-import { dateAndTime } from '../dates.js';
+import { dateAndTime, shortDate } from '../dates.js';
 import { ConfirmButton } from '../parts/ConfirmButton.js';
 import { tell } from '../parts/Message.js';
+import { eraseAccount } from './eraseAccount.js';
+
+// The app tells whoever asks that the office answers within this time.
+const DAYS_TO_ANSWER = 30;
 
 /** @param {string} id */
-async function erase(id) {
-  const { purged } = await request('PUT', `/deletion-requests/${id}/done`);
-  tell(
-    purged
-      ? 'The account is erased.'
-      : 'The account is erased. A backup or another program is reading the database, so the name stays in its files until that read ends.',
-  );
+async function decline(id) {
+  await request('PUT', `/deletion-requests/${id}/declined`);
+  tell('The request is declined. The account stays as it is.');
 }
 
 /** @param {{ requests: import('../../server/api/office/people.js').PeopleReply['deletionRequests'] }} props */
@@ -23,12 +24,19 @@ export function DeletionRequests({ requests }) {
       <h2>Data deletion requests</h2>
       {open.map(({ id, displayName, email, createdAt }) => (
         <div key={id} className="actions">
-          <p className="grow">{`${displayName} (${email}) asked on ${dateAndTime(createdAt)}.`}</p>
+          <p className="grow">{`${displayName} (${email}) asked on ${dateAndTime(createdAt)}. Answer by ${shortDate(moment(createdAt).add(DAYS_TO_ANSWER, 'days').format())}.`}</p>
+          <ConfirmButton
+            label="Decline"
+            question={`Decline the request of ${displayName}?`}
+            detail="Do this only if they asked by mistake. Their account stays, and they can ask again."
+            danger={false}
+            onConfirm={() => decline(id)}
+          />
           <ConfirmButton
             label="Erase account"
             question={`Erase the name and sign-in of ${displayName}?`}
             detail="This cannot be undone. Their job records stay, unattributed. Their phone has seven days to send what it still holds, and then wipes itself."
-            onConfirm={() => erase(id)}
+            onConfirm={() => eraseAccount('PUT', `/deletion-requests/${id}/done`)}
           />
         </div>
       ))}

@@ -1,6 +1,10 @@
 import { useRead } from '../api/queries.js';
+import { useServerState } from '../backup/ServerState.js';
+import { dateAndTime } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
+import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
+import { CrewActions, CrewNameDialog } from './CrewDialogs.js';
 import { DeletionRequests } from './DeletionRequests.js';
 import { AddPersonDialog } from './PersonDialogs.js';
 import { PersonRow } from './PersonRow.js';
@@ -29,9 +33,22 @@ function groupsOf({ people, crews }) {
     { id: 'left', name: 'Deactivated', members: sorted.filter(({ active }) => !active) },
   ];
   return [
-    ...crews.map((crew) => ({ ...crew, members: on(crew.id) })),
-    ...others.filter(({ members }) => members.length > 0),
+    ...crews.map((crew) => ({ ...crew, members: on(crew.id), isCrew: true })),
+    ...others
+      .filter(({ members }) => members.length > 0)
+      .map((group) => ({ ...group, isCrew: false })),
   ];
+}
+
+function RestoreNotice() {
+  const restoredAt = useServerState()?.restoredAt;
+  return (
+    restoredAt && (
+      <Notice tone="caution">
+        {`A backup was restored on ${dateAndTime(restoredAt)}. Deactivate anyone here who has left. If someone is missing, add them with the login that they had, and their work comes back.`}
+      </Notice>
+    )
+  );
 }
 
 export function PeoplePage() {
@@ -41,20 +58,29 @@ export function PeoplePage() {
   const addTo = (crewId) =>
     showDialog(<AddPersonDialog crews={read.data?.crews ?? []} crewId={crewId} />);
 
-  const addButton = (
-    <button className="next" disabled={!read.data} onClick={() => addTo(null)}>
-      Add someone
-    </button>
+  const addButtons = (
+    <>
+      <button onClick={() => showDialog(<CrewNameDialog />)}>Add a crew</button>
+      <button className="next" disabled={!read.data} onClick={() => addTo(null)}>
+        Add someone
+      </button>
+    </>
   );
   return (
-    <Page title="People" actions={addButton}>
+    <Page title="People" actions={addButtons}>
       <Loaded read={read}>
         {(reply) => (
           <>
+            <RestoreNotice />
             <DeletionRequests requests={reply.deletionRequests} />
-            {groupsOf(reply).map(({ id, name, members }) => (
+            {groupsOf(reply).map(({ id, name, members, isCrew }) => (
               <section key={id} className="people" aria-labelledby={`people-${id}`}>
-                <h2 id={`people-${id}`}>{name}</h2>
+                <div className="crew-title">
+                  <h2 id={`people-${id}`}>{name}</h2>
+                  {isCrew && (
+                    <CrewActions crew={{ id, name }} isOnlyCrew={reply.crews.length === 1} />
+                  )}
+                </div>
                 {members.length === 0 && (
                   <p className="actions">
                     Nobody is on this crew yet.

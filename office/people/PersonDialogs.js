@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { identityForm } from '../../server/forms/logins.js';
+import { identityForm, loginKey } from '../../server/forms/logins.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
 import { english } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
@@ -18,6 +18,7 @@ const personForm = identityForm.extend({
   crewId: z.string().transform((id) => id || null),
   role: z.enum(ROLES),
   admin: z.boolean(),
+  takeLogin: z.boolean().optional(),
 });
 
 /**
@@ -30,13 +31,16 @@ const personForm = identityForm.extend({
  *   title: string,
  *   action: string,
  *   defaultValues: z.input<typeof personForm>,
- *   write: { isPending: boolean, error: unknown, mutate: (fields: object) => void },
+ *   write: { isPending: boolean, error: unknown, variables: unknown, mutate: (fields: object) => void },
  *   sendsChangesOnly?: boolean,
  * }} props
  */
 function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialog }) {
   const form = useForm({ resolver: zodResolver(personForm), defaultValues });
   const { isDirty, dirtyFields } = form.formState;
+  const [email, { error, variables: sent }] = [form.watch('email'), dialog.write];
+  // The offer is about the login that was refused, so it goes when another is typed.
+  const leaver = loginKey(email) === Object(sent).email && Object(error).params?.leaver;
   const submit = form.handleSubmit((values) =>
     dialog.write.mutate(sendsChangesOnly ? changedOf(values, dirtyFields) : values),
   );
@@ -44,6 +48,12 @@ function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialo
   return (
     <FormDialog {...dialog} dirty={isDirty} onSubmit={submit} onClose={closeDialog}>
       <IdentityFields form={form} />
+      {leaver && (
+        <Choice
+          label={`This is someone else: pass the login on. ${leaver} keeps their name on their work.`}
+          {...form.register('takeLogin', { shouldUnregister: true })}
+        />
+      )}
       <div className="columns">
         <Field
           as="select"

@@ -1,10 +1,12 @@
-import { english } from '../../server/forms/english.js';
+import { counted, english } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { dateAndTime } from '../dates.js';
 import { ConfirmButton } from '../parts/ConfirmButton.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { tell, tellFailure } from '../parts/Message.js';
+import { ChangePasswordDialog } from './ChangePasswordDialog.js';
+import { eraseAccount } from './eraseAccount.js';
 import { InvitationDialog } from './InvitationDialog.js';
 import { EditPersonDialog } from './PersonDialogs.js';
 
@@ -20,8 +22,14 @@ function phoneLine({ seenAt, appVersion }) {
 }
 
 /** @param {{ person: Person }} props */
-function Access({ person: { active, hasPassword, linkExpiresAt, phones } }) {
-  if (!active) return <p className="quiet">Cannot sign in</p>;
+function Access({ person }) {
+  const { active, hasPassword, linkExpiresAt, phones, officeSessions, sendsUntil } = person;
+  const lines = [
+    !active && 'Cannot sign in',
+    ...phones.map(phoneLine),
+    officeSessions > 0 && `Office open on ${counted(officeSessions, 'other device')}`,
+    sendsUntil && `A phone may send its waiting work until ${dateAndTime(sendsUntil)}`,
+  ].filter(Boolean);
   return (
     <div>
       {linkExpiresAt && (
@@ -30,13 +38,15 @@ function Access({ person: { active, hasPassword, linkExpiresAt, phones } }) {
           {`until ${dateAndTime(linkExpiresAt)}`}
         </p>
       )}
-      {!linkExpiresAt && !hasPassword && <p className="chip caution">No password: link expired</p>}
-      {phones.map((phone, n) => (
+      {active && !linkExpiresAt && !hasPassword && (
+        <p className="chip caution">No password: link expired</p>
+      )}
+      {lines.map((line, n) => (
         <p key={n} className="quiet">
-          {phoneLine(phone)}
+          {line}
         </p>
       ))}
-      {phones.length === 0 && hasPassword && <p className="quiet">No phone signed in</p>}
+      {lines.length === 0 && hasPassword && <p className="quiet">No phone signed in</p>}
     </div>
   );
 }
@@ -48,7 +58,7 @@ const resetQuestion = ({ displayName, hasPassword }) =>
         label: 'Reset password',
         question: `Reset the password of ${displayName}?`,
         detail:
-          'Their password stops working now, and you get a link at which they choose a new one. Their phone stays signed in until they do.',
+          'Their password stops working now, and you get a link at which they choose a new one. Their phone shows no route until they sign in again, and still sends the work that it holds.',
       }
     : {
         label: 'New link',
@@ -68,14 +78,29 @@ function ResetButton({ person }) {
   return <ConfirmButton className="plain" {...question} danger={false} onConfirm={reset} />;
 }
 
-/** @param {{ person: Person, crews: PeopleReply['crews'] }} props */
-function ActiveActions({ person, crews }) {
-  const { id, displayName } = person;
+/** @param {{ person: Person }} props */
+function SignOutButton({ person: { id, displayName, phones, officeSessions, sendsUntil } }) {
+  if (phones.length === 0 && officeSessions === 0 && !sendsUntil) return null;
 
   async function signOut() {
     await request('DELETE', `/people/${id}/sessions`);
     tell(`Every phone of ${displayName} is signed out.`);
   }
+
+  return (
+    <ConfirmButton
+      className="plain"
+      label="Sign out phone"
+      question={`Sign out every phone of ${displayName}?`}
+      detail="Their phones, and any other browser that has the office open, can read and send nothing more until they sign in there again. If a lost phone has their password saved, that must change too."
+      onConfirm={signOut}
+    />
+  );
+}
+
+/** @param {{ person: Person, crews: PeopleReply['crews'], isCaller: boolean }} props */
+function ActiveActions({ person, crews, isCaller }) {
+  const { id, displayName } = person;
 
   async function deactivate() {
     await request('PUT', `/people/${id}`, { active: false });
@@ -84,21 +109,18 @@ function ActiveActions({ person, crews }) {
 
   return (
     <>
-      {person.phones.length > 0 && (
-        <ConfirmButton
-          className="plain"
-          label="Sign out phone"
-          question={`Sign out every phone of ${displayName}?`}
-          detail="The phone can read and send nothing more until they sign in on it again. If a lost phone has their password saved, reset the password too."
-          onConfirm={signOut}
-        />
+      {isCaller && person.hasPassword ? (
+        <button className="plain" onClick={() => showDialog(<ChangePasswordDialog />)}>
+          Change password
+        </button>
+      ) : (
+        <ResetButton person={person} />
       )}
-      <ResetButton person={person} />
       <ConfirmButton
         className="plain"
         label="Deactivate"
         question={`Deactivate ${displayName}?`}
-        detail="They can no longer sign in or read a route. Their name stays on their work, and their phone has seven days to send what it still holds. You can reactivate them later."
+        detail="They can no longer sign in or read a route. Their name stays on their work, and a phone that is still signed in has seven days to send what it still holds. You can reactivate them later."
         onConfirm={deactivate}
       />
       <button onClick={() => showDialog(<EditPersonDialog person={person} crews={crews} />)}>
@@ -109,21 +131,30 @@ function ActiveActions({ person, crews }) {
 }
 
 /** @param {{ person: Person }} props */
-function ReactivateButton({ person: { id, displayName } }) {
+function LeaverActions({ person: { id, displayName } }) {
   const write = useWrite(() => request('PUT', `/people/${id}`, { active: true }), {
     onSuccess: () => tell(`Reactivated ${displayName}.`),
     onError: tellFailure,
   });
   return (
-    <button disabled={write.isPending} onClick={() => write.mutate()}>
-      Reactivate
-    </button>
+    <>
+      <ConfirmButton
+        className="plain"
+        label="Erase account"
+        question={`Erase the name and sign-in of ${displayName}?`}
+        detail="This cannot be undone. Their job records stay, unattributed. Their phone wipes itself the next time that it reaches the server."
+        onConfirm={() => eraseAccount('DELETE', `/people/${id}`)}
+      />
+      <button disabled={write.isPending} onClick={() => write.mutate()}>
+        Reactivate
+      </button>
+    </>
   );
 }
 
 /** @param {{ person: Person, crews: PeopleReply['crews'], isCaller: boolean }} props */
-export function PersonRow({ isCaller, ...props }) {
-  const { person } = props;
+export function PersonRow(props) {
+  const { person, isCaller } = props;
   return (
     <li>
       <div>
@@ -136,7 +167,8 @@ export function PersonRow({ isCaller, ...props }) {
       </p>
       <Access person={person} />
       <div className="actions end" role="group" aria-label={person.displayName}>
-        {person.active ? <ActiveActions {...props} /> : <ReactivateButton person={person} />}
+        <SignOutButton person={person} />
+        {person.active ? <ActiveActions {...props} /> : <LeaverActions person={person} />}
       </div>
     </li>
   );

@@ -1,5 +1,9 @@
-.people h2 {
-  padding-bottom: 6px;
+.crew-title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 12px;
+  min-height: 46px;
   border-bottom: 2px solid var(--text);
 }
 .people ul {

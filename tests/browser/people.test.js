@@ -2,8 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { changeUser, findUser, userByEmail } from '../../server/accounts/accounts.js';
 import { inviteUser, resetPassword } from '../../server/accounts/invitations.js';
+import { makeBackup } from '../../server/backup/makeBackup.js';
 import { signedInAs } from '../support/apiClient.js';
-import { credentialsOf, emailOf, PASSWORD, startServer } from '../support/business.js';
+import {
+  credentialsOf,
+  emailOf,
+  PASSWORD,
+  ROWS,
+  scratchDir,
+  startServer,
+} from '../support/business.js';
 import { outcomeOf, signIn } from '../support/sessions.js';
 import { until } from '../support/until.js';
 import { inspector, LOOKS, optionsFor } from './support/look.js';
@@ -224,6 +232,94 @@ test('the office carries out a deletion request', async (t) => {
 
   await office.sees('The account is erased.');
   assert.equal(findUser(server.business, emailOf('member')), undefined);
+});
+
+test("the office declines a request, passes a leaver's login on, and erases the leaver", async (t) => {
+  const server = await startServer(t);
+  const office = await openPeople(t, server);
+  await (await signedInAs(server, 'member')).send('deletionRequest');
+
+  await office.tap('Decline');
+  await office.confirm('Yes, decline');
+  await office.sees('The request is declined. The account stays as it is.');
+
+  await changeUser(server.business, emailOf('member'), { active: false });
+  await office.tap('Add someone');
+  await office.field('Name').fill('New Hire');
+  await office.field('Email, user name or phone').fill(emailOf('member'));
+  await office.tap('Add and invite');
+  await office.page.getByLabel(/pass the login on. Test Member keeps/).check();
+  await office.checkAccess();
+  await office.tap('Add and invite');
+  await office.tap('Done');
+  assert.equal(userByEmail(server.business, emailOf('member')).displayName, 'New Hire');
+
+  await office.act('Test Member', 'Erase account');
+  await office.tap('Yes, erase account');
+  await office.sees('The account is erased.');
+  assert.equal(findUser(server.business, 'former-1'), undefined);
+});
+
+test('an administrator signs out a phone that has only the office open, and changes their password', async (t) => {
+  const server = await startServer(t);
+  const lost = await openOffice(t, server);
+  await lost.sees('Alder Court');
+  const office = await openPeople(t, server);
+
+  await office.sees('Office open on 1 other device');
+  await office.act('Test Admin', 'Sign out phone');
+  await office.tap('Yes, sign out phone');
+  await lost.button('Sign in').waitFor();
+  assert.doesNotMatch(await lost.page.content(), /2468/);
+
+  await office.act('Test Admin', 'Change password');
+  await office.field('Current password').fill('not it');
+  await office.field('New password').fill(CHOSEN);
+  await office.tap('Save password');
+  await office.sees('Your current password is wrong.');
+  await office.checkAccess();
+  await office.field('Current password').fill(PASSWORD);
+  await office.confirm('Save password');
+  assert.equal(
+    outcomeOf(await signIn(server, { email: emailOf('admin'), password: CHOSEN })),
+    'ok',
+  );
+});
+
+test('a crew is added, renamed, and merged only when that is asked for', async (t) => {
+  const server = await startServer(t, { rows: [...ROWS, { Customer: 'Stray', Crew: 'Oka' }] });
+  const office = await openPeople(t, server);
+
+  await office.tap('Add a crew');
+  await office.field('Name').fill('Pine');
+  await office.confirm('Save');
+  await office.tap('Rename Elm');
+  await office.field('Name').fill('Oak');
+  await office.tap('Save');
+  await office.dialog().getByRole('alert').waitFor();
+  await office.field('Name').fill('Ash');
+  await office.confirm('Save');
+  await office.checkAccess();
+  await office.tap('Merge Oka');
+  await office.choose('Into', 'Oak');
+  await office.confirm('Merge');
+
+  const groups = await office.page.getByRole('heading', { level: 2 }).allTextContents();
+  assert.deepEqual(groups, ['Oak', 'Ash', 'Pine', 'On no crew']);
+  assert.equal(server.stop('Stray').crewId, server.stop('Alder Court').crewId);
+});
+
+test("the office shows the backup's age and the disk's room, and warns of a late backup", async (t) => {
+  const server = await startServer(t);
+  const office = await openOffice(t, server);
+  await office.sees('No backup has been made yet');
+  await office.page.getByText(/^[\d.]+ [kMGT]B free on the disk$/).waitFor();
+
+  await makeBackup(server.business.dir, scratchDir(t), Date.now() - 3 * 86_400_000);
+  await office.page.reload();
+
+  await office.sees("Last backup 3 days ago. Have the server's nightly backup checked.");
+  await office.checkAccess();
 });
 
 for (const [look, settings] of Object.entries(LOOKS)) {

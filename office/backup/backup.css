@@ -1,0 +1,5 @@
+.server-facts {
+  align-items: center;
+  justify-content: center;
+  padding: 16px;
+}
