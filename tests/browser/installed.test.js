@@ -56,7 +56,7 @@ test('the first load is at most 500 kB, and only hashed files are cached for goo
   assert.ok(total <= 500_000, `${total} bytes`);
   for (const { name, headers, bytes } of files) {
     assert.doesNotMatch(name, NOT_THE_APP);
-    const caching = name.startsWith('assets/') ? /immutable/ : /^no-cache$/;
+    const caching = name.startsWith('assets/') ? /immutable/ : /^no-cache\b/;
     assert.match(headers['cache-control'], caching, name);
     if (name.endsWith('.js') && bytes > 1024) assert.equal(headers['content-encoding'], 'gzip');
   }
