@@ -15,6 +15,7 @@ import { CameraScreen } from './src/screens/CameraScreen.js';
 import { ChangePasswordScreen } from './src/screens/ChangePasswordScreen.js';
 import { CrashScreen } from './src/screens/CrashScreen.js';
 import { DayScreen } from './src/screens/DayScreen.js';
+import { ExtraWorkScreen } from './src/screens/ExtraWorkScreen.js';
 import { HoursScreen } from './src/screens/HoursScreen.js';
 import { InstallScreen } from './src/screens/InstallScreen.js';
 import { InvitationScreen } from './src/screens/InvitationScreen.js';
@@ -76,6 +77,7 @@ function CrewScreens({ crew }) {
           <Stack.Group screenOptions={NO_SWIPE_BACK}>
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="Note" component={NoteScreen} />
+            <Stack.Screen name="ExtraWork" component={ExtraWorkScreen} />
             <Stack.Screen name="Skip" component={SkipScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           </Stack.Group>

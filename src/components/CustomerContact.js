@@ -1,27 +1,31 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { numberToDial } from '../utils/rules/phoneNumber.js';
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
 import { Section } from './Page.js';
 import { Text } from './Text.js';
 
 /**
+ * The phone as the office typed it, which may say whose number is whose, and each number in it.
  * @param {object} props
- * @param {string} props.phone As the office typed it.
+ * @param {import('../utils/rules/snapshot.js').Stop} props.stop
  * @param {(way: 'tel' | 'sms', number: string) => unknown} props.onContact
  */
-export function CustomerContact({ phone, onContact }) {
+export function CustomerContact({ stop: { phone, phones }, onContact }) {
   const { t } = useTranslation();
-  const number = numberToDial(phone);
+  if (!phone) return null;
   return (
     <Section title={t('stop.customerPhone')}>
       <Text>{phone}</Text>
-      {number && (
-        <ButtonRow>
-          <Button label={t('stop.call')} icon="call" onPress={() => onContact('tel', number)} />
-          <Button label={t('stop.text')} icon="text" onPress={() => onContact('sms', number)} />
-        </ButtonRow>
-      )}
+      {phones.map(({ text, number }) => (
+        <Fragment key={number}>
+          {phones.length > 1 && <Text kind="strong">{text}</Text>}
+          <ButtonRow>
+            <Button label={t('stop.call')} icon="call" onPress={() => onContact('tel', number)} />
+            <Button label={t('stop.text')} icon="text" onPress={() => onContact('sms', number)} />
+          </ButtonRow>
+        </Fragment>
+      ))}
     </Section>
   );
 }

@@ -15,6 +15,7 @@ import map from 'lucide-react-native/icons/map';
 import text from 'lucide-react-native/icons/message-square';
 import navigate from 'lucide-react-native/icons/navigation';
 import call from 'lucide-react-native/icons/phone';
+import plus from 'lucide-react-native/icons/plus';
 import route from 'lucide-react-native/icons/route';
 import share from 'lucide-react-native/icons/share';
 import skip from 'lucide-react-native/icons/skip-forward';
@@ -43,6 +44,7 @@ const SHAPES = {
   navigate,
   note,
   offline,
+  plus,
   remove,
   route,
   share,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.js';
-import { ButtonRow } from './ButtonRow.js';
 import { Text } from './Text.js';
 import { TOUCH_SIZE } from './theme.js';
 
@@ -12,16 +11,15 @@ import { TOUCH_SIZE } from './theme.js';
  * Every step of a visit is one tap away. The next is the main action, with the others above it.
  * @param {object} props
  * @param {import('../utils/state/useVisit.js').Visit} props.visit
- * @param {boolean} props.isOpen
  * @param {() => void} props.onToday
  */
-export function VisitButtons({ visit, isOpen, onToday }) {
+export function VisitButtons({ visit, onToday }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const hasAfterPhoto = visit.step === 'complete';
-  if (asking && (!isOpen || hasAfterPhoto)) setAsking(false);
+  const needsAsking = visit.others.includes('complete') && !visit.hasAfterPhoto;
+  if (asking && !needsAsking) setAsking(false);
 
-  /** @type {Record<typeof visit.step, Action>} */
+  /** @type {Record<typeof visit.main, Action>} */
   const steps = {
     navigate: { label: t('stop.navigate'), icon: 'navigate', onPress: visit.navigate },
     before: {
@@ -37,15 +35,12 @@ export function VisitButtons({ visit, isOpen, onToday }) {
     complete: {
       label: t('stop.complete'),
       icon: 'check',
-      onPress: hasAfterPhoto ? visit.complete : () => setAsking(true),
+      onPress: needsAsking ? () => setAsking(true) : visit.complete,
     },
+    onward: visit.hasNextStop
+      ? { label: t('today.nextStop'), onPress: visit.toNextStop }
+      : { label: t('stop.toToday'), onPress: onToday },
   };
-  /** @type {Action} */
-  const onward = visit.hasNextStop
-    ? { label: t('today.nextStop'), onPress: visit.toNextStop }
-    : { label: t('stop.toToday'), onPress: onToday };
-  const main = isOpen ? steps[visit.step] : onward;
-  const others = Object.values(steps).filter((step) => step !== (isOpen ? main : steps.complete));
 
   // The question takes the place of the button that raised it, so a second tap answers nothing.
   if (asking) {
@@ -54,27 +49,40 @@ export function VisitButtons({ visit, isOpen, onToday }) {
         <View role="alert" style={styles.question}>
           <Text kind="barTitle">{t('stop.noAfterPhoto')}</Text>
         </View>
-        <ButtonRow>
-          <Button main label={t('action.cancel')} onPress={() => setAsking(false)} />
-          <Button main tone="next" label={t('stop.completeAnyway')} onPress={visit.complete} />
-        </ButtonRow>
+        <View style={styles.row}>
+          <Button main compact label={t('action.cancel')} onPress={() => setAsking(false)} />
+          <Button
+            main
+            compact
+            tone="next"
+            label={t('stop.completeAnyway')}
+            onPress={visit.complete}
+            style={styles.share}
+          />
+        </View>
       </>
     );
   }
   return (
     <>
-      <View style={styles.others}>
-        {others.map(({ label, onPress }) => (
-          <Button small key={label} label={label} onPress={onPress} style={styles.other} />
+      <View style={styles.row}>
+        {visit.others.map((step) => (
+          <Button
+            small
+            key={step}
+            label={steps[step].label}
+            onPress={steps[step].onPress}
+            style={styles.share}
+          />
         ))}
       </View>
-      <Button main tone="next" {...main} />
+      <Button main tone="next" {...steps[visit.main]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   question: { justifyContent: 'center', minHeight: TOUCH_SIZE },
-  others: { flexDirection: 'row', gap: 6 },
-  other: { flex: 1 },
+  row: { flexDirection: 'row', gap: 6 },
+  share: { flex: 1 },
 });

@@ -17,16 +17,18 @@ import { useAction } from '../utils/state/useAction.js';
 import { useHandOff } from '../utils/state/useHandOff.js';
 import { useLeaveAfter } from '../utils/state/useLeaveAfter.js';
 import { useStopFrame } from '../utils/state/useStopFrame.js';
+import { useStopWork } from '../utils/state/useStopWork.js';
 import { dotted } from '../utils/words/stops.js';
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Camera'>} props */
 export function CameraScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { stopId, phase } = route.params;
+  const { stopId, phase, forExtra } = route.params;
   const crew = useCrewSync();
   const { device, session, toasts } = useServices();
   const { openSettings } = useHandOff();
   const { stop, frame } = useStopFrame(stopId);
+  const { tellPhotoSaved } = useStopWork(stopId);
   const access = useCameraAccess();
   const viewfinder = useRef(
     /** @type {import('../components/Viewfinder.js').ViewfinderHandle | null} */ (null),
@@ -49,9 +51,12 @@ export function CameraScreen({ navigation, route }) {
     setTakesSeveral(staysOpen);
     const capture = await viewfinder.current?.capture().catch(() => null);
     if (!capture) return toasts.warn(t('camera.notTaken'));
-    await crew.addPhoto(stopId, phase, capture);
+    const photoId = await crew.addPhoto(stopId, phase, capture);
     device.signalSuccess();
-    if (!staysOpen && navigation.isFocused()) navigation.goBack();
+    if (staysOpen || !navigation.isFocused()) return;
+    if (forExtra) return navigation.popTo('ExtraWork', { stopId, takenPhotoId: photoId });
+    navigation.goBack();
+    tellPhotoSaved(photoId);
   }
 
   function fail() {
@@ -74,7 +79,7 @@ export function CameraScreen({ navigation, route }) {
         </Notice>
       )}
       <ButtonRow>
-        {state === 'granted' && !takesSeveral && !isFull ? (
+        {state === 'granted' && !takesSeveral && !isFull && !forExtra ? (
           <Button
             main
             label={t('camera.takeSeveral')}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { ButtonRow } from '../components/ButtonRow.js';
 import { CustomerContact } from '../components/CustomerContact.js';
-import { LastVisit } from '../components/LastVisit.js';
+import { EarlierVisits } from '../components/EarlierVisits.js';
+import { ExtraWork } from '../components/ExtraWork.js';
 import { Message } from '../components/Message.js';
 import { Page, PageTitle } from '../components/Page.js';
 import { PhotoRow } from '../components/PhotoRow.js';
@@ -68,11 +69,13 @@ function StopDetail({ navigation, stop, frame }) {
   const { run } = useAction();
 
   const readOnly = stop.date > today;
-  const isOpen = stop.status === 'scheduled';
+  const isOnRoute = !('gone' in stop);
   const isLeading = !readOnly && role === 'lead';
 
   const day =
-    stop.date === today && todaysStops ? progressLine(t, todaysStops) : longDate(t, stop.date);
+    isOnRoute && stop.date === today && todaysStops
+      ? progressLine(t, todaysStops)
+      : longDate(t, stop.date);
   const title = (
     <PageTitle
       above={dotted(t('stop.number', { number: stop.sequence }), day)}
@@ -89,13 +92,9 @@ function StopDetail({ navigation, stop, frame }) {
       onPress={() => handOff.navigate(stop)}
     />
   ) : (
-    <VisitButtons
-      visit={visit}
-      isOpen={isOpen}
-      onToday={() => navigation.popTo('Tabs', { screen: 'Today' })}
-    />
+    <VisitButtons visit={visit} onToday={() => navigation.popTo('Tabs', { screen: 'Today' })} />
   );
-  const skip = isOpen && isLeading && (
+  const skip = isLeading && isOnRoute && stop.status === 'scheduled' && (
     <Button
       compact
       label={t('stop.skip')}
@@ -104,9 +103,16 @@ function StopDetail({ navigation, stop, frame }) {
       onPress={() => navigation.navigate('Skip', { stopId })}
     />
   );
-  const unskip = isLeading && stop.status === 'skipped' && stop.date === today && (
-    <Button label={t('stop.unskip')} icon="undo" onPress={() => run(() => work.unskip())} />
+  const unskip = isLeading && isOnRoute && stop.status === 'skipped' && stop.date === today && (
+    <Button label={t('stop.unskip')} icon="undo" onPress={() => run(work.unskip)} />
   );
+
+  const pictures = {
+    loadThumbnail: thumbnailUri,
+    offline: frame.offline,
+    /** @param {string} photoId */
+    onOpen: (photoId) => navigation.navigate('Photo', { stopId, photoId, readOnly }),
+  };
 
   return (
     <Screen
@@ -116,21 +122,15 @@ function StopDetail({ navigation, stop, frame }) {
       onOpenQueue={() => navigation.navigate('SyncQueue')}
     >
       <Page title={title}>
-        <StopFacts stop={stop} skipAction={unskip} />
-        {PHASES.map((phase) => (
-          <PhotoRow
-            key={phase}
-            phase={phase}
-            photos={photosIn(stop, phase)}
-            stateOf={uploadStateOf}
-            loadThumbnail={thumbnailUri}
-            offline={frame.offline}
-            onOpen={(photoId) => navigation.navigate('Photo', { stopId, photoId, readOnly })}
-          />
-        ))}
-        {stop.lastVisit && (
-          <LastVisit visit={stop.lastVisit} loadThumbnail={thumbnailUri} offline={frame.offline} />
-        )}
+        <StopFacts
+          stop={stop}
+          skipAction={unskip}
+          onUnpin={isLeading ? (id) => run(() => work.unpinNote(id)) : undefined}
+        />
+        <ExtraWork
+          stop={stop}
+          onRemove={isLeading ? (id) => run(() => work.removeExtra(id)) : undefined}
+        />
         {isLeading && (
           <ButtonRow>
             <Button
@@ -138,9 +138,24 @@ function StopDetail({ navigation, stop, frame }) {
               icon="note"
               onPress={() => navigation.navigate('Note', { stopId })}
             />
+            <Button
+              label={t('extra.title')}
+              icon="plus"
+              onPress={() => navigation.navigate('ExtraWork', { stopId })}
+            />
           </ButtonRow>
         )}
-        {!!stop.phone && <CustomerContact phone={stop.phone} onContact={handOff.contact} />}
+        {PHASES.map((phase) => (
+          <PhotoRow
+            key={phase}
+            phase={phase}
+            photos={photosIn(stop, phase)}
+            stateOf={uploadStateOf}
+            {...pictures}
+          />
+        ))}
+        <EarlierVisits stop={stop} {...pictures} />
+        <CustomerContact stop={stop} onContact={handOff.contact} />
       </Page>
     </Screen>
   );

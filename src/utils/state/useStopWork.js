@@ -75,14 +75,7 @@ export function useStopWork(stopId) {
     return tell({ operationId, message, status: standing.status });
   }
 
-  /** @param {string} [skipId] Without it, every skip of the stop is taken back. */
-  async function unskip(skipId) {
-    tellUndone(await crew.unskip(stopId, skipId), t('stop.unskipped', named()));
-  }
-
   return {
-    unskip,
-
     /** @param {() => void} onUndone */
     async complete(onUndone) {
       const tappedAt = Date.now();
@@ -100,17 +93,51 @@ export function useStopWork(stopId) {
       const tappedAt = Date.now();
       const operationId = await crew.skip(stopId, form);
       const message = t('stop.skipped', named());
-      offerUndo({ operationId, message, status: 'skipped' }, tappedAt, () => unskip(operationId));
+      offerUndo({ operationId, message, status: 'skipped' }, tappedAt, async () =>
+        tellUndone(await crew.undo(stopId, operationId), t('stop.unskipped', named())),
+      );
     },
 
-    /** @param {string} text */
-    async addNote(text) {
-      tell({ operationId: await crew.addNote(stopId, text), message: t('note.saved', named()) });
+    async unskip() {
+      tellUndone(await crew.unskip(stopId), t('stop.unskipped', named()));
+    },
+
+    /** @type {(text: string, options: { pinned: boolean }) => Promise<void>} */
+    async addNote(text, options) {
+      const operationId = await crew.addNote(stopId, text, options);
+      tell({ operationId, message: t('note.saved', named()) });
+    },
+
+    /** @param {string} noteId */
+    async unpinNote(noteId) {
+      tell({
+        operationId: await crew.unpinNote(stopId, noteId),
+        message: t('note.unpinned', named()),
+      });
+    },
+
+    /** @param {Parameters<typeof crew.addExtra>[1]} extra */
+    async addExtra(extra) {
+      tell({ operationId: await crew.addExtra(stopId, extra), message: t('extra.saved', named()) });
+    },
+
+    /** @param {string} extraId */
+    async removeExtra(extraId) {
+      const operationId = await crew.removeExtra(stopId, extraId);
+      tell({ operationId, message: t('extra.removed', named()) });
+    },
+
+    /** @param {string} photoId */
+    tellPhotoSaved(photoId) {
+      tell({ operationId: photoId, message: t('photo.saved', named()) });
     },
 
     /** @param {string} photoId */
     async removePhoto(photoId) {
-      tell({ operationId: await crew.removePhoto(stopId, photoId), message: t('photo.removed') });
+      tell({
+        operationId: await crew.removePhoto(stopId, photoId),
+        message: t('photo.removed', named()),
+      });
     },
 
     /**
@@ -119,7 +146,7 @@ export function useStopWork(stopId) {
      */
     async movePhoto(photoId, phase) {
       const operationId = await crew.setPhotoPhase(stopId, photoId, phase);
-      tell({ operationId, message: t(`photo.movedTo.${phase}`) });
+      tell({ operationId, message: t(`photo.movedTo.${phase}`, named()) });
     },
   };
 }

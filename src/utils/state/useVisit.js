@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { photosIn } from '../rules/stops.js';
 import { useCrewSync, usePreference, useSync } from './hooks.js';
 import { useAction } from './useAction.js';
 import { useHandOff } from './useHandOff.js';
 import { useStopWork } from './useStopWork.js';
-import { nextStep, skipsBeforePhotos, stopAfter } from './visitSteps.js';
+import { skipsBeforePhotos, stepsAt, stopAfter } from './visitSteps.js';
 
 /**
  * The steps of a visit, which of them is next, and the way on to the next yard.
@@ -17,10 +19,12 @@ export function useVisit(stop) {
   const handOff = useHandOff();
   const { run } = useAction();
   const [navigatedTo, setNavigatedTo] = usePreference('navigatedTo');
+  const [wasOpen] = useState(stop.status === 'scheduled');
 
   /** @param {import('../sync/crewSync.js').SyncState} state */
   const followingId = ({ stopsByDate, today }) => stopAfter(stop, stopsByDate, today)?.id;
-  const { nextStopId, skipsBefore } = useSync((state) => ({
+  const { nextStopId, skipsBefore, userId } = useSync((state) => ({
+    userId: state.user.id,
     nextStopId: followingId(state),
     skipsBefore: skipsBeforePhotos([...state.stopsById.values()]),
   }));
@@ -34,7 +38,8 @@ export function useVisit(stop) {
   }
 
   return {
-    step: nextStep(stop, { hasNavigated: navigatedTo === stop.id, skipsBefore }),
+    ...stepsAt(stop, { hasNavigated: navigatedTo === stop.id, skipsBefore, wasOpen, userId }),
+    hasAfterPhoto: photosIn(stop, 'after').length > 0,
 
     navigate() {
       setNavigatedTo(stop.id);

@@ -1,9 +1,11 @@
 /** The order of a visit and of a day, which the main action follows. */
-import { photosIn } from '../rules/stops.js';
+import { decidingChange, photosIn } from '../rules/stops.js';
 
 /** @import { Stop } from '../rules/snapshot.js' */
 
-/** @typedef {'navigate' | 'before' | 'after' | 'complete'} Step */
+const STEPS = /** @type {const} */ (['navigate', 'before', 'after', 'complete']);
+
+/** @typedef {(typeof STEPS)[number]} Step */
 
 /** One yard without a before photo is a slip. This many in a row are the crew's way. */
 const YARDS_TO_A_HABIT = 2;
@@ -24,16 +26,38 @@ export function skipsBeforePhotos(stops) {
 }
 
 /**
- * What to do next at an open stop. A later step that is done makes the earlier ones needless.
+ * A later step that is done makes the earlier ones needless. A photo of extra work is no step.
  * @param {Stop} stop
  * @param {{ hasNavigated: boolean, skipsBefore: boolean }} crew
  * @returns {Step}
  */
-export function nextStep(stop, { hasNavigated, skipsBefore }) {
-  if (photosIn(stop, 'after').length > 0) return 'complete';
+function nextStep(stop, { hasNavigated, skipsBefore }) {
+  const ofExtras = stop.extraWork.map(({ photoId }) => photoId);
+  if (photosIn(stop, 'after').some(({ id }) => !ofExtras.includes(id))) return 'complete';
   if (photosIn(stop, 'before').length > 0) return 'after';
   if (!hasNavigated) return 'navigate';
   return skipsBefore ? 'after' : 'before';
+}
+
+/**
+ * The main action, and the three steps beside it. With no work to lead through, it leads onward.
+ * @param {Stop} stop
+ * @param {Parameters<typeof nextStep>[1] & { wasOpen: boolean, userId: string }} crew
+ *   `wasOpen` says that the stop was open when this user came to it.
+ * @returns {{ main: Step | 'onward', others: Step[] }}
+ */
+export function stepsAt(stop, crew) {
+  const isOpen = stop.status === 'scheduled';
+  const isCalledOff = 'gone' in stop && stop.photos.length === 0;
+  if (isOpen && !isCalledOff) {
+    const main = nextStep(stop, crew);
+    return { main, others: STEPS.filter((step) => step !== main) };
+  }
+  // The yard may have been mown by the time that a move, or someone else's skip, is heard of.
+  const wasSkippedMeanwhile =
+    stop.status === 'skipped' && crew.wasOpen && decidingChange(stop)?.authorId !== crew.userId;
+  const needless = isOpen || wasSkippedMeanwhile ? 'navigate' : 'complete';
+  return { main: 'onward', others: STEPS.filter((step) => step !== needless) };
 }
 
 /**

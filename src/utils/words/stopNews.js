@@ -3,15 +3,35 @@ import { decidingChange, overruledChange } from '../rules/stops.js';
 import { operationName } from './operations.js';
 import { problemText } from './problems.js';
 import { authorOf, changeLine, skipLine } from './stops.js';
+import { longDate } from './times.js';
 
 /**
  * @import { TFunction } from 'i18next'
- * @import { Stop } from '../rules/snapshot.js'
+ * @import { GoneStop, Stop } from '../rules/snapshot.js'
  * @typedef {{ text: string, tone: 'caution' | 'done' | 'danger' }} NewsItem
  */
 
 /** What a crew reads once, on arriving, and would not look at again. */
 const DETAILS = /** @type {const} */ (['addressLine', 'accessNotes', 'services', 'instructions']);
+
+/**
+ * @param {TFunction} t
+ * @param {Stop | GoneStop} stop
+ */
+function leavingNews(t, stop) {
+  if (!('gone' in stop)) return t('stop.gone');
+  const { cause, date, crewName: crew } = stop.gone;
+  const why = {
+    cancelled: t('news.cancelled'),
+    crewChanged: crew && t('news.crewChanged', { crew }),
+    moved: crew
+      ? t('news.givenAway', { crew })
+      : date && t('news.moved', { date: longDate(t, date) }),
+  }[cause];
+  return [why || t('stop.gone'), stop.status === 'scheduled' && t('news.stillCounts')]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /**
  * @param {TFunction} t
@@ -72,7 +92,7 @@ export function stopNews(t, { stop, opened, hasLeft, userId, failed }) {
   const item = (tone, news) =>
     news ? [{ tone, text: t('news.about', { name: stop.customerName, news }) }] : [];
   return [
-    ...item('caution', hasLeft && t('stop.gone')),
+    ...item('caution', hasLeft && leavingNews(t, stop)),
     ...item(stop.status === 'completed' ? 'done' : 'caution', statusNews(t, stop, userId)),
     ...newsSinceOpening(t, stop, opened, userId).flatMap((news) => item('caution', news)),
     ...item('danger', [...refusals].join('\n')),

@@ -20,6 +20,15 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const authorOf = (t, { authorName }) => authorName ?? t('stop.erasedAuthor');
 
 /**
+ * "Ana, 8:30 AM"
+ * @param {TFunction} t
+ * @param {{ authorName: string | null, at: string }} work
+ * @param {string} date The stop's. A time on another day comes with its own date.
+ */
+export const signature = (t, work, date) =>
+  `${authorOf(t, work)}, ${timeSeenFrom(t, work.at, date)}`;
+
+/**
  * The reason in the reader's language, and the details as they were typed.
  * @param {TFunction} t
  * @param {{ reason: string, detail: string }} skip
