@@ -5,6 +5,7 @@ import { queryClient, readAgain } from './api/queries.js';
 import { isOutage } from './api/request.js';
 import { useCrews } from './api/schedule.js';
 import { useSession } from './api/session.js';
+import { ServerFacts, ServerWarnings } from './backup/ServerState.js';
 import { Header } from './Header.js';
 import { closeDialog, DialogHost, useHasDialog } from './parts/DialogHost.js';
 import { dismissMessage, Message } from './parts/Message.js';
@@ -42,8 +43,10 @@ function Office() {
       <Header />
       <div className="alerts">
         {problem && <Notice tone="caution">Not up to date. {problem}</Notice>}
+        <ServerWarnings />
       </div>
       <Outlet />
+      <ServerFacts />
       <div className="dock" id="dock">
         <Message />
       </div>

@@ -2,8 +2,10 @@ import { Link, NavLink } from 'react-router';
 import { useWrite } from './api/queries.js';
 import { request } from './api/request.js';
 import { signedOut } from './api/session.js';
+import { showDialog } from './parts/DialogHost.js';
 import { Menu } from './parts/Menu.js';
 import { tellFailure } from './parts/Message.js';
+import { ChangePasswordDialog } from './people/ChangePasswordDialog.js';
 
 /** These stay in the header on a phone. */
 const FIRST_VIEWS = { Day: '/office', Customers: '/office/customers' };
@@ -15,8 +17,6 @@ const SECOND_VIEWS = {
   Sheet: '/office/sheet',
   People: '/office/people',
 };
-
-const MENU_VIEWS = { Crews: '/office/crews' };
 
 /** @param {{ views: Record<string, string>, className?: string }} props */
 const Links = ({ views, className }) =>
@@ -40,9 +40,9 @@ export function Header() {
         <Links views={SECOND_VIEWS} className="second" />
         <Menu label="More">
           <Links views={SECOND_VIEWS} className="second" />
-          <Links views={MENU_VIEWS} />
           <hr />
           <a href="/">Open the crew’s app</a>
+          <button onClick={() => showDialog(<ChangePasswordDialog />)}>Change password</button>
           <button onClick={() => signOut.mutate()}>Sign out</button>
         </Menu>
       </nav>

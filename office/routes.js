@@ -1,4 +1,3 @@
-import { CrewsPage } from './CrewsPage.js';
 import { DayPage } from './day/DayPage.js';
 import { Frame } from './Frame.js';
 import { NotDonePage } from './NotDonePage.js';
@@ -20,7 +19,6 @@ export const routes = [
     children: [
       { index: true, Component: DayPage },
       { path: 'not-done', Component: NotDonePage },
-      { path: 'crews', Component: CrewsPage },
       { path: 'people', Component: PeoplePage },
       { path: 'sheet', Component: SheetPage },
       { path: 'customers', Component: SearchPage },

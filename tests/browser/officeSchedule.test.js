@@ -303,30 +303,6 @@ test("Not done holds past days' stops, to move or to mark complete", async (t) =
   assert.equal(visitsOf(server, 'Cedar Dental')[0].status, 'completed');
 });
 
-test('a crew is added, renamed, and merged only when that is asked for', async (t) => {
-  const server = await startServer(t, { rows: [...ROWS, { Customer: 'Stray', Crew: 'Oka' }] });
-  const office = await openOffice(t, server);
-  const crews = () => office.page.getByRole('rowheader').allTextContents();
-  await office.go('Crews');
-
-  await office.tap('Add a crew');
-  await office.field('Name').fill('Pine');
-  await office.confirm('Save');
-  await office.tap('Rename Elm');
-  await office.field('Name').fill('Oak');
-  await office.tap('Save');
-  await office.dialog().getByRole('alert').waitFor();
-  await office.field('Name').fill('Ash');
-  await office.confirm('Save');
-  await office.checkAccess();
-  await office.tap('Merge Oka');
-  await office.choose('Into', 'Oak');
-  await office.confirm('Merge');
-
-  assert.deepEqual(await crews(), ['Oak', 'Ash', 'Pine']);
-  await until(() => routeOf(server).includes('Stray'));
-});
-
 test('the downloaded schedule loads back with no change', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);
