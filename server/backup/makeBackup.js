@@ -1,12 +1,12 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
-import { LAST_BACKUP_FILE } from '../db/backups.js';
 import { databaseIn } from '../db/dataFolder.js';
 import { isDiskFull } from '../db/diskFull.js';
 import { openStored, readStored } from '../db/stored.js';
 import { addDay, claimFolder, daysIn, UNFINISHED_FILE } from './backupFolder.js';
-import { isWithin, realPath, seal, writeWhole } from './files.js';
+import { isWithin, realPath, seal } from './files.js';
+import { noteBackup } from './noteBackup.js';
 import { copyPhotos, dropUnusedPhotos } from './photoFiles.js';
 
 const DAYS_KEPT = 7;
@@ -63,16 +63,7 @@ export async function makeBackup(data, destination, now = Date.now(), options = 
     letGo();
   }
 
-  const [from, to] = await Promise.all([fs.stat(dataDir), fs.stat(dest)]);
-  /** @type {import('../db/backups.js').Backup} */
-  const made = {
-    madeAt: now,
-    onSameDisk: from.dev === to.dev && !copyOffSite,
-    missingPhotos: counts.missing,
-  };
-  // A backup of a full disk is as good as any, though the office cannot be told of it.
-  await writeWhole(path.join(dataDir, LAST_BACKUP_FILE), JSON.stringify(made)).catch((error) => {
-    if (!isDiskFull(error)) throw error;
-  });
+  const isOffSite = copyOffSite !== undefined;
+  await noteBackup(dataDir, dest, { madeAt: now, missingPhotos: counts.missing, isOffSite });
   return counts;
 }

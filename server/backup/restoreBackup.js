@@ -14,6 +14,7 @@ import { messageOf } from '../forms/english.js';
 import { daysIn } from './backupFolder.js';
 import { copyPrivately, makePrivateFolder, nullIfMissing, writeWhole } from './files.js';
 import { readNewerData, repeatLaterChanges } from './laterChanges.js';
+import { noteBackup } from './noteBackup.js';
 import { copyPhotos, PHOTOS_FOLDER } from './photoFiles.js';
 
 // A folder that was copied by other means may have its last commits in the write-ahead log.
@@ -126,6 +127,8 @@ export async function restoreBackup(source, dir, now = Date.now(), { date } = {}
     }
 
     await swap(dir, keptIn);
+    if (madeAt)
+      await noteBackup(dir, source, { madeAt: Date.parse(madeAt), missingPhotos: counts.missing });
     const wasEmpty = (await fs.readdir(keptIn)).length === 0;
     if (wasEmpty) await fs.rmdir(keptIn);
     return { ...counts, madeAt, people, laterChanges, keptIn: wasEmpty ? null : keptIn };

@@ -25,18 +25,20 @@ export function largestFileOf(business, { id, remoteHandle }) {
  */
 function* oldFiles(business, before) {
   const sql = `
-    SELECT json_group_array(remote_handle) AS json FROM (
-      SELECT remote_handle FROM photos JOIN operations USING (id) WHERE remote_handle > ?
+    SELECT json_group_array(json_array(remote_handle, is_marked)) AS json FROM (
+      SELECT remote_handle, min(id IN (SELECT id FROM pruned_photos)) AS is_marked
+      FROM photos JOIN operations USING (id) WHERE remote_handle > ?
       GROUP BY remote_handle HAVING max(at) < ? ORDER BY remote_handle LIMIT ${PHOTOS_PER_STEP})`;
   for (let after = ''; ;) {
-    /** @type {string[]} */
-    const handles = JSON.parse(business.db.all(sql, after, before)[0].json);
-    if (handles.length === 0) return;
-    after = handles[handles.length - 1];
-    yield handles.flatMap((handle) => {
+    /** @type {[handle: string, isMarked: number][]} */
+    const rows = JSON.parse(business.db.all(sql, after, before)[0].json);
+    if (rows.length === 0) return;
+    [after] = rows[rows.length - 1];
+    yield rows.flatMap(([handle, isMarked]) => {
       const file = photoPaths(business, handle).full;
       const found = statSync(file, { throwIfNoEntry: false });
-      return found ? { handle, file, bytes: found.size } : [];
+      // A prune that was cut off may have removed a file without marking its photos.
+      return found || !isMarked ? { handle, file, bytes: found?.size ?? 0 } : [];
     });
   }
 }
