@@ -8,6 +8,9 @@ const DOUBLE_TAP_MS = 425;
 /** @type {{ x: number, y: number, time: number } | null} */
 let lastTap = null;
 
+/** How far down the window the last tap was. */
+export const lastTapY = () => lastTap?.y;
+
 /**
  * True for the second half of a double tap, whatever lies under the finger by then.
  * @param {{ pageX?: number, pageY?: number, detail?: number }} [press]

@@ -1,15 +1,17 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Field } from '../components/Field.js';
 import { FormScreen } from '../components/FormScreen.js';
-import { Options } from '../components/Options.js';
 import { Text } from '../components/Text.js';
+import { Tick } from '../components/Tick.js';
 import { noteForm } from '../utils/rules/forms.js';
 import { useStopForm } from '../utils/state/useStopForm.js';
 import { useStopFrame } from '../utils/state/useStopFrame.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
 
-const schema = noteForm.extend({ keep: z.enum(['', 'pinned']) });
+// A draft is text, and so is the tick.
+const schema = noteForm.extend({ pin: z.enum(['', 'on']) });
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Note'>} props */
 export function NoteScreen({ route }) {
@@ -17,9 +19,10 @@ export function NoteScreen({ route }) {
   const { stopId } = route.params;
   const { stop, frame } = useStopFrame(stopId);
   const { addNote } = useStopWork(stopId);
-  const form = useStopForm(schema, { stopId, fields: ['text', 'keep'] }, ({ text, keep }) =>
-    addNote(text, { pinned: keep === 'pinned' }),
+  const form = useStopForm(schema, { stopId, fields: ['text', 'pin'] }, ({ text, pin }) =>
+    addNote(text, { pinned: pin === 'on' }),
   );
+  const { field: tick } = useController({ name: 'pin', control: form.control });
   return (
     <FormScreen
       frame={frame}
@@ -29,14 +32,10 @@ export function NoteScreen({ route }) {
       submitLabel={t('note.save')}
     >
       <Field multiline autoFocus label={t('note.label')} name="text" control={form.control} />
-      <Options
-        label={t('note.keep')}
-        name="keep"
-        control={form.control}
-        options={[
-          { value: '', label: t('note.forVisit') },
-          { value: 'pinned', label: t('note.pinned') },
-        ]}
+      <Tick
+        label={t('note.pin')}
+        value={tick.value === 'on'}
+        onChange={(on) => tick.onChange(on ? 'on' : '')}
       />
       <Text tone="quiet">{t('note.readers')}</Text>
     </FormScreen>

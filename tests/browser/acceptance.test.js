@@ -42,9 +42,10 @@ test('3. One-tap complete', async (t) => {
 
   await phone.tap('Complete');
 
-  await phone.sees('Completed');
   await phone.sees('Completed Alder Court');
+  await phone.sees('Stop 2 · 1 of 3 done');
   await phone.tap('Back');
+  await phone.row('Alder Court').getByText('Completed').waitFor();
   await phone.sees('1 of 3 done');
   await office
     .entry('Alder Court')
@@ -77,7 +78,7 @@ test('4. Undo', async (t) => {
   assert.ok(await phone.button('Undo').isVisible());
   await clock.runFor(100);
   await phone.button('Undo').waitFor({ state: 'detached' });
-  await phone.sees('Completed');
+  await phone.sees('Stop 2 · 1 of 3 done');
 });
 
 test('5. Before photo', async (t) => {
@@ -109,11 +110,10 @@ test('6. Offline completion', async (t) => {
   await phone.openStop('Alder Court');
   await phone.takePhotos('before');
   await phone.takePhotos('after', 2);
-  await phone.tap('Complete');
   await phone.sees('Offline — changes will sync.');
   assert.equal(await phone.text('Queued').count(), 3);
-  await phone.tap("Today's stops");
-  await phone.openStop('Birch Library');
+  await phone.tap('Complete');
+  await phone.isAt('Birch Library');
   await phone.completeAnyway();
   await phone.tap('Back');
   await phone.sees('2 of 3 done');

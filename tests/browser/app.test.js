@@ -96,7 +96,7 @@ test('the app opens from its cache without the server, and its photos survive th
   await cutApi(phone.page);
   await phone.takePhotos('after');
   await phone.tap('Complete');
-  await phone.sees('Completed');
+  await phone.sees('Completed Alder Court');
 
   await phone.page.reload();
 

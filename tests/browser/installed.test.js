@@ -105,7 +105,7 @@ test('a whole day is worked with the server stopped and the browser restarted', 
   }
   await phone.openStop('Yard 6');
   await phone.skip('Gate locked');
-  await phone.sees('Stop skipped');
+  await phone.sees('Skipped Yard 6');
   await phone.tap('Back');
   await phone.sees('17 unsent');
   await phone.sees(OFFLINE);

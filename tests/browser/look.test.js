@@ -13,7 +13,7 @@ import { endSession, failReads, moveStop, serverWithLastVisit } from './support/
 
 const LONG_NAME = 'Fern Hollow Homeowners’ Association Clubhouse & Pool';
 const rows = [
-  { ...ROWS[0], Phone: '(512) 555-0100' },
+  { ...ROWS[0], Phone: '(512) 555-0100 or 512-555-0101' },
   ...ROWS.slice(1),
   {
     Customer: LONG_NAME,
@@ -55,12 +55,13 @@ async function workingAStop({ phone, see, scrollTo, tap }) {
   await scrollTo('Sprinkler head broken, dog out back', 'stop-last-visit');
   await scrollTo(say('stop.call'), 'stop-contact');
   await tap('photo.add.before');
-  await tap('camera.take');
+  await see(say('camera.takeSeveral'), 'camera');
+  await tap('camera.takeSeveral');
   await page
     .getByRole('img', { name: say('camera.lastShot') })
     .locator('img')
     .waitFor();
-  await see(say('camera.done'), 'camera');
+  await see(say('camera.done'), 'camera-several');
   await tap('camera.done');
   await phone.sees(say('upload.uploaded'));
   await page.getByRole('button', { name: say('photo.name.before', { number: 1 }) }).click();
@@ -70,14 +71,24 @@ async function workingAStop({ phone, see, scrollTo, tap }) {
   await tap('action.cancel');
   await tap('action.back');
 
+  await tap('extra.title');
+  await phone.choose('Hedges');
+  await see(say('extra.usual'), 'extra-work');
+  await tap('extra.save');
+  await scrollTo(say('extra.remove'), 'stop-extra-work');
+
   await phone.addNote('Sprinkler head by the drive leaks. '.repeat(15));
   await see(say('problems.textTooLong'), 'note-too-long');
   await tap('action.back');
   await see(say('form.discardQuestion'), 'note-discard');
   await tap('action.discard');
   await phone.setOffline(true);
-  await phone.addNote('Sprinkler head by the drive leaks.');
-  await scrollTo(say('stop.notes'), 'stop-notes');
+  await tap('stop.addNote');
+  await phone.field(say('note.label')).fill('Sprinkler head by the drive leaks.');
+  await page.getByRole('checkbox').click();
+  await see(say('note.pin'), 'note-pinned');
+  await tap('note.save');
+  await scrollTo(say('note.unpin'), 'stop-notes');
   await phone.takePhotos('before');
   await scrollTo(say('upload.queued'), 'stop-photos');
   await tap('stop.complete');
@@ -116,7 +127,7 @@ async function weekAndAccount({ phone, see, scrollTo, tap }) {
   await page.getByRole('button', { name: /· 45 min/ }).click();
   await see('Dogwood School', 'day');
   await phone.openStop('Dogwood School');
-  await see(say('photo.none'), 'stop-read-only');
+  await see(say('stop.noServices'), 'stop-read-only');
   await tap('action.back');
   await tap('action.back');
 
@@ -195,7 +206,7 @@ async function troubleOnThePhone({ phone, server, see, scrollTo, tap }) {
   await see(say('problems.notSaved'), 'stop-not-saved');
   await page.evaluate(() => void window.makeRoom());
   await moveStop(server, LONG_NAME, { crew: 'Elm' });
-  await see(say('stop.gone'), 'stop-removed');
+  await see(new RegExp(say('news.givenAway', { crew: 'Elm' })), 'stop-removed');
 }
 
 async function emptyStates({ phone, server, see, tap }) {

@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
-import { isInSight, openPhone } from './support/phone.js';
+import { openPhone, SMALL_PHONE } from './support/phone.js';
+import { inSight } from './support/sight.js';
 
 const GATE = 'Gate code 2468. Latch it behind you, because the dog gets out.';
 const route = (count) =>
@@ -11,7 +12,7 @@ const route = (count) =>
 
 /** A small phone that counts its taps and scrolls, and keeps the map app's links to itself. */
 const smallPhone = (locale) => ({
-  viewport: { width: 360, height: 640 },
+  ...SMALL_PHONE,
   locale,
   beforeLoad: (page) =>
     page.addInitScript(() => {
@@ -33,7 +34,7 @@ const smallPhone = (locale) => ({
 async function follow(phone, key) {
   const button = phone.mainAction().and(phone.button(phone.say(key)));
   await button.and(phone.page.locator(':enabled')).waitFor();
-  assert.ok(await button.evaluate(isInSight), `${key} is out of sight`);
+  await inSight(button);
   const { x, y, width, height } = await button.boundingBox();
   await phone.page.touchscreen.tap(x + width / 2, y + height / 2);
 }
@@ -77,9 +78,9 @@ for (const [locale, offline] of [
     await phone.setOffline(false);
     const workAt = ({ status, photos }) =>
       [status, ...photos.map(({ phase, received }) => `${phase} ${received}`)].join();
-    await until(() =>
-      server.route().every((one) => workAt(one) === 'completed,before full,after full'),
-    );
+    for (const { customerName } of server.route()) {
+      await until(() => workAt(server.stop(customerName)) === 'completed,before full,after full');
+    }
   });
 }
 

@@ -40,7 +40,7 @@ test('a phone that was offline completes a stop that the office cancelled', asyn
   await office.confirm('Yes, cancel');
   await phone.takePhotos('after');
   await phone.tap('Complete');
-  await phone.sees('Completed');
+  await phone.sees('Completed Alder Court');
 
   await phone.setOffline(false);
 

@@ -50,8 +50,7 @@ test(
     await browser.tap('Next stop');
     await browser.tap('Add after photo');
     await browser.tap('Take photo');
-    await browser.sees('After · 1 of 10');
-    await browser.tap('Done');
+    await browser.sees('After · 1 photo');
     await browser.tap('Complete');
     await browser.sees('Completed Alder Court');
 

@@ -63,8 +63,7 @@ async function openFirstStop(who = 'lead') {
 async function takePhoto(phase) {
   await tap(`Add ${phase} photo`);
   await tap('Take photo');
-  await sees(/· 1 of 10/);
-  await tap('Done');
+  await sees(/· 1 photo/);
 }
 
 async function stopsOnServer() {
@@ -143,12 +142,13 @@ test('a lead adds a note and skips, reads the week, and signs out', async () => 
   await tap('Note');
   await type('Note', 'Dog in the yard');
   await tap('Save note');
-  await sees('Note saved');
+  await sees('Note saved for Heron Pond Apartments');
   await tap('Skip');
   await tap('Choose a reason');
   await tap('Weather');
   await tap('Skip stop');
-  await tap("Today's stops");
+  await sees('Skipped Heron Pond Apartments');
+  await tap('Back');
   await sees('0 of 8 done · 1 skipped');
   await waitFor(
     async () =>
@@ -210,7 +210,8 @@ test('a completion re-renders its own row and no other', async () => {
   const timeWindow = jest.spyOn(times, 'timeWindow');
 
   await tap('Complete anyway');
-  await tap("Today's stops");
+  await sees('Stop 3 · 1 of 8 done');
+  await tap('Back');
   await sees('1 of 8 done');
 
   expect(new Set(timeWindow.mock.calls.map(([, stop]) => stop.customerName))).toEqual(
@@ -235,19 +236,19 @@ test('the shutter is dead while the camera is interrupted or stopped', async () 
   phone.system.setAppState('active');
   await tap('Take photo');
 
-  await sees('Before · 1 of 10');
+  await sees('Before · 1 photo');
   expect(phone.camera.captures).toHaveLength(1);
 });
 
-test('Done, pressed twice in mid-capture, keeps the photo and leaves only the camera', async () => {
+test('Back, pressed twice in mid-capture, keeps the photo and leaves only the camera', async () => {
   await openFirstStop();
   await tap('Add before photo');
   let release;
   phone.camera.shutterLag = new Promise((resolve) => (release = resolve));
   await tap('Take photo');
 
-  await tap('Done');
-  await tap('Done');
+  await tap('Back');
+  await tap('Back');
   expect(phone.camera.running).toBe(true);
   release();
 
@@ -266,10 +267,10 @@ test('a camera that fails to start can be tried again', async () => {
   await tap('Try again');
   await tap('Take photo');
 
-  expect(await sees('Before · 1 of 10')).toHaveLength(1);
+  expect(await sees('Before · 1 photo')).toHaveLength(1);
 });
 
-test.each(['Note', 'Skip'])(
+test.each(['Note', 'Skip', 'Extra work'])(
   '%s cannot be swiped back, which would raise its sheet',
   async (name) => {
     await openFirstStop();
@@ -278,7 +279,7 @@ test.each(['Note', 'Skip'])(
 
     await tap(name);
 
-    await sees(/^0 of 500$/);
+    await sees(/^(Save note|Skip stop|Save extra work)$/);
     expect(swipeable().pop()).toBe(false);
   },
 );
@@ -295,9 +296,11 @@ test('screens, sheets and the tab bar keep clear of a notch at the side', async 
     !!element && element.type !== 'Modal' && (clearanceOf(element) || isClear(element.parent));
   try {
     await openFirstStop();
-    await tap('Complete');
-    expect(isClear((await sees('Complete anyway'))[0])).toBe(true);
-    await tap('Cancel');
+    await tap('Note');
+    await type('Note', 'Dog');
+    await tap('Back');
+    expect(isClear((await sees('Discard'))[0])).toBe(true);
+    await tap('Discard');
     expect(isClear((await sees('Navigate'))[0])).toBe(true);
     await tap('Back');
     expect(isClear((await sees('Week'))[0])).toBe(true);
@@ -341,7 +344,7 @@ test("the app follows the phone's language, until another is chosen", async () =
 
 test("Call and Text open the phone's own apps, or say that there is none", async () => {
   await openFirstStop();
-  const number = (await stopsOnServer())[0].phone.replace(/\D/g, '');
+  const [{ number }] = (await stopsOnServer())[0].phones;
 
   await tap('Call');
   await tap('Text');

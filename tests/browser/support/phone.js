@@ -1,7 +1,7 @@
 import { emailOf, PASSWORD } from '../../support/business.js';
-import { until } from '../../support/until.js';
 import { wordsIn } from '../../support/words.js';
 import { openPage } from './pages.js';
+import { inSight } from './sight.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 780 },
@@ -9,13 +9,7 @@ export const PHONE = {
   permissions: ['camera'],
 };
 
-/** Runs in the page. */
-export function isInSight(element) {
-  const { x, top, bottom, width } = element.getBoundingClientRect();
-  return [top + 2, bottom - 2].every((y) =>
-    element.contains(document.elementFromPoint(x + width / 2, y)),
-  );
-}
+export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 
 /** Signed in as `who`, unless that is null. `say` gives the words of the page's `locale`. */
 export async function openPhone(t, { origin }, who, options) {
@@ -42,13 +36,10 @@ export async function openPhone(t, { origin }, who, options) {
     isAt: (customer) => page.getByRole('heading', { name: customer, exact: true }).waitFor(),
 
     /** Waits until these words are wholly inside the viewport, with nothing over them. */
-    async hasInSight(words) {
-      await sees(words);
-      await until(() => base.text(words).first().evaluate(isInSight));
-    },
+    hasInSight: (words) => inSight(base.text(words).first()),
 
     /** Two real touches on one spot, the second `afterMs` after the first, and once `until` is there. */
-    async doubleTap(target, { afterMs = 150, until: shown, across = 0.5 } = {}) {
+    async doubleTap(target, { afterMs = 150, until, across = 0.5 } = {}) {
       await target.click({ trial: true });
       const { x, y, width, height } = await target.boundingBox();
       const touch = () => page.touchscreen.tap(x + width * across, y + height / 2);
@@ -63,7 +54,7 @@ export async function openPhone(t, { origin }, who, options) {
 
       await setStopwatch(1_000);
       await touch();
-      await shown?.waitFor();
+      await until?.waitFor();
       await setStopwatch(afterMs);
       await touch();
       await page.evaluate(() => {

@@ -144,9 +144,7 @@ export default {
     label: 'Note',
     readers:
       'The office can read it, and so can the crews that come here next. A pinned note stays until a lead unpins it.',
-    keep: 'Keep it',
-    forVisit: 'With this visit',
-    pinned: 'Pinned to the yard',
+    pin: 'Pin it to this yard',
     unpin: 'Unpin',
     unpinQuestion: 'Stop showing this note at every visit?',
     unpinConfirm: 'Unpin note',

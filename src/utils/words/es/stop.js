@@ -145,9 +145,7 @@ export default {
     label: 'Nota',
     readers:
       'La pueden leer la oficina y las cuadrillas que vengan aquí. Una nota fija se queda hasta que un jefe la quite.',
-    keep: 'Guardarla',
-    forVisit: 'Con esta visita',
-    pinned: 'Fija en el jardín',
+    pin: 'Fijarla en este jardín',
     unpin: 'Desfijar',
     unpinQuestion: '¿Dejar de mostrar esta nota en cada visita?',
     unpinConfirm: 'Desfijar la nota',
