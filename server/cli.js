@@ -93,5 +93,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   console.error(`error: ${messageOf(error)}`);
+  if (Object(error).params?.leaver) console.error('For someone else, add --take-login.');
   process.exitCode = 1;
 }

@@ -25,19 +25,21 @@ export function DeletionRequests({ requests }) {
       {open.map(({ id, displayName, email, createdAt }) => (
         <div key={id} className="actions">
           <p className="grow">{`${displayName} (${email}) asked on ${dateAndTime(createdAt)}. Answer by ${shortDate(moment(createdAt).add(DAYS_TO_ANSWER, 'days').format())}.`}</p>
-          <ConfirmButton
-            label="Decline"
-            question={`Decline the request of ${displayName}?`}
-            detail="Do this only if they asked by mistake. Their account stays, and they can ask again."
-            danger={false}
-            onConfirm={() => decline(id)}
-          />
-          <ConfirmButton
-            label="Erase account"
-            question={`Erase the name and sign-in of ${displayName}?`}
-            detail="This cannot be undone. Their job records stay, unattributed. Their phone has seven days to send what it still holds, and then wipes itself."
-            onConfirm={() => eraseAccount('PUT', `/deletion-requests/${id}/done`)}
-          />
+          <div className="actions">
+            <ConfirmButton
+              label="Decline"
+              question={`Decline the request of ${displayName}?`}
+              detail="Do this only if they asked by mistake. Their account stays, and they can ask again."
+              danger={false}
+              onConfirm={() => decline(id)}
+            />
+            <ConfirmButton
+              label="Erase account"
+              question={`Erase the name and sign-in of ${displayName}?`}
+              detail="This cannot be undone. Their job records stay, unattributed. Their phone has seven days to send what it still holds, and then wipes itself."
+              onConfirm={() => eraseAccount('PUT', `/deletion-requests/${id}/done`)}
+            />
+          </div>
         </div>
       ))}
     </section>

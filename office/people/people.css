@@ -17,7 +17,7 @@
 }
 .people li {
   display: grid;
-  grid-template-columns: minmax(0, 3fr) 9rem minmax(0, 4fr) 30rem;
+  grid-template-columns: minmax(0, 3fr) 9rem minmax(0, 4fr) 31.5rem;
   align-items: center;
   gap: 6px 16px;
 }
@@ -33,12 +33,21 @@
 
 @media (width < 72rem) {
   .people li {
-    grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+    grid-template-columns: minmax(0, 1fr) auto;
+    gap: 2px 8px;
+  }
+  .people li > :nth-child(n + 3) {
+    grid-column: 1 / -1;
+  }
+  .people li > .actions:empty {
+    display: none;
   }
   .people li > [role='group'] {
-    grid-column: 1 / -1;
     justify-content: flex-start;
-    margin-left: -10px;
+    gap: 0 12px;
+  }
+  .people li .actions > .plain {
+    padding-inline: 0;
   }
 }
 

@@ -138,7 +138,7 @@ function claimLogin(business, email, { takeLogin }) {
   if (!takeLogin) {
     throw new Refusal(
       'conflict',
-      `${email} already has an account: that of ${displayName}, which is deactivated. For the same person, reactivate it instead.`,
+      `${email} belongs to the deactivated account of ${displayName}. For the same person, reactivate it instead.`,
       { leaver: displayName },
     );
   }

@@ -61,17 +61,19 @@ export function saveWaitingTokens(business, alsoWrite) {
       if (signOuts !== signOutsOf(business, userId)) unsaved.delete(hash);
     }
   }
+  // The caller's transaction may yet fail, and the tokens would then be in neither place.
+  const commitsHere = !business.db.isInTransaction();
   try {
     business.db.transaction(() => {
       dropSignedOut();
-      for (const token of unsaved.values()) insert(business, token);
       alsoWrite?.();
+      for (const token of unsaved.values()) insert(business, token);
     });
   } catch (error) {
-    if (isDiskFull(error)) return false;
+    if (commitsHere && isDiskFull(error)) return false;
     throw error;
   }
-  unsaved.clear();
+  if (commitsHere) unsaved.clear();
   return true;
 }
 

@@ -46,7 +46,7 @@ export function callerHolding(business, request, kind, token, handIn = false) {
   );
   if (kind !== 'office') notePhoneClock(business, request, user.id);
 
-  const isOpen = session.endedAt === null;
+  const isOpen = session.endedAt === null && deactivatedAt === null && erasedAt === null;
   const goodUntil = isOpen ? session.expiresAt : handIn ? session.sendsUntil : 0;
   if (business.now() < goodUntil) {
     if (isOpen) return { user, session };

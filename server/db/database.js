@@ -114,6 +114,7 @@ function connect(file) {
   return {
     unlessLocked,
     requireInPlace,
+    isInTransaction: () => sqlite.inTransaction,
 
     /**
      * @param {string} sql

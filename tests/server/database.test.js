@@ -13,7 +13,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import Sqlite from 'libsql';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { inviteUser } from '../../server/accounts/invitations.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { DATABASE_FILE, openBusiness } from '../../server/db/business.js';
 import { call, jpeg, signedInAs } from '../support/apiClient.js';
 import {
@@ -174,6 +176,7 @@ test('on a full disk, crews and the office still refresh, sign in and read', asy
         headers: { authorization: `Bearer ${accessToken}` },
       }),
     );
+  await changeUser(server.business, emailOf('nocrew'), { active: false });
   const makeRoom = fillDisk(server.business);
   now += 16 * 60_000;
 
@@ -188,8 +191,14 @@ test('on a full disk, crews and the office still refresh, sign in and read', asy
   const phonesOf = async (who) =>
     (await people()).body.people.find(({ email }) => email === emailOf(who)).phones.length;
   assert.equal(await phonesOf('member'), 0);
+  assert.equal(outcomeOf(await signIn(server, credentialsOf('nocrew'))), 'accountDeactivated');
 
   makeRoom();
+  const failedChange = () => {
+    revokeAllTokens(server.business, early.user.id);
+    throw new Error('rolled back');
+  };
+  assert.throws(() => server.business.db.transaction(failedChange), /rolled back/);
   runCommand(['user', 'sign-out', emailOf('other'), '--data', server.business.dir]);
   assert.deepEqual([await read(lost), await read(late)], ['sessionEnded', 'ok']);
   assert.equal(await phonesOf('member'), 1);
