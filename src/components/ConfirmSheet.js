@@ -1,11 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button.js';
 import { useSystemBack } from './systemBack';
-import { Tap } from './Tap.js';
+import { lastTapY, Tap } from './Tap.js';
 import { Text } from './Text.js';
-import { GUTTER, ROUND, useTheme } from './theme.js';
+import { GUTTER, MAIN_ACTION_SIZE, ROUND, useLargeText, useTheme } from './theme.js';
+
+const GAP = 12;
+
+/**
+ * The room to leave under the buttons. Where the confirmation would come to lie under the finger
+ * that opened the sheet, it lifts Cancel to that spot, so that a slow double tap does no harm.
+ * @param {number} least
+ */
+function useRoomBelow(least) {
+  const { height } = useWindowDimensions();
+  const [fingerY] = useState(lastTapY);
+  const confirmHeight = MAIN_ACTION_SIZE * (useLargeText() ? 2 : 1);
+  const cancelTop = least + MAIN_ACTION_SIZE;
+  const finger = height - (fingerY ?? height);
+  const isOnConfirm = finger > cancelTop && finger < cancelTop + confirmHeight + GAP * 2;
+  return isOnConfirm ? finger - MAIN_ACTION_SIZE / 2 : least;
+}
 
 /**
  * A question at the bottom edge. Cancel lies lowest, nearest the thumb.
@@ -24,6 +42,7 @@ export function ConfirmSheet(props) {
   const { t } = useTranslation();
   const { ground } = useTheme().tones.plain;
   const insets = useSafeAreaInsets();
+  const paddingBottom = useRoomBelow(insets.bottom + 10);
   useSystemBack(onClose);
 
   function confirm() {
@@ -50,7 +69,7 @@ export function ConfirmSheet(props) {
             styles.sheet,
             {
               backgroundColor: ground,
-              paddingBottom: insets.bottom + 10,
+              paddingBottom,
               paddingLeft: insets.left + GUTTER,
               paddingRight: insets.right + GUTTER,
             },
@@ -82,7 +101,7 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
-    gap: 12,
+    gap: GAP,
     paddingTop: 24,
     borderTopLeftRadius: ROUND,
     borderTopRightRadius: ROUND,

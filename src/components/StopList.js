@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../utils/words/problems.js';
 import { Button } from './Button.js';
@@ -15,11 +15,10 @@ const LET_ROWS_MOVE = { disabled: true };
 const keyOf = (stop) => stop.id;
 
 /**
- * Brings the next stop to the top when the list opens, loads or is returned to. A crewmate's work
- * never moves a list that someone is looking at.
+ * Opens the list at the next stop, and brings each later one to the top in its turn.
  * @param {Stop[] | undefined} stops
  * @param {string | undefined} nextStopId
- * @param {boolean} inFront
+ * @param {boolean} inFront A list that is covered has no size in a browser, and cannot scroll.
  */
 function useScrollToNext(stops, nextStopId, inFront) {
   const list = useRef(
@@ -28,17 +27,12 @@ function useScrollToNext(stops, nextStopId, inFront) {
   const index = stops?.findIndex(({ id }) => id === nextStopId) ?? -1;
   const [firstIndex] = useState(index);
   const shownId = useRef(nextStopId);
-  const showNext = useEffectEvent(() => {
-    if (index < 0 || shownId.current === nextStopId) return;
+  useEffect(() => {
+    if (!inFront || index < 0 || shownId.current === nextStopId) return;
     shownId.current = nextStopId;
     if (index === 0) list.current?.scrollToTop({ animated: false });
     else list.current?.scrollToIndex({ index, animated: false });
-  });
-
-  const date = stops?.[0]?.date;
-  useEffect(() => {
-    if (inFront) showNext();
-  }, [inFront, date]);
+  }, [inFront, index, nextStopId]);
   return { list, firstIndex };
 }
 

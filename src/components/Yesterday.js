@@ -12,10 +12,11 @@ const MOST_ROWS = 2;
  * Yesterday's unfinished stops, above today's.
  * @param {object} props
  * @param {import('../utils/rules/snapshot.js').Stop[]} props.stops
+ * @param {string[]} props.failedStopIds
  * @param {(stopId: string) => void} props.onOpen
  * @param {() => void} props.onOpenDay
  */
-export function Yesterday({ stops, onOpen, onOpenDay }) {
+export function Yesterday({ stops, failedStopIds, onOpen, onOpenDay }) {
   const { t } = useTranslation();
   const { text, ground } = useTheme().tones.caution;
   const shown = stops.slice(0, MOST_ROWS);
@@ -35,6 +36,7 @@ export function Yesterday({ stops, onOpen, onOpenDay }) {
           stop={stop}
           isLast={n + 1 === shown.length}
           isNext={false}
+          hasFailedWork={failedStopIds.includes(stop.id)}
           onOpen={onOpen}
         />
       ))}

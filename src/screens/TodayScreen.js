@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
@@ -29,7 +28,6 @@ const NO_STOPS = [];
 export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const frame = useFrame();
-  const inFront = useIsFocused();
   const { today, crewName } = useSync((state) => ({
     today: state.today,
     crewName: state.user.crewName,
@@ -42,7 +40,7 @@ export function TodayScreen({ navigation }) {
   const next = stops.find(({ status }) => status === 'scheduled');
   const hours = useHours();
   // Once the stops are done, ending the day is the main action.
-  const endsDay = hours.isTracked && !next && hours.me.state !== 'off';
+  const endsDay = hours.isTracked && !!day.stops && !next && hours.me.state !== 'off';
 
   const [mapView, setMapView] = usePreference('mapView');
   const showsMap = mapView && stops.length > 0;
@@ -74,6 +72,7 @@ export function TodayScreen({ navigation }) {
       {unfinished.length > 0 && (
         <Yesterday
           stops={unfinished}
+          failedStopIds={day.failedStopIds}
           onOpen={open}
           onOpenDay={() => navigation.navigate('Day', { date: unfinished[0].date })}
         />
@@ -105,7 +104,7 @@ export function TodayScreen({ navigation }) {
       {showsMap ? (
         <RouteMap {...route} map={map} stops={stops} />
       ) : (
-        <StopList {...route} day={day} inFront={inFront} whenEmpty={whenEmpty} />
+        <StopList {...route} day={day} inFront={frame.inFront} whenEmpty={whenEmpty} />
       )}
       <Prompt />
       <HoursSheet hours={hours} />

@@ -125,6 +125,20 @@ test('a lead starts a latecomer on the Hours screen, and must tick them first', 
   await lead.sees(/^Since 7:0\d AM$/);
 });
 
+test('a slow double tap on End day ends nothing', async (t) => {
+  const server = await startServer(t, { rows: yards(1, { day: 1 }) });
+  writeSettings(server.business, { trackHours: true });
+  const phone = await openPhone(t, server, 'member', SMALL);
+  await phone.tap('Start day');
+  const question = phone.text('End your day now?');
+
+  await phone.doubleTap(phone.page.getByTestId('main-action'), { afterMs: 600, until: question });
+
+  await question.waitFor({ state: 'detached' });
+  await phone.tap('Break');
+  await phone.sees(/^Break since/);
+});
+
 test('a day that was never ended is flagged the next morning, and not guessed', async (t) => {
   const { open, passMinutes } = await startMorning(t);
   const phone = await open('member');

@@ -24,6 +24,9 @@ test('Today opens at the next stop, under its progress, and its main action open
   const phone = await openPhone(t, server, 'member', SMALL);
   await inSight(phone.row('Yard 13'));
 
+  await completeFirst(server, 18);
+  await inSight(phone.row('Yard 19'));
+
   await phone.openTab('Week');
   await completeFirst(server, 25);
   await phone.page.getByText('25 of 27 done').waitFor({ state: 'attached' });

@@ -22,7 +22,10 @@ const useStalledPhotoIds = () =>
       .map(({ operation }) => operation.id),
   );
 
-/** The most pressing thing that Today has to say, with the one tap that answers it. */
+/**
+ * The most pressing thing that Today has to say, with the one tap that answers it.
+ * @returns {{ icon: 'route' | 'warning' | 'up', text: string, label: string, answer: () => unknown } | null}
+ */
 export function useTodayPrompt() {
   const { t } = useTranslation();
   const crew = useCrewSync();
@@ -32,30 +35,14 @@ export function useTodayPrompt() {
   const [hasNewVersion, setHasNewVersion] = useState(false);
   useEffect(() => newVersion.watch(() => setHasNewVersion(true)), []);
 
-  if (news) {
-    return /** @type {const} */ ({
-      icon: 'route',
-      text: news,
-      label: t('action.gotIt'),
-      answer: crew.seeRouteNews,
-    });
-  }
+  if (news)
+    return { icon: 'route', text: news, label: t('action.gotIt'), answer: crew.seeRouteNews };
   if (photoIds.length > 0) {
     const text = t('today.photosFailed', { count: photoIds.length });
-    return /** @type {const} */ ({
-      icon: 'warning',
-      text,
-      label: t('queue.retry'),
-      answer: () => run(() => Promise.all(photoIds.map(crew.retry))),
-    });
+    const retry = () => run(() => Promise.all(photoIds.map(crew.retry)));
+    return { icon: 'warning', text, label: t('queue.retry'), answer: retry };
   }
-  if (hasNewVersion) {
-    return /** @type {const} */ ({
-      icon: 'up',
-      text: t('today.newVersion'),
-      label: t('today.update'),
-      answer: newVersion.start,
-    });
-  }
-  return null;
+  if (!hasNewVersion) return null;
+  const text = t('today.newVersion');
+  return { icon: 'up', text, label: t('today.update'), answer: newVersion.start };
 }
