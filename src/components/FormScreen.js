@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
-import { Notice } from './Notice.js';
 import { Page, PageTitle } from './Page.js';
 import { Screen } from './Screen.js';
+import { Submit } from './Submit.js';
 
 /**
  * The frame of a form on a screen of its own.
@@ -18,14 +17,7 @@ import { Screen } from './Screen.js';
 export function FormScreen({ frame, form, title, about, submitLabel, children }) {
   const { t } = useTranslation();
   const footer = (
-    <>
-      {!!form.failure && (
-        <Notice compact tone="danger">
-          {form.failure}
-        </Notice>
-      )}
-      <Button main tone="next" label={submitLabel} disabled={form.busy} onPress={form.submit} />
-    </>
+    <Submit label={submitLabel} busy={form.busy} failure={form.failure} onPress={form.submit} />
   );
   return (
     <Screen {...frame} footer={footer}>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Message } from '../components/Message.js';
 import { Page, PageTitle } from '../components/Page.js';
-import { StaleNotice } from '../components/StaleNotice.js';
 import { Screen } from '../components/Screen.js';
+import { StaleNotice } from '../components/StaleNotice.js';
 import { StopList } from '../components/StopList.js';
 import { useFrame } from '../utils/state/hooks.js';
 import { useDay, useFreshness } from '../utils/state/useDay.js';

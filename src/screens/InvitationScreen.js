@@ -7,6 +7,7 @@ import { NewPasswordField } from '../components/NewPasswordField.js';
 import { Notice } from '../components/Notice.js';
 import { Page, PageTitle, Section } from '../components/Page.js';
 import { Screen } from '../components/Screen.js';
+import { Submit } from '../components/Submit.js';
 import { Text } from '../components/Text.js';
 import { choosePasswordForm } from '../utils/rules/passwords.js';
 import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
@@ -39,20 +40,12 @@ function ChoosePassword({ invitee, invitation }) {
   );
 
   const footer = (
-    <>
-      {!!form.failure && (
-        <Notice compact tone="danger">
-          {form.failure}
-        </Notice>
-      )}
-      <Button
-        main
-        tone="next"
-        label={form.busy ? t('entry.saving') : t('entry.saveAndSignIn')}
-        disabled={form.busy}
-        onPress={form.submit}
-      />
-    </>
+    <Submit
+      label={form.busy ? t('entry.saving') : t('entry.saveAndSignIn')}
+      busy={form.busy}
+      failure={form.failure}
+      onPress={form.submit}
+    />
   );
   const welcome = t('entry.welcome', { name: invitee.displayName });
   return (

@@ -6,6 +6,7 @@ import { Notice } from '../components/Notice.js';
 import { Page, PageTitle } from '../components/Page.js';
 import { RouteMark } from '../components/RouteMark.js';
 import { Screen } from '../components/Screen.js';
+import { Submit } from '../components/Submit.js';
 import { Text } from '../components/Text.js';
 import { signInForm } from '../utils/rules/forms.js';
 import { useChooseLanguage, useServices } from '../utils/state/hooks.js';
@@ -43,20 +44,12 @@ export function SignInScreen({ ending, waiting }) {
     return submit();
   }
   const footer = (
-    <>
-      {!!refusal && (
-        <Notice compact tone="danger">
-          {refusal}
-        </Notice>
-      )}
-      <Button
-        main
-        tone="next"
-        label={busy ? t('signIn.busy') : t('signIn.submit')}
-        disabled={busy}
-        onPress={signInWithPassword}
-      />
-    </>
+    <Submit
+      label={busy ? t('signIn.busy') : t('signIn.submit')}
+      busy={busy}
+      failure={refusal}
+      onPress={signInWithPassword}
+    />
   );
   return (
     <Screen footer={footer}>
