@@ -65,9 +65,9 @@ function issue(business, tokens) {
     const [account] = db.all('SELECT deactivated_at, erased_at FROM users WHERE id = ?', userId);
     if (account.erased_at !== null) throw refuse('accountErased');
     if (account.deactivated_at !== null) throw refuse('accountDeactivated');
-    // Sessions are never deleted by the clock, which may be wrong.
+    // Sessions are never deleted or shortened by the clock, which may be wrong.
     db.run("DELETE FROM tokens WHERE expires_at <= ? AND kind = 'access'", now());
-    const renewal = 'UPDATE tokens SET expires_at = ? WHERE hash = ?';
+    const renewal = 'UPDATE tokens SET expires_at = max(expires_at, ?) WHERE hash = ?';
     db.run(renewal, now() + LIFETIME_S.refresh * 1000, parentHash);
   });
 }

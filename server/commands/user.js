@@ -35,7 +35,6 @@ function describePerson(person) {
     describeUser(person),
     !person.active && 'deactivated',
     !person.hasPassword && (person.linkExpiresAt ? 'invited' : 'no password'),
-    person.officeSessions > 0 && 'signed in to the office',
     phone?.seenAt && `last synced ${phone.seenAt.replace(/T(\d+:\d+).*/, ' $1')} UTC`,
     phone?.appVersion && `app ${phone.appVersion}`,
   ];

@@ -200,6 +200,15 @@ test('a server clock that is a year ahead signs nobody out, and the office is to
   assert.equal(outcomeOf(await post(server, '/auth/invitation/check', { token })), 'linkExpired');
 });
 
+test('a phone that refreshed while the server was a year behind stays signed in', async (t) => {
+  const { time, server, lead } = await start(t);
+
+  for (const days of [-365, 365]) {
+    time.now += days * DAY_MS;
+    assert.equal(outcomeOf(await refresh(server, lead)), 'ok');
+  }
+});
+
 test("one phone's wrong clock does not put the server's in doubt", async (t) => {
   const { time, server, lead, office } = await start(t);
   const member = await signedInAs(server, 'member');
