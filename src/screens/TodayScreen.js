@@ -51,8 +51,8 @@ export function TodayScreen({ navigation }) {
     [navigation],
   );
 
-  // In large text, a header that stayed put would leave no room for the stops.
-  const headerScrolls = useLargeText();
+  // To leave room for the stops in large text, the header scrolls and the buttons grow less.
+  const largeText = useLargeText();
   const header = (
     <>
       <TodayHeader {...{ today, crewName, stops, mapView }} onMapView={setMapView} />
@@ -63,12 +63,11 @@ export function TodayScreen({ navigation }) {
           onOpen={() => navigation.navigate('Hours')}
         />
       )}
-      <StaleNotice {...freshness} />
     </>
   );
   const aboveStops = (
     <>
-      {headerScrolls && header}
+      {largeText && header}
       {unfinished.length > 0 && (
         <Yesterday
           stops={unfinished}
@@ -84,23 +83,22 @@ export function TodayScreen({ navigation }) {
   ) : (
     <Message icon="account" title={t('problems.noCrew')} />
   );
-  const footer = (next || endsDay || unsent.count > 0) && (
+  const mainAction = next
+    ? { label: t('today.nextStop'), onPress: () => open(next.id) }
+    : endsDay && { label: t('hours.event.end'), onPress: () => hours.ask('end') };
+  const footer = (mainAction || unsent.count > 0) && (
     <ButtonRow>
       {unsent.count > 0 && (
         <UnsentButton {...unsent} onPress={() => navigation.navigate('SyncQueue')} />
       )}
-      {next && (
-        <Button main tone="next" label={t('today.nextStop')} onPress={() => open(next.id)} />
-      )}
-      {endsDay && (
-        <Button main tone="next" label={t('hours.event.end')} onPress={() => hours.ask('end')} />
-      )}
+      {mainAction && <Button main tone="next" compact={largeText} {...mainAction} />}
     </ButtonRow>
   );
   const route = { header: aboveStops, nextStopId: next?.id, onOpen: open };
   return (
     <Screen {...frame} footer={footer}>
-      {!headerScrolls && header}
+      {!largeText && header}
+      <StaleNotice {...freshness} />
       {showsMap ? (
         <RouteMap {...route} map={map} stops={stops} />
       ) : (
