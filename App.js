@@ -98,7 +98,12 @@ function CurrentScreen() {
   if (invitation) return <InvitationScreen key={invitation} token={invitation} />;
   if (guide.shown) return <InstallScreen onContinue={guide.dismiss} />;
   if (state.phase === 'signedOut')
-    return <SignInScreen ending={state.problem} waiting={state.waiting} />;
+    return (
+      <SignInScreen
+        ending={state.problem}
+        waiting={state.waiting.reduce((sum, { count }) => sum + count, 0)}
+      />
+    );
   return <CrewScreens crew={state.crew} />;
 }
 

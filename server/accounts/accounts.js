@@ -9,7 +9,7 @@ import { Refusal, valid } from '../Refusal.js';
 import { crewIdFor, listCrews } from './crews.js';
 import { endLinks } from './links.js';
 import { hashNewPassword, storePassword } from './passwords.js';
-import { keepStanding } from './standings.js';
+import { keepFormerRole } from './formerRoles.js';
 import { endSessions, letEndedSessionsSend } from './tokens.js';
 
 /**
@@ -224,7 +224,8 @@ export async function changeUser(business, email, { password, ...changes }) {
     if (!admin || active === false) refuseIfLastAdministrator(business, user);
     const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', user.id);
     const isLeaving = active === false && deactivatedAt === null;
-    if (isLeaving || crewId !== user.crewId || role !== user.role) keepStanding(business, user.id);
+    if (isLeaving || crewId !== user.crewId || role !== user.role)
+      keepFormerRole(business, user.id);
 
     db.run(
       `UPDATE users SET email = ?, display_name = ?, crew_id = ?, role = ?, is_admin = ?,
@@ -261,7 +262,7 @@ export function eraseUser(business, id) {
     const user = userById(business, id);
     if (!user) return;
     refuseIfLastAdministrator(business, user);
-    keepStanding(business, id);
+    keepFormerRole(business, id);
     shutOut(business, id);
     // A phone that was signed out may send too: its owner can never sign in on it again.
     const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', id);

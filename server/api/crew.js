@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { cachedDates, weekFrom } from '../../src/utils/rules/dates.js';
 import { POLL_HOLD_MS } from '../../src/utils/rules/limits.js';
+import { noteToldOfRole } from '../accounts/formerRoles.js';
 import { changesFor, crewDays, everythingFor } from '../work/crewDays.js';
 import { recordBatch } from '../work/operations.js';
+import { copiesMark } from '../work/refill.js';
 import { valid } from '../Refusal.js';
 import { batchSchema, BATCH_MAX_BYTES } from './batch.js';
-import { callerOf, sessionOf, signedIn } from './callers.js';
+import { callerOf, callerSession, sessionOf, signedIn } from './callers.js';
+import { copyRoutes } from './copies.js';
 
-/** @import { FastifyReply } from 'fastify' */
+/** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
 const weekQuery = z.object({ from: z.iso.date() });
 const changesQuery = z.object({
@@ -17,9 +20,23 @@ const changesQuery = z.object({
 });
 
 /** @type {import('../app.js').Routes} */
-export async function crewRoutes(app, { business, changes }) {
+export async function crewRoutes(app, { business, changes, env }) {
   const { db, clock } = business;
-  const identify = signedIn(business);
+  const requireSession = signedIn(business);
+  await app.register(copyRoutes, { business, changes, env });
+
+  /** @param {FastifyRequest} request */
+  async function identify(request) {
+    await requireSession(request);
+    try {
+      noteToldOfRole(business, callerOf(request).id);
+    } catch (error) {
+      // A crew reads its route also on a full disk, or while an import holds the write lock.
+      request.log.warn(error);
+    }
+  }
+
+  app.get('/time', async () => ({ receivedAt: clock.now(), repliedAt: clock.now() }));
 
   app.get('/days', { onRequest: identify }, async (request) => {
     const user = callerOf(request);
@@ -76,6 +93,8 @@ export async function crewRoutes(app, { business, changes }) {
     await identify(request);
     return db.reading(() => ({
       cursor,
+      // A restored folder is always served by a new run.
+      copiesMark: `${changes.run}.${copiesMark(business)}`,
       receivedAt,
       ...readChanges(callerOf(request), today, after),
       repliedAt: clock.now(),
@@ -85,7 +104,12 @@ export async function crewRoutes(app, { business, changes }) {
   const handIn = { onRequest: signedIn(business, { handIn: true }), bodyLimit: BATCH_MAX_BYTES };
   app.post('/operations', handIn, async (request) => {
     const { operations, sentAt } = valid(batchSchema, request.body);
-    const sender = { user: callerOf(request), sentAt, receivedAt: clock.now() };
+    const sender = {
+      user: callerOf(request),
+      session: callerSession(request),
+      sentAt,
+      receivedAt: clock.now(),
+    };
     const record = () => recordBatch(business, operations, sender);
     return { results: changes.madeBy(sessionOf(request), record) };
   });

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { z } from 'zod';
-import { photoPaths } from '../work/photoFolder.js';
 import { erasePhoto, maySeePhoto, photoById, thumbnailOf } from '../work/photos.js';
+import { largestFileOf } from '../work/pruning.js';
 import { refuse, valid } from '../Refusal.js';
 import { callerOf, signedIn } from './callers.js';
 
@@ -25,9 +25,9 @@ export async function photoRoutes(app, { business }) {
 
   /** @param {FastifyRequest} request */
   function fullPhoto(request) {
-    const { remoteHandle } = photoFor(request);
-    if (!remoteHandle) throw refuse('photoNotHere');
-    return createReadStream(photoPaths(business, remoteHandle).full);
+    const photo = photoFor(request);
+    if (!photo.remoteHandle) throw refuse('photoNotHere');
+    return createReadStream(largestFileOf(business, photo));
   }
 
   /** @param {FastifyRequest} request */

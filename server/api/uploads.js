@@ -10,12 +10,12 @@ import { dropUnusedFiles, findPhoto, keepFull, keepPreview } from '../work/photo
 import { admit, record, recordBatch } from '../work/operations.js';
 import { refuse, valid } from '../Refusal.js';
 import { batchSchema } from './batch.js';
-import { callerOf, sessionOf, signedIn } from './callers.js';
+import { callerOf, callerSession, sessionOf, signedIn } from './callers.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 
-const FIELDS_MAX_BYTES = 64 * 1024;
-const PHOTO_LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 16, fieldSize: 1024 };
+const FIELDS_MAX_BYTES = 256 * 1024;
+const PHOTO_LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 16, fieldSize: 4096 };
 const PREVIEW_LIMITS = {
   fileSize: 128 * 1024,
   files: PREVIEWS_PER_REQUEST,
@@ -97,7 +97,12 @@ export async function uploadRoutes(app, { business, changes }) {
     function recordPhotos(fields) {
       const { operations, sentAt } = valid(previewFields, fields).batch;
       const photos = operations.filter(({ type }) => type === 'photo');
-      const sender = { user: callerOf(request), sentAt, receivedAt };
+      const sender = {
+        user: callerOf(request),
+        session: callerSession(request),
+        sentAt,
+        receivedAt,
+      };
       return commit(request, () => recordBatch(business, photos, sender));
     }
 
@@ -127,7 +132,12 @@ export async function uploadRoutes(app, { business, changes }) {
       const { takenAt, sentAt, ...fields } = await receivePhoto(request, incoming);
       const { remoteHandle, ...file } = await incoming.inspect();
       const photo = { type: 'photo', ...fields, tappedAt: takenAt, ...file };
-      const sender = { user: callerOf(request), sentAt, receivedAt };
+      const sender = {
+        user: callerOf(request),
+        session: callerSession(request),
+        sentAt,
+        receivedAt,
+      };
       const isWanted = () => {
         admit(business, photo, sender);
         const known = findPhoto(business, photo.id);

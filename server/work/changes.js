@@ -57,6 +57,7 @@ export function followChanges({ db }) {
       }
     },
 
+    run,
     cursor: () => `${run}.${latest()}`,
 
     /**

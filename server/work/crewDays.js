@@ -1,6 +1,5 @@
 /** What a crew's phones read: their days, their people and hours, and what changed in them. */
-import { addDays, cachedDates } from '../../src/utils/rules/dates.js';
-import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
+import { cachedDates } from '../../src/utils/rules/dates.js';
 import { NO_YARD } from '../../src/utils/rules/stops.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
 import { accountsWhere } from '../accounts/accounts.js';
@@ -8,9 +7,11 @@ import { listCrews } from '../accounts/crews.js';
 import { businessDate, settingsOf } from '../db/settings.js';
 import { stopsThatLeft } from '../schedule/placements.js';
 import { stopsOnRoutes, stopsWithIds, usualServices } from '../schedule/stops.js';
+import { hasAskedForDeletion } from './deletionRequests.js';
 import { hoursForPhone } from './hours.js';
-import { listDeletionRequests } from './operations.js';
 import { phoneNumbersIn } from './phoneNumbers.js';
+import { proofsFor } from './proofs.js';
+import { covers, presentDays } from './roles.js';
 import { withWork } from './stops.js';
 import { readYards } from './yards.js';
 
@@ -24,16 +25,6 @@ const HOURS = 'hours';
 
 /** Whatever could tell how to get into a yard. */
 const WITHHELD = { accessNotes: '', instructions: '', phone: '', ...NO_YARD };
-
-/**
- * The days that a phone can be holding at this time: its own, and one more each way for time zones.
- * @param {Business} business
- * @param {number} [at]
- */
-export function presentDays(business, at) {
-  const today = businessDate(business, at);
-  return { from: addDays(today, -2), to: addDays(today, WEEK_DAYS) };
-}
 
 /** @param {string[]} dates */
 const rangeOf = (dates) => ({ from: dates.toSorted()[0], to: dates.toSorted()[dates.length - 1] });
@@ -55,12 +46,17 @@ function crewStops(business, user, dates, isWanted = () => true) {
     business,
     stops.map(({ id }) => id),
   );
-  const { from, to } = presentDays(business);
+  const [days, proofOf] = [presentDays(business), proofsFor(business, user)];
   return withWork(business, stops).map((stop) =>
     // The schema lets through only what a phone may hold, and so never a price.
     stopSchema.parse(
-      stop.date >= from && stop.date <= to
-        ? { ...stop, ...yardOf(stop), phones: phoneNumbersIn(stop.phone) }
+      covers({ days }, stop.date)
+        ? {
+            ...stop,
+            ...yardOf(stop),
+            phones: phoneNumbersIn(stop.phone),
+            proof: proofOf(stop.id, stop.date),
+          }
         : { ...stop, ...WITHHELD },
     ),
   );
@@ -100,8 +96,9 @@ export function crewDays(business, user, dates) {
  */
 function peopleOf(business, user) {
   const crew = accountsWhere(business, 'crew_id = ? AND deactivated_at IS NULL', user.crewId ?? '');
+  const [today, proofOf] = [businessDate(business), proofsFor(business, user)];
   return crew
-    .map(({ user: { id, displayName } }) => ({ id, displayName }))
+    .map(({ user: { id, displayName } }) => ({ id, displayName, proof: proofOf(id, today) }))
     .filter(({ id }) => user.role === 'lead' || id === user.id)
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
@@ -112,7 +109,7 @@ function peopleOf(business, user) {
  * @param {string} today
  */
 export function everythingFor(business, user, today) {
-  const deletionRequested = listDeletionRequests(business).some((one) => one.userId === user.id);
+  const deletionRequested = hasAskedForDeletion(business, user.id);
   const { trackHours, privacyUrl } = settingsOf(business);
   const people = peopleOf(business, user);
   return {

@@ -6,7 +6,7 @@
  *   displayName: string | null, email: string | null }} DeletionRequest
  */
 
-const IS_REQUEST = "stop_id IS NULL AND body ->> 'type' = 'deletionRequest'";
+const IS_REQUEST = "type = 'deletionRequest'";
 const IS_UNDECLINED = `${IS_REQUEST}
   AND operations.id NOT IN (SELECT request_id FROM declined_deletions)`;
 

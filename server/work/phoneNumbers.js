@@ -4,9 +4,10 @@ import { findPhoneNumbersInText } from 'libphonenumber-js';
 
 // The library reads what follows a comma as an extension, where a sheet means another number.
 const SEPARATORS = /[,;]/g;
-// The library finds neither seven digits with no area code, nor a number from outside North America
-// that lacks its country code. A phone dials both as they are written.
-const LOCAL_NUMBER = /(?<!\d)(\(?0\d{1,4}\)?([ .-]?\d){6,8}|\d{3}[ .\u2010-\u2015-]?\d{4})(?!\d)/g;
+// The library misses seven digits with no area code, numbers with only spaces between them, and a
+// number from outside North America that lacks its country code. These are dialled as written.
+const LOCAL_NUMBER =
+  /(?<!\d)(\(?0\d{1,4}\)?([ .-]?\d){6,8}|(\d{3}[ .\u2010-\u2015-]?){1,2}\d{4})(?!\d)/g;
 
 /**
  * Each number in a cell that may also hold names, extensions and opening hours.

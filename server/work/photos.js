@@ -1,10 +1,10 @@
 /** What the server has of each photo beyond its record: a preview, and then the full file. */
 import fs from 'node:fs/promises';
 import { refuse } from '../Refusal.js';
-import { presentDays } from './crewDays.js';
 import { photoPaths } from './photoFolder.js';
 import { stopsOnRoutes, stopsWithIds } from '../schedule/stops.js';
 import { recordForOffice } from './operations.js';
+import { presentDays } from './roles.js';
 
 /**
  * @import { User } from '../../src/utils/rules/snapshot.js'
@@ -42,8 +42,9 @@ export function photoById(business, id) {
  * @param {StoredPhoto} photo
  */
 export function maySeePhoto(business, user, { stopId }) {
+  if (user.isAdmin) return true;
   const [visit] = stopsWithIds(business, [stopId]);
-  if (user.isAdmin || visit.crewId === user.crewId) return true;
+  if (!visit || visit.crewId === user.crewId) return visit !== undefined;
   const range = { crewId: user.crewId ?? '', ...presentDays(business) };
   return stopsOnRoutes(business, range).some(({ propertyId }) => propertyId === visit.propertyId);
 }
@@ -62,12 +63,13 @@ export function keepPreview({ db }, id, preview) {
  * @param {string} id
  * @param {string} remoteHandle Its files are on disk.
  */
-export function keepFull({ db }, id, remoteHandle) {
+export function keepFull({ db, now }, id, remoteHandle) {
   db.run(
-    `INSERT INTO photos (id, remote_handle) VALUES (?, ?)
-    ON CONFLICT DO UPDATE SET remote_handle = excluded.remote_handle, preview = NULL
+    `INSERT INTO photos (id, remote_handle, received_at) VALUES (?, ?, ?)
+    ON CONFLICT DO UPDATE
+    SET remote_handle = excluded.remote_handle, received_at = excluded.received_at, preview = NULL
     WHERE remote_handle IS NULL AND NOT erased`,
-    ...[id, remoteHandle],
+    ...[id, remoteHandle, now()],
   );
 }
 

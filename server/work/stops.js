@@ -2,7 +2,9 @@
 import { applyOperation } from '../../src/utils/rules/operationTable.js';
 import { decidingChange, NO_WORK } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
-import { settleStop, stopsWithIds } from '../schedule/stops.js';
+import { listCrews } from '../accounts/crews.js';
+import { addPlacement } from '../schedule/placements.js';
+import { placementsOf, settleStop, stopsWithIds } from '../schedule/stops.js';
 
 /**
  * @import { Stop } from '../../src/utils/rules/snapshot.js'
@@ -11,29 +13,31 @@ import { settleStop, stopsWithIds } from '../schedule/stops.js';
  */
 
 /**
- * Applies these stops' operations: all of them, or those that meet a condition.
- * @template {Omit<ScheduledStop, 'crewId' | 'propertyId'>} Scheduled
+ * Applies these stops' operations that meet a condition.
+ * @template {{ id: string }} Bare
  * @param {Business} business
- * @param {Scheduled[]} stops
- * @param {string} [condition]
+ * @param {Bare[]} stops
+ * @param {string} stopIdSql How an operation names its stop.
+ * @param {string} condition
  * @param {string[]} parameters
- * @returns {(Scheduled & Stop)[]}
+ * @returns {(Bare & Stop)[]}
  */
-export function withWork({ db }, stops, condition = 'TRUE', ...parameters) {
+function replay({ db }, stops, stopIdSql, condition, ...parameters) {
   /** @type {Map<string, any>} */
   const byId = new Map(stops.map((stop) => [stop.id, { ...stop, ...NO_WORK }]));
   const rows = db.all(
-    `SELECT stop_id, operations.id, body, services, at, placement, user_id, display_name, by_office,
+    `SELECT ${stopIdSql} AS stopId, operations.id, body, services, at, placement, user_id,
+      display_name, by_office,
       CASE WHEN erased THEN 'erased' WHEN remote_handle IS NOT NULL THEN 'full'
         WHEN photos.id IS NOT NULL THEN 'preview' ELSE 'record' END AS received
     FROM operations JOIN users ON users.id = user_id LEFT JOIN photos ON photos.id = operations.id
-    WHERE stop_id IN (SELECT value FROM json_each(?)) AND ${condition} ORDER BY position`,
+    WHERE ${stopIdSql} IN (SELECT value FROM json_each(?)) AND ${condition} ORDER BY position`,
     ...[JSON.stringify([...byId.keys()]), ...parameters],
   );
-  for (const { stop_id, body, at, placement, user_id, display_name, by_office } of rows) {
+  for (const { stopId, body, at, placement, user_id, display_name, by_office } of rows) {
     const author = { authorId: user_id, authorName: display_name, byOffice: by_office === 1 };
     const stamp = { at, placement, ...author };
-    byId.set(stop_id, applyOperation(byId.get(stop_id), JSON.parse(body), stamp));
+    byId.set(stopId, applyOperation(byId.get(stopId), JSON.parse(body), stamp));
   }
 
   const rowsById = new Map(rows.map((row) => [row.id, row]));
@@ -48,11 +52,34 @@ export function withWork({ db }, stops, condition = 'TRUE', ...parameters) {
   return [...byId.values()];
 }
 
+/** The stop that the phone named, which the server may not have. */
+const NAMED_STOP = "body ->> 'stopId'";
+
+/**
+ * @template {Omit<ScheduledStop, 'crewId' | 'propertyId'>} Scheduled
+ * @param {Business} business
+ * @param {Scheduled[]} stops
+ */
+export const withWork = (business, stops) => replay(business, stops, 'stop_id', 'TRUE');
+
+/**
+ * @template {{ id: string }} Missing
+ * @param {Business} business
+ * @param {Missing[]} stops
+ */
+export const withUnplacedWork = (business, stops) =>
+  replay(
+    business,
+    stops.map((stop) => ({ ...stop, placement: 0 })),
+    NAMED_STOP,
+    'stop_id IS NULL',
+  );
+
 /**
  * @param {Business} business
  * @param {string} id
  */
-function scheduledStop(business, id) {
+export function scheduledStop(business, id) {
   const [stop] = stopsWithIds(business, [id]);
   if (!stop) throw refuse('unknownStop');
   return stop;
@@ -66,19 +93,35 @@ export const stopById = (business, id) => withWork(business, [scheduledStop(busi
 
 /**
  * A stop with only the operation applied that another amends, which is all that it takes to judge
- * that other. It may be one of another visit to the same yard, if it is a note.
+ * that other. A note may be of any visit to the same yard.
  * @param {Business} business
- * @param {string} id
+ * @param {{ id: string, propertyId?: string }} stop It has no property if it is a missing one.
  */
-export function stopToJudge(business, id, targetId = '') {
-  const stop = scheduledStop(business, id);
-  const sql = "SELECT stop_id FROM operations WHERE id = ? AND type = 'note'";
+export function stopToJudge(business, stop, targetId = '') {
+  const sql =
+    "SELECT stop_id FROM operations WHERE id = ? AND type = 'note' AND stop_id IS NOT NULL";
   const noteStopIds = business.db.all(sql, targetId).map(({ stop_id }) => stop_id);
   const visit = stopsWithIds(business, noteStopIds).find(
     (one) => one.propertyId === stop.propertyId,
   );
-  const [judged, other] = withWork(business, [stop, visit ?? stop], 'operations.id = ?', targetId);
-  return { ...judged, pinnedNotes: (other ?? judged).pinnedNotes };
+  const stopIdSql = stop.propertyId ? 'stop_id' : NAMED_STOP;
+  return replay(business, [visit ?? stop], stopIdSql, 'operations.id = ?', targetId)[0];
+}
+
+/**
+ * The number of a stop's placement on a crew and day. A restore may have forgotten that one, and
+ * then it is added, without moving the stop.
+ * @param {Business} business
+ * @param {{ id: string, placement: number }} stop
+ * @param {{ crewId: string, date: string }} place
+ */
+export function placementAt(business, stop, { crewId, date }) {
+  const numbers = placementsOf(business, stop.id)
+    .filter((one) => one.crewId === crewId && one.date === date)
+    .map(({ number }) => number);
+  const isCrewKnown = listCrews(business).some(({ id }) => id === crewId);
+  if (numbers.includes(stop.placement) || !isCrewKnown) return stop.placement;
+  return numbers.pop() ?? addPlacement(business, stop.id, { crewId, date });
 }
 
 /**

@@ -1,7 +1,7 @@
 /** The twelve acceptance checks. Their limits in seconds are measured by the benchmarks. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listDeletionRequests } from '../../server/work/operations.js';
+import { listDeletionRequests } from '../../server/work/deletionRequests.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { english } from '../../server/forms/english.js';
 import { longDate } from '../../src/utils/words/times.js';

@@ -9,6 +9,7 @@ const CREW_ROUTES = [
   'GET /days',
   'POST /operations',
   'POST /photos',
+  'POST /copies',
   'GET /photos/x',
   'GET /photos/x/thumbnail.json',
 ];
@@ -17,6 +18,9 @@ const OFFICE_ROUTES = [
   'GET /office/changes',
   'GET /office/photos/x',
   'GET /office/photos/x/thumbnail',
+  'GET /office/refill',
+  'PUT /office/missing-stops/x',
+  'DELETE /office/pinned-notes/x',
   'PUT /office/sheet',
   'PUT /office/order',
   'PUT /office/stops/x/reopen',

@@ -36,7 +36,7 @@ test('the server process is killed mid-upload and restarted', async (t) => {
   await until(() => !phone.shown().online);
   const { origin } = await startCommand(t, serve, { port: server.port });
 
-  await until(() => phone.shown().unsent.length + phone.fullPhotos().length === 0);
+  await until(() => phone.shown().unsent.length === 0);
   const lead = await signedInAs({ origin, business }, 'lead');
   assert.equal(stop('Alder Court').status, 'completed');
   assert.deepEqual(

@@ -30,12 +30,12 @@ test('bad records are refused one by one, with the reason', async (t) => {
   const { server, lead, stop } = await start(t);
   const future = server.stop('Dogwood School');
   const cases = [
-    ['note', stop, { text: 'x'.repeat(501) }, 'text: Keep it to 500 characters'],
+    ['note', stop, { text: 'x'.repeat(501) }, 'Text: Keep it to 500 characters'],
     ['note', stop, { text: '🌱'.repeat(500) }, null],
-    ['note', stop, { text: ' \n' }, 'text: Write the note first'],
-    ['skip', stop, { reason: 'Bored' }, 'reason: Choose a reason'],
-    ['skip', stop, { reason: 'Other' }, 'detail: Say what the reason is'],
-    ['complete', stop, { tappedAt: 'noon' }, 'tappedAt: Invalid ISO datetime'],
+    ['note', stop, { text: ' \n' }, 'Text: Write the note first'],
+    ['skip', stop, { reason: 'Bored' }, 'Reason: Choose a reason'],
+    ['skip', stop, { reason: 'Other' }, 'Detail: Say what the reason is'],
+    ['complete', stop, { tappedAt: 'noon' }, 'Tapped at: Invalid ISO datetime'],
     ['complete', { id: 'no-such-stop-anywhere' }, {}, 'The server does not know this stop.'],
     ['complete', future, {}, 'This stop is on a later day, so it cannot be changed yet.'],
     [
@@ -116,7 +116,7 @@ test('a batch that is too long, too large or not JSON is refused whole', async (
 
   assert.equal(
     await refusal({ operations }),
-    '422 operations: Send at most 500 operations at a time',
+    '422 Operations: Send at most 500 operations at a time',
   );
   assert.equal(
     await refusal(JSON.stringify('x'.repeat(2.1 * 1024 * 1024))),

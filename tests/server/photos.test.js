@@ -59,7 +59,7 @@ test('an upload that is empty, not a whole JPEG or over 10 MB is refused with th
     [whole.subarray(0, whole.length / 2), {}, notJpeg],
     [padded(10 * 1024 * 1024 + 1), {}, '413 The photo is over 10 MB.'],
     [padded(30 * 1024 * 1024), {}, '413 The photo is over 10 MB.'],
-    [whole, { id: '../../somewhere-else' }, '422 id: Must be 16 to 64 letters, digits, _ or -'],
+    [whole, { id: '../../somewhere-else' }, '422 Id: Must be 16 to 64 letters, digits, _ or -'],
     [
       whole,
       { stopId: server.stop('Dogwood School').id },

@@ -163,6 +163,14 @@ export function createPhone(world) {
     },
     stop: (name) => [...phone.shown.stopsById.values()].find((stop) => stop.customerName === name),
     outboxKeys: () => [...phone.storage.keys()].filter((key) => key.startsWith('outbox/')),
+    copyIds: () =>
+      [...phone.storage.keys()]
+        .filter((key) => key.startsWith('copy/'))
+        .map((key) => key.split('/')[2]),
+    tracesOf: (userId) =>
+      [...phone.storage.keys(), ...phone.files.keys(), phone.secret ?? ''].filter((trace) =>
+        trace.includes(userId),
+      ),
     fullPhotos: () => [...phone.files.keys()].filter((file) => !file.endsWith('.thumb.jpg')),
 
     kill: () => (running = null),

@@ -1,5 +1,6 @@
 /** The real server and database on a virtual clock, with phones and an office to use them. */
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
 import { hash } from '@node-rs/argon2';
 import { buildApp } from '../../server/app.js';
@@ -8,10 +9,11 @@ import { restoreBackup } from '../../server/backup/restoreBackup.js';
 import { openBusiness } from '../../server/db/business.js';
 import { issueToken } from '../../server/accounts/tokens.js';
 import { userByEmail } from '../../server/accounts/accounts.js';
-import { localDate } from '../../src/utils/rules/dates.js';
+import { localDate, localTimestamp } from '../../src/utils/rules/dates.js';
 import { jpeg } from '../support/apiClient.js';
 import {
   businessHelpers,
+  credentialsOf,
   emailOf,
   PASSWORD,
   scratchDir,
@@ -22,6 +24,7 @@ import { createVirtualClock } from './virtualClock.js';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 /** By the local clock, on a day when no time zone changes its offset. */
 export const MORNING = new Date(2027, 5, 1, 8).getTime();
 
@@ -76,13 +79,13 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
 
     async backUp() {
       const backup = scratchDir(t);
-      await makeBackup(world.business.dir, backup);
+      await makeBackup(world.business.dir, backup, clock.now());
       return backup;
     },
 
     async restore(backup) {
       const dir = scratchDir(t);
-      await restoreBackup(backup, dir);
+      await restoreBackup(backup, dir, clock.now());
       await startServer(dir);
     },
 
@@ -94,6 +97,24 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
       if (!mayRefuse) assert.equal(reply.statusCode, 200, reply.body);
       return reply;
     },
+
+    async signIn(who) {
+      const payload = credentialsOf(who);
+      return (await world.app.inject({ method: 'POST', url: '/api/auth/sign-in', payload })).json();
+    },
+
+    /** Gives a way to send one operation without the app, which gives its refusal's code. */
+    apiWith: (refreshToken) => async (type, stopId, fields) => {
+      const tap = { id: randomUUID(), tappedAt: localTimestamp(clock.now()), type, stopId };
+      const reply = await world.app.inject({
+        method: 'POST',
+        url: '/api/operations',
+        headers: { authorization: `Refresh ${refreshToken}` },
+        payload: { operations: [{ ...tap, ...fields }] },
+      });
+      return reply.json().results[0].code;
+    },
+    apiOf: async (who) => world.apiWith((await world.signIn(who)).refreshToken),
 
     async phoneOf(who) {
       const phone = createPhone(world);
@@ -108,12 +129,9 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
   return world;
 }
 
-/** A lead's phone at the start of the day. Each `act` lets time pass until its action is saved. */
-export async function startDay(t) {
-  const world = await createWorld(t);
-  const phone = await world.phoneOf('lead');
-  const picture = await jpeg();
-  const act = new Proxy(
+/** Each of these lets time pass until the phone's action is saved. */
+export const actionsOf = (world, phone) =>
+  new Proxy(
     {},
     {
       get:
@@ -122,6 +140,13 @@ export async function startDay(t) {
           world.clock.finish(phone.crew[name](...args)),
     },
   );
+
+/** A lead's phone at the start of the day. */
+export async function startDay(t) {
+  const world = await createWorld(t);
+  const phone = await world.phoneOf('lead');
+  const picture = await jpeg();
+  const act = actionsOf(world, phone);
   const [alder, birch] = world.route().map(({ id }) => id);
   return {
     world,

@@ -62,7 +62,7 @@ async function takeTurns(world, phones, story, users) {
   for (const phone of phones) {
     for (const who of users) {
       const { id } = world.user(who);
-      const hasWork = phone.outboxKeys().some((key) => key.includes(id));
+      const hasWork = [...phone.storage.keys()].some((key) => key.includes(id));
       if (phone.shown?.user.id !== id) {
         if (!hasWork) continue;
         phone.signedOutOnPurpose = true;

@@ -69,8 +69,11 @@ export function officeSteps(world, story, lastNight) {
       if (!really || story.erasedId) return;
       const arrived = world.business.db.all('SELECT id FROM operations');
       await world.restore(backup);
-      // What arrived after the backup is lost with it, as the manual says.
-      for (const { id } of arrived) if (story.ledger.has(id)) story.ledger.get(id).mayBeLost = true;
+      // A full phone gives up the files of its copies.
+      for (const { id } of arrived) {
+        const tap = story.ledger.get(id);
+        if (tap?.type === 'photo' && tap.phone.wasEverFull) tap.mayBeLost = true;
+      }
       story.wasRestored = true;
       Object.values(userIds).forEach(endSessions);
       clock.after(loadAfterMs, () => world.load(ROWS));

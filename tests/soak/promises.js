@@ -122,7 +122,7 @@ async function checkPhoto(world, story, photo, stop) {
   const switches = mends.filter(({ type }) => type === 'setPhase');
   const [last, ...others] = switches.reverse();
   const isClear =
-    switches.every((one) => one.isTimeKnown) &&
+    switches.every((one) => one.isTimeKnown()) &&
     others.every((one) => last.tappedAt - one.tappedAt > 200);
   if (!isRemoved && isClear) assert.equal(photo.phase, (last ?? tap).phase, 'The phase is wrong');
 
@@ -165,7 +165,17 @@ export async function checkServer(world, story, { onRoute, removed }) {
 /** What the phone shows is what the office has, with no read asked for. */
 export function checkRoute(phone, { onRoute }) {
   const { user, today, stopsById } = phone.shown;
-  const common = ({ crewId, crewName, propertyId, lastVisit, ...stop }) => stop;
+  const common = ({
+    crewId,
+    crewName,
+    propertyId,
+    lastVisit,
+    lastMown,
+    recentNotes,
+    phones,
+    proof,
+    ...stop
+  }) => stop;
   const expected = onRoute.filter(
     ({ date, crewId }) => date >= addDays(today, -1) && crewId === user.crewId,
   );
@@ -188,8 +198,9 @@ export function checkLeftovers(phone) {
   const thumbnails = [...stopsById.values(), ...goneStops.values()].flatMap(({ photos }) =>
     photos.map(({ id }) => `${user.id}/${id}.thumb.jpg`),
   );
+  const kept = phone.copyIds().map((id) => `${user.id}/${id}.jpg`);
   const leftOver = [...phone.files.keys()].filter(
-    (file) => file.startsWith(user.id) && !thumbnails.includes(file),
+    (file) => file.startsWith(user.id) && ![...thumbnails, ...kept].includes(file),
   );
   assert.deepEqual(leftOver, [], 'Photo files are left over');
 }

@@ -14,7 +14,7 @@ export function tapSteps({ clock }, { ledger }, picture) {
       stopId: stop?.id,
       seen: stop && { placement: stop.placement, date: stop.date, crewId: user.crewId },
       tappedAt: clock.now(),
-      isTimeKnown: phone.trueClock.isKnown(),
+      isTimeKnown: phone.trueClock.knowsTap(),
     };
     if (id) ledger.set(id, entry);
     saving.then(

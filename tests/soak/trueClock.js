@@ -10,6 +10,7 @@ export function followClock(world, phone) {
   let knowledge = 'measured';
   let disturbedAt = -Infinity;
   let wasEverWrong = false;
+  let settings = 0;
 
   function disturb(next) {
     knowledge = next;
@@ -22,19 +23,25 @@ export function followClock(world, phone) {
   };
 
   return {
-    isKnown: () => knowledge !== 'unknown',
+    /** Call it at a tap. After a sleep or a restart, a later setting may have come before it. */
+    knowsTap() {
+      const [knowledgeThen, settingsThen] = [knowledge, settings];
+      return () =>
+        knowledgeThen === 'assumed' ? settings === settingsThen : knowledgeThen !== 'unknown';
+    },
     isSteadySince: (time) => disturbedAt < time,
     wasEverWrong: () => wasEverWrong,
 
     set(errorMs) {
       if (errorMs === phone.clockErrorMs) return;
       const isSeen = errorMs < phone.clockErrorMs && phone.phase !== 'killed' && !phone.isSuspended;
-      disturb(isSeen && knowledge !== 'unknown' ? 'setBack' : 'unknown');
+      disturb(isSeen && ['measured', 'setBack'].includes(knowledge) ? 'setBack' : 'unknown');
       phone.clockErrorMs = errorMs;
       wasEverWrong = true;
+      settings += 1;
     },
-    sleep: () => disturb(knowledge === 'measured' ? 'measured' : 'unknown'),
+    sleep: () => disturb(['measured', 'assumed'].includes(knowledge) ? 'assumed' : 'unknown'),
     // What it had learnt may not have been saved.
-    restart: () => disturb(wasEverWrong ? 'unknown' : 'measured'),
+    restart: () => disturb(wasEverWrong ? 'unknown' : 'assumed'),
   };
 }

@@ -36,7 +36,7 @@ for (const clockErrorMs of [0, 5 * HOUR, -5 * HOUR]) {
       await reconnect(day);
 
       assert.equal(world.stop('Alder Court').status, status);
-      assert.deepEqual(phone.stop('Alder Court'), world.stop('Alder Court'));
+      assert.deepEqual(phone.stop('Alder Court').changes, world.stop('Alder Court').changes);
     });
   }
 }

@@ -50,14 +50,12 @@ test('a lead puts a skipped stop back on its day, without touching a completion'
   await world.clock.finish(member.crew.complete(birch));
   for (const stopId of [alder, birch]) await act.skip(stopId, WEATHER);
   await reconnect(world, phone);
-  assert.equal(
-    overruledChange(member.stop('Birch Library'), member.shown.user.id).status,
-    'completed',
-  );
+  assert.equal(overruledChange(phone.stop('Birch Library'), phone.shown.user.id).status, 'skipped');
   await assert.rejects(world.clock.finish(member.crew.unskip(alder)), /leadsUnskip/);
   await world.clock.pass(HOUR);
 
-  for (const stopId of [alder, birch]) await act.unskip(stopId);
+  await act.unskip(alder);
+  await assert.rejects(act.unskip(birch), /notASkip/);
   await world.clock.pass(1_000);
 
   assert.deepEqual(

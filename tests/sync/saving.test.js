@@ -56,7 +56,7 @@ test('an entry that cannot be read is kept with its photo, and blocks no other',
   phone.setSignal(false);
   await photo(alder);
   const [key] = phone.outboxKeys();
-  const fromTheFuture = phone.storage.get(key).replace('"format":2', '"format":3');
+  const fromTheFuture = phone.storage.get(key).replace('"format":3', '"format":4');
   phone.storage.set(key, fromTheFuture);
   phone.radio.heal();
 
@@ -126,6 +126,10 @@ test("today follows the phone's date at midnight, and yesterday's work still syn
   await world.clock.pass(1_000);
   await act.refetch();
   assert.equal(world.stop('Alder Court').status, 'completed');
+  await world.clock.pass(1_000);
+  await world.backUp();
+  await act.refetch();
+  await world.clock.pass(1_000);
   assert.equal(phone.files.size, 1, 'yesterday stays');
   await world.clock.pass(24 * HOUR);
   assert.equal(phone.files.size, 0, 'the thumbnail goes with its day');

@@ -63,9 +63,8 @@ test('a refused refresh holds the writes and leads to Sign-in; only the same use
   assert.deepEqual(phone.session.store.getState(), {
     phase: 'signedOut',
     problem: { code: 'sessionEnded' },
-    waiting: 2,
+    waiting: [{ name: 'Test Lead', count: 2, needsSignIn: true }],
   });
-  assert.equal(phone.secret, null);
 
   await phone.signIn('member');
   await world.clock.pass(20 * MINUTE);
@@ -95,7 +94,7 @@ test('sign-out wipes gate codes at once; with signal, waiting work arrives and t
   assert.deepEqual(phone.session.store.getState(), {
     phase: 'signedOut',
     problem: null,
-    waiting: 1,
+    waiting: [{ name: 'Test Lead', count: 1, needsSignIn: false }],
   });
 
   phone.radio.heal();
@@ -103,9 +102,10 @@ test('sign-out wipes gate codes at once; with signal, waiting work arrives and t
   assert.equal(world.stop('Alder Court').photos[0].received, 'full');
   assert.deepEqual(
     [phone.secret, tokenCount(world), phone.session.store.getState().waiting],
-    [null, 0, 0],
+    [null, 0, []],
   );
-  assert.deepEqual([phone.storage.size, phone.files.size], [0, 0]);
+  assert.deepEqual([phone.outboxKeys(), phone.copyIds().length, phone.files.size], [[], 1, 1]);
+  assert.doesNotMatch([...phone.storage.values()].join(), /Test Lead/);
 });
 
 test('a sign-out without signal or work revokes the token when signal returns', async (t) => {
@@ -161,7 +161,10 @@ test('a read that arrives after sign-out stores nothing', async (t) => {
   await world.clock.finish(phone.session.signOut());
   await world.clock.pass(MINUTE);
 
-  assert.equal(phone.storage.size, 0);
+  assert.deepEqual(
+    [...phone.storage.keys()].filter((key) => !key.startsWith('clock/')),
+    [],
+  );
 });
 
 test('a keychain entry that outlived the app signs nobody in', async (t) => {

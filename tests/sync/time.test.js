@@ -1,6 +1,7 @@
 /** A tap is dated when it happened, whatever the phone's clock and the link do. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { trueTapTime } from '../../server/work/tapTime.js';
 import { FATES } from '../simulation/radio.js';
 import { HOUR, MINUTE, startDay } from '../simulation/world.js';
 
@@ -93,4 +94,52 @@ test('a stop in hand at midnight can be finished, and its Undo works', async (t)
   const { status, date, photos, notes } = world.stop('Alder Court');
   assert.deepEqual([status, date, photos.length, notes.length], ['completed', world.today, 1, 1]);
   assert.equal(world.stop('Birch Library').status, 'scheduled');
+});
+
+test('a tap keeps its time when its request is held up for minutes', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.radio.fail('/operations', { deliveries: 1, lateMs: 3 * MINUTE }, 1);
+  const tappedAt = world.clock.now();
+  await act.complete(alder);
+  phone.suspend();
+  await world.clock.pass(4 * MINUTE);
+
+  assert.equal(completedAt(world), tappedAt);
+});
+
+for (const [when, leave] of [
+  ['closed', (phone) => phone.kill()],
+  ['asleep', (phone) => phone.suspend()],
+]) {
+  test(`a fast clock is put right while the app is ${when}; work offline; restart`, async (t) => {
+    const { world, phone, act, alder } = await startDay(t);
+    phone.clockErrorMs = HOUR;
+    await act.refetch();
+    phone.setSignal(false);
+    await world.clock.pass(1_000);
+    leave(phone);
+    await world.clock.pass(2 * HOUR);
+    phone.clockErrorMs = 0;
+    if (phone.isSuspended) phone.foreground();
+    else await world.clock.finish(phone.launch());
+    const tappedAt = world.clock.now();
+    await act.complete(alder);
+    await world.clock.pass(HOUR);
+
+    phone.radio.heal();
+    await world.clock.finish(phone.launch());
+    await world.clock.pass(MINUTE);
+
+    assert.equal(completedAt(world), tappedAt);
+  });
+}
+
+test("a server whose clock is a year ahead does not move a tap's time", () => {
+  const tappedAt = '2027-06-01T08:00:00.000Z';
+  const [at, yearMs] = [Date.parse(tappedAt), 365 * 24 * HOUR];
+  const receivedAt = at + yearMs;
+
+  assert.equal(trueTapTime(tappedAt, { clockErrorMs: -yearMs }, { receivedAt }), at);
+  const unmeasured = { clockErrorMs: 0, clockSteady: true };
+  assert.equal(trueTapTime(tappedAt, unmeasured, { receivedAt, sentAt: tappedAt }), at);
 });

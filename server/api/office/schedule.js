@@ -13,7 +13,7 @@ import {
   undoForm,
 } from '../../forms/schedule.js';
 import { listCrews } from '../../accounts/crews.js';
-import { listDeletionRequests } from '../../work/operations.js';
+import { listDeletionRequests } from '../../work/deletionRequests.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { addCrew, renameCrew } from '../../schedule/actions/crews.js';
 import { addStop, correctProperty, editStop } from '../../schedule/actions/edit.js';

@@ -1,14 +1,31 @@
 /** The office's part in the crews' work. */
 import { z } from 'zod';
 import { valid } from '../../Refusal.js';
+import { listMissingStops, placeWork } from '../../work/missingStops.js';
 import { recordForOffice } from '../../work/operations.js';
+import { recentRestore, reportsSince } from '../../work/refill.js';
 import { pinnedNotes } from '../../work/yards.js';
 import { callerOf } from '../callers.js';
 
 const idParams = z.object({ id: z.string() });
+const placeBody = z.object({ stopId: z.string() });
 
 /** @type {import('../../app.js').Routes} */
 export async function workRoutes(app, { business }) {
+  app.get('/office/refill', async () => {
+    const restore = recentRestore(business);
+    return {
+      restore: restore && { at: restore.at, backupMadeAt: restore.backupMadeAt },
+      people: restore ? reportsSince(business, restore.id) : [],
+      missingStops: listMissingStops(business),
+    };
+  });
+
+  app.put('/office/missing-stops/:id', async (request) => {
+    placeWork(business, valid(idParams, request.params).id, valid(placeBody, request.body).stopId);
+    return {};
+  });
+
   app.get('/office/properties/:id/pinned-notes', async (request) => {
     const { id } = valid(idParams, request.params);
     return { notes: pinnedNotes(business).filter(({ propertyId }) => propertyId === id) };

@@ -83,8 +83,8 @@ export function createAuthorizer({ transport, clock, refreshToken, access, onEnd
       });
     }),
 
-    /** Work waits for no refresh, and an account that has ended may still hand it in. */
-    handingIn: withAccessOr((send) => send(`Refresh ${refreshToken}`).catch(noticeEnd)),
+    /** Work waits for no refresh, and an account that has ended may still send it. */
+    sendingWork: withAccessOr((send) => send(`Refresh ${refreshToken}`).catch(noticeEnd)),
   };
 }
 

@@ -1,13 +1,12 @@
 /** The calls of a signed-in crew member. Each resolves only on a reply that proves its result. */
 import { z } from 'zod';
-import { utcTimestamp } from '../rules/dates.js';
 import { POLL_HOLD_MS } from '../rules/limits.js';
 import { problemSchema, withoutEnglish } from '../rules/problems.js';
 import { changesSchema } from '../rules/snapshot.js';
 
 /**
  * @import { Operation, PhotoOperation, TapContext } from '../rules/operationTable.js'
- * @typedef {{ context: TapContext }} WithContext
+ * @typedef {{ context: Omit<TapContext, 'clockSteady'> }} WithContext
  */
 
 const HELD_STALL_MS = POLL_HOLD_MS + 10_000;
@@ -15,6 +14,9 @@ const HELD_STALL_MS = POLL_HOLD_MS + 10_000;
 const resultSchema = problemSchema
   .partial()
   .extend({ id: z.string(), refusal: z.string().nullable() });
+const timeSchema = changesSchema.pick({ receivedAt: true, repliedAt: true });
+const ids = z.array(z.string());
+const copiesSchema = z.object({ missing: ids, released: ids, waiting: z.number() });
 const pictureSchema = z.object({ dataUri: z.string().startsWith('data:image/jpeg;base64,') });
 
 /**
@@ -40,11 +42,9 @@ const refusalsOf = (operations) =>
  * @param {import('./transport.js').Transport} options.transport
  * @param {import('./auth.js').Authorizer} options.authorizer
  * @param {import('../device/contracts.js').PhotoFiles['upload']} options.uploader
- * @param {import('../rules/clock.js').Clock} options.clock
  */
-export function createCrewApi({ transport, authorizer, uploader, clock }) {
-  const { authorized, handingIn } = authorizer;
-  const sentAt = () => utcTimestamp(clock.now());
+export function createCrewApi({ transport, authorizer, uploader }) {
+  const { authorized, sendingWork } = authorizer;
 
   /**
    * @template Value
@@ -72,6 +72,11 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
         stallMs: params.hold ? HELD_STALL_MS : undefined,
       }),
 
+    fetchTime: () => transport.call(timeSchema, { url: '/time' }),
+
+    /** @param {{ recordIds: string[], photoIds: string[], unsent: number }} data */
+    checkCopies: (data) => call(copiesSchema, { method: 'POST', url: '/copies', data }),
+
     /**
      * @param {string} photoId
      * @param {'thumbnail' | 'photo'} size
@@ -80,52 +85,59 @@ export function createCrewApi({ transport, authorizer, uploader, clock }) {
       (await call(pictureSchema, { url: `/photos/${photoId}/${size}.json` })).dataUri,
 
     /**
-     * Gives each operation's refusal or null, in order. `operations` is asked at each sending,
-     * since what it says of the clock must hold at that moment.
-     * @param {() => (Operation & WithContext)[]} operations
+     * Gives each operation's refusal or null, in order.
+     * @param {(Operation & WithContext)[]} operations
      */
-    sendRecords(operations) {
-      return handingIn((authorization) => {
-        const data = { operations: operations(), sentAt: sentAt() };
-        const config = { method: 'POST', url: '/operations', headers: { authorization }, data };
-        return transport.call(refusalsOf(data.operations), config);
-      });
-    },
+    sendRecords: (operations) =>
+      sendingWork((authorization) =>
+        transport.call(refusalsOf(operations), {
+          method: 'POST',
+          url: '/operations',
+          headers: { authorization },
+          data: { operations },
+        }),
+      ),
 
     /**
-     * @param {() => (Operation & WithContext)[]} photos
+     * @param {(Operation & WithContext)[]} operations
      * @param {(photoId: string) => string} fileOf
      */
-    sendPreviews: (photos, fileOf) =>
-      handingIn((authorization) => {
-        const operations = photos();
-        return transport.upload(refusalsOf(operations), uploader, {
+    sendPreviews: (operations, fileOf) =>
+      sendingWork((authorization) =>
+        transport.upload(refusalsOf(operations), uploader, {
           url: '/previews',
           headers: { authorization },
-          fields: { batch: JSON.stringify({ operations, sentAt: sentAt() }) },
+          fields: { batch: JSON.stringify({ operations }) },
           files: operations.map(({ id }) => ({ field: id, name: fileOf(id) })),
-        });
-      }),
+        }),
+      ),
 
     /**
-     * @param {() => PhotoOperation & WithContext} photo
+     * @param {PhotoOperation & WithContext} photo
      * @param {string} fileName
      * @param {(fraction: number) => void} onProgress
      */
-    sendPhoto: (photo, fileName, onProgress) =>
-      handingIn((authorization) => {
-        const { id, stopId, phase, tappedAt, size, context } = photo();
-        const receipt = z.object({ id: z.literal(id), size: z.literal(size) });
-        const times = { takenAt: tappedAt, sentAt: sentAt() };
-        return transport.upload(receipt, uploader, {
+    sendPhoto: ({ id, stopId, phase, tappedAt, size, context }, fileName, onProgress) =>
+      sendingWork((authorization) =>
+        transport.upload(z.object({ id: z.literal(id), size: z.literal(size) }), uploader, {
           url: '/photos',
           headers: { authorization },
-          fields: { id, stopId, phase, ...times, context: JSON.stringify(context) },
+          fields: { id, stopId, phase, takenAt: tappedAt, context: JSON.stringify(context) },
           files: [{ field: 'photo', name: fileName }],
           onProgress,
-        });
-      }),
+        }),
+      ),
   };
+}
+
+/**
+ * Which of these accounts the office has erased. It needs no session.
+ * @param {import('./transport.js').Transport} transport
+ * @param {string[]} userIds
+ */
+export async function fetchErased(transport, userIds) {
+  const request = { method: 'POST', url: '/erased-accounts', data: { ids: userIds } };
+  return (await transport.call(z.object({ ids }), request)).ids;
 }
 
 /** @typedef {ReturnType<typeof createCrewApi>} CrewApi */

@@ -53,3 +53,12 @@ export const cachedDates = (today) => [addDays(today, -1), ...weekFrom(today)];
 
 /** @param {number} now */
 export const msUntilMidnight = (now) => moment(now).endOf('day').valueOf() + 1 - now;
+
+/**
+ * A tap's time, less its clock's error. A phone that is over a week off shows no route to tap on, so
+ * such an error is the server's, and is left out.
+ * @param {string} tappedAt
+ * @param {number} errorMs
+ */
+export const correctedTime = (tappedAt, errorMs) =>
+  Date.parse(tappedAt) - (Math.abs(errorMs) <= WEEK_DAYS * 86_400_000 ? errorMs : 0);

@@ -246,16 +246,25 @@ export const operationSchema = z.discriminatedUnion(
   /** @type {any} */ ([...definitions.values()].map(({ schema }) => schema)),
 );
 
+const label = z
+  .string()
+  .overwrite((text) => [...text].slice(0, 200).join(''))
+  .optional();
+
 /** What the phone knew at a tap. It travels beside the operation, and is no part of its meaning. */
 export const contextSchema = z.object({
   /** The stop's placement and services, as they were on screen. */
   placement: z.int().optional(),
-  services: z.array(z.string().max(2000)).max(1000).optional(),
+  services: z.array(z.string().max(2000)).max(100).optional().catch(undefined),
+  /** For a server that has been restored, and may have forgotten the stop. */
+  proof: z.string().max(300).optional(),
+  customerName: label,
+  addressLine: label,
   /** The server's time at the phone's last read. */
   readAt: timestampSchema.optional(),
   /** How far ahead the phone's clock was known to be. */
   clockErrorMs: z.number().default(0),
-  /** Whether that clock has run on undisturbed from the tap to the sending. */
+  /** For a client that sends `sentAt`: whether its clock has run undisturbed since the tap. */
   clockSteady: z.boolean().default(true),
 });
 

@@ -24,6 +24,9 @@ const work = z.object({
   authorName: z.string().nullable(),
 });
 
+/** The server's signed word that it showed this to the user. A tap carries it back. */
+const proof = z.string().optional();
+
 const statusSchema = z.enum(['scheduled', 'completed', 'skipped']);
 
 /** `reason` is a code, and may be one that a newer server added. */
@@ -68,6 +71,7 @@ export const stopSchema = z.object({
   /** Counts the crews and days that the stop has been given to. */
   placement: z.number(),
   cancelled: z.boolean(),
+  proof,
   lastVisit: z
     .object({
       date: z.string(),
@@ -131,7 +135,7 @@ export const crewSchema = z.object({
     usualServices: z.array(z.string()),
   }),
   /** Those whose hours the user may tap. */
-  people: z.array(z.object({ id: z.string(), displayName: z.string() })),
+  people: z.array(z.object({ id: z.string(), displayName: z.string(), proof })),
   hours: z.array(
     z.object({
       id: z.string(),
@@ -146,6 +150,8 @@ export const crewSchema = z.object({
 /** A long poll's reply: whole days, and single stops of other days. With `user`, it is everything. */
 export const changesSchema = crewSchema.partial().extend({
   cursor: z.string(),
+  /** Changes when the server has something new to say about the phone's kept copies. */
+  copiesMark: z.string().default(''),
   receivedAt: z.number(),
   repliedAt: z.number(),
   days: z.array(daySchema),

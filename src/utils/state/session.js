@@ -1,15 +1,16 @@
-/** Who is signed in. Opens that user's sync, and winds up each session that has ended. */
+/** Who is signed in. Opens that user's sync, and finishes each session that has ended. */
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createAuthorizer, signedInSchema } from '../api/auth.js';
-import { createCrewApi } from '../api/crewApi.js';
+import { createCrewApi, fetchErased } from '../api/crewApi.js';
 import { createTransport } from '../api/transport.js';
 import { Failure, notSaved, problemOf } from '../rules/failure.js';
 import { createClockWatch } from '../sync/clockWatch.js';
+import { createCopies } from '../sync/copies.js';
 import { openCrewSync } from '../sync/crewSync.js';
-import { startHandIn } from '../sync/handIn.js';
+import { finishEndedSession } from '../sync/endedSession.js';
+import { rememberName, usersOnPhone, waitingWork, wipeUser } from '../sync/leftBehind.js';
 import { createLog } from '../sync/log.js';
-import { countUnsent } from '../sync/outbox.js';
 import { CACHE_PREFIX, readCache, writeCache } from '../sync/routeCache.js';
 import { emptySnapshot } from '../sync/snapshots.js';
 import { removeUnder } from '../sync/storage.js';
@@ -19,14 +20,18 @@ import { openVault } from './vault.js';
  * @import { Problem } from '../rules/problems.js'
  * @import { Snapshot } from '../rules/snapshot.js'
  * @import { CrewSync } from '../sync/crewSync.js'
- * @import { HandIn } from '../sync/handIn.js'
+ * @import { EndedSession } from '../sync/endedSession.js'
+ * @import { WaitingWork } from '../sync/leftBehind.js'
  * @import { Login } from './vault.js'
  * @typedef {Parameters<typeof createAuthorizer>[0]['access']} Access
  * @typedef {{ phase: 'opening' }
  *   | { phase: 'unopenable', problem: Problem }
- *   | { phase: 'signedOut', problem: Problem | null, waiting: number }
+ *   | { phase: 'signedOut', problem: Problem | null, waiting: WaitingWork[] }
  *   | { phase: 'signedIn', crew: CrewSync }} SessionState
  */
+
+/** How often a signed-out phone asks again about the work that was left on it. */
+const ASK_AGAIN_MS = 60_000;
 
 /**
  * @param {object} options
@@ -35,7 +40,15 @@ import { openVault } from './vault.js';
  * @param {import('axios').AxiosAdapter} [options.adapter]
  */
 export function createSession({ device, clock, adapter }) {
-  const { storage, newId, serverUrl, appVersion } = device;
+  const { newId, serverUrl, appVersion } = device;
+  const copies = createCopies(device, clock);
+  /** @type {typeof device.storage} */
+  const storage = {
+    getAllKeys: () => device.storage.getAllKeys(),
+    getMany: (keys) => device.storage.getMany(keys),
+    removeMany: (keys) => device.storage.removeMany(keys),
+    setMany: (entries) => copies.withRoom(() => device.storage.setMany(entries)),
+  };
   const transport = createTransport({ serverUrl, appVersion, clock, adapter });
   const clockWatch = createClockWatch({ clock, storage, newId });
   const log = createLog(clock);
@@ -44,9 +57,10 @@ export function createSession({ device, clock, adapter }) {
   const inTurn = pLimit(1);
   /** @type {import('./vault.js').Vault} */
   let vault;
-  /** What stops each thing that is running: the sync, the hand-ins and their watchers. */
+  /** What stops each thing that is running: the sync, the ended sessions and their watchers. */
   const running = /** @type {(() => unknown)[]} */ ([]);
-  const handingIn = /** @type {(() => unknown)[]} */ ([]);
+  const finishing = /** @type {(() => unknown)[]} */ ([]);
+  let ended = /** @type {EndedSession[]} */ ([]);
   let isCounting = false;
 
   /** @param {SessionState} state */
@@ -66,8 +80,8 @@ export function createSession({ device, clock, adapter }) {
   function toolsFor({ userId, refreshToken }, onEnded, access) {
     const files = device.photoFilesOf(userId);
     const authorizer = createAuthorizer({ transport, clock, refreshToken, access, onEnded });
-    const api = createCrewApi({ transport, authorizer, uploader: files.upload, clock });
-    return { authorizer, api, storage, files, clock, clockWatch, log, newId };
+    const api = createCrewApi({ transport, authorizer, uploader: files.upload });
+    return { authorizer, api, storage, files, copies, clock, clockWatch, log, newId };
   }
 
   /**
@@ -93,29 +107,60 @@ export function createSession({ device, clock, adapter }) {
     show({ phase: 'signedIn', crew });
   }
 
+  /** @param {Login} login */
+  const forget = (login) =>
+    inTurn(async () => {
+      if (!vault.departed.includes(login)) return;
+      const others = vault.departed.filter((other) => other !== login);
+      await vault.save(vault.present, others);
+      await resumeEnded();
+    });
+
   /** A user's outbox goes with their newest session, present or departed. */
-  async function resumeHandIns() {
-    await stopAll(handingIn);
+  async function resumeEnded() {
+    await stopAll(finishing);
+    ended = [];
     for (const [n, login] of vault.departed.entries()) {
       const newer = [vault.present, ...vault.departed.slice(n + 1)];
-      // A refusal takes a round trip, so it cannot come before the hand-in has started.
-      const tools = toolsFor(login, () => handIn.shutOut());
-      /** @type {HandIn} */
-      const handIn = await startHandIn(tools, {
+      // A refusal takes a round trip, so it cannot come before `session` is set.
+      const tools = toolsFor(login, () => session.shutOut());
+      /** @type {EndedSession} */
+      const session = await finishEndedSession(tools, {
         userId: newer.some((other) => other?.userId === login.userId) ? null : login.userId,
         authorizer: tools.authorizer,
         onProgress: recount,
-        onDone: () =>
-          inTurn(async () => {
-            if (!vault.departed.includes(login)) return;
-            await vault.save(
-              vault.present,
-              vault.departed.filter((other) => other !== login),
-            );
-            await resumeHandIns();
-          }),
+        onDone: () => forget(login),
       });
-      handingIn.push(device.watchNetwork(handIn.networkChanged), handIn.close);
+      ended.push(session);
+      finishing.push(device.watchNetwork(session.networkChanged), session.close);
+    }
+    recount();
+    if (!vault.present) {
+      finishing.push(
+        clock.after(ASK_AGAIN_MS, askAgain),
+        device.watchNetwork((connected) => connected && askAgain()),
+        device.watchForeground((inFront) => inFront && askAgain()),
+      );
+    }
+    wipeErased().catch((error) => log.note('erased accounts not checked', problemOf(error)));
+  }
+
+  /** Work that is on its way is left alone, and is asked about when its session is done. */
+  function askAgain() {
+    const isSending = ended.some((one) => !one.isShutOut());
+    if (isSending) finishing.push(clock.after(ASK_AGAIN_MS, askAgain));
+    else changeSession(async () => {});
+  }
+
+  /** The office may have erased someone who has no session on this phone, but still has work. */
+  async function wipeErased() {
+    const withSession = [vault.present, ...vault.departed].map((login) => login?.userId);
+    const userIds = (await usersOnPhone(storage)).filter((id) => !withSession.includes(id));
+    if (userIds.length === 0) return;
+    await copies.keepWithinLimits();
+    for (const id of await fetchErased(transport, userIds)) {
+      await inTurn(() => wipeUser({ storage, copies, files: device.photoFilesOf(id) }, id));
+      recount();
     }
   }
 
@@ -126,27 +171,33 @@ export function createSession({ device, clock, adapter }) {
     inTurn(async () => {
       isCounting = false;
       if (store.getState().phase !== 'signedOut') return;
-      store.setState({ waiting: await countUnsent(storage) });
+      const isBeingSent = (/** @type {string} */ userId) =>
+        ended.some((one) => one.userId === userId && !one.isShutOut());
+      store.setState({ waiting: await waitingWork(storage, isBeingSent) });
     }).catch((error) => log.note('work not counted', problemOf(error)));
   }
 
   /**
-   * Wipes the cached routes. The outbox stays, and is handed in.
+   * Wipes the cached routes. The outbox stays, and is still sent.
    * @param {Problem | null} problem
    */
   async function leave(problem) {
     const { present, departed } = vault;
+    const state = store.getState();
     // Giving up the token is what ends the session; after a crash, the next start does the rest.
     await Promise.all([present && vault.save(null, [...departed, present]), stopAll(running)]);
     await removeUnder(storage, CACHE_PREFIX);
-    show({ phase: 'signedOut', problem, waiting: await countUnsent(storage) });
+    if (state.phase === 'signedIn') await rememberName(storage, state.crew.store.getState().user);
+    const isBeingSent = (/** @type {string} */ id) =>
+      vault.departed.some(({ userId }) => userId === id);
+    show({ phase: 'signedOut', problem, waiting: await waitingWork(storage, isBeingSent) });
   }
 
   /** @param {() => Promise<void>} change */
   const changeSession = (change) =>
     inTurn(() =>
       change()
-        .then(resumeHandIns)
+        .then(resumeEnded)
         .catch((error) => show({ phase: 'unopenable', problem: problemOf(error) })),
     );
 
@@ -170,7 +221,7 @@ export function createSession({ device, clock, adapter }) {
     const { user, refreshToken, ...access } = reply;
     const login = { userId: user.id, refreshToken };
     await inTurn(async () => {
-      await stopAll(handingIn);
+      await stopAll(finishing);
       try {
         if (vault.present) await leave(null);
         if (!user.crewId) throw new Failure('refused', { code: 'noCrew' });
@@ -179,11 +230,11 @@ export function createSession({ device, clock, adapter }) {
         await vault.save(login, vault.departed).catch(notSaved);
         await begin(login, snapshot, access);
       } catch (error) {
-        // The session is of no use to its user, but it can still hand in their work.
+        // The session is of no use to its user, but it can still send their work.
         await vault.save(null, [...vault.departed, login]);
         throw error;
       } finally {
-        await resumeHandIns();
+        await resumeEnded();
       }
     });
   }
@@ -197,7 +248,7 @@ export function createSession({ device, clock, adapter }) {
     /** @param {{ email: string, password: string }} credentials */
     signIn: (credentials) => signInWith('/auth/sign-in', credentials),
     signOut: () => end(vault.present, null),
-    close: () => inTurn(() => Promise.all([stopAll(running), stopAll(handingIn)])),
+    close: () => inTurn(() => Promise.all([stopAll(running), stopAll(finishing)])),
 
     /** Resumes the stored session, with or without signal. */
     open: () =>
@@ -208,7 +259,7 @@ export function createSession({ device, clock, adapter }) {
           openVault(device.secrets),
           clockWatch.load(),
           stopAll(running),
-          stopAll(handingIn),
+          stopAll(finishing),
         ]);
         vault = opened;
         const { present } = vault;

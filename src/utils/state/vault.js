@@ -1,4 +1,4 @@
-/** The keychain's tokens: the present session's, and those of sessions still to be wound up. */
+/** The keychain's tokens: the present session's, and those of sessions that have ended but are not finished. */
 import { z } from 'zod';
 import { parseJson } from '../rules/json.js';
 

@@ -24,7 +24,7 @@ const refused = (problem) => new Failure('refused', problem);
 const discarded = (entry) => ({ ...entry, state: 'discarded' });
 
 /**
- * @param {import('./sending.js').Sending} sending
+ * @param {import('./delivery.js').Delivery} delivery
  * @param {object} options
  * @param {() => import('./crewSync.js').SyncState} options.view
  * @param {() => string} options.newId
@@ -39,8 +39,9 @@ export function createActions(
    * @param {string} [id]
    */
   function tap(id = newId()) {
-    const { now, errorMs, era } = clockWatch.look();
-    const { readAt, goneStops } = view();
+    const { now, errorMs, stretch, isGuess, isMeasured } = clockWatch.look();
+    const unmeasured = isMeasured ? null : { stretch, isGuess };
+    const { readAt, goneStops, people } = view();
     /**
      * @param {{ type: Entry['operation']['type'] } & Record<string, unknown>} fields
      * @param {Stop} [stop]
@@ -57,13 +58,18 @@ export function createActions(
       const services = fields.type === 'complete' ? stop?.services : undefined;
       // A stop that has left the route is known only from before that read.
       const knownAt = (stop && goneStops.has(stop.id) ? null : readAt) ?? NEVER_READ;
+      const person = people.find((one) => one.id === fields.personId);
       const context = {
         clockErrorMs: errorMs,
         readAt: knownAt,
         placement: stop?.placement,
         services,
+        proof: (stop ?? person)?.proof,
+        customerName: stop?.customerName,
+        addressLine: stop?.addressLine,
       };
-      return outbox.entryFor({ operation, context, era, customerName: stop?.customerName ?? null });
+      const customerName = stop?.customerName ?? person?.displayName ?? null;
+      return outbox.entryFor({ operation, context, unmeasured, customerName });
     };
   }
 
@@ -240,15 +246,14 @@ export function createActions(
       const taps = personIds.map((personId) => ({ personId, entryFor: tap() }));
       return enqueue(() => {
         const { user, people, workedDays } = view();
-        const entries = taps.flatMap(({ personId, entryFor }) => {
-          const person = [user, ...people].find(({ id }) => id === personId);
-          if (!person) throw refused({ code: user.role === 'lead' ? 'notOnCrew' : 'leadsHours' });
-          if (!EVENTS_WHEN[hoursState(workedDays, personId, now).state].includes(event)) return [];
-          return {
-            ...entryFor({ type: 'hours', personId, event }),
-            customerName: person.displayName,
-          };
-        });
+        if (!personIds.every((id) => [user, ...people].some((one) => one.id === id))) {
+          throw refused({ code: user.role === 'lead' ? 'notOnCrew' : 'leadsHours' });
+        }
+        const entries = taps
+          .filter(({ personId }) =>
+            EVENTS_WHEN[hoursState(workedDays, personId, now).state].includes(event),
+          )
+          .map(({ personId, entryFor }) => entryFor({ type: 'hours', personId, event }));
         if (entries.length === 0) throw refused({ code: 'hoursUnchanged' });
         return entries;
       });
@@ -286,7 +291,7 @@ export function createActions(
           changed.push({
             ...removal,
             context: entry.context,
-            era: entry.era,
+            unmeasured: entry.unmeasured,
             customerName: entry.customerName,
           });
         }

@@ -4,13 +4,14 @@ import { localDate, msUntilMidnight } from '../rules/dates.js';
 import { notSaved } from '../rules/failure.js';
 import { createActions } from './actions.js';
 import { createDrafts } from './drafts.js';
-import { createOffers } from './offers.js';
 import { isUnsent } from './outbox.js';
 import { createPictures } from './pictures.js';
 import { createReader } from './reader.js';
+import { createRefill } from './refill.js';
+import { createRefusedWork } from './refusedWork.js';
 import { writeCache } from './routeCache.js';
-import { openSending } from './sending.js';
-import { routeAsSeen, routeNewsOf, withChanges } from './snapshots.js';
+import { openDelivery } from './delivery.js';
+import { erasedPhotoIds, routeAsSeen, routeNewsOf, withChanges } from './snapshots.js';
 import { crewView, overlayOf, queueView, stopsView } from './view.js';
 
 /**
@@ -28,11 +29,11 @@ import { crewView, overlayOf, queueView, stopsView } from './view.js';
  */
 
 /**
- * @param {import('./sending.js').Tools & { newId: () => string }} tools
+ * @param {import('./delivery.js').Tools & { newId: () => string }} tools
  * @param {Snapshot} snapshot From the cache.
  */
 export async function openCrewSync(tools, snapshot) {
-  const { api, storage, clock, clockWatch, newId } = tools;
+  const { api, storage, copies, clock, clockWatch, newId } = tools;
   const store = createStore(() => /** @type {SyncState} */ ({}));
   const { getState, setState: show } = store;
   /** @type {Snapshot | undefined} */
@@ -40,12 +41,12 @@ export async function openCrewSync(tools, snapshot) {
   let cancelMidnight = () => {};
   let closed = false;
 
-  const sending = await openSending(tools, {
+  const delivery = await openDelivery(tools, {
     userId: snapshot.user.id,
     attended: true,
     onOutbox() {
       show(workView());
-      offers.makeDue();
+      refusedWork.sendDue();
     },
     onSender: (state) =>
       show({
@@ -58,9 +59,10 @@ export async function openCrewSync(tools, snapshot) {
       else reader.reconsider();
     },
   });
-  const { outbox, photos, connection, sender, inTurn } = sending;
-  const { fetchAhead, ...pictures } = createPictures(tools, sending);
-  const offers = createOffers(sending);
+  const { outbox, photos, connection, sender, inTurn } = delivery;
+  const { fetchAhead, ...pictures } = createPictures(tools, delivery);
+  const refusedWork = createRefusedWork(delivery);
+  const checkCopies = createRefill(tools, delivery, snapshot.user.id);
   const reader = createReader(tools, {
     connection,
     today: () => getState().today,
@@ -100,10 +102,12 @@ export async function openCrewSync(tools, snapshot) {
     show({ ...workView(), ...routeView() });
 
     await save();
-    await outbox.remove(included);
-    offers.afterRead(changes);
+    await delivery.settle(included);
+    await copies.drop(snapshot.user.id, erasedPhotoIds(changes));
+    refusedWork.afterRead(changes);
     if (changes.days.length + included.length > 0) await photos.sweep(cachedPhotoIds);
     fetchAhead(snapshot, today);
+    checkCopies(changes.copiesMark);
   }
 
   function cachedPhotoIds() {
@@ -133,13 +137,13 @@ export async function openCrewSync(tools, snapshot) {
   });
 
   return {
-    ...createActions(sending, { view: getState, newId, clockWatch }),
+    ...createActions(delivery, { view: getState, newId, clockWatch }),
     ...createDrafts(storage, snapshot.user.id, inTurn),
     ...pictures,
     store,
     call: api.call,
     refetch: read,
-    networkChanged: sending.networkChanged,
+    networkChanged: delivery.networkChanged,
 
     /** Sends what waits, and fetches what is new. */
     catchUp() {
@@ -164,7 +168,7 @@ export async function openCrewSync(tools, snapshot) {
       closed = true;
       cancelMidnight();
       reader.close();
-      await sending.close();
+      await delivery.close();
     },
   };
 }

@@ -1,15 +1,14 @@
 /** Text that a user has typed and not yet saved. It outlasts a session, as their outbox does. */
 
-/** @param {string} userId */
-export const draftPrefix = (userId) => `draft/${userId}/`;
+export const DRAFTS_ROOT = 'draft/';
 
 /**
  * @param {import('../device/contracts.js').Storage} storage
  * @param {string} userId
- * @param {import('./sending.js').Sending['inTurn']} inTurn
+ * @param {import('./delivery.js').Delivery['inTurn']} inTurn
  */
 export function createDrafts(storage, userId, inTurn) {
-  const prefix = draftPrefix(userId);
+  const prefix = `${DRAFTS_ROOT}${userId}/`;
   return {
     /** @param {string} key */
     readDraft: (key) =>

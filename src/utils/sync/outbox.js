@@ -4,11 +4,12 @@ import { notSaved } from '../rules/failure.js';
 import { parseJson } from '../rules/json.js';
 import { contextSchema, operationSchema } from '../rules/operationTable.js';
 import { problemSchema } from '../rules/problems.js';
+import { keysUnder } from './storage.js';
 
 /** @import { Storage } from '../device/contracts.js' */
 
-const FORMAT = 2;
-const ROOT = 'outbox/';
+const FORMAT = 3;
+export const OUTBOX_ROOT = 'outbox/';
 export const NEVER_READ = new Date(0).toISOString();
 
 const entrySchema = z.object({
@@ -17,14 +18,16 @@ const entrySchema = z.object({
   position: z.number(),
   operation: operationSchema,
   context: contextSchema.omit({ clockSteady: true }),
-  /** The clock's era at the tap; null where that was not noted. */
-  era: z.string().nullable(),
-  /** The stop's name, for the Sync queue once its day has left the cache. */
+  /** Set while the clock's error in `context` is not final. See clockWatch.js. */
+  unmeasured: z.object({ stretch: z.string(), isGuess: z.boolean() }).nullable(),
+  /** The stop's name, or for hours the person's, for the Sync queue. */
   customerName: z.string().nullable(),
   state: z.enum(['queued', 'failed', 'confirmed', 'discarded']),
   /** The server has this photo's record, though not yet its file. */
   recorded: z.boolean(),
   problem: problemSchema.nullable(),
+  /** Set on a copy that a restored server lacks. Of a photo, only the record may be left. */
+  resending: z.enum(['whole', 'record']).optional(),
 });
 
 /** Format 1 kept a refusal as English. Its failed work is offered once more, and gets a code. */
@@ -32,17 +35,29 @@ const format1 = z.looseObject({ format: z.literal(1), state: z.string() }).trans
   (entry) =>
     /** @type {unknown} */ ({
       ...entry,
-      format: FORMAT,
+      format: 2,
       // That release did not note what it knew, so it counts as having known nothing new.
       context: { readAt: NEVER_READ },
-      era: null,
       state: entry.state === 'failed' ? 'queued' : entry.state,
       recorded: false,
       problem: null,
     }),
 );
 
-const storedSchema = z.union([format1, z.unknown()]).pipe(entrySchema);
+/** Format 2 did not note whether the clock had been measured. */
+const format2 = z.looseObject({ format: z.literal(2) }).transform(
+  (entry) =>
+    /** @type {unknown} */ ({
+      ...entry,
+      format: FORMAT,
+      unmeasured: { stretch: '', isGuess: true },
+    }),
+);
+
+export const storedEntrySchema = z
+  .union([format1, z.unknown()])
+  .pipe(z.union([format2, z.unknown()]))
+  .pipe(entrySchema);
 
 /** @typedef {z.infer<typeof entrySchema>} Entry */
 
@@ -56,25 +71,29 @@ export const isUnsent = ({ state }) => state === 'queued' || state === 'failed';
 export const isApplied = ({ state, operation }) =>
   state !== 'discarded' && (state !== 'failed' || operation.type === 'photo');
 
-/** @param {string} userId */
-export const outboxPrefix = (userId) => `${ROOT}${userId}/`;
-
 /**
  * @param {Storage} storage
  * @param {string} prefix
  */
 async function readEntries(storage, prefix) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys = await keysUnder(storage, prefix);
   const stored = await storage.getMany(keys);
-  return keys.map((key) => ({ key, entry: parseJson(storedSchema, stored[key]) }));
+  return keys.map((key) => ({ key, entry: parseJson(storedEntrySchema, stored[key]) }));
 }
 
 /**
- * How much work waits on this phone, whoever's it is.
+ * How much work waits on this phone, by user id.
  * @param {Storage} storage
  */
-export const countUnsent = async (storage) =>
-  (await readEntries(storage, ROOT)).filter(({ entry }) => !entry || isUnsent(entry)).length;
+export async function unsentByUser(storage) {
+  /** @type {Map<string, number>} */
+  const counts = new Map();
+  for (const { key, entry } of await readEntries(storage, OUTBOX_ROOT)) {
+    const [, userId] = key.split('/');
+    if (!entry || isUnsent(entry)) counts.set(userId, (counts.get(userId) ?? 0) + 1);
+  }
+  return counts;
+}
 
 /**
  * Memory follows storage: a change shows only after it is saved, and a failed save rejects.
@@ -83,18 +102,16 @@ export const countUnsent = async (storage) =>
  * @param {() => void} onChange
  */
 export async function openOutbox(storage, userId, onChange) {
-  const prefix = outboxPrefix(userId);
+  const prefix = `${OUTBOX_ROOT}${userId}/`;
   const stored = await readEntries(storage, prefix);
 
   // What cannot be read is left exactly as it is, for a release that can read it.
   const unreadableIds = new Set(
     stored.filter(({ entry }) => !entry).map(({ key }) => key.slice(prefix.length)),
   );
-  const readable = stored
-    .flatMap(({ entry }) => entry ?? [])
-    .sort((a, b) => a.position - b.position);
+  const readable = stored.flatMap(({ entry }) => entry ?? []);
   const entries = new Map(readable.map((entry) => [entry.operation.id, entry]));
-  let lastPosition = readable[readable.length - 1]?.position ?? 0;
+  let lastPosition = Math.max(0, ...readable.map(({ position }) => position));
 
   /** @param {Entry[]} changed Saved together, or not at all. */
   async function save(changed) {
@@ -108,13 +125,13 @@ export async function openOutbox(storage, userId, onChange) {
   return {
     save,
     unreadableIds,
-    all: () => [...entries.values()],
+    all: () => [...entries.values()].sort((a, b) => a.position - b.position),
     /** @param {string} id */
     get: (id) => entries.get(id),
 
     /**
      * A new entry for `save`. It is parsed, so that nothing is saved that could not be read back.
-     * @param {Pick<Entry, 'operation' | 'context' | 'era' | 'customerName'>} tap
+     * @param {Pick<Entry, 'operation' | 'context' | 'unmeasured' | 'customerName'>} tap
      */
     entryFor: (tap) =>
       entrySchema.parse({
@@ -125,6 +142,22 @@ export async function openOutbox(storage, userId, onChange) {
         recorded: false,
         problem: null,
       }),
+
+    /**
+     * Puts copies back ahead of all other work, which may build on them.
+     * @param {Entry[]} copies In order.
+     */
+    async requeue(copies) {
+      const first = Math.min(0, ...[...entries.values()].map(({ position }) => position));
+      await save(
+        copies.map((entry, n) => ({
+          ...entry,
+          position: first - copies.length + n,
+          state: 'queued',
+          recorded: false,
+        })),
+      );
+    },
 
     /** @param {Entry[]} settled */
     async remove(settled) {

@@ -1,14 +1,14 @@
 /** Names a photo's two files, and decides when each may go. */
-import { isUnsent } from './outbox.js';
 
 /** @param {string} id */
 export const fileNamesOf = (id) => ({ photo: `${id}.jpg`, thumbnail: `${id}.thumb.jpg` });
 
 /**
- * @param {import('../device/contracts.js').PhotoFiles} files
+ * @param {import('./delivery.js').Tools} tools
  * @param {import('./outbox.js').Outbox} outbox
+ * @param {string} userId
  */
-export function createPhotoStore(files, outbox) {
+export function createPhotoStore({ files, copies }, outbox, userId) {
   /**
    * Photos that have files but no outbox entry yet.
    * @type {Set<string>}
@@ -18,13 +18,14 @@ export function createPhotoStore(files, outbox) {
   /**
    * @param {string} name
    * @param {Set<string>} cachedIds
+   * @param {Set<string>} keptIds
    */
-  function isNeeded(name, cachedIds) {
+  function isNeeded(name, cachedIds, keptIds) {
     const [id] = name.split('.');
     if (arriving.has(id) || outbox.unreadableIds.has(id)) return true;
     const entry = outbox.get(id);
     if (name === fileNamesOf(id).thumbnail) return entry !== undefined || cachedIds.has(id);
-    return entry !== undefined && isUnsent(entry);
+    return entry ? entry.state !== 'discarded' : keptIds.has(id);
   }
 
   return {
@@ -36,14 +37,18 @@ export function createPhotoStore(files, outbox) {
     async whileArriving(id, task) {
       arriving.add(id);
       try {
-        return await task((capture) => files.save(capture, fileNamesOf(id)));
+        return await task((capture) =>
+          copies.withRoom((isLastTry) =>
+            files.save(capture, fileNamesOf(id), { willRetry: !isLastTry }),
+          ),
+        );
       } finally {
         arriving.delete(id);
       }
     },
 
     /**
-     * Frees a confirmed photo's space; `sweep` makes up for a failure.
+     * Frees a discarded photo's space; `sweep` makes up for a failure.
      * @param {string} id
      */
     release: (id) => files.remove(fileNamesOf(id).photo).catch(() => {}),
@@ -54,8 +59,9 @@ export function createPhotoStore(files, outbox) {
      */
     async sweep(cachedIds) {
       const names = await files.list();
+      const kept = new Set((await copies.of(userId)).map(({ id }) => id));
       const cached = cachedIds();
-      const unneeded = names.filter((name) => !isNeeded(name, cached));
+      const unneeded = names.filter((name) => !isNeeded(name, cached, kept));
       for (const name of unneeded) await files.remove(name);
     },
 

@@ -7,8 +7,8 @@ import { removeUnder } from './storage.js';
 const PREFIX = `${CACHE_PREFIX}preview/`;
 
 /**
- * @param {import('./sending.js').Tools} tools
- * @param {import('./sending.js').Sending} sending
+ * @param {import('./delivery.js').Tools} tools
+ * @param {import('./delivery.js').Delivery} delivery
  */
 export function createPictures({ api, storage }, { photos, inTurn }) {
   /** @param {string} id */

@@ -8,7 +8,7 @@ const RESTS_MS = [2_000, 10_000, 60_000];
 
 /**
  * One request at a time, so a late reply can never replace a newer one.
- * @param {import('./sending.js').Tools} tools
+ * @param {import('./delivery.js').Tools} tools
  * @param {object} options
  * @param {import('./connection.js').Connection} options.connection
  * @param {() => string} options.today
@@ -38,9 +38,7 @@ export function createReader(
     const params = { today: today(), hold };
     const after = position.today === params.today ? position.cursor : undefined;
     const takeIn = expect();
-    const sent = clockWatch.look();
-    const changes = await api.fetchChanges({ ...params, after }, signal);
-    clockWatch.learn(sent, changes);
+    const changes = await clockWatch.measure(() => api.fetchChanges({ ...params, after }, signal));
     connection.report(true);
     await takeIn(changes);
     position = { today: params.today, cursor: changes.cursor };

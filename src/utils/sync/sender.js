@@ -23,6 +23,10 @@ const PHOTO_LANES = 4;
 export const RECORDS = 'records';
 const PREVIEWS = 'previews';
 
+/** @param {Entry} entry */
+const needsFile = ({ operation, resending }) =>
+  operation.type === 'photo' && resending !== 'record';
+
 /**
  * @param {object} options
  * @param {import('./outbox.js').Outbox} options.outbox
@@ -43,6 +47,8 @@ export function createSender(options) {
   const requests = /** @type {Map<string, { disturbed: boolean }>} */ (new Map());
   /** A preview gets one try, since the photo itself follows. */
   const previewed = /** @type {Set<string>} */ (new Set());
+  /** The taps since which the clock has been measured, well or not. */
+  const timed = /** @type {Set<string>} */ (new Set());
   const uploading = /** @type {Map<string, number>} */ (new Map());
   let inFront = true;
   let closed = false;
@@ -55,8 +61,17 @@ export function createSender(options) {
 
   function startRequests() {
     const queued = outbox.all().filter(({ state }) => state === 'queued');
-    const queuedPhotos = queued.filter(({ operation }) => operation.type === 'photo');
-    const previews = queuedPhotos.filter(({ operation }) => !previewed.has(operation.id));
+    const untimed = queued.filter(
+      ({ operation, unmeasured }) => unmeasured && !timed.has(operation.id),
+    );
+    if (untimed.length > 0 && !clockWatch.look().isMeasured) {
+      attempt(RECORDS, untimed, measureClock);
+      return;
+    }
+    const queuedPhotos = queued.filter(needsFile);
+    const previews = queuedPhotos.filter(
+      ({ operation, resending }) => !resending && !previewed.has(operation.id),
+    );
     // A photo's record leads its preview. It goes with the other records if that did not get it
     // through, or if one of them removes or switches the photo.
     const withPreview = new Set(previews);
@@ -76,34 +91,40 @@ export function createSender(options) {
     }
   }
 
+  /** @param {Entry[]} entries */
+  async function measureClock(entries) {
+    await clockWatch.measure(api.fetchTime);
+    for (const { operation } of entries) timed.add(operation.id);
+  }
+
   /** @param {Entry} entry */
-  const onWire = ({ operation, context, era }) => ({
-    ...operation,
-    context: { ...context, clockSteady: era === null || era === clockWatch.look().era },
-  });
+  const contextOf = (entry) => ({ ...entry.context, clockErrorMs: clockWatch.errorAt(entry) });
+
+  /** @param {Entry} entry */
+  const onWire = (entry) => ({ ...entry.operation, context: contextOf(entry) });
 
   /**
    * @param {Entry[]} entries
    * @param {(Problem | null)[]} refusals
    */
   const settleRecords = (entries, refusals) =>
-    settle(entries, ({ operation }, n) => {
+    saveVerdicts(entries, (entry, n) => {
       const problem = refusals[n];
-      if (problem) log.note(`${operation.type} refused`, problem);
+      if (problem) log.note(`${entry.operation.type} refused`, problem);
       if (problem) return { state: 'failed', problem };
-      return operation.type === 'photo' ? { recorded: true } : { state: 'confirmed' };
+      return needsFile(entry) ? { recorded: true } : { state: 'confirmed' };
     });
 
   /** @param {Entry[]} entries */
   async function sendRecords(entries) {
-    await settleRecords(entries, await api.sendRecords(() => entries.map(onWire)));
+    await settleRecords(entries, await api.sendRecords(entries.map(onWire)));
   }
 
   /** @param {Entry[]} entries */
   async function sendPreviews(entries) {
     try {
       const refusals = await api.sendPreviews(
-        () => entries.map(onWire),
+        entries.map(onWire),
         (id) => fileNamesOf(id).thumbnail,
       );
       await settleRecords(entries, refusals);
@@ -117,7 +138,7 @@ export function createSender(options) {
   /** @param {Entry[]} entries */
   async function sendPhoto([entry]) {
     const { id } = entry.operation;
-    const photo = () => /** @type {PhotoOperation & ReturnType<typeof onWire>} */ (onWire(entry));
+    const photo = /** @type {PhotoOperation & ReturnType<typeof onWire>} */ (onWire(entry));
     /** @param {number | null} fraction */
     function showProgress(fraction) {
       if (fraction === null) uploading.delete(id);
@@ -129,25 +150,26 @@ export function createSender(options) {
       await api.sendPhoto(photo, fileNamesOf(id).photo, showProgress).catch(async (error) => {
         throw (await photos.photoUri(id)) ? error : new Failure('refused', { code: 'fileMissing' });
       });
-      // The file goes only once its confirmation is saved, or a restart would have nothing to send.
-      await settle([entry], () => ({ state: 'confirmed' }));
-      if (outbox.get(id)?.state === 'confirmed') photos.release(id);
+      await saveVerdicts([entry], () => ({ state: 'confirmed' }));
     } finally {
       showProgress(null);
     }
   }
 
   /**
-   * Saves a verdict on each entry that another request has not settled meanwhile.
+   * Saves a verdict on each entry that another request has not settled meanwhile. The time that the
+   * server was given is final, so that a copy which is sent again has the same.
    * @param {Entry[]} entries
    * @param {(entry: Entry, index: number) => Partial<Entry>} verdictOn
    */
-  const settle = (entries, verdictOn) =>
+  const saveVerdicts = (entries, verdictOn) =>
     inTurn(() =>
       outbox.save(
         entries.flatMap(({ operation }, n) => {
           const entry = outbox.get(operation.id);
-          return entry && isUnsent(entry) ? { ...entry, ...verdictOn(entry, n) } : [];
+          return entry && isUnsent(entry)
+            ? { ...entry, context: contextOf(entry), unmeasured: null, ...verdictOn(entry, n) }
+            : [];
         }),
       ),
     );
@@ -186,9 +208,9 @@ export function createSender(options) {
     const mayGiveUp = options.attended && key !== RECORDS && counts && problem.code !== 'updateApp';
     if (kind === 'refused' || (mayGiveUp && backoff.isSpent(key))) {
       try {
-        // The next offer then begins with the record, and spares the upload if that is refused.
+        // The next try then begins with the record, and spares the upload if that is refused.
         const isUnknown = ROUTE_REFUSALS.includes(problem.code);
-        await settle(entries, ({ recorded }) => ({
+        await saveVerdicts(entries, ({ recorded }) => ({
           state: 'failed',
           problem,
           recorded: recorded && !isUnknown,

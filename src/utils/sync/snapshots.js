@@ -113,3 +113,10 @@ export function routeNewsOf(snapshot, today) {
   const without = (stops, others) => stops.filter(({ id }) => !others.some((one) => one.id === id));
   return { gained: without(present, seen), lost: without(seen, present), newCrewName: null };
 }
+
+/** @param {Changes} changes */
+export const erasedPhotoIds = ({ days, stops }) =>
+  [...days.flatMap((day) => day.stops), ...stops]
+    .flatMap(({ removedPhotos }) => removedPhotos)
+    .filter(({ received }) => received === 'erased')
+    .map(({ id }) => id);

@@ -1,5 +1,5 @@
 /** What screens show: the snapshot, with the outbox applied on top. */
-import { addDays, utcTimestamp } from '../rules/dates.js';
+import { addDays, correctedTime, utcTimestamp } from '../rules/dates.js';
 import { hoursTapOf, workedDays } from '../rules/hours.js';
 import { applyOperation } from '../rules/operationTable.js';
 import { isApplied, isUnsent } from './outbox.js';
@@ -19,7 +19,7 @@ const replays = new WeakMap();
 
 /** @param {Entry} entry */
 const timeOf = ({ operation, context }) =>
-  utcTimestamp(Date.parse(operation.tappedAt) - context.clockErrorMs);
+  utcTimestamp(correctedTime(operation.tappedAt, context.clockErrorMs));
 
 /**
  * @param {Stop} stop
@@ -40,7 +40,9 @@ function replay(stop, entries, user) {
       placement: entry.context.placement ?? stop.placement,
     });
   }
-  const sent = entries.filter(({ state }) => state === 'confirmed').map((one) => one.operation.id);
+  const sent = entries
+    .filter(({ state, resending }) => state === 'confirmed' && resending !== 'record')
+    .map((one) => one.operation.id);
   if (result.photos.some(({ id }) => sent.includes(id))) {
     const photos = result.photos.map((photo) =>
       sent.includes(photo.id) ? { ...photo, received: /** @type {const} */ ('full') } : photo,

@@ -1,4 +1,4 @@
-/** Format 3's work: hours, pinned notes, the office's own entries, and completions that stand. */
+/** Format 3's work: hours, pinned notes, completions that stand, and the refill from phones. */
 
 /** @import { Database } from '../../database.js' */
 
@@ -15,10 +15,64 @@ const OPERATIONS = `
     AND user_id IN (SELECT id FROM users WHERE is_admin OR crew_id IS NULL);
 `;
 
+const REFILL = `
+  -- When a record or a file arrived tells whether a backup holds it.
+  ALTER TABLE operations ADD COLUMN received_at INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD COLUMN received_at INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX photos_erased ON photos (erased) WHERE erased;
+
+  CREATE TABLE proof_key (secret TEXT NOT NULL) STRICT;
+  INSERT INTO proof_key (secret) VALUES (hex(randomblob(32)));
+
+  CREATE TABLE refill_reports (
+    restore_id TEXT NOT NULL,
+    session_id TEXT NOT NULL,
+    user_id TEXT NOT NULL REFERENCES users,
+    missing INTEGER NOT NULL,
+    waiting INTEGER NOT NULL,
+    at INTEGER NOT NULL,
+    PRIMARY KEY (restore_id, session_id)
+  ) STRICT;
+
+  -- Their operations have no stop_id until they are placed.
+  CREATE TABLE missing_stops (
+    id TEXT PRIMARY KEY,
+    crew_id TEXT NOT NULL,
+    date TEXT NOT NULL,
+    customer_name TEXT NOT NULL,
+    address_line TEXT NOT NULL,
+    placed_on TEXT
+  ) STRICT;
+  CREATE INDEX operations_unplaced ON operations (stop_id, body ->> 'stopId') WHERE stop_id IS NULL;
+`;
+
+const FORMER_ROLES = `
+  -- When each of the person's sessions had last read, and when one of them first read afterwards.
+  ALTER TABLE former_standings ADD COLUMN last_reads TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE former_standings ADD COLUMN told_at INTEGER;
+  UPDATE former_standings AS former SET last_reads = (
+    SELECT json_group_object(hash, min(seen_at, former.ended_at)) FROM tokens
+    WHERE user_id = former.user_id AND kind = 'refresh' AND seen_at IS NOT NULL);
+`;
+
 const LOG = `
   DROP TRIGGER work_recorded;
   CREATE TRIGGER work_recorded AFTER INSERT ON operations WHEN NEW.stop_id IS NOT NULL BEGIN
     INSERT INTO log_stop (id, was_finished) VALUES (NEW.stop_id, 0);
+  END;
+  CREATE TRIGGER work_placed AFTER UPDATE OF stop_id ON operations BEGIN
+    INSERT INTO log_stop (id, was_finished) VALUES (NEW.stop_id, 1);
+  END;
+  -- These concern only the office, which hears of every change.
+  CREATE TRIGGER work_unplaced AFTER INSERT ON operations
+  WHEN NEW.stop_id IS NULL AND NEW.body ->> 'stopId' IS NOT NULL BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) VALUES ('', '', '');
+  END;
+  CREATE TRIGGER phone_reported AFTER INSERT ON refill_reports BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) VALUES ('', '', '');
+  END;
+  CREATE TRIGGER phone_reported_again AFTER UPDATE ON refill_reports BEGIN
+    INSERT INTO log_change (crew_id, date, stop_id) VALUES ('', '', '');
   END;
   -- A note shows on the yard's next visits, and a pinned one on any that a phone still holds.
   CREATE TRIGGER note_recorded AFTER INSERT ON operations WHEN NEW.type IN ('note', 'unpin') BEGIN
@@ -76,7 +130,6 @@ function letCompletionsStand(db) {
 
 /** @param {Database} db */
 export function migrate(db) {
-  db.exec(OPERATIONS);
-  db.exec(LOG);
+  for (const sql of [OPERATIONS, REFILL, FORMER_ROLES, LOG]) db.exec(sql);
   letCompletionsStand(db);
 }

@@ -1,28 +1,31 @@
-/** Winds up a session that is over for its user: sends their waiting work, then revokes its token. */
+/** Finishes a session that is over for its user: sends their waiting work, then revokes its token. */
 import { kindOf, problemOf } from '../rules/failure.js';
-import { draftPrefix } from './drafts.js';
-import { isUnsent, outboxPrefix } from './outbox.js';
-import { openSending } from './sending.js';
-import { removeUnder } from './storage.js';
+import { openDelivery } from './delivery.js';
+import { wipeUser } from './leftBehind.js';
+import { isUnsent } from './outbox.js';
 
 const RETRY_MS = 15_000;
 
 /**
- * @param {import('./sending.js').Tools} tools
+ * If the server takes no work from the session, its token stays for as long as work waits. The
+ * office may yet erase the account, which lets the work in and wipes the phone.
+ * @param {import('./delivery.js').Tools} tools
  * @param {object} options
  * @param {string | null} options.userId Null when another session has this user's outbox.
  * @param {import('../api/auth.js').Authorizer} options.authorizer
  * @param {() => void} options.onProgress
  * @param {() => Promise<void>} options.onDone
  */
-export async function startHandIn(tools, { userId, authorizer, onProgress, onDone }) {
-  const { storage, files, clock, log } = tools;
-  const sending = userId && (await openSending(tools, { userId, attended: false, onOutbox }));
-  /** Set once the server takes no more work from this session. */
+export async function finishEndedSession(tools, { userId, authorizer, onProgress, onDone }) {
+  const { clock, log } = tools;
+  const delivery = userId && (await openDelivery(tools, { userId, attended: false, onOutbox }));
   let isShutOut = false;
   let isFinishing = false;
   let closed = false;
   let cancelRetry = () => {};
+
+  const isWaiting = () =>
+    !!delivery && delivery.outbox.all().some(({ state }) => state === 'queued');
 
   function onOutbox() {
     onProgress();
@@ -38,29 +41,22 @@ export async function startHandIn(tools, { userId, authorizer, onProgress, onDon
       },
     );
 
-  /** @param {string} erasedId */
-  async function wipe(erasedId) {
-    for (const name of await files.list()) await files.remove(name);
-    await removeUnder(storage, outboxPrefix(erasedId));
-    await removeUnder(storage, draftPrefix(erasedId));
-  }
-
   async function finish() {
-    if (sending) {
-      const { inTurn, outbox } = sending;
+    if (delivery) {
+      const { inTurn, outbox, settle } = delivery;
       const mustWipe = await isErased();
       await inTurn(() =>
-        mustWipe ? wipe(userId) : outbox.remove(outbox.all().filter((entry) => !isUnsent(entry))),
+        mustWipe ? wipeUser(tools, userId) : settle(outbox.all().filter((one) => !isUnsent(one))),
       );
       onProgress();
+      if (!mustWipe && isWaiting()) return;
     }
     await authorizer.revoke();
     await onDone();
   }
 
   function finishIfDone() {
-    const isWaiting = sending && sending.outbox.all().some(({ state }) => state === 'queued');
-    if (closed || isFinishing || (isWaiting && !isShutOut)) return;
+    if (closed || isFinishing || (isWaiting() && !isShutOut)) return;
     cancelRetry();
     isFinishing = true;
     finish().catch((error) => {
@@ -71,27 +67,31 @@ export async function startHandIn(tools, { userId, authorizer, onProgress, onDon
   }
 
   // Nobody is there to press Retry, so failed work gets one more try.
-  if (sending) await sending.sendAgain(() => true).catch(() => sending.sender.sendNow());
+  if (delivery) await delivery.sendAgain(() => true).catch(() => delivery.sender.sendNow());
   finishIfDone();
 
   return {
+    userId,
+    isShutOut: () => isShutOut,
+
     /** @param {boolean} connected */
     networkChanged(connected) {
-      if (sending) sending.networkChanged(connected);
+      if (delivery) delivery.networkChanged(connected);
       if (connected) finishIfDone();
     },
 
+    /** For when the server has refused this session's token. */
     shutOut() {
       isShutOut = true;
-      finishIfDone();
+      onOutbox();
     },
 
     async close() {
       closed = true;
       cancelRetry();
-      if (sending) await sending.close();
+      if (delivery) await delivery.close();
     },
   };
 }
 
-/** @typedef {Awaited<ReturnType<typeof startHandIn>>} HandIn */
+/** @typedef {Awaited<ReturnType<typeof finishEndedSession>>} EndedSession */

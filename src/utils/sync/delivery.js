@@ -1,4 +1,4 @@
-/** One user's outbox with what empties it, for as long as they are signed in or handing in. */
+/** One user's outbox with what empties it, while they are signed in, and until their work is sent. */
 import pLimit from 'p-limit';
 import { Failure } from '../rules/failure.js';
 import { createConnection } from './connection.js';
@@ -14,6 +14,7 @@ import { createSender } from './sender.js';
  * @property {import('../device/contracts.js').PhotoFiles} files
  * @property {import('../rules/clock.js').Clock} clock
  * @property {import('./clockWatch.js').ClockWatch} clockWatch
+ * @property {import('./copies.js').Copies} copies
  * @property {import('./log.js').Log} log
  */
 
@@ -26,10 +27,10 @@ import { createSender } from './sender.js';
  * @param {(state: Partial<import('./sender.js').SenderState>) => void} [options.onSender]
  * @param {(online: boolean) => void} [options.onConnection]
  */
-export async function openSending(tools, { userId, attended, onOutbox, onSender, onConnection }) {
-  const { api, storage, files, clock, log } = tools;
+export async function openDelivery(tools, { userId, attended, onOutbox, onSender, onConnection }) {
+  const { api, storage, copies, clock, log } = tools;
   const outbox = await openOutbox(storage, userId, onOutbox);
-  const photos = createPhotoStore(files, outbox);
+  const photos = createPhotoStore(tools, outbox, userId);
   const oneAtATime = pLimit(1);
   let closed = false;
 
@@ -70,6 +71,16 @@ export async function openSending(tools, { userId, attended, onOutbox, onSender,
     inTurn,
 
     /**
+     * Takes entries that are done with out of the outbox, and keeps a copy of the confirmed ones.
+     * @param {Entry[]} entries
+     */
+    async settle(entries) {
+      const confirmed = entries.filter(({ state }) => state === 'confirmed');
+      await copies.withRoom(() => copies.keep(userId, confirmed));
+      await outbox.remove(entries);
+    },
+
+    /**
      * Sends these entries at once, whether they have failed or are waiting.
      * @param {(entry: Entry) => boolean} isChosen
      */
@@ -97,4 +108,4 @@ export async function openSending(tools, { userId, attended, onOutbox, onSender,
   };
 }
 
-/** @typedef {Awaited<ReturnType<typeof openSending>>} Sending */
+/** @typedef {Awaited<ReturnType<typeof openDelivery>>} Delivery */

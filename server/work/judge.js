@@ -1,0 +1,156 @@
+/** Decides whether a phone's operation is allowed, and on which crew and day it was done. */
+import { addDays, dateAt, dateOf, utcTimestamp } from '../../src/utils/rules/dates.js';
+import { COPIES_KEPT_MS, WEEK_DAYS } from '../../src/utils/rules/limits.js';
+import { refusalOf, targetOf } from '../../src/utils/rules/operationTable.js';
+import { accountsWhere } from '../accounts/accounts.js';
+import { listCrews } from '../accounts/crews.js';
+import { formerRolesOf } from '../accounts/formerRoles.js';
+import { businessDate } from '../db/settings.js';
+import { refuse } from '../Refusal.js';
+import { placementsOf, stopsWithIds } from '../schedule/stops.js';
+import { findMissingStop } from './missingStops.js';
+import { readProof } from './proofs.js';
+import { recentRestore } from './refill.js';
+import { covers, rolesAt } from './roles.js';
+import { stopToJudge } from './stops.js';
+
+/**
+ * @import { HoursOperation, StopOperation, TapContext } from '../../src/utils/rules/operationTable.js'
+ * @import { User } from '../../src/utils/rules/snapshot.js'
+ * @import { Business } from '../db/business.js'
+ * @import { MissingStop } from './missingStops.js'
+ * @typedef {Parameters<typeof rolesAt>[1] & { context: TapContext, at: number }} Tap
+ * @typedef {{ crewId: string, date: string, role: User['role'], number?: number }} Place
+ */
+
+// Far beyond any real stop. It bounds the replay that every read does.
+const OPERATIONS_PER_STOP = 500;
+
+/**
+ * The phone decides what today is, up to the latest date that any time zone can have.
+ * @param {Business} business
+ */
+export const latestToday = ({ now }) => addDays(dateOf(utcTimestamp(now())), 1);
+
+/**
+ * The role, crew and day that the tap's proof gives it, if a restore may have forgotten them.
+ * @param {Business} business
+ * @param {Tap} tap
+ * @param {string} subjectId
+ * @returns {Place[]}
+ */
+function provenPlaces(business, { user, context }, subjectId) {
+  const restore = recentRestore(business);
+  const proof = restore && readProof(business, user, subjectId, context.proof);
+  if (!restore || !proof?.isGenuine || !proof.isBeforeRestore) return [];
+  const backupDate = businessDate(business, restore.backupMadeAt ?? restore.at - COPIES_KEPT_MS);
+  const isCrewKnown = listCrews(business).some(({ id }) => id === proof.crewId);
+  return isCrewKnown && proof.date >= addDays(backupDate, -WEEK_DAYS) ? [proof] : [];
+}
+
+/**
+ * The stop's placements that the user can have worked on: the one on screen, and then the latest.
+ * @param {Business} business
+ * @param {{ id: string, placement: number }} stop
+ * @param {Tap} tap
+ * @returns {Place[]}
+ */
+function knownPlaces(business, stop, tap) {
+  const roles = rolesAt(business, tap, tap.at, tap.context.readAt);
+  /** @type {(number?: number) => (a: { number: number }, b: { number: number }) => number} */
+  const first = (number) => (a, b) => Number(b.number === number) - Number(a.number === number);
+  const isOnScreen = first(tap.context.placement);
+  return placementsOf(business, stop.id)
+    .flatMap((place) => {
+      const held = roles.filter((one) => one.crewId === place.crewId && covers(one, place.date));
+      const { role } = held.find((one) => one.role === 'lead') ?? held[0] ?? {};
+      return role ? { ...place, role } : [];
+    })
+    .reverse()
+    .sort(
+      (a, b) => isOnScreen(a, b) || b.date.localeCompare(a.date) || first(stop.placement)(a, b),
+    );
+}
+
+/**
+ * A backup from before 0.3.0 has another key, so for a while the user's own crew stands in for a
+ * proof. The office sees such work before it counts.
+ * @param {Business} business
+ * @param {Tap} tap
+ * @param {string} stopId
+ * @returns {Place[]}
+ */
+function missingPlaces(business, { user, context }, stopId) {
+  const proof = readProof(business, user, stopId, context.proof);
+  if (proof?.isGenuine) return [proof];
+  if (!proof || !user.crewId || !recentRestore(business)) throw refuse('unknownStop');
+  return [{ crewId: user.crewId, role: user.role, date: proof.date }];
+}
+
+/**
+ * Throws a Refusal unless the operation is allowed.
+ * @param {Business} business
+ * @param {StopOperation} operation
+ * @param {Tap} tap
+ * @returns {{ place: Place, missing?: MissingStop }}
+ */
+export function judgeStopWork(business, operation, tap) {
+  const { stopId: id } = operation;
+  const wasMissing = ![undefined, id].includes(
+    findMissingStop(business, id)?.placedOn ?? undefined,
+  );
+  const [scheduled] = wasMissing ? [] : stopsWithIds(business, [id]);
+  const places = scheduled
+    ? [...provenPlaces(business, tap, id), ...knownPlaces(business, scheduled, tap)]
+    : missingPlaces(business, tap, id);
+  if (places.length === 0) throw refuse('otherCrew');
+
+  const stop = stopToJudge(business, scheduled ?? { id }, targetOf(operation));
+  const verdicts = places
+    .filter(({ date }) => date <= dateOf(operation.tappedAt) && date <= latestToday(business))
+    .map((place) => ({
+      place,
+      refusal: refusalOf({ ...stop, date: place.date }, operation, {
+        ...tap.user,
+        role: place.role,
+      }),
+    }));
+  const { place } = verdicts.find(({ refusal }) => !refusal) ?? {};
+  if (!place) throw refuse(verdicts[0]?.refusal ?? 'futureStop');
+
+  const [{ count }] = business.db.all(
+    `SELECT (SELECT count(*) FROM operations WHERE stop_id = ?1) + (SELECT count(*) FROM operations
+      WHERE stop_id IS NULL AND body ->> 'stopId' = ?1) AS count`,
+    id,
+  );
+  if (count >= OPERATIONS_PER_STOP) throw refuse('stopFull', { limit: OPERATIONS_PER_STOP });
+
+  const { customerName = '', addressLine = '' } = tap.context;
+  return scheduled ? { place } : { place, missing: { ...place, id, customerName, addressLine } };
+}
+
+/**
+ * Throws a Refusal unless the hours are the user's own, or those of someone on a crew that they lead.
+ * @param {Business} business
+ * @param {HoursOperation} operation
+ * @param {Tap} tap
+ */
+export function judgeHours(business, { personId, tappedAt }, tap) {
+  const { user, context, at } = tap;
+  const [person] = accountsWhere(business, 'users.id = ?', personId);
+  if (!person) throw refuse('notOnCrew');
+  if (provenPlaces(business, tap, personId).length > 0) return;
+
+  const date = dateAt(utcTimestamp(at), tappedAt);
+  const roles = rolesAt(business, tap, at, context.readAt).filter((role) => covers(role, date));
+  if (roles.length === 0) throw refuse('noCrew');
+  if (personId === user.id) return;
+  const led = roles.filter(({ role }) => role === 'lead').map(({ crewId }) => crewId);
+  if (led.length === 0) throw refuse('leadsHours');
+  // The lead's phone may have gone on listing someone for as long as it holds days.
+  const former = formerRolesOf(business, personId).filter(
+    ({ endedAt }) => date <= addDays(businessDate(business, endedAt), WEEK_DAYS),
+  );
+  const crews = person.deactivatedAt === null ? [person.user, ...former] : former;
+  if (!crews.some(({ crewId }) => led.includes(crewId ?? ''))) throw refuse('notOnCrew');
+}

@@ -1,0 +1,308 @@
+/** Phones keep what the server has confirmed, and give it back to a server that was restored. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addUser, changeUser, eraseUser } from '../../server/accounts/accounts.js';
+import { crewIdFor } from '../../server/accounts/crews.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
+import { workedDaysBetween } from '../../server/work/hours.js';
+import { COPIES_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { actionsOf, DAY, HOUR, MINUTE, startDay } from '../simulation/world.js';
+import { credentialsOf, emailOf, ROWS } from '../support/business.js';
+
+const NEW_YARD = { Customer: 'Fir Bakery', Address: '7 Example Ave' };
+const workOn = ({ changes, notes, photos, extraWork, status, date }) => ({
+  changes: changes.map(({ placement, ...change }) => change),
+  ...{ notes, photos, extraWork, status, date },
+});
+const refill = async (world) => (await world.office('GET', '/refill')).json();
+
+async function afterBackup(t) {
+  const day = await startDay(t);
+  const backup = await day.world.backUp();
+  await day.world.clock.pass(HOUR);
+  return { ...day, backup };
+}
+
+/** The disk dies, and each of these people signs in again on their phone. */
+async function restore(world, backup, phones) {
+  await world.clock.pass(HOUR);
+  await world.restore(backup);
+  await world.clock.pass(2 * MINUTE);
+  for (const [who, phone] of Object.entries(phones)) await phone.signIn(who);
+  await world.clock.pass(MINUTE);
+}
+
+test('every confirmed tap and photo is back once, with its time and author', async (t) => {
+  const { world, phone, act, photo, alder, birch, picture, backup } = await afterBackup(t);
+  const member = await world.phoneOf('member');
+  member.clockErrorMs = -20 * MINUTE;
+  await act.recordHours('start', [world.user('lead').id, world.user('member').id]);
+  const photoId = await photo(alder);
+  await act.setPhotoPhase(alder, photoId, 'after');
+  await act.addNote(alder, 'New sod', { pinned: true });
+  await act.addExtra(alder, { service: 'Hedges', photoId });
+  await actionsOf(world, member).complete(alder);
+  await act.undo(birch, await act.complete(birch));
+  await act.skip(birch, { reason: 'weather', detail: '' });
+  await world.clock.pass(MINUTE);
+  const everything = () => [
+    world.route().map(workOn),
+    workedDaysBetween(world.business, { from: world.today, to: world.today }),
+    world.operationCount(),
+  ];
+  const before = everything();
+
+  await restore(world, backup, { lead: phone });
+  const reports = async () =>
+    (await refill(world)).people.map(({ displayName, phones }) => [
+      displayName,
+      phones.map(({ missing, waiting }) => [missing, waiting]),
+    ]);
+  assert.deepEqual(await reports(), [
+    ['Test Lead', [[9, 0]]],
+    ['Test Member', []],
+    ['Test Outsider', []],
+  ]);
+  await member.signIn('member');
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(everything(), before);
+  assert.equal(before[2], 10);
+  assert.deepEqual((await world.office('GET', `/photos/${photoId}`)).rawPayload, picture);
+
+  await restore(world, backup, { member, lead: phone });
+  assert.deepEqual(everything(), before, 'and again after a second restore');
+});
+
+test('work comes back from someone who was added, promoted or moved since the backup', async (t) => {
+  const { world, alder, birch, backup } = await afterBackup(t);
+  const hire = () =>
+    addUser(world.business, { ...credentialsOf('hire'), name: 'Test Hire', crew: 'Oak' });
+  await hire();
+  await changeUser(world.business, emailOf('member'), { crew: 'Elm', role: 'lead' });
+  const phones = { hire: await world.phoneOf('hire'), member: await world.phoneOf('member') };
+  await actionsOf(world, phones.hire).complete(alder);
+  await actionsOf(world, phones.member).addNote(world.stop('Elm Crew Yard').id, 'As its lead');
+  await actionsOf(world, phones.member).recordHours('start', [world.user('other').id]);
+  await world.clock.pass(MINUTE);
+  phones.hire.setSignal(false);
+  await actionsOf(world, phones.hire).complete(birch);
+
+  await restore(world, backup, { member: phones.member });
+  const { id } = await hire();
+  phones.hire.setSignal(true);
+  await world.clock.pass(MINUTE);
+  await phones.hire.signIn('hire');
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(
+    world.route().map(({ completedBy }) => completedBy),
+    [id, id, null],
+  );
+  assert.equal(world.stop('Elm Crew Yard').notes[0].authorName, 'Test Member');
+  assert.equal(world.operationCount(), 4);
+});
+
+test('a stop that was moved since the backup is completed where the work was done', async (t) => {
+  const { world, phone, act, backup } = await afterBackup(t);
+  const stopIds = ['Dogwood School', 'Elm Crew Yard'].map((name) => world.stop(name).id);
+  const crewId = crewIdFor(world.business, 'Oak');
+  await world.office('PUT', '/move', { stopIds, date: world.today, crewId });
+  await world.clock.pass(1_000);
+  await act.complete(stopIds[0]);
+  await world.clock.pass(1_000);
+  phone.setSignal(false);
+  await act.complete(stopIds[1]);
+  await world.restore(backup);
+  phone.setSignal(true);
+
+  await restore(world, backup, { lead: phone });
+
+  const done = world.route().filter(({ status }) => status === 'completed');
+  assert.deepEqual(done.map(({ id }) => id).sort(), stopIds.sort());
+});
+
+async function workOnAddedStop(t) {
+  const day = await afterBackup(t);
+  const { world, phone, act, photo, backup } = day;
+  world.load([...ROWS, NEW_YARD]);
+  const member = await world.phoneOf('member');
+  const { id } = world.stop('Fir Bakery');
+  await act.removePhoto(id, await photo(id));
+  await photo(id);
+  await act.complete(id);
+  await world.clock.pass(MINUTE);
+  await actionsOf(world, member).addPhoto(id, 'after', day.picture);
+  await world.clock.pass(MINUTE);
+  const before = workOn(world.stop('Fir Bakery'));
+  await restore(world, backup, { lead: phone });
+  return { ...day, member, id, before };
+}
+
+test('work on a stop that was added since waits at the office, and returns with the stop', async (t) => {
+  const { world, phone, member, before } = await workOnAddedStop(t);
+  const [waiting] = (await refill(world)).missingStops;
+  assert.deepEqual(
+    [waiting.customerName, waiting.crewName, waiting.date, waiting.status, waiting.photos.length],
+    ['Fir Bakery', 'Oak', world.today, 'completed', 1],
+  );
+  assert.deepEqual(phone.shown.unsent, []);
+
+  world.load([...ROWS, NEW_YARD]);
+  await member.signIn('member');
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(workOn(world.stop('Fir Bakery')), before);
+  assert.deepEqual((await refill(world)).missingStops, []);
+});
+
+test("the office puts such work on another visit, once, and a later phone's work follows", async (t) => {
+  const { world, member, id, alder, birch, before } = await workOnAddedStop(t);
+  const place = (stopId) =>
+    world.office('PUT', `/missing-stops/${id}`, { stopId }, { mayRefuse: true });
+
+  const replies = [await place(birch), await place(birch), await place(alder)];
+  await member.signIn('member');
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(
+    replies.map(({ statusCode }) => statusCode),
+    [200, 200, 409],
+  );
+  assert.deepEqual(workOn(world.stop('Birch Library')), before);
+});
+
+test('a proof is good only for its own person, stop and role', async (t) => {
+  const { world, phone, alder, birch, backup } = await afterBackup(t);
+  const member = await world.phoneOf('member');
+  const [leads, own] = [phone, member].map((one) => one.stop('Alder Court').proof);
+  await restore(world, backup, {});
+  const send = await world.apiOf('member');
+  const skip = (proof) => send('skip', alder, { reason: 'weather', context: { proof } });
+
+  assert.deepEqual(
+    [
+      await skip(leads),
+      await skip(own.replace('member', 'lead')),
+      await send('complete', world.stop('Elm Crew Yard').id, { context: { proof: own } }),
+      await send('complete', birch),
+    ],
+    ['leadsSkip', 'leadsSkip', 'otherCrew', undefined],
+  );
+});
+
+test('copies go once a backup holds them, and only those', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  await photo(alder);
+  await world.clock.pass(MINUTE);
+  phone.radio.fail('/photos', { deliveries: 1, lateMs: 30_000, progressEveryMs: 5_000 }, 1);
+  const lateFile = await photo(alder);
+  await world.clock.pass(5_000);
+  await world.backUp();
+  const lateRecord = await act.complete(alder);
+  await world.clock.pass(3 * MINUTE);
+
+  assert.deepEqual(phone.copyIds().sort(), [lateFile, lateRecord].sort());
+  assert.equal(phone.fullPhotos().length, 1);
+});
+
+test('with no backup, copies stay for two weeks, also once their author has signed out', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  await photo(alder);
+  await world.clock.pass(MINUTE);
+  await world.clock.finish(phone.session.signOut());
+  await world.clock.pass(MINUTE);
+  async function reopenAfter(days) {
+    phone.kill();
+    await world.clock.pass(days * DAY);
+    await world.clock.finish(phone.launch());
+    await world.clock.pass(1_000);
+    return [phone.copyIds().length, phone.files.size];
+  }
+
+  assert.deepEqual(await reopenAfter(13), [1, 1]);
+  assert.deepEqual(await reopenAfter(2), [0, 0]);
+});
+
+test('past the limit of space the oldest files go, and their records still come back', async (t) => {
+  const { world, phone, photo, alder, backup } = await afterBackup(t);
+  const oldest = await photo(alder);
+  await world.clock.pass(MINUTE);
+  // The size is put back before the record is needed, so no test holds 500 MB.
+  const key = [...phone.storage.keys()].find((one) => one.endsWith(oldest));
+  const stored = phone.storage.get(key);
+  phone.storage.set(key, stored.replace(/"size":\d+/, `"size":${COPIES_MAX_BYTES}`));
+  await world.clock.finish(phone.launch());
+  await photo(alder);
+  await world.clock.pass(MINUTE);
+  phone.storage.set(key, stored);
+
+  await restore(world, backup, { lead: phone });
+
+  assert.deepEqual(
+    world.stop('Alder Court').photos.map(({ received }) => received),
+    ['record', 'full'],
+  );
+  assert.deepEqual([phone.shown.unsent, phone.radio.sent('/copies').length < 8], [[], true]);
+});
+
+test('on a full phone, copies make way for new work', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  const kept = await photo(alder);
+  await world.clock.pass(MINUTE);
+  phone.diskFull = true;
+  phone.onRemove = (name) => (phone.diskFull = name !== `${kept}.jpg`);
+
+  await photo(alder);
+  await act.complete(alder);
+
+  assert.deepEqual([phone.stop('Alder Court').photos.length, phone.copyIds()], [2, [kept]]);
+});
+
+test('a photo that the office erased stays erased, days later too', async (t) => {
+  const { world, phone, act, photo, alder, backup } = await afterBackup(t);
+  const id = await photo(alder);
+  await act.setPhotoPhase(alder, id, 'after');
+  await world.clock.pass(MINUTE);
+  phone.kill();
+  await world.clock.pass(3 * DAY);
+  await world.clock.finish(phone.launch());
+  await world.office('DELETE', `/photos/${id}`);
+  await world.clock.pass(2 * MINUTE);
+
+  await restore(world, backup, { lead: phone });
+
+  assert.deepEqual([world.operationCount(), phone.files.size, phone.shown.unsent], [0, 0, []]);
+});
+
+test("an erased person's copies go, though they had signed out before", async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  const { id } = world.user('lead');
+  await photo(alder);
+  await world.clock.pass(MINUTE);
+  await world.clock.finish(phone.session.signOut());
+  await world.clock.pass(5 * MINUTE);
+  assert.deepEqual([phone.secret, phone.copyIds().length], [null, 1]);
+
+  await eraseUser(world.business, id);
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual(phone.tracesOf(id), []);
+});
+
+test('Sign out phone and then Erase: the waiting work arrives, and the phone wipes itself', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  const { id } = world.user('lead');
+  phone.setSignal(false);
+  await photo(alder);
+  await act.complete(alder);
+  revokeAllTokens(world.business, id);
+  phone.setSignal(true);
+  await world.clock.pass(5 * MINUTE);
+  assert.equal(world.operationCount(), 0);
+
+  await eraseUser(world.business, id);
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual([world.operationCount(), phone.tracesOf(id), phone.secret], [2, [], null]);
+});

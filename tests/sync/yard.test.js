@@ -1,0 +1,170 @@
+/** A mown yard is counted, and the next crew is told what it needs. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { changeUser } from '../../server/accounts/accounts.js';
+import { crewIdFor } from '../../server/accounts/crews.js';
+import { addDays } from '../../src/utils/rules/dates.js';
+import {
+  actionsOf,
+  createWorld,
+  DAY,
+  HOUR,
+  MINUTE,
+  seedWorld,
+  startDay,
+} from '../simulation/world.js';
+import { jpeg } from '../support/apiClient.js';
+import { emailOf } from '../support/business.js';
+
+const WEATHER = { reason: 'weather', detail: '' };
+
+for (const [what, change, gone] of [
+  [
+    'moved to tomorrow',
+    (world, stopIds) => world.office('PUT', '/move', { stopIds, date: addDays(world.today, 1) }),
+    { cause: 'moved', date: '2027-06-02', crewName: null },
+  ],
+  [
+    'given to another crew',
+    (world, stopIds) =>
+      world.office('PUT', '/move', {
+        stopIds,
+        date: world.today,
+        crewId: crewIdFor(world.business, 'Elm'),
+      }),
+    { cause: 'moved', date: '2027-06-01', crewName: 'Elm' },
+  ],
+  [
+    'cancelled',
+    (world, stopIds) => world.office('PUT', '/cancel', { stopIds }),
+    { cause: 'cancelled', date: '2027-06-01', crewName: null },
+  ],
+  [
+    'left behind by a change of crew',
+    (world) => changeUser(world.business, emailOf('lead'), { crew: 'Elm' }),
+    { cause: 'crewChanged', date: '2027-06-01', crewName: 'Elm' },
+  ],
+]) {
+  test(`a stop that is ${what} mid-mow says so, and can be completed after a restart`, async (t) => {
+    const { world, phone, act, photo, alder } = await startDay(t);
+    await change(world, [alder]);
+    await world.clock.pass(1_000);
+    await photo(alder);
+    await world.clock.pass(MINUTE);
+    await world.clock.finish(phone.launch());
+    await world.clock.pass(1_000);
+
+    const inHand = phone.shown.goneStops.get(alder);
+    assert.deepEqual([inHand.gone, inHand.photos.length], [gone, 1]);
+    assert.equal(phone.shown.routeNews.newCrewName, gone.cause === 'crewChanged' ? 'Elm' : null);
+    await act.complete(alder);
+    await world.clock.pass(1_000);
+
+    assert.equal(world.route().find(({ id }) => id === alder).status, 'completed');
+  });
+}
+
+test("one lead's Undo leaves another's skip", async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  await changeUser(world.business, emailOf('member'), { role: 'lead' });
+  const second = await world.phoneOf('member');
+  phone.setSignal(false);
+  await actionsOf(world, second).skip(alder, { reason: 'gateLocked', detail: '' });
+  const own = await act.skip(alder, WEATHER);
+  phone.setSignal(true);
+  await world.clock.pass(1_000);
+
+  await act.undo(alder, own);
+  await world.clock.pass(1_000);
+
+  assert.equal(world.stop('Alder Court').skipReason, 'Gate locked');
+});
+
+test("yesterday's unfinished stops stay until they are done or moved", async (t) => {
+  const { world, phone, act, alder, birch } = await startDay(t);
+  phone.kill();
+  await world.clock.pass(DAY);
+  await world.clock.finish(phone.launch());
+  assert.equal(phone.shown.unfinished.length, 3);
+
+  await act.complete(alder);
+  await world.office('PUT', '/move', { stopIds: [birch], date: addDays(world.today, 2) });
+  await world.clock.pass(1_000);
+
+  assert.deepEqual(
+    phone.shown.unfinished.map(({ customerName }) => customerName),
+    ['Cedar Dental'],
+  );
+});
+
+test("a yard's notes and last mown photo outlast a skip, and a pin stays until it is removed", async (t) => {
+  const rows = [-3, -2, -1, 0, 1].map((day) => ({ Customer: 'Alder Court', day }));
+  const seedDir = await seedWorld(t, rows);
+  const world = await createWorld(t, { seedDir, start: new Date(2027, 4, 29, 8).getTime() });
+  const phone = await world.phoneOf('lead');
+  const act = actionsOf(world, phone);
+  const visit = () => phone.shown.stopsByDate.get(phone.shown.today)[0];
+  async function nextDay() {
+    await world.clock.pass(MINUTE);
+    phone.kill();
+    await world.clock.pass(DAY);
+    await world.clock.finish(phone.launch());
+    await world.clock.pass(1_000);
+  }
+  const photoId = await act.addPhoto(visit().id, 'after', await jpeg());
+  const sod = await act.addNote(visit().id, 'New sod: DO NOT MOW', { pinned: true });
+  await act.addNote(visit().id, 'Sprinkler leaks');
+  await act.complete(visit().id);
+  await nextDay();
+  await act.skip(visit().id, WEATHER);
+  await nextDay();
+  await act.addNote(visit().id, 'Half done');
+  await nextDay();
+  const member = await world.phoneOf('member');
+  const texts = (notes) => notes.map(({ text }) => text);
+  const pinned = () => [...member.shown.stopsById.values()].map((one) => texts(one.pinnedNotes));
+
+  assert.deepEqual(texts(visit().recentNotes), ['Half done', 'Sprinkler leaks']);
+  assert.deepEqual(visit().lastMown, { date: '2027-05-29', photoId });
+  assert.match(await actionsOf(world, member).photoUri(photoId), /^data:image/);
+  assert.deepEqual(pinned(), Array(3).fill(['New sod: DO NOT MOW']));
+  await assert.rejects(actionsOf(world, member).unpinNote(visit().id, sod), /leadsUnpin/);
+
+  await act.unpinNote(visit().id, sod);
+  const dog = await act.addNote(visit().id, 'Dog', { pinned: true });
+  await world.clock.pass(1_000);
+  assert.deepEqual(pinned(), Array(3).fill(['Dog']));
+  await world.office('DELETE', `/pinned-notes/${dog}`);
+  await world.clock.pass(1_000);
+  assert.deepEqual(pinned(), [[], [], []]);
+});
+
+test('a lead adds extra work without signal and takes a slip back; a member cannot', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  phone.setSignal(false);
+  const photoId = await photo(alder);
+  await act.removeExtra(alder, await act.addExtra(alder, { service: 'Mulch' }));
+  await act.addExtra(alder, { service: 'Hedges', photoId });
+  phone.setSignal(true);
+  await world.clock.pass(HOUR);
+
+  assert.deepEqual(
+    world.stop('Alder Court').extraWork.map((one) => [one.service, one.photoId, one.authorName]),
+    [['Hedges', photoId, 'Test Lead']],
+  );
+  const send = await world.apiOf('member');
+  assert.equal(await send('extra', alder, { service: 'Hedges' }), 'leadsExtra');
+  assert.deepEqual(phone.shown.settings.usualServices.toSorted(), ['Edge', 'Mow', 'Trim']);
+});
+
+test("a completion says whether it was the office's", async (t) => {
+  const { world, phone, act, alder, birch } = await startDay(t);
+  await act.complete(alder);
+  await world.office('PUT', `/stops/${birch}/complete`);
+  await world.clock.pass(1_000);
+
+  assert.deepEqual(
+    [alder, birch].map((id) => phone.shown.stopsById.get(id).changes[0].byOffice),
+    [false, true],
+  );
+});
