@@ -18,7 +18,7 @@ import { problemText } from '../utils/words/problems.js';
 /**
  * @param {object} props
  * @param {import('../utils/rules/problems.js').Problem | null} props.ending Why the last session ended.
- * @param {number} props.waiting How many unsent items this phone holds.
+ * @param {import('../utils/sync/leftBehind.js').WaitingWork[]} props.waiting Each person's unsent work.
  */
 export function SignInScreen({ ending, waiting }) {
   const { t } = useTranslation();
@@ -55,11 +55,13 @@ export function SignInScreen({ ending, waiting }) {
     <Screen footer={footer}>
       <Page isForm title={title}>
         {ending && <Notice tone="caution">{problemText(t, ending)}</Notice>}
-        {waiting > 0 && (
-          <Notice tone="caution" icon="upload">
-            {t('signIn.waiting', { count: waiting })}
+        {waiting.map(({ name, count, needsSignIn }, n) => (
+          <Notice key={n} tone="caution" icon="upload">
+            {needsSignIn
+              ? t('signIn.waitsForOwner', { count, name: name ?? t('signIn.someone') })
+              : t('signIn.beingSent', { count, name: name ?? t('signIn.someone') })}
           </Notice>
-        )}
+        ))}
         <Field
           label={t('signIn.email')}
           hint={t('signIn.emailHint')}

@@ -178,7 +178,7 @@ test('Sign out without signal warns, and Sign-in says that work is waiting', asy
   await phone.sees('Sign out with 1 unsent item?');
   await phone.tap('Sign out anyway');
 
-  await phone.sees('1 unsent item is waiting on this phone.');
+  await phone.sees(/^1 unsent item from Test Member is sent when/);
 });
 
 test('Account shows an open deletion request, and whether it has been sent', async (t) => {

@@ -98,8 +98,12 @@ export default {
     password: 'Password',
     submit: 'Sign in',
     busy: 'Signing in…',
-    waiting_one: '{{count}} unsent item is waiting on this phone.',
-    waiting_other: '{{count}} unsent items are waiting on this phone.',
+    someone: 'an earlier user',
+    beingSent_one: '{{count}} unsent item from {{name}} is sent when this app is open with signal.',
+    beingSent_other:
+      '{{count}} unsent items from {{name}} are sent when this app is open with signal.',
+    waitsForOwner_one: '{{count}} unsent item waits until {{name}} signs in on this phone again.',
+    waitsForOwner_other: '{{count}} unsent items wait until {{name}} signs in on this phone again.',
   },
   today: {
     progress: 'Stops done',

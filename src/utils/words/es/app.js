@@ -99,8 +99,15 @@ export default {
     password: 'Contraseña',
     submit: 'Entrar',
     busy: 'Entrando…',
-    waiting_one: 'Hay {{count}} cambio sin enviar en este teléfono.',
-    waiting_other: 'Hay {{count}} cambios sin enviar en este teléfono.',
+    someone: 'un usuario anterior',
+    beingSent_one:
+      '{{count}} cambio de {{name}} se enviará cuando la app esté abierta y haya señal.',
+    beingSent_other:
+      '{{count}} cambios de {{name}} se enviarán cuando la app esté abierta y haya señal.',
+    waitsForOwner_one:
+      '{{count}} cambio sin enviar espera a que {{name}} vuelva a entrar en este teléfono.',
+    waitsForOwner_other:
+      '{{count}} cambios sin enviar esperan a que {{name}} vuelva a entrar en este teléfono.',
   },
   today: {
     progress: 'Paradas hechas',
