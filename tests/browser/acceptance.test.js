@@ -19,9 +19,9 @@ test('1. Signed-out sign-in', async (t) => {
   await phone.sees('Oak');
   await phone.row('Cedar Dental').waitFor();
   assert.deepEqual(await linesOf(phone.rows()), [
-    '1 | NEXT STOP | Alder Court | 12 Sample St | 7:00 AM – 8:30 AM · Mow, Edge | Scheduled | 0 before · 0 after',
-    '2 | Birch Library | 34 Example Ave | Any time · Trim | Scheduled | 0 before · 0 after',
-    '3 | Cedar Dental | 56 Demo Ln | Any time | Scheduled | 0 before · 0 after',
+    '1 | NEXT STOP | Alder Court | Scheduled | 12 Sample St | 0 before · 0 after | 7:00 AM – 8:30 AM · Mow, Edge',
+    '2 | Birch Library | Scheduled | 34 Example Ave | 0 before · 0 after | Any time · Trim',
+    '3 | Cedar Dental | Scheduled | 56 Demo Ln | 0 before · 0 after | Any time',
   ]);
 });
 

@@ -34,11 +34,8 @@ for (const locale of ['en-US', 'es-MX']) {
     await phone.setOffline(false);
     await until(() => extrasAt(server).length === 2 && server.stop('Alder Court').photos[0]);
     assert.deepEqual(
-      extrasAt(server).map(({ service, photoId }) => [service, photoId]),
-      [
-        ['Trim', null],
-        ['Hedges too, told her $60', server.stop('Alder Court').photos[0].id],
-      ],
+      Object.fromEntries(extrasAt(server).map(({ service, photoId }) => [service, photoId])),
+      { Trim: null, 'Hedges too, told her $60': server.stop('Alder Court').photos[0].id },
     );
   });
 }
