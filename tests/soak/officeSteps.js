@@ -69,11 +69,8 @@ export function officeSteps(world, story, lastNight) {
       if (!really || story.erasedId) return;
       const arrived = world.business.db.all('SELECT id FROM operations');
       await world.restore(backup);
-      // A full phone gives up the files of its copies.
-      for (const { id } of arrived) {
-        const tap = story.ledger.get(id);
-        if (tap?.type === 'photo' && tap.phone.wasEverFull) tap.mayBeLost = true;
-      }
+      for (const { id } of arrived)
+        if (story.ledger.has(id)) story.ledger.get(id).isLostByServer = true;
       story.wasRestored = true;
       Object.values(userIds).forEach(endSessions);
       clock.after(loadAfterMs, () => world.load(ROWS));

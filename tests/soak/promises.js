@@ -17,7 +17,8 @@ export const isBeyondReach = (story, userId, phone) =>
   userId === story.erasedId && (story.tokenlessIds.has(userId) || phone.wasEverFull);
 
 const isExcused = (story, tap) =>
-  tap.mayBeLost ||
+  // A full phone gives up the files of its copies.
+  (tap.isLostByServer && tap.type === 'photo' && tap.phone.wasEverFull) ||
   tap.discarded ||
   story.ledger.get(tap.target)?.discarded ||
   isBeyondReach(story, tap.userId, tap.phone);
@@ -47,6 +48,8 @@ export function watchPhone(world, phone, story, violations) {
     for (const tap of ledger.values()) {
       const stop = tap.phone === phone && tap.userId === user.id && stopsById.get(tap.stopId);
       if (!stop || !tap.confirmed || isExcused(story, tap) || isShown(tap, stop)) continue;
+      // After a restore it is out of sight until the phone has asked what the server lacks.
+      if (tap.isLostByServer && phone.copyIds().includes(tap.id)) continue;
       // After a restore work may be refused, or give way to a new tap, but never in silence.
       if (story.wasRestored && (refused.some(({ id }) => id === tap.id) || tap.target)) continue;
       if (story.wasRestored && isDiscarded(phone, tap.id)) tap.discarded = true;

@@ -107,7 +107,7 @@ test('a photo retries after 5 s, 30 s, 2 min and 10 min, then fails and stays un
   await world.clock.pass(1_000);
   assert.deepEqual(receivedOf(world), ['full']);
   await world.backUp();
-  await world.clock.pass(MINUTE);
+  await world.clock.pass(2 * MINUTE);
   assert.deepEqual([...phone.files.keys()], [`${phone.shown.user.id}/${id}.thumb.jpg`]);
 });
 

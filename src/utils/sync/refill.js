@@ -13,6 +13,8 @@ export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, u
   let askedAtMark = '';
   /** How much the office believes that this phone has yet to send, after a restore. */
   let reported = 0;
+  /** What was confirmed at that mark, but was not yet among the copies. */
+  let leftOut = /** @type {string[]} */ ([]);
   let isAsking = false;
 
   const unsent = () => outbox.all().filter(isUnsent);
@@ -34,13 +36,23 @@ export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, u
     sender.sendNow([]);
   }
 
+  function isWorthAskingAgain() {
+    if (leftOut.length > 0 && !leftOut.some(outbox.get)) return true;
+    const waiting = unsent();
+    return (
+      reported > 0 &&
+      waiting.length !== reported &&
+      waiting.every(({ state }) => state === 'failed')
+    );
+  }
+
   return async (copiesMark) => {
-    const isSettled = () => unsent().every(({ state }) => state === 'failed');
-    const hasNews = reported > 0 && isSettled() && unsent().length !== reported;
-    if (isAsking || (copiesMark === askedAtMark && !hasNews)) return;
+    if (isAsking || (copiesMark === askedAtMark && !isWorthAskingAgain())) return;
     isAsking = true;
+    const confirmed = outbox.all().filter(({ state }) => state === 'confirmed');
     try {
       await ask();
+      leftOut = copiesMark === askedAtMark ? [] : confirmed.map(({ operation }) => operation.id);
       askedAtMark = copiesMark;
     } catch (error) {
       log.note('copies not checked', problemOf(error));
