@@ -98,12 +98,7 @@ function CurrentScreen() {
   if (invitation) return <InvitationScreen key={invitation} token={invitation} />;
   if (guide.shown) return <InstallScreen onContinue={guide.dismiss} />;
   if (state.phase === 'signedOut')
-    return (
-      <SignInScreen
-        ending={state.problem}
-        waiting={state.waiting.reduce((sum, { count }) => sum + count, 0)}
-      />
-    );
+    return <SignInScreen ending={state.problem} waiting={state.waiting} />;
   return <CrewScreens crew={state.crew} />;
 }
 
