@@ -1,11 +1,44 @@
-/** What the server tells the office about a route sheet. */
+/** What the server tells the office about a route sheet or a customer list. */
+
+/** What the export of visits says of the crews' work. The reader knows our own export by these. */
+export const WORK_COLUMNS = [
+  'Status',
+  'When',
+  'Time zone',
+  'By',
+  'Skip reason',
+  'Crew notes',
+  'Before photos',
+  'After photos',
+  'Done after cancellation',
+];
+
+/** The export adds this to a column of the owner's that is named like one of its own. */
+export const CLASH_MARK = ' (sheet)';
+
+/**
+ * A row of a route sheet is one visit, and a row of a customer list is a standing plan.
+ * @typedef {'route' | 'list'} SheetKind
+ */
 
 /**
  * Which column holds which field.
  * @typedef {object} Layout
+ * @property {SheetKind} kind
  * @property {string | null} tab The workbook's tab that was read.
+ * @property {number} headerRow
+ * @property {{ number: number, samples: string[] }[]} topRows Those that may be the header.
  * @property {{ label: string, samples: string[] }[]} columns
- * @property {{ name: string, required: boolean, chosen: boolean, columns: string[] }[]} fields
+ * @property {LayoutField[]} fields
+ */
+
+/**
+ * @typedef {object} LayoutField
+ * @property {string} name
+ * @property {boolean} required
+ * @property {boolean} chosen By the owner, now or for an earlier sheet.
+ * @property {string[]} columns
+ * @property {string[]} fallbacks The columns that are read for a row whose own cell is empty.
  */
 
 /**
@@ -20,5 +53,3 @@
  * @typedef {Reading & import('./schedule.js').Plan & { problem: null, summary: string }} SheetPlan
  * @typedef {SheetPlan | (Reading & { problem: SheetProblem })} SheetPreview
  */
-
-export {};

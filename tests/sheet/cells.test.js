@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { refusalOf, sheetWith, stopWith } from './sample.js';
+import { refusalOf, sheetWith, rowWith } from './sample.js';
 
 const SPELLINGS = [
   ['Window start', 'windowStart', '07:00', ['7:00', '07:00:00', '0700', '7.00', '7h00']],
@@ -20,7 +20,22 @@ const SPELLINGS = [
   ['Line items', 'services', ['Mow', 'Mulch (3)'], ['Mow (1), Mulch (3)']],
   ['Phone', 'phone', '6145550123', ['6145550123', '6145550123.0', '="6145550123"']],
   ['Phone', 'phone', '+1 614 555 0123', ['+1 614 555 0123', "'+1 614 555 0123"]],
-  ['Phone', 'phone', '', ['N/A', '-']],
+  ['Phone', 'phone', '', ['N/A', '-', '000-000-0000']],
+  ['Minutes', 'estMinutes', null, ['0', 'TBD']],
+  ['City', 'locality', '', ['N/A', 'null']],
+  ['Time window', 'windowStart', null, ['12:00 AM - 12:00 AM', '00:00-23:59', 'All day']],
+  [
+    'Price',
+    'priceCents',
+    5250,
+    ['52.5', '$52.50', '$ 52,50', '52.50 USD', '$52.50/visit', '52.499999'],
+  ],
+  ['Price', 'priceCents', 120000, ['1200', '$1,200', '1,200.00', '1.2E+03']],
+  ['Price', 'priceCents', 0, ['0', '$0.00']],
+  ['Price', 'priceCents', null, ['', '$ -', 'TBD']],
+  ['Services', 'services', ['Mow', 'Edge'], ['Mow $45, Edge $1,200.50', 'Mow - $45; Edge: $15']],
+  ['Services', 'priceCents', 6000, ['Mow $45, Edge $15', 'Mulch (3, $60.00)']],
+  ['Services', 'priceCents', undefined, ['Mow', 'Weeding $40/hour', 'Weeding $40.50 an hour']],
   ['Stop ID', 'stopId', 'a-1', ['a-1']],
   ['Notes', 'instructions', '=2 dogs', ['=2 dogs', "'=2 dogs"]],
   ['Notes', 'instructions', "'Tis locked", ["'Tis locked"]],
@@ -28,14 +43,14 @@ const SPELLINGS = [
   ['Services', 'services', ['Mow', 'Rake, bag'], ['Mow; Rake, bag']],
   ['Services', 'services', ['Sand 1,5 t', 'Mulch (red, 3)'], ['Sand 1,5 t, Mulch (red, 3)']],
   ['Address', 'streetLine', '12 Sample St, Unit 4', ['12 Sample St\nUnit 4']],
-  ['Zip', 'addressLine', '12 Sample St, 70000', ['70000', '70000.0', '70,000', '70 000']],
+  ['Zip', 'locality', '70000', ['70000', '70000.0', '70,000', '70 000']],
   ['Crew', 'crew', 'north 2', [' north  2 ', 'north 2\u200B']],
   ['Access notes', 'accessNotes', '0417', ['0417', '="0417"']],
 ];
 
 for (const [column, field, expected, texts] of SPELLINGS) {
   test(`${column}: ${JSON.stringify(texts)} is ${JSON.stringify(expected)}`, () => {
-    for (const text of texts) assert.deepEqual(stopWith({ [column]: text })[field], expected, text);
+    for (const text of texts) assert.deepEqual(rowWith({ [column]: text })[field], expected, text);
   });
 }
 
@@ -50,14 +65,14 @@ const POSITIONS = [
 
 for (const [Lat, Lng, expected] of POSITIONS) {
   test(`the position ${Lat} ${Lng} is ${JSON.stringify(expected)}`, () => {
-    const { lat, lng } = stopWith({ Lat, Lng });
+    const { lat, lng } = rowWith({ Lat, Lng });
     assert.deepEqual([lat, lng], expected);
   });
 }
 
 test('restores the leading zero of a zip code only in states that have one', () => {
-  assert.equal(stopWith({ State: 'MA', Zip: '2134' }).addressLine, '12 Sample St, MA 02134');
-  assert.equal(stopWith({ State: 'WA', Zip: '6000' }).addressLine, '12 Sample St, WA 6000');
+  assert.equal(rowWith({ State: 'MA', Zip: '2134' }).locality, 'MA 02134');
+  assert.equal(rowWith({ State: 'WA', Zip: '6000' }).locality, 'WA 6000');
 });
 
 const REFUSED = [
@@ -77,6 +92,11 @@ const REFUSED = [
   [{ Duration: '-5' }, 'E (Duration): "-5" is not a duration'],
   [{ Duration: '2700' }, 'E (Duration): "2700" is not a duration'],
   [{ Phone: '6.14555E+09' }, 'E (Phone): "6.14555E+09" has lost digits'],
+  ...['ask', '-45', '$120/month', '40-50', '1.200', '$', '9999999999'].map((Price) => [
+    { Price },
+    `E (Price): "${Price}" is not the price of a visit`,
+  ]),
+  [{ Date: '2072-03-15' }, 'A (Date): "2072-03-15" is more than 2 years ahead'],
   [{ Order: 'WO-12' }, 'E (Order): "WO-12" is not a place in the route'],
   [{ Lat: '-91.18', Lng: '30.45' }, 'E (Lat): "-91.18" is not a latitude'],
   [{ Lat: '30.45', Lng: '91.18 N' }, 'F (Lng): "91.18 N" is not a longitude'],

@@ -1,44 +1,42 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FIELDS, meaningOf } from '../../server/import/read/fields.js';
+import { fieldsOf, meaningOf, namesOf } from '../../server/import/read/columnNames.js';
+import { layoutOf } from '../../server/import/read/layout.js';
 import { headerKey, parseChoices } from '../../server/import/read/mapping.js';
-import { describeLayout, openCsv } from '../../server/import/read/openSheet.js';
-import { lines, read, refusalOf, sheetWith, stopWith } from './sample.js';
+import { openSheet } from '../../server/import/read/openSheet.js';
+import { lines, read, refusalOf, REQUIRED_ROW, sheetWith, rowWith } from './sample.js';
 
 test("reads another product's column names", () => {
-  const { stops, ignoredColumns } = read(
+  const { rows, ignoredColumns } = read(
     lines(
       'Visit Date,Assigned to,Display Name,Address Line 1,Address Line 2,Lat,Lon,Earliest Time,Duration',
       '2027-03-15,North,Ada Example,12 Sample St,Unit 4,30.5,-91.5,7:00 AM,1:30',
     ),
   );
   assert.deepEqual(ignoredColumns, []);
-  assert.deepEqual(stops, [
+  assert.deepEqual(rows, [
     {
       row: 2,
-      stopId: null,
-      phone: '',
-      extras: {},
+      otherColumns: {},
       date: '2027-03-15',
       crew: 'North',
       customerName: 'Ada Example',
       streetLine: '12 Sample St, Unit 4',
-      addressLine: '12 Sample St, Unit 4',
       lat: 30.5,
       lng: -91.5,
       windowStart: '07:00',
       windowEnd: null,
-      services: [],
       estMinutes: 90,
-      instructions: '',
-      accessNotes: '',
     },
   ]);
 });
 
-test('no name means two columns', () => {
-  for (const [field, { names, vague = [] }] of Object.entries(FIELDS)) {
-    for (const name of [...names, ...vague]) assert.equal(meaningOf(name).field, field);
+test('no name means two columns of a route sheet', () => {
+  for (const field of fieldsOf('route')) {
+    const { label, names = label, vague = label } = namesOf(field);
+    for (const name of [label, names, vague].join().split(',')) {
+      assert.equal(meaningOf(name, 'route').field, field);
+    }
   }
 });
 
@@ -52,15 +50,20 @@ test('names the ignored columns, and nameless ones that hold something', () => {
   assert.deepEqual(ignoredColumns, ['Customer #', 'unnamed column G']);
 });
 
-test('a vague name gives way to a clear one, and is named as ignored', () => {
-  const { stops, ignoredColumns } = read(sheetWith({ Day: 'Monday', Name: 'Spring visit' }));
-  assert.equal(stops[0].customerName, 'Ada Example');
-  assert.deepEqual(ignoredColumns, ['Day', 'Name']);
+test('a vague name gives way to a clear one, and its column is kept', () => {
+  const { rows, ignoredColumns } = read(sheetWith({ Day: 'Monday', Name: 'Spring visit' }));
+  assert.equal(rows[0].customerName, 'Ada Example');
+  assert.deepEqual([ignoredColumns, Object.keys(rows[0].otherColumns)], [['Day'], ['Day', 'Name']]);
 });
 
 const TWO_COLUMNS = [
   [{ Client: 'Ada Example' }, 'customerName', 'Ada Example'],
   [{ Customer: '', Client: 'Bo Example' }, 'customerName', 'Bo Example'],
+  [{ Customer: 'N/A', Client: 'Bo Example' }, 'customerName', 'Bo Example'],
+  [{ Customer: '', 'First name': 'Bo', 'Last name': 'Example' }, 'customerName', 'Bo Example'],
+  [{ Phone: 'none', Mobile: '', 'Home phone': '614-555-0101' }, 'phone', '614-555-0101'],
+  [{ 'Phone 1': '614-555-0101', 'Phone 2': '614-555-0102' }, 'phone', '614-555-0101'],
+  [{ Price: '50', Services: 'Mow $45' }, 'priceCents', 5000],
   [{ Minutes: '90', Hours: '1.5' }, 'estMinutes', 90],
   [{ Minutes: '45', Hours: '1.2' }, 'estMinutes', 45],
   [{ Services: 'Mow; Edge', Tasks: 'Edge; Blow' }, 'services', ['Mow', 'Edge', 'Blow']],
@@ -70,7 +73,7 @@ const TWO_COLUMNS = [
 
 for (const [cells, field, expected] of TWO_COLUMNS) {
   test(`loses nothing from two columns that mean the same: ${JSON.stringify(cells)}`, () => {
-    assert.deepEqual(stopWith(cells)[field], expected);
+    assert.deepEqual(rowWith(cells)[field], expected);
   });
 }
 
@@ -83,26 +86,28 @@ test('refuses two columns that mean the same and disagree', () => {
 });
 
 test('keeps the unused columns, each under a name of its own', () => {
-  const { stops } = read(
+  const { rows } = read(
     lines(
-      'Date,Crew,Customer,Address,Price,Price,,__proto__,PO',
-      '2027-03-15,North,Ada Example,12 Sample St,$45.00,$50.00,x,y',
+      'Date,Crew,Customer,Address,Acres,Acres,,__proto__,PO',
+      '2027-03-15,North,Ada Example,12 Sample St,1,2,x,y',
     ),
   );
-  assert.deepEqual(Object.entries(stops[0].extras), [
-    ['Price', '$45.00'],
-    ['Price (column F)', '$50.00'],
+  assert.deepEqual(Object.entries(rows[0].otherColumns), [
+    ['Acres', '1'],
+    ['Acres (column F)', '2'],
     ['unnamed column G', 'x'],
     ['__proto__', 'y'],
     ['PO', ''],
   ]);
 });
 
-test('says which fields the sheet has no column for', () => {
-  assert.deepEqual(read(sheetWith({ Window: '', Hours: '', Notes: '' })).absentFields, [
-    'services',
-    'accessNotes',
-  ]);
+test('an empty cell is blank, and a field without a column is absent', () => {
+  const row = rowWith({ Window: '', Hours: '', Notes: '' });
+  assert.deepEqual([row.windowEnd, row.estMinutes, row.instructions], [null, null, '']);
+  assert.deepEqual(
+    ['services', 'accessNotes', 'priceCents', 'locality'].filter((name) => name in row),
+    [],
+  );
 });
 
 const choosing = (...texts) => ({ columns: parseChoices(texts) });
@@ -111,7 +116,7 @@ const CHOSEN = {
   'joins two columns for one field': [
     { First: 'Bo', Last: 'Example' },
     ['Customer=First', 'customer=last'],
-    { customerName: 'Bo Example', extras: { Customer: 'Ada Example' } },
+    { customerName: 'Bo Example', otherColumns: { Customer: 'Ada Example' } },
   ],
   'joins a date and a time': [
     { At: '8:00 AM' },
@@ -136,18 +141,18 @@ const CHOSEN = {
   'takes a column from the field that its name suggested': [
     { Duration: '2', Notes: 'Gate 0417' },
     ['Hours=Duration', 'Access notes=Notes'],
-    { estMinutes: 120, instructions: '', accessNotes: 'Gate 0417' },
+    { estMinutes: 120, accessNotes: 'Gate 0417' },
   ],
   'gives a field no column': [
     { Notes: 'Owes $90' },
     ['Instructions='],
-    { instructions: '', extras: { Notes: 'Owes $90' } },
+    { otherColumns: { Notes: 'Owes $90' } },
   ],
 };
 
 for (const [name, [cells, choices, expected]] of Object.entries(CHOSEN)) {
   test(`the owner's choice ${name}`, () => {
-    const stop = stopWith(cells, choosing(...choices));
+    const stop = rowWith(cells, choosing(...choices));
     assert.deepEqual(stop, { ...stop, ...expected });
   });
 }
@@ -162,33 +167,47 @@ test('refuses a choice of an unknown column or field, and names those that there
   }
 });
 
-const IN_SPANISH = lines(
-  'Rutas de marzo',
-  'Fecha;Cuadrilla;Cliente;Domicilio',
-  '2027-03-15;Norte;Ada Example;12 Sample St',
-  '2027-03-15;Norte;Bo Example;40 Sample St',
-);
-const SPANISH_NAMES = ['Date=Fecha', 'Crew=Cuadrilla', 'Customer=Cliente', 'Address=Domicilio'];
+const FRENCH_HEADER = ['Jour', 'Groupe', 'Nom', 'Adresse'];
+const inFrench = (header = FRENCH_HEADER) =>
+  lines(
+    'Tournées de mars',
+    header.join(';'),
+    '2027-03-15;Nord;Ada Example;12 Sample St',
+    '2027-03-15;Nord;Bo Example;40 Sample St',
+  );
+const FRENCH_NAMES = ['Date=Jour', 'Crew=Groupe', 'Customer=Nom', 'Address=Adresse'];
 
 test('a header of unknown names is offered with samples, and read once they are chosen', () => {
-  const { columns } = describeLayout(openCsv(Buffer.from(IN_SPANISH), {}));
+  const { columns } = layoutOf(openSheet(Buffer.from(inFrench()), {}));
 
   assert.deepEqual(columns.slice(1, 3), [
-    { label: 'Cuadrilla', samples: ['Norte'] },
-    { label: 'Cliente', samples: ['Ada Example', 'Bo Example'] },
+    { label: 'Groupe', samples: ['Nord'] },
+    { label: 'Nom', samples: ['Ada Example', 'Bo Example'] },
   ]);
-  assert.equal(refusalOf(IN_SPANISH).needsColumns, true);
-  assert.equal(read(IN_SPANISH, choosing(...SPANISH_NAMES)).stops[1].customerName, 'Bo Example');
+  assert.equal(refusalOf(inFrench()).needs, 'columns');
+  assert.equal(read(inFrench(), choosing(...FRENCH_NAMES)).rows[1].customerName, 'Bo Example');
 });
 
-test('remembered choices hold for their own header, until a new choice replaces one', () => {
-  const key = headerKey(['Fecha', 'Cuadrilla', 'Cliente', 'Domicilio']);
-  const remembered = new Map([[key, parseChoices(SPANISH_NAMES)]]);
+test("the owner's header row overrules the guess", () => {
+  const sheet = lines('Crew,Oak,Customer,All,Office', 'Jour,Groupe,Nom,Adresse', REQUIRED_ROW);
+  const headerOf = (options) => layoutOf(openSheet(Buffer.from(sheet), options)).headerRow;
 
-  assert.equal(read(IN_SPANISH, { remembered }).stops[0].crew, 'Norte');
+  assert.deepEqual([headerOf({}), headerOf({ headerRow: 2 })], [1, 2]);
+  assert.match(refusalOf(sheet, { headerRow: 9 }).message, /^Row 9 cannot be the header/);
+});
+
+const remembered = new Map([[headerKey(FRENCH_HEADER), parseChoices(FRENCH_NAMES)]]);
+
+test('remembered choices hold for their own header, until a new choice replaces one', () => {
+  assert.equal(read(inFrench(), { remembered }).rows[0].crew, 'Nord');
   assert.equal(
-    read(IN_SPANISH, { remembered, ...choosing('Crew=Cliente') }).stops[0].crew,
+    read(inFrench(), { remembered, ...choosing('Crew=Nom') }).rows[0].crew,
     'Ada Example',
   );
-  assert.equal(stopWith({ Cuadrilla: 'Sur' }, { remembered }).crew, 'North');
+  assert.equal(rowWith({ Groupe: 'Sud' }, { remembered }).crew, 'North');
+});
+
+test('remembered choices outlast a column that is added or renamed', () => {
+  assert.equal(read(inFrench([...FRENCH_HEADER, 'Portail']), { remembered }).rows[0].crew, 'Nord');
+  assert.equal(read(inFrench(FRENCH_HEADER.with(1, 'Crew')), { remembered }).rows[0].crew, 'Nord');
 });

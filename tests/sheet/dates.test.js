@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lines, read, refusalOf, REQUIRED_HEADER, sheetWith, stopWith } from './sample.js';
+import { lines, read, refusalOf, REQUIRED_HEADER, sheetWith, rowWith } from './sample.js';
 
 const sheetOf = (dates) =>
   lines(REQUIRED_HEADER, ...dates.map((date) => `${date},North,Ada Example,12 Sample St`));
@@ -14,13 +14,14 @@ const SECOND_OF_MARCH = [
   '2 March 2027',
   '02-Mar-27',
   'Mar. 2, 2027',
+  '2 de marzo de 2027',
   'Tuesday, March 2nd, 2027',
 ];
 
 for (const text of SECOND_OF_MARCH) {
   test(`${text} is the second of March under any order`, () => {
     for (const dates of [undefined, 'mdy', 'dmy']) {
-      assert.equal(stopWith({ Date: text }, { dates }).date, '2027-03-02');
+      assert.equal(rowWith({ Date: text }, { dates }).date, '2027-03-02');
     }
   });
 }
@@ -35,9 +36,9 @@ const ORDERS = [
 
 for (const [texts, dates, expected] of ORDERS) {
   test(`reads ${texts.join(' and ')} with ${dates ?? 'no order'} given`, () => {
-    const { stops } = read(sheetOf(texts), { dates });
+    const { rows } = read(sheetOf(texts), { dates });
     assert.deepEqual(
-      stops.map((stop) => stop.date),
+      rows.map((stop) => stop.date),
       expected,
     );
   });
@@ -45,7 +46,7 @@ for (const [texts, dates, expected] of ORDERS) {
 
 test('asks when day and month cannot be told apart', () => {
   const refusal = refusalOf(sheetOf(['2027-03-15', '3/3/2027', '3/4/2027']));
-  assert.equal(refusal.needsDateOrder, true);
+  assert.equal(refusal.needs, 'dateOrder');
   assert.equal(
     refusal.message,
     'Row 4, column A (Date): day and month cannot be told apart. "3/4/2027" is March 4, 2027 ' +
@@ -64,7 +65,7 @@ for (const [texts, dates, message] of REFUSED) {
   test(`refuses ${texts.join(' and ')} with ${dates ?? 'no order'} given`, () => {
     const refusal = refusalOf(sheetOf(texts), { dates });
     assert.match(refusal.message, message);
-    assert.equal(refusal.needsDateOrder, false);
+    assert.equal(refusal.needs, undefined);
   });
 }
 
@@ -86,7 +87,7 @@ const WITH_TIMES = [
 
 for (const [cells, window] of WITH_TIMES) {
   test(`takes the day and the window from ${JSON.stringify(cells)}`, () => {
-    const { date, windowStart, windowEnd } = stopWith(cells);
+    const { date, windowStart, windowEnd } = rowWith(cells);
     assert.deepEqual([date, windowStart, windowEnd], ['2027-03-15', ...window]);
   });
 }

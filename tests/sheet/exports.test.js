@@ -3,8 +3,9 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { lines, read, REQUIRED_HEADER, sheetWith, stopWith } from './sample.js';
-import { readAny, workbookOf } from './workbooks.js';
+import { addressOf } from '../../server/forms/fields.js';
+import { lines, read, REQUIRED_HEADER, sheetWith, rowWith } from './sample.js';
+import { workbookOf } from './workbooks.js';
 
 const ADA = {
   customerName: 'Ada Example',
@@ -35,13 +36,13 @@ const EXPORTS = {
         windowStart: '08:00',
         windowEnd: '08:45',
         services: ['Mowing'],
-        addressLine: WHOLE_ADDRESS,
+        locality: 'Testville, OH 44101',
       },
     ],
     [],
   ],
-  'address-twice': [[{ ...ADA, addressLine: WHOLE_ADDRESS }], []],
-  'autopilot-visits': [[{ ...ADA, services: ['Mowing'], estMinutes: 45 }], []],
+  'address-twice': [[{ ...ADA, locality: 'Testville, OH 44101' }], []],
+  'autopilot-visits': [[{ ...ADA, services: ['Mowing'], estMinutes: 45, priceCents: 4500 }], []],
   'hours-decimals': [
     [
       { ...ADA, estMinutes: 20 },
@@ -56,10 +57,10 @@ for (const [name, [expected, reasons]] of Object.entries(EXPORTS)) {
     const csv = readFileSync(new URL(`exports/${name}.csv`, import.meta.url));
 
     for (const file of [csv, await workbookOf(parse(csv))]) {
-      const { stops, leftOutRows, notices } = await readAny(file);
+      const { rows, leftOutRows, notices } = read(file);
       assert.deepEqual(
-        stops,
-        expected.map((values, n) => ({ ...stops[n], ...values })),
+        rows,
+        expected.map((values, n) => ({ ...rows[n], ...values })),
       );
       assert.deepEqual([leftOutRows.map(({ reason }) => reason), notices], [reasons, []]);
     }
@@ -102,6 +103,13 @@ const ADDRESSES = [
     '1 Sample St, New York, New York 10001',
   ],
   [{ ...PARTS, Address: WHOLE_ADDRESS, City: 'Sample Township' }, WHOLE_ADDRESS, WHOLE_ADDRESS],
+  [
+    { 'Property City': 'Testville', 'Site State': 'OH', 'ZIP+4': '44101' },
+    '12 Sample St',
+    WHOLE_ADDRESS,
+  ],
+  [{ 'City/State/Zip': 'Testville, OH 44101' }, '12 Sample St', WHOLE_ADDRESS],
+  [{ 'Billing city': 'Otherton', Capacity: '3' }, '12 Sample St', '12 Sample St'],
   // These only look as if they held their own parts.
   [
     { Address: '12 Old Testville', City: 'Testville' },
@@ -118,8 +126,8 @@ const ADDRESSES = [
 
 for (const [cells, ...expected] of ADDRESSES) {
   test(`each part of ${JSON.stringify(cells)} is in the address once`, () => {
-    const { streetLine, addressLine } = stopWith(cells);
-    assert.deepEqual([streetLine, addressLine], expected);
+    const row = rowWith(cells);
+    assert.deepEqual([row.streetLine, addressOf(row)], expected);
   });
 }
 
@@ -136,35 +144,49 @@ const COUNTS = [
 
 for (const [column, counted, leftOut] of COUNTS) {
   test(`${column} decides whether a row counts`, () => {
-    const countOf = (text) => read(sheetWith({ [column]: text })).stops.length;
+    const countOf = (text) => read(sheetWith({ [column]: text })).rows.length;
     assert.deepEqual([counted.filter((text) => !countOf(text)), leftOut.filter(countOf)], [[], []]);
   });
 }
 
 test('a row that is left out need not be whole', () => {
   const { leftOutRows } = read(sheetWith({ Crew: '', Status: 'Canceled' }));
-  assert.deepEqual(leftOutRows, [{ row: 2, reason: 'Status is "Canceled"', stop: null }]);
+  assert.deepEqual(leftOutRows, [
+    { row: 2, status: 'calledOff', reason: 'Status is "Canceled"', fields: null },
+  ]);
+});
+
+test('a row that is left out says whether it is done or called off', () => {
+  const statusOf = (cells) => read(sheetWith(cells)).leftOutRows[0].status;
+  assert.deepEqual(
+    [{ Status: 'Completed' }, { Done: 'x' }, { Active: 'No' }, { 'On hold': 'x' }].map(statusOf),
+    ['finished', 'finished', 'calledOff', 'calledOff'],
+  );
 });
 
 const DOUBTS = [
-  [{ Status: 'Waitlist' }, /^Rows with "Waitlist" in column E \(Status\) count as stops/],
+  [{ Status: 'Waitlist' }, /^Rows with "Waitlist" in column E \(Status\) are loaded/],
   [
     { Stage: 'Canceled' },
     /^Rows with "Canceled" in column E \(Stage\) .* choose that column for Status/,
   ],
+  [{ Area: 'Testville, OH' }, /If column E \(Area\) holds it, choose that column for City/],
+  [{ Notes: 'Owes $90' }, /^Crews will see amounts of money .* rows: 2\./],
+  [{ Services: 'Weeding $40/hour' }, /^Crews will see amounts/],
+  [{ Frequency: 'Weekly' }, /^The rows have dates, so each is one visit/],
   [{ Duration: '2' }, /If column E \(Duration\) holds hours/],
 ];
 
 for (const [cells, notice] of DOUBTS) {
   test(`${JSON.stringify(cells)} loads, with a notice`, () => {
-    const { stops, notices } = read(sheetWith(cells));
-    assert.equal(stops.length, 1);
+    const { rows, notices } = read(sheetWith(cells));
+    assert.equal(rows.length, 1);
     assert.match(notices.join(), notice);
   });
 }
 
 test("an order column sorts each crew's day by number, with unnumbered stops last", () => {
-  const rows = [
+  const numbers = [
     ['Oak', ''],
     ['Elm', '2'],
     ['Oak', '10'],
@@ -172,14 +194,14 @@ test("an order column sorts each crew's day by number, with unnumbered stops las
     ['Elm', '1'],
     ['Oak', '9'],
   ];
-  const { stops } = read(
+  const { rows } = read(
     lines(
       `${REQUIRED_HEADER},Stop #`,
-      ...rows.map(([crew, order]) => `2027-03-15,${crew},Ada,1 Sample St,${order}`),
+      ...numbers.map(([crew, order]) => `2027-03-15,${crew},Ada,1 Sample St,${order}`),
     ),
   );
   const rowsOf = (name) =>
-    stops.filter(({ crew }) => crew.toLowerCase() === name).map(({ row }) => row);
+    rows.filter(({ crew }) => crew.toLowerCase() === name).map(({ row }) => row);
   assert.deepEqual(
     [rowsOf('oak'), rowsOf('elm')],
     [

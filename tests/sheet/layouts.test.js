@@ -27,14 +27,12 @@ const CLEAN = toCsv(TABLE);
 
 const STOPS = [
   {
-    stopId: null,
-    phone: '',
-    extras: {},
+    otherColumns: {},
     date: '2027-03-15',
     crew: 'North',
     customerName: 'Example, Ada',
     streetLine: '12 Sample St',
-    addressLine: '12 Sample St, Testville, LA 70000',
+    locality: 'Testville, LA 70000',
     lat: 30.4515,
     lng: -91.1871,
     windowStart: '07:00',
@@ -45,14 +43,12 @@ const STOPS = [
     accessNotes: 'Gate 0417',
   },
   {
-    stopId: null,
-    phone: '',
-    extras: {},
+    otherColumns: {},
     date: '2027-03-16',
     crew: 'Équipe Sud',
     customerName: 'José Muñoz',
     streetLine: '9 Rue Imaginée',
-    addressLine: '9 Rue Imaginée',
+    locality: '',
     lat: null,
     lng: null,
     windowStart: null,
@@ -100,8 +96,8 @@ for (const [layout, text] of Object.entries(LAYOUTS)) {
 }
 
 test('keeps an inch mark in a cell without quotes', () => {
-  const { stops } = read(lines(`${REQUIRED_HEADER},Notes`, `${REQUIRED_ROW},Cut at 3.5" or 4"`));
-  assert.equal(stops[0].instructions, 'Cut at 3.5" or 4"');
+  const { rows } = read(lines(`${REQUIRED_HEADER},Notes`, `${REQUIRED_ROW},Cut at 3.5" or 4"`));
+  assert.equal(rows[0].instructions, 'Cut at 3.5" or 4"');
 });
 
 /** As our own download protects text from spreadsheets. */

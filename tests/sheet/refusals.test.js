@@ -14,7 +14,7 @@ const REFUSED = {
   'an old or password-protected workbook': [START_OF_AN_XLS_FILE, /not UTF-8.*"CSV UTF-8"/],
   'an empty file': ['', /^No header was found/],
   'stops without a header': [ROW, /^No header was found/],
-  'a header without stops': [HEADER, /^The sheet has no stops/],
+  'a header without stops': [HEADER, /^The sheet has nothing below its header/],
   'missing columns': ['Routes\nDate;Customer;City', /^Row 2: the header has no Crew or Address/],
   'a header sorted in among the stops': [lines(ROW, HEADER, ROW), /^Row 1 looks like a stop/],
   'a quote that never closes': [

@@ -6,10 +6,11 @@ import { SheetError } from '../../server/import/read/SheetError.js';
 export const REQUIRED_HEADER = 'Date,Crew,Customer,Address';
 export const REQUIRED_ROW = '2027-03-15,North,Ada Example,12 Sample St';
 
-export const read = (text, options) => readSheet(Buffer.from(text), options);
+export const read = (text, options) =>
+  readSheet(Buffer.from(text), { today: '2027-03-01', ...options });
 
 /** What a sheet says of its stops, without the rows that they came from. */
-export const visitsOf = ({ stops }) => stops.map(({ row, ...stop }) => stop);
+export const visitsOf = ({ rows }) => rows.map(({ row, ...stop }) => stop);
 
 export const lines = (...rows) => rows.join('\n');
 
@@ -32,7 +33,7 @@ export function sheetWith(cells) {
   return toCsv([Object.keys(row), Object.values(row)]);
 }
 
-export const stopWith = (cells, options) => read(sheetWith(cells), options).stops[0];
+export const rowWith = (cells, options) => read(sheetWith(cells), options).rows[0];
 
 export function refusalOf(text, options) {
   try {

@@ -1,12 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
-import { openSheet } from '../../server/import/read/openSheet.js';
-import { readStops } from '../../server/import/read/readSheet.js';
 
 export const FIRST_TAB = 'xl/worksheets/sheet1.xml';
-
-export const readAny = async (bytes, options = {}) =>
-  readStops(await openSheet(bytes, options), options);
 
 /** Rows of cells by the tab's name. */
 export const workbookWithTabs = (tabs) =>

@@ -1,15 +1,16 @@
-/** A refusal of a route sheet. Its message is written for the person who made the sheet. */
+/** A refusal of a sheet. Its message is written for the person who made the sheet. */
 export class SheetError extends Error {
+  name = 'SheetError';
+
   /**
    * @param {string} message
-   * @param {{ needsDateOrder?: boolean, needsColumns?: boolean }} [remedy]
+   * @param {{ needs?: 'dateOrder' | 'columns' }} [remedy] The owner's choice that would mend it.
    */
-  constructor(message, { needsDateOrder = false, needsColumns = false } = {}) {
+  constructor(message, { needs } = {}) {
     super(message);
-    this.name = 'SheetError';
-    /** True when the sheet is refused because day and month cannot be told apart. */
-    this.needsDateOrder = needsDateOrder;
-    /** True when choosing a field's column would mend it. */
-    this.needsColumns = needsColumns;
+    this.needs = needs;
   }
 }
+
+/** What is wrong with a cell and how to fix it, worded to follow the cell's quoted text. */
+export class CellError extends Error {}

@@ -1,67 +1,39 @@
 import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
+import { isDate } from './cells/dates.js';
 import { tidy } from './cells/text.js';
 import { HEADER_WITHIN_ROWS, MAX_ROW_BYTES } from './limits.js';
 import { SheetError } from './SheetError.js';
-import { count, place } from './wording.js';
+import { columnLetter, place } from './wording.js';
 
-/**
- * @import { Table } from './findHeader.js'
- * @import { Row } from './readRows.js'
- */
+/** @import { Row, Table } from './openSheet.js' */
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const NEWLINE = 0x0a;
-const ROW_SIZE = `${count(MAX_ROW_BYTES / 1000)} kB`;
 /** Excel hides this line, so it must not count as a row. */
 const SEPARATOR_HINT = /^"?sep=.*\n/i;
-
-/** @param {Uint8Array} bytes */
-function decode(bytes) {
-  // UTF-16 without its mark passes for UTF-8, with a zero after each letter.
-  if (isUtf8(bytes) && bytes[1] !== 0) return new TextDecoder().decode(bytes);
-  throw new SheetError(
-    'The file is not UTF-8 text or an .xlsx workbook. In Excel choose Save As, then ' +
-      '"Excel Workbook", without a password, or "CSV UTF-8".',
-  );
-}
+/** A row of a route sheet has at least a date, a crew, a customer and an address. */
+const FEWEST_CELLS = 4;
 
 /**
- * Calls `onRow` with each row that is not an empty line.
- * @param {Buffer} csv With \n line ends.
- * @param {{ delimiter: string, firstNumber: number, maxRows?: number }} options
- * @param {(row: Row, endOffset: number) => void} onRow
+ * @param {string} csv With \n line ends.
+ * @param {{ delimiter: string, to?: number }} options
+ * @param {(row: Row) => void} onRow
  */
-function eachRow(csv, { delimiter, firstNumber, maxRows }, onRow) {
+function eachRow(csv, options, onRow) {
   parse(csv, {
-    delimiter,
+    ...options,
     record_delimiter: '\n',
-    to: maxRows,
     max_record_size: MAX_ROW_BYTES,
     relax_column_count: true,
     skip_empty_lines: true,
     // Together these allow the inch mark in 3.5" and still refuse text after a closing quote.
     relax_quotes: true,
     trim: true,
-    on_record: (cells, { records, empty_lines: emptyLines, bytes }) => {
-      onRow({ number: firstNumber + records + emptyLines - 1, cells: cells.map(tidy) }, bytes);
+    on_record(cells, { records, empty_lines: emptyLines }) {
+      onRow({ number: records + emptyLines, cells: cells.map(tidy) });
       return null;
     },
   });
-}
-
-/**
- * The parser's own size limit leaves out delimiters, so it would read millions of empty cells.
- * @param {Buffer} csv
- * @returns {number | undefined} How far to parse to learn the row of the first overlong line.
- */
-function cutOffInOverlongLine(csv) {
-  for (let start = 0; start + MAX_ROW_BYTES < csv.length;) {
-    const next = csv.lastIndexOf(NEWLINE, start + MAX_ROW_BYTES) + 1;
-    if (next <= start) return start + 2 * MAX_ROW_BYTES;
-    start = next;
-  }
-  return undefined;
 }
 
 /**
@@ -69,47 +41,83 @@ function cutOffInOverlongLine(csv) {
  * @param {Row} header
  */
 function refusalFor(error, header) {
-  const rowNumber = header.number + 1 + Number(error.records) + Number(error.empty_lines);
+  const rowNumber = 1 + Number(error.records) + Number(error.empty_lines);
   const index = Number(error.index);
   const cause =
     error.code === 'CSV_MAX_RECORD_SIZE'
-      ? `the row runs past ${ROW_SIZE}. Shorten it, or close the quote (") that is left open.`
+      ? `the row runs past ${MAX_ROW_BYTES / 1000} kB. Shorten it, or close the quote (") that is left open.`
       : 'the cell opens with a quote (") and does not end with one. Close the quote or remove it.';
-  return new SheetError(
-    `${place(rowNumber, { index, name: header.cells[index] ?? '' })}: ${cause}`,
+  return new SheetError(`${place(rowNumber, { index, name: header.cells[index] })}: ${cause}`);
+}
+
+/**
+ * A stray quote and a later inch mark make valid CSV, with the rows between them in one cell. Such
+ * a cell holds a date between delimiters, or a line as wide as the header.
+ * @param {string} cell
+ * @param {string} delimiter
+ * @param {number} width The header's.
+ */
+function holdsRows(cell, delimiter, width) {
+  if (!cell.includes('\n') || cell.split(delimiter).length < FEWEST_CELLS) return false;
+  const lines = cell.split('\n').map((line) => line.split(delimiter));
+  return (
+    lines.flat().some((piece) => isDate(piece.trim())) ||
+    lines.slice(1).some((line) => line.length === width && line.every((one) => one[0] !== ' '))
   );
 }
 
 /**
- * @param {Buffer} csv
+ * Refuses the first row whose cells do not lie under their columns' names.
+ * @param {Row[]} rows
+ * @param {string[]} names
+ * @param {string} delimiter
+ */
+function checkAlignment(rows, names, delimiter) {
+  // Some exports end every row with a delimiter. On a few rows only, it means shifted cells.
+  const narrowest = rows.reduce((least, row) => Math.min(least, row.cells.length), Infinity);
+  for (const { number, cells } of rows) {
+    const index = cells.findIndex((cell) => holdsRows(cell, delimiter, names.length));
+    if (index >= 0) {
+      throw new SheetError(
+        `${place(number, { index, name: names[index] })}: the cell seems to hold the rows below ` +
+          'it. Close or remove its opening quote ("), or take out its line breaks.',
+      );
+    }
+    if (cells.length > Math.max(names.length, narrowest) || cells.slice(names.length).join('')) {
+      throw new SheetError(
+        `Row ${number}, column ${columnLetter(names.length)}: the row has ${cells.length} cells ` +
+          `and the header ${names.length}. Put quotes around text that holds ` +
+          `${delimiter === '\t' ? 'a tab' : `"${delimiter}"`}, or remove the extra cells.`,
+      );
+    }
+  }
+}
+
+/**
+ * @param {string} csv
  * @param {string} delimiter
  * @returns {Table}
  */
 function tableOf(csv, delimiter) {
-  /** @type {Map<Row, number>} */
-  const endOffsets = new Map();
+  /** @type {Row[]} */
+  const topRows = [];
   try {
-    const options = { delimiter, firstNumber: 1, maxRows: HEADER_WITHIN_ROWS };
-    eachRow(csv.subarray(0, MAX_ROW_BYTES), options, (row, end) => endOffsets.set(row, end));
+    const options = { delimiter, to: HEADER_WITHIN_ROWS };
+    eachRow(csv.slice(0, MAX_ROW_BYTES), options, (row) => topRows.push(row));
   } catch (error) {
     // Expected with the wrong delimiter. With the right one, reading the rows reports it.
     if (!(error instanceof CsvError)) throw error;
   }
-
   return {
-    delimiter,
-    topRows: [...endOffsets.keys()],
-    eachRowBelow(header, onRow) {
-      // The parser is slow on rows that differ in width from its first, so it must not see a title.
-      const body = csv.subarray(endOffsets.get(header));
-      const cutOff = cutOffInOverlongLine(body);
+    topRows,
+    eachRow(onRow, header) {
       try {
-        eachRow(body.subarray(0, cutOff), { delimiter, firstNumber: header.number + 1 }, onRow);
+        eachRow(csv, { delimiter }, onRow);
       } catch (error) {
         throw error instanceof CsvError ? refusalFor(error, header) : error;
       }
-      if (cutOff) throw new SheetError(`A row runs past ${ROW_SIZE}. Shorten it.`);
     },
+    checkAlignment: (rows, names) => checkAlignment(rows, names, delimiter),
   };
 }
 
@@ -118,6 +126,13 @@ function tableOf(csv, delimiter) {
  * @param {Uint8Array} bytes
  */
 export function csvTables(bytes) {
-  const csv = Buffer.from(decode(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, ''));
+  // UTF-16 without its mark passes for UTF-8, with a zero after each letter.
+  if (!isUtf8(bytes) || bytes[1] === 0) {
+    throw new SheetError(
+      'The file is not UTF-8 text or an .xlsx workbook. In Excel choose Save As, then ' +
+        '"Excel Workbook", without a password, or "CSV UTF-8".',
+    );
+  }
+  const csv = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '');
   return DELIMITERS.map((delimiter) => tableOf(csv, delimiter));
 }

@@ -1,91 +1,117 @@
-/** Finds a file's header and rows, which the owner can look at even when its stops are refused. */
+/** Finds a file's header and rows, which the owner can look at even when their cells are refused. */
+import { isDate } from './cells/dates.js';
 import { csvTables } from './csv.js';
-import { FIELD_KEYS, fieldName, REQUIRED_FIELDS } from './fields.js';
-import { findHeader } from './findHeader.js';
-import { SHEET_MAX_BYTES } from './limits.js';
-import { readRows } from './readRows.js';
+import { HEADER_WITHIN_ROWS, MAX_CELLS, MAX_COLUMNS } from './limits.js';
+import { SHEET_MAX_BYTES, SHEET_MAX_ROWS } from './limits.js';
+import { mapColumns, rememberedFor } from './mapping.js';
 import { SheetError } from './SheetError.js';
-import { excerpt } from './wording.js';
+import { count } from './wording.js';
+import { workbookTables } from './workbook.js';
 
 /**
- * @import { ColumnOptions, Table } from './findHeader.js'
- * @typedef {ReturnType<typeof sheetIn>} Sheet
+ * @import { Choices, Mapping } from './mapping.js'
+ * @typedef {{ number: number, cells: string[], isHidden?: boolean }} Row Numbered from 1.
+ * @typedef {{ table: Table, header: Row, mapping: Mapping }} Candidate
+ * @typedef {ReturnType<typeof openSheet>} OpenSheet
  */
 
-const SAMPLES = 3;
+/**
+ * One way to see a file as rows: CSV under one delimiter, or one tab of a workbook.
+ * @typedef {object} Table
+ * @property {string} [tab]
+ * @property {Row[]} topRows
+ * @property {(onRow: (row: Row) => void, header: Row) => void} eachRow
+ * @property {(rows: Row[], names: string[]) => void} [checkAlignment] Only CSV's cells can shift.
+ */
 
-/** @param {Uint8Array} bytes */
-function checkSize(bytes) {
-  if (bytes.length > SHEET_MAX_BYTES) {
-    throw new SheetError(
-      `The file is larger than ${SHEET_MAX_BYTES / 2 ** 20} MB. Split it into several files.`,
-    );
-  }
+/**
+ * The owner's choices, which take the place of the reader's guesses.
+ * @typedef {object} HeaderOptions
+ * @property {number} [headerRow]
+ * @property {Choices} [columns]
+ * @property {Map<string, Choices>} [remembered] Earlier choices by header key, the oldest first.
+ */
+
+const MEGABYTES = `${SHEET_MAX_BYTES / 2 ** 20} MB`;
+
+/** @param {Row} row */
+const filledCells = ({ cells }) => cells.filter(Boolean).length;
+
+/** @param {Candidate} candidate */
+const faults = ({ mapping }) => mapping.missing.length + mapping.unknown.length;
+
+/**
+ * The header is the first row, of any table, that names the required columns. Failing that, it is
+ * the row without a date that names most of them, so that the owner can choose the others.
+ * @param {Candidate[]} candidates
+ * @param {number} [headerRow]
+ */
+function findHeader(candidates, headerRow) {
+  const isLikely = (/** @type {Row} */ row) =>
+    headerRow ? row.number === headerRow : filledCells(row) > 1 && !row.cells.some(isDate);
+  const found =
+    candidates.find(
+      (one) => faults(one) === 0 && one.header.number === (headerRow ?? one.header.number),
+    ) ??
+    candidates
+      .filter(({ header }) => isLikely(header))
+      .sort((a, b) => faults(a) - faults(b) || filledCells(b.header) - filledCells(a.header))[0];
+  if (found) return found;
+  throw new SheetError(
+    headerRow
+      ? `Row ${headerRow} cannot be the header, which is a filled row among the first ${HEADER_WITHIN_ROWS}.`
+      : `No header was found in the first ${HEADER_WITHIN_ROWS} rows. Put a row that names the ` +
+          'columns, such as Customer and Address, above the others, and save as .xlsx or "CSV UTF-8".',
+  );
 }
 
-/** @param {Uint8Array} bytes */
-const isZip = (bytes) => Buffer.compare(bytes.subarray(0, 4), Buffer.from('PK\x03\x04')) === 0;
-
 /**
- * @param {Table[]} tables
- * @param {ColumnOptions} options
+ * The rows below the header, without empty ones and repeats of the header.
+ * @param {Candidate} candidate
  */
-function sheetIn(tables, options) {
-  const header = findHeader(tables, options);
-  const { delimiter, tab, hiddenRows } = header.table;
-  const { mapping, otherTabs } = header;
-  const rows = readRows(header);
-  return { headerRow: header.row, mapping, rows, delimiter, tab, otherTabs, hiddenRows };
-}
+function rowsBelow({ table, header, mapping }) {
+  /** @type {Row[]} */
+  const rows = [];
+  let characters = 0;
+  const used = Object.values(mapping.byField).flat();
+  /** @param {string} what */
+  const tooMuch = (what) =>
+    new SheetError(`The sheet has more than ${what}. Delete what is not needed, or split it.`);
 
-/**
- * @param {Uint8Array} bytes
- * @param {ColumnOptions} options
- */
-export function openCsv(bytes, options) {
-  checkSize(bytes);
-  return sheetIn(csvTables(bytes), options);
+  table.eachRow((row) => {
+    const { number, cells } = row;
+    if (number < header.number || !cells.some(Boolean)) return;
+    if (cells.length > MAX_COLUMNS) throw tooMuch(`${MAX_COLUMNS} columns in row ${number}`);
+    const isRepeat = used.length > 0 && used.every(({ index, name }) => cells[index] === name);
+    if (number === header.number || isRepeat) return;
+    if (rows.push(row) > SHEET_MAX_ROWS) throw tooMuch(`${count(SHEET_MAX_ROWS)} rows`);
+    if (rows.length * header.cells.length > MAX_CELLS) throw tooMuch(`${count(MAX_CELLS)} cells`);
+    // A workbook stores a text once, however many cells show it.
+    for (const text of cells) characters += text.length;
+    if (characters > SHEET_MAX_BYTES) throw tooMuch(`${MEGABYTES} of text`);
+  }, header);
+  return rows;
 }
 
 /**
  * Opens CSV or .xlsx, whatever the file is called.
  * @param {Uint8Array} bytes
- * @param {ColumnOptions} options
+ * @param {HeaderOptions} options
  */
-export async function openSheet(bytes, options) {
-  if (!isZip(bytes)) return openCsv(bytes, options);
-  checkSize(bytes);
-  const { workbookTables } = await import('./workbook/tables.js');
-  return sheetIn(await workbookTables(bytes), options);
-}
-
-/**
- * @param {Sheet['rows']} rows
- * @param {number} index
- */
-function samplesOf(rows, index) {
-  const samples = new Set();
-  for (const { cells } of rows) {
-    if (cells[index] && samples.add(cells[index]).size === SAMPLES) break;
+export function openSheet(bytes, { headerRow, columns, remembered }) {
+  if (bytes.length > SHEET_MAX_BYTES) {
+    throw new SheetError(`The file is larger than ${MEGABYTES}. Split it into several files.`);
   }
-  return [...samples].map(excerpt);
+  const isZip = Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
+  const candidates = (isZip ? workbookTables(bytes) : csvTables(bytes)).flatMap((table) =>
+    table.topRows.map((header) => {
+      const names = header.cells.slice(0, MAX_COLUMNS);
+      const choices = { ...rememberedFor(names, remembered), ...columns };
+      return { table, header, mapping: mapColumns(names, choices) };
+    }),
+  );
+  const found = findHeader(candidates, headerRow);
+  const usable = candidates.filter((one) => one.table !== found.table && faults(one) === 0);
+  const otherTabs = [...new Set(usable.flatMap(({ table }) => table.tab ?? []))];
+  return { ...found, rows: rowsBelow(found), otherTabs };
 }
-
-/**
- * Which column became which field, with some of each column's values.
- * @param {Sheet} sheet
- * @returns {import('../../forms/sheet.js').Layout}
- */
-export const describeLayout = ({ mapping, rows, tab }) => ({
-  tab: tab ?? null,
-  columns: mapping.columns
-    .map(({ index, name, label }) => ({ name, label, samples: samplesOf(rows, index) }))
-    .filter(({ name, samples }) => name || samples.length > 0)
-    .map(({ label, samples }) => ({ label, samples })),
-  fields: FIELD_KEYS.map((field) => ({
-    name: fieldName(field),
-    required: REQUIRED_FIELDS.includes(field),
-    chosen: field in mapping.choices,
-    columns: mapping.byField[field].map(({ label }) => label),
-  })),
-});

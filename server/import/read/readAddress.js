@@ -8,22 +8,13 @@ const COUNTRY = /,? (USA?|United States|Canada)$/i;
 /** What may follow the city: a state, a zip or both. */
 const REGION = /^(?:,? ([a-z][a-z. ]*?))??(?:,? (\d{5}(?:-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d))?$/i;
 
-/**
- * @param {(string | null | undefined)[]} parts
- * @param {string} separator
- */
+/** @param {(string | null | undefined)[]} parts @param {string} separator */
 const joinFilled = (parts, separator) => parts.filter(Boolean).join(separator);
 
-/**
- * @param {string} text
- * @param {string} end
- */
+/** @param {string} text @param {string} end */
 const endsWith = (text, end) => text.toLowerCase().endsWith(end.toLowerCase());
 
-/**
- * @param {string} whole
- * @param {string} street
- */
+/** @param {string} whole @param {string} street */
 const beginsWithStreet = (whole, street) =>
   whole.toLowerCase().startsWith(street.toLowerCase()) &&
   /^([, ]|$)/.test(whole.slice(street.length));
@@ -51,24 +42,20 @@ function splitAtCity(text, city) {
   return null;
 }
 
-/**
- * @param {string} text
- * @param {string} state
- * @param {string} zip
- */
+/** @param {string} text @param {string} state @param {string} zip */
 function endsInRegion(text, state, zip) {
   const [, before, ownZip] = /^(.*,.*) (\d{5})(?:-\d{4})?$/.exec(text.replace(COUNTRY, '')) ?? [];
   return ownZip && (zip ? zip.startsWith(ownZip) : endsWith(before, ` ${state}`));
 }
 
-/** @param {import('./RowFields.js').RowFields} fields */
-export function readAddress(fields) {
-  const streets = fields.all('street', readStreet).sort((a, b) => b.value.length - a.value.length);
-  const written = fields.agreed(streets, beginsWithStreet) || fields.refuseEmpty('street');
-  const unit = fields.optional('street2', readStreet);
-  const city = fields.optional('city', readLine);
-  const state = fields.optional('state', readLine) ?? '';
-  const digits = fields.optional('zip', readZip) ?? '';
+/** @param {import('./RowCells.js').RowCells} cells */
+export function readAddress(cells) {
+  const streets = cells.all('street', readStreet).sort((a, b) => b.value.length - a.value.length);
+  const written = cells.agreed(streets, beginsWithStreet) ?? cells.refuseEmpty('street');
+  const unit = cells.one('street2', readStreet);
+  const city = cells.one('city', readLine);
+  const state = cells.one('state', readLine) ?? '';
+  const digits = cells.one('zip', readZip) ?? '';
   const lostZero = STATES_WITH_LEADING_ZERO.test(state) && /^\d{3,4}$/.test(digits);
   const zip = lostZero ? digits.padStart(5, '0') : digits;
 
@@ -78,10 +65,10 @@ export function readAddress(fields) {
   const hasUnit = unit && endsWith(street, /^\d+$/.test(unit) ? `, ${unit}` : ` ${unit}`);
   const streetLine = joinFilled([street, hasUnit ? null : unit], ', ');
   // The post's name for a town is not always the one in the City column.
-  if (!whole && endsInRegion(street, state, zip)) return { streetLine, addressLine: streetLine };
+  if (!whole && endsInRegion(street, state, zip)) return { streetLine, locality: '' };
 
-  const place = joinFilled([streetLine, city], ', ');
   const region = joinFilled([state || whole?.state, zip || whole?.zip], ' ');
-  const addressLine = endsInRegion(place, state, zip) ? place : joinFilled([place, region], ', ');
-  return { streetLine, addressLine };
+  const cityHasRegion = endsInRegion(`${streetLine}, ${city}`, state, zip);
+  const locality = joinFilled([city, cityHasRegion ? null : region], ', ');
+  return { streetLine, locality: cells.has('city', 'state', 'zip') ? locality : undefined };
 }

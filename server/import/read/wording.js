@@ -1,6 +1,6 @@
 const QUOTED_CHARACTERS = 40;
 
-/** @typedef {{ index: number, name: string }} NamedColumn */
+/** @typedef {{ index: number, name?: string }} NamedColumn */
 
 /** @param {number} number */
 export const count = (number) => number.toLocaleString('en-US');
@@ -28,7 +28,7 @@ export const columnLetter = (index) =>
 
 /** @param {NamedColumn} column */
 export const columnLabel = ({ index, name }) =>
-  `column ${columnLetter(index)}${name && ` (${excerpt(name)})`}`;
+  `column ${columnLetter(index)}${name ? ` (${excerpt(name)})` : ''}`;
 
 /**
  * @param {number} rowNumber

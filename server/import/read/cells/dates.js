@@ -1,5 +1,4 @@
 import moment from 'moment';
-import { CellError } from './CellError.js';
 
 /** @typedef {'mdy' | 'dmy'} DateOrder */
 /**
@@ -8,7 +7,12 @@ import { CellError } from './CellError.js';
  */
 
 const LONGEST_DATE = 50;
-const MONTHS = moment.localeData('en').months();
+const MONTHS = [
+  ...moment.localeData('en').months(),
+  ...'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(
+    ' ',
+  ),
+];
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const WITH_TIME =
   /^(.*?\d)(?:T|,? (?:at )?)(\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]\.?m\.?)?|\d\d? ?[ap]m) ?(Z|UTC|GMT|[-+]\d\d:?\d\d|[ECMP][SD]T)?$/i;
@@ -24,13 +28,13 @@ const EITHER_ORDER = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const YEAR_AT_EITHER_END = /^[23]\d-\d\d-\d\d$/;
 
 /**
- * Takes a month's number, or at least three letters of its English name.
+ * Takes a month's number, or at least three letters of its English or Spanish name.
  * @param {string} month
  */
 function monthIndex(month) {
   if (/^\d/.test(month)) return Number(month) - 1;
   if (month.length < 3) return -1;
-  return MONTHS.findIndex((name) => name.toLowerCase().startsWith(month.toLowerCase()));
+  return MONTHS.findIndex((name) => name.toLowerCase().startsWith(month.toLowerCase())) % 12;
 }
 
 /** @param {Record<string, string>} parts */
@@ -58,7 +62,10 @@ export function splitDateAndTime(text) {
 export function dateReadings(text) {
   const { day } = splitDateAndTime(text);
   if (day.length > LONGEST_DATE || YEAR_AT_EITHER_END.test(day)) return { mdy: null, dmy: null };
-  const bare = day.replace(WEEKDAY, '').replace(/(?<=\d)(st|nd|rd|th)\b/i, '');
+  const bare = day
+    .replace(WEEKDAY, '')
+    .replaceAll(' de ', ' ')
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, '');
 
   const [, first, second, year] = EITHER_ORDER.exec(bare) ?? [];
   if (year) {
@@ -79,15 +86,15 @@ export function dateReadings(text) {
 export const isDate = (text) => Object.values(dateReadings(text)).some(Boolean);
 
 /**
- * The refusal of text that neither order can read.
+ * What is wrong with text that neither order can read.
  * @param {string} text
  */
-export function notADate(text) {
+export function whyNotADate(text) {
   if (/^\d{5}([.,]\d+)?$/.test(text)) {
-    return new CellError("is a spreadsheet's day number. Format the column as dates.");
+    return "is a spreadsheet's day number. Format the column as dates.";
   }
   if (UNIVERSAL_TIME.test(WITH_TIME.exec(text.slice(0, LONGEST_DATE))?.[3] ?? '')) {
-    return new CellError('is in UTC, so it may be another day here. Export it in local time.');
+    return 'is in UTC, so it may be another day here. Export it in local time.';
   }
-  return new CellError('is not a date. Write year, month and day, as in 2027-03-15.');
+  return 'is not a date. Write year, month and day, as in 2027-03-15.';
 }

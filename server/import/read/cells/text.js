@@ -1,6 +1,6 @@
-import { LINE_MAX_CHARACTERS, NOTE_MAX_CHARACTERS } from '../limits.js';
+import { LINE_MAX_CHARACTERS, NOTE_MAX_CHARACTERS } from '../../../forms/fields.js';
+import { CellError } from '../SheetError.js';
 import { count } from '../wording.js';
-import { CellError } from './CellError.js';
 
 /** A control character, or the mark left where an earlier program lost a letter. */
 const DAMAGE = /[^\P{Cc}\t\n]|\uFFFD/u;
@@ -8,7 +8,7 @@ const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!|NULL!|SPILL!|CALC!|NO RESULT!)$/;
 /** Stands for a workbook's formula that was saved without its result. */
 export const NO_RESULT = '#NO RESULT!';
-const NO_VALUE = /^([-–—]+|#?n\/?a|none|null|nan|tbd)$/i;
+const NO_VALUE = /^([-–—]+|#?n\/?a|none|null|nan|tbd|unknown|ningun[oa]|\?+)$/i;
 const LIST_SEPARATOR = /[;|\n]/;
 /** The commas of "1,5 yd" and "Mulch (brown, 3 yd)" do not end an item. */
 const ITEM_BETWEEN_COMMAS = /(?:\([^()]*\)|\d,(?=\d)|[^,])+/g;
@@ -33,16 +33,10 @@ export function tidy(cell) {
   return ESCAPED_FORMULA.test(plain) ? plain.slice(1) : plain.replace(FORMULA_OF_TEXT, '$1');
 }
 
-/**
- * Whether a cell for a number or a time says that there is none.
- * @param {string} text
- */
+/** @param {string} text */
 export const meansNoValue = (text) => NO_VALUE.test(text);
 
-/**
- * @param {string} text
- * @param {number} maxCharacters
- */
+/** @param {string} text @param {number} maxCharacters */
 function checked(text, maxCharacters) {
   if (text.length > maxCharacters) {
     throw new CellError(`is too long. Shorten it to ${count(maxCharacters)} characters.`);

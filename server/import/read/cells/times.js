@@ -1,5 +1,4 @@
-import { CellError } from './CellError.js';
-import { meansNoValue } from './text.js';
+import { CellError } from '../SheetError.js';
 
 const ANY_TIME = /^(any ?(time)?|all day)$/i;
 const TWELVE_HOUR = /^(0?[1-9]|1[0-2])(?:[:.]?([0-5]\d)(?::[0-5]\d)?)? ?([ap])\.? ?(?:m\.?)?$/i;
@@ -9,13 +8,7 @@ const TWENTY_FOUR_HOUR = /^(?!0\.)([01]?\d|2[0-3])[:.h]?([0-5]\d)(?::[0-5]\d(?:\
 const SMALL_HOUR = /^[1-4]$/;
 const RANGE_DASH = /[-–—]| to /i;
 
-/** @param {string} text */
-const meansAnyTime = (text) => meansNoValue(text) || ANY_TIME.test(text);
-
-/**
- * @param {number} hour
- * @param {string} minute
- */
+/** @param {number} hour @param {string} minute */
 const clock = (hour, minute = '00') => `${String(hour).padStart(2, '0')}:${minute}`;
 
 /**
@@ -23,7 +16,7 @@ const clock = (hour, minute = '00') => `${String(hour).padStart(2, '0')}:${minut
  * @returns {string | null} HH:mm
  */
 export function readTime(text) {
-  if (meansAnyTime(text)) return null;
+  if (ANY_TIME.test(text)) return null;
   if (/^noon$/i.test(text)) return '12:00';
 
   const twelveHour = TWELVE_HOUR.exec(text);
@@ -39,8 +32,8 @@ export function readTime(text) {
 }
 
 /** @param {string} text */
-function readWindow(text) {
-  if (meansAnyTime(text)) return [null, null];
+export function readWindow(text) {
+  if (ANY_TIME.test(text)) return [null, null];
   const ends = text.split(RANGE_DASH).map((end) => end.trim());
   const [start, end] = ends;
   // In "5:00-6:00 PM" the PM may be meant for both ends.
@@ -49,9 +42,3 @@ function readWindow(text) {
   }
   return ends.map(readTime);
 }
-
-/** @param {string} text */
-export const readStartOfWindow = (text) => readWindow(text)[0];
-
-/** @param {string} text */
-export const readEndOfWindow = (text) => readWindow(text)[1];
