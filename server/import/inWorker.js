@@ -1,56 +1,54 @@
-/** Keeps a sheet, however large, from holding up the crews' requests or using up the memory. */
+/** Keeps a sheet, however large or odd, from holding up the crews' requests or the next sheet. */
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { Refusal } from '../Refusal.js';
-import { collectGarbage } from './collectGarbage.js';
 
-/** @import { Job, Report } from './job.js' */
+/** @import { Report, SheetJob } from './job.js' */
 
-// Room for the worst case within the limits: 50,000 different customers, whose stops all change.
-const MEMORY = { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 8 };
+const MEMORY = { maxOldGenerationSizeMb: 448 };
+/** Under nginx's 60 s, and several times what the largest sheet within the limits takes. */
+const TIME_LIMIT_MS = 50_000;
+const REMEDY = 'Split it, or copy its table into a new file.';
 
-const oneAtATime = pLimit(1);
+/** Two, so that a sheet that runs into the time limit keeps no other waiting. */
+const inTurn = pLimit(2);
 
 /**
- * Each job gets a new thread, whose end gives its memory back.
- * @param {{ job: Job, asReply: boolean }} workerData
- * @param {ArrayBuffer[]} [transferList]
+ * Each job gets a new thread, whose end gives its memory back. A load is one transaction, so a
+ * thread that is stopped midway has changed nothing.
+ * @param {{ job: SheetJob, asReply: boolean }} workerData
+ * @param {number} timeLimitMs
  */
-const run = (workerData, transferList) =>
-  oneAtATime(async () => {
-    // The pieces of the upload, and the last reply.
-    collectGarbage();
-    const script = new URL('worker.js', import.meta.url);
-    const worker = new Worker(script, { workerData, transferList, resourceLimits: MEMORY });
-    try {
-      const [[result]] = await Promise.all([once(worker, 'message'), once(worker, 'exit')]);
-      return result;
-    } catch (error) {
-      if (/** @type {NodeJS.ErrnoException} */ (error).code !== 'ERR_WORKER_OUT_OF_MEMORY')
-        throw error;
-      throw new Refusal(
-        'invalid',
-        'The sheet is too large to read at once. Split it, or delete its unused columns.',
-      );
+async function run(workerData, timeLimitMs) {
+  const script = new URL('worker.js', import.meta.url);
+  const worker = new Worker(script, { workerData, resourceLimits: MEMORY });
+  try {
+    const [result] = await once(worker, 'message', { signal: AbortSignal.timeout(timeLimitMs) });
+    return result;
+  } catch (error) {
+    const { code } = /** @type {NodeJS.ErrnoException} */ (error);
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY') {
+      throw new Refusal('invalid', `The sheet is too large to read at once. ${REMEDY}`);
     }
-  });
+    if (code !== 'ABORT_ERR') throw error;
+    const limit = `${timeLimitMs / 1000} seconds`;
+    throw new Refusal('invalid', `The sheet took more than ${limit}, so it was stopped. ${REMEDY}`);
+  } finally {
+    worker.terminate();
+  }
+}
 
 /**
- * @param {Job} job
+ * @param {SheetJob} job
  * @returns {Promise<Report>}
  */
-export const reportFromWorker = (job) => run({ job, asReply: false });
+export const reportFromWorker = (job, timeLimitMs = TIME_LIMIT_MS) =>
+  inTurn(run, { job, asReply: false }, timeLimitMs);
 
 /**
- * The reply comes as bytes, since a large plan would cost the server's thread time and memory.
- * For the same reason the file is handed over, which leaves `job.bytes` empty.
- * @param {Job} job
+ * The reply comes as text, since taking over a large plan would hold up the server's thread.
+ * @param {SheetJob} job
  * @returns {Promise<ReturnType<typeof import('./reply.js').replyTo>>}
  */
-export function replyFromWorker(job) {
-  const { buffer, byteLength } = job.bytes;
-  // A small file shares its memory with other buffers.
-  const own = buffer.byteLength === byteLength ? [/** @type {ArrayBuffer} */ (buffer)] : [];
-  return run({ job, asReply: true }, own);
-}
+export const replyFromWorker = (job) => inTurn(run, { job, asReply: true }, TIME_LIMIT_MS);

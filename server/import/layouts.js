@@ -10,7 +10,7 @@ import { headerKey } from './read/mapping.js';
 export const rememberedColumns = ({ db }) =>
   new Map(
     db
-      .all('SELECT header_key, columns FROM sheet_layouts')
+      .all('SELECT header_key, columns FROM sheet_layouts ORDER BY rowid')
       .map((layout) => [layout.header_key, JSON.parse(layout.columns)]),
   );
 

@@ -1,7 +1,7 @@
 /** A job's report as the API's reply. */
 import { questionsText, summaryOf } from './planText.js';
 
-/** @import { Job, Report } from './job.js' */
+/** @import { Report, SheetJob } from './job.js' */
 
 const REMEDIES = {
   similar: 'Send it again with similar=same or similar=new.',
@@ -17,10 +17,10 @@ const STALE = {
  * @param {number} status
  * @param {object} body
  */
-const reply = (status, body) => ({ status, json: new TextEncoder().encode(JSON.stringify(body)) });
+const reply = (status, body) => ({ status, json: JSON.stringify(body) });
 
 /**
- * @param {Job} job
+ * @param {SheetJob} job
  * @param {Report} report
  */
 export function replyTo({ task }, { plan, ...reading }) {

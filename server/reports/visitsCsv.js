@@ -6,7 +6,7 @@ import { authorOf, skipLine } from '../../src/utils/words/stops.js';
 import { stopsWhere } from '../schedule/storedStops.js';
 import { Refusal } from '../Refusal.js';
 import { BYTE_ORDER_MARK, csvLines, SHEET_COLUMNS, sheetCells } from '../import/download.js';
-import { CLASH_MARK, WORK_COLUMNS } from '../import/read/extras.js';
+import { CLASH_MARK, WORK_COLUMNS } from '../forms/sheet.js';
 import { crewNames, keptPhotos, ON_RECORD } from './property.js';
 
 /**

@@ -1,7 +1,6 @@
 import multipart from '@fastify/multipart';
 import { errorCodes } from 'fastify';
 import { z } from 'zod';
-import { localDate } from '../../../src/utils/rules/dates.js';
 import { parseJson } from '../../../src/utils/rules/json.js';
 import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
 import { replyFromWorker } from '../../import/inWorker.js';
@@ -16,6 +15,9 @@ const FILE_TYPES = [
 const sheetQuery = z.object({
   dates: z.enum(['mdy', 'dmy']).optional(),
   column: z.preprocess((given) => [given ?? []].flat(), z.array(z.string())),
+  headerRow: z.coerce.number().int().min(1).optional(),
+  start: z.iso.date().optional(),
+  crew: z.string().optional(),
   leftOut: z.enum(['keep', 'cancel']).optional(),
   similar: z.enum(['same', 'new']).optional(),
   today: z.iso.date().optional(),
@@ -60,12 +62,16 @@ export async function sheetRoutes(app, { business }) {
       bytes: form.sheet,
       task: query.preview ? 'plan' : 'load',
       dir: business.dir,
+      now: business.now(),
       dates: query.dates,
       columns: query.column,
-      answers: { leftOut: query.leftOut, similar: query.similar, each: form.answers },
-      today: query.today ?? localDate(business.now()),
-      planId: query.plan,
+      headerRow: query.headerRow,
+      options: {
+        answers: { leftOut: query.leftOut, similar: query.similar, each: form.answers },
+        today: query.today,
+        planId: query.plan,
+      },
     });
-    return reply.code(status).type('application/json').send(Buffer.from(json.buffer));
+    return reply.code(status).type('application/json').send(json);
   });
 }

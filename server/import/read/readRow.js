@@ -14,7 +14,8 @@ import { readAddress } from './readAddress.js';
  */
 
 /** An amount that follows a service, as in "Mow ($45.00)", "Mow - $45" or "Mulch (3, $60)". */
-const PRICE_IN_SERVICE = / ?[-–:@=,]? ?\$ ?(\d+(?:,\d+)*(?:\.\d\d?)?)(?![.,]?\d| ?(?:\/|per |an? |ea))/g;
+const PRICE_IN_SERVICE =
+  / ?[-–:@=,]? ?\$ ?(\d+(?:,\d+)*(?:\.\d\d?)?)(?![.,]?\d| ?(?:\/|per |an? |ea))/g;
 /** What programs write as the last day of a plan that has none. */
 const NO_END = /^(ongoing|no end( date)?|never|open)$|\b(2099|2999|9999)\b/i;
 
