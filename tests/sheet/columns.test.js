@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fieldsOf, meaningOf, namesOf } from '../../server/import/read/columnNames.js';
+import { FIELDS_OF, meaningOf, rankedNames } from '../../server/import/read/columnNames.js';
 import { layoutOf } from '../../server/import/read/layout.js';
 import { headerKey, parseChoices } from '../../server/import/read/mapping.js';
 import { openSheet } from '../../server/import/read/openSheet.js';
@@ -32,11 +32,9 @@ test("reads another product's column names", () => {
 });
 
 test('no name means two columns of a route sheet', () => {
-  for (const field of fieldsOf('route')) {
-    const { label, names = label, vague = label } = namesOf(field);
-    for (const name of [label, names, vague].join().split(',')) {
+  for (const field of FIELDS_OF.route) {
+    for (const name of rankedNames(field).flat())
       assert.equal(meaningOf(name, 'route').field, field);
-    }
   }
 });
 

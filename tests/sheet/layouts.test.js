@@ -74,6 +74,7 @@ const LAYOUTS = {
   "Excel's sep= line": `\uFEFFsep=;\r\n${toCsv(TABLE, { delimiter: ';' })}`,
   'a title': `Routes, week 11\nCrew,North,Date,2027-03-15\n\n${CLEAN}`,
   'empty rows': toCsv([[], HEADER, [' '], FULL, HEADER.map(() => ''), BARE, []]),
+  'a total': toCsv([...TABLE, ['Total', ...Array(11).fill(''), '45']]),
   'the header repeated on each page': toCsv([HEADER, FULL, HEADER, BARE]),
   'header names in snake case': toCsv([
     HEADER.map((name) => name.toUpperCase().replace(' ', '_')),

@@ -1,4 +1,4 @@
-import { fieldsOf, labelOf, REQUIRED_FIELDS } from './columnNames.js';
+import { FIELDS_OF, labelOf, REQUIRED_FIELDS } from './columnNames.js';
 import { excerpt } from './wording.js';
 
 const SAMPLES = 3;
@@ -25,7 +25,7 @@ export function layoutOf({ table, header, mapping, rows }) {
       const samples = samplesOf(rows.map(({ cells }) => cells[index]));
       return name || samples.length > 0 ? { label, samples } : [];
     }),
-    fields: fieldsOf(kind).map((field) => ({
+    fields: FIELDS_OF[kind].map((field) => ({
       name: labelOf(field),
       required:
         REQUIRED_FIELDS[kind].includes(field) &&

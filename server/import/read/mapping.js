@@ -1,5 +1,5 @@
 /** Which column holds which field: the owner's choice where there is one, or else by its name. */
-import { comparable, FIELD_KEYS, fieldsOf, labelOf } from './columnNames.js';
+import { comparable, FIELD_KEYS, FIELDS_OF, labelOf } from './columnNames.js';
 import { meaningOf, REQUIRED_FIELDS } from './columnNames.js';
 import { SheetError } from './SheetError.js';
 import { columnLetter, quoted } from './wording.js';
@@ -117,7 +117,7 @@ export function mapColumns(names, choices) {
     const best = named.filter((column) => rankOf(column) === rankOf(named[0]));
     // Two names that only resemble a field's are too weak a reason to demand that they agree.
     const guessed = best.length > 1 && rankOf(best[0]) > 0 ? [best[0]] : best;
-    byField[field] = fieldsOf(kind).includes(field) ? [...new Set(chosen ?? guessed)] : [];
+    byField[field] = FIELDS_OF[kind].includes(field) ? [...new Set(chosen ?? guessed)] : [];
     if (!chosen && FIELDS_THAT_FALL_BACK.includes(field)) {
       fallbacks[field] = named.slice(guessed.length);
     }

@@ -37,6 +37,9 @@ const MEGABYTES = `${SHEET_MAX_BYTES / 2 ** 20} MB`;
 /** @param {Row} row */
 const filledCells = ({ cells }) => cells.filter(Boolean).length;
 
+/** A total has no word but its own name. @param {string[]} cells */
+const isTotal = (cells) => /^\P{L}*(grand |sub)?totals?\P{L}*$/iu.test(cells.join());
+
 /** @param {Candidate} candidate */
 const faults = ({ mapping }) => mapping.missing.length + mapping.unknown.length;
 
@@ -66,7 +69,7 @@ function findHeader(candidates, headerRow) {
 }
 
 /**
- * The rows below the header, without empty ones and repeats of the header.
+ * The rows below the header, without empty ones, totals and repeats of the header.
  * @param {Candidate} candidate
  */
 function rowsBelow({ table, header, mapping }) {
@@ -83,7 +86,7 @@ function rowsBelow({ table, header, mapping }) {
     if (number < header.number || !cells.some(Boolean)) return;
     if (cells.length > MAX_COLUMNS) throw tooMuch(`${MAX_COLUMNS} columns in row ${number}`);
     const isRepeat = used.length > 0 && used.every(({ index, name }) => cells[index] === name);
-    if (number === header.number || isRepeat) return;
+    if (number === header.number || isRepeat || isTotal(cells)) return;
     if (rows.push(row) > SHEET_MAX_ROWS) throw tooMuch(`${count(SHEET_MAX_ROWS)} rows`);
     if (rows.length * header.cells.length > MAX_CELLS) throw tooMuch(`${count(MAX_CELLS)} cells`);
     // A workbook stores a text once, however many cells show it.

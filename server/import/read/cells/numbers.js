@@ -39,7 +39,7 @@ export function readPhone(text) {
  * @returns {number | null} In cents.
  */
 export function readPrice(text) {
-  const amount = text.replace(AROUND_A_PRICE, '');
+  const amount = text.replace(AROUND_A_PRICE, '').replace(/(?<=\d)[. ](?=\d{3},\d\d$)/, '');
   // A spreadsheet's accounting format shows nothing as "$ -".
   if (amount === '-') return null;
   const isUnclear = /^[1-9]\d{0,2}\.(?!000)\d{3}$|^[1-9]\.000$/.test(amount);

@@ -63,7 +63,7 @@ const TIMES = /\b(\d) ?(?:x|times?|vez|veces|per)\b/;
 /** @param {string} text */
 const plain = (text) =>
   text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
