@@ -209,3 +209,10 @@ test('remembered choices outlast a column that is added or renamed', () => {
   assert.equal(read(inFrench([...FRENCH_HEADER, 'Portail']), { remembered }).rows[0].crew, 'Nord');
   assert.equal(read(inFrench(FRENCH_HEADER.with(1, 'Crew')), { remembered }).rows[0].crew, 'Nord');
 });
+
+test("our own download is read without the choices for the owner's like sheet", () => {
+  const key = headerKey(['Date', 'Crew', 'Customer', 'Address', 'Price']);
+  const options = { remembered: new Map([[key, parseChoices(['Price='])]]) };
+  assert.equal(rowWith({ Price: '45' }, options).priceCents, undefined);
+  assert.equal(rowWith({ Price: '45', 'Stop ID': 'a' }, options).priceCents, 4500);
+});

@@ -161,6 +161,8 @@ export function rememberedFor(names, remembered = new Map()) {
     const shared = [...earlier].filter((name) => present.has(name)).length;
     const likeness = shared / (earlier.size + present.size - shared);
     const isSame = shared >= earlier.size * SAME_HEADER_SHARE && likeness > 1 / 2;
+    // Our own download resembles many headers, and needs none of their choices.
+    if (earlier.has('stopid') !== present.has('stopid')) continue;
     if (isSame && likeness >= best.likeness) best = { likeness, choices };
   }
   const columns = labelled(names);
