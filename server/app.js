@@ -17,6 +17,7 @@ import { uploadRoutes } from './api/uploads.js';
 import { followChanges } from './work/changes.js';
 import { pageRoutes } from './api/pages.js';
 import { Refusal, refuse } from './Refusal.js';
+import { layOutVisits } from './schedule/followPlans.js';
 
 /**
  * @import { Business } from './db/business.js'
@@ -74,6 +75,14 @@ export async function buildApp(business, { tls, faultSwitch = false, env = {} } 
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
         if (Number(headers['x-wire-version'] ?? 1) < OLDEST_WIRE_VERSION) throw refuse('updateApp');
         business.db.requireInPlace();
+      });
+      api.addHook('onRequest', async ({ log }) => {
+        try {
+          layOutVisits(business);
+        } catch (error) {
+          // The visits are laid out a week further than phones read, so a full disk stops nobody.
+          log.warn(error);
+        }
       });
       api.get('/health', async () => ({ service: 'lawn-care-crew' }));
       for (const routes of [...ROUTES, officeRoutes]) await api.register(routes, context);

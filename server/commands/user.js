@@ -8,6 +8,7 @@ import { LINK_DAYS } from '../accounts/links.js';
 import { listPeople } from '../accounts/people.js';
 import { revokeAllTokens } from '../accounts/tokens.js';
 import { withDataFolder } from '../db/dataFolder.js';
+import { hasStops } from '../schedule/stops.js';
 import { publicOrigin } from './publicUrl.js';
 
 /**
@@ -52,7 +53,7 @@ function describePerson(person) {
 async function mindingTypos(business, { crew, newCrew }, save) {
   const names = listCrews(business).map(({ name }) => name);
   if (!crew || crewNamed(business, crew)) return save();
-  if (!newCrew && business.db.all('SELECT 1 FROM stops LIMIT 1').length > 0) {
+  if (!newCrew && hasStops(business)) {
     throw new Error(
       `There is no crew called ${crew}. The crews are: ${names.join(', ')}. To start it, add --new-crew.`,
     );

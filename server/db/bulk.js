@@ -7,13 +7,12 @@ const ITEMS_PER_STATEMENT = 500;
 /**
  * @template Item
  * @param {Iterable<Item>} items
- * @param {number} [size]
  */
-export function* asJsonChunks(items, size = ITEMS_PER_STATEMENT) {
+function* asJsonChunks(items) {
   let chunk = [];
   for (const item of items) {
     chunk.push(item);
-    if (chunk.length < size) continue;
+    if (chunk.length < ITEMS_PER_STATEMENT) continue;
     yield JSON.stringify(chunk);
     chunk = [];
   }
@@ -33,12 +32,39 @@ export function readJson(db, sql, ...parameters) {
 
 /**
  * @param {Database} db
- * @param {string} sql As for `readJson`. It reads the items from `json_each(?)`.
+ * @param {string} sql As for `readJson`. Its first parameter is the items, for `json_each`.
  * @param {Iterable<unknown>} items
- * @param {number} [size] Fewer for items that each give many rows.
+ * @param {(string | number)[]} parameters
  */
-export function* readEach(db, sql, items, size) {
-  for (const chunk of asJsonChunks(items, size)) yield* readJson(db, sql, chunk);
+export const readEach = (db, sql, items, ...parameters) =>
+  [...asJsonChunks(items)].flatMap((chunk) => readJson(db, sql, chunk, ...parameters));
+
+/**
+ * @param {Database} db
+ * @param {string} sql Its first parameter is the items, for `json_each`.
+ * @param {Iterable<unknown>} items
+ * @param {(string | number)[]} parameters
+ */
+export function writeEach(db, sql, items, ...parameters) {
+  for (const chunk of asJsonChunks(items)) db.run(sql, chunk, ...parameters);
+}
+
+/**
+ * @template {{ id: string }} Item
+ * @param {Item[]} items
+ */
+export const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+/**
+ * The value of a key that must be there.
+ * @template Key, Value
+ * @param {Map<Key, Value>} map
+ * @param {Key} key
+ */
+export function known(map, key) {
+  const value = map.get(key);
+  if (value === undefined) throw new Error(`Nothing is known of ${key}.`);
+  return value;
 }
 
 /**

@@ -4,6 +4,9 @@
  */
 import { createHash } from 'node:crypto';
 import { readEach } from './bulk.js';
+import { idFrom } from './migrations/format2/ids.js';
+
+export { idFrom };
 
 /** @import { Database } from './database.js' */
 
@@ -15,24 +18,12 @@ export function digestOf(parts) {
 }
 
 /**
- * Shaped as a UUID of version 8, since 0.1.0's ids were UUIDs.
- * @param {string} seed
- * @param {number} [attempt]
- */
-export function idFrom(seed, attempt = 0) {
-  const hex = digestOf([[seed, attempt]]);
-  const [version, variant] = [`8${hex.slice(13, 16)}`, `8${hex.slice(17, 20)}`];
-  return [hex.slice(0, 8), hex.slice(8, 12), version, variant, hex.slice(20)].join('-');
-}
-
-/**
  * An unused id for each seed. Equal seeds get different ids.
  * @param {Database} db
- * @param {'crews' | 'properties' | 'stops'} table
+ * @param {'crews' | 'properties' | 'plans' | 'stops'} table
  * @param {string[]} seeds
- * @param {Set<string>} [reserved] Ids that are about to be used.
  */
-export function unusedIds(db, table, seeds, reserved = new Set()) {
+export function unusedIds(db, table, seeds) {
   /** @type {Map<string, number>} */
   const attempts = new Map();
   /** @type {string[]} */
@@ -47,16 +38,7 @@ export function unusedIds(db, table, seeds, reserved = new Set()) {
     }
     const tried = open.map((n) => ids[n]);
     const taken = new Set(readEach(db, sql, tried));
-    open = open.filter((n) => taken.has(ids[n]) || reserved.has(ids[n]));
+    open = open.filter((n) => taken.has(ids[n]));
   }
   return ids;
 }
-
-/**
- * Holds the time and services, so that after a restore no other visit takes a waiting completion.
- * @param {{ crewId: string, date: string }} slot
- * @param {string} placeKey
- * @param {{ windowStart: string | null, services: string[] }} visit
- */
-export const stopSeed = ({ crewId, date }, placeKey, { windowStart, services }) =>
-  JSON.stringify([crewId, date, placeKey, windowStart, services]);

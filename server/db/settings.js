@@ -31,11 +31,11 @@ export const settingsOf = (business) => ({ ...DEFAULTS, ...chosenSettings(busine
 
 /**
  * @param {Business} business
- * @param {Partial<Settings>} settings One that is undefined goes back to its default.
+ * @param {Partial<Settings>} settings One that is null goes back to its default.
  */
 export function writeSettings({ db }, settings) {
   for (const [name, value] of Object.entries(settings)) {
-    if (value === undefined) db.run('DELETE FROM settings WHERE name = ?', name);
+    if (value === null) db.run('DELETE FROM settings WHERE name = ?', name);
     else db.run('REPLACE INTO settings (name, value) VALUES (?, ?)', name, JSON.stringify(value));
   }
 }

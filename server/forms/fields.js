@@ -185,6 +185,7 @@ const OTHER_LABELS = {
   addCents: 'Amount',
   timeZone: 'Time zone',
   privacyUrl: 'Privacy policy',
+  email: 'Email, phone or user name',
 };
 
 /**

@@ -1,88 +1,87 @@
 /** What the office may ask of the schedule, and what it is told. Its forms and the API share these. */
 import { z } from 'zod';
+import {
+  BACKWARD_WINDOW,
+  customerForm,
+  jobForm,
+  line,
+  PRICE_MAX_CENTS,
+  windowRunsForward,
+} from './fields.js';
+import { everyWeeks, rhythmSchema, weekdays } from './rhythm.js';
 
-/** @import { Status, Stop } from '../../src/utils/rules/snapshot.js' */
+/**
+ * @import { Status, Stop } from '../../src/utils/rules/snapshot.js'
+ * @import { Customer, Job } from './fields.js'
+ * @import { Rhythm } from './rhythm.js'
+ */
 
-export const REPEAT_MAX_WEEKS = 52;
-const STOPS_PER_ACTION = 5_000;
-const LINE_MAX_CHARACTERS = 200;
-const NOTE_MAX_CHARACTERS = 2_000;
-const VISIT_MAX_MINUTES = 24 * 60;
+const CHOSEN_MAX = 5_000;
 
-/** @param {number} max */
-const text = (max) =>
-  z
-    .string()
-    .overwrite((typed) => typed.normalize().replace(/\r\n?/g, '\n').trim())
-    .max(max, `Shorten this to ${max} characters.`)
-    .refine((typed) => !/[^\P{Cc}\t\n]|\uFFFD/u.test(typed), 'This holds an unreadable character.');
-
-const line = text(LINE_MAX_CHARACTERS).overwrite((typed) => typed.replace(/\s+/g, ' '));
-const note = text(NOTE_MAX_CHARACTERS);
 const day = z.iso.date('Choose a day.');
-const crewId = z.string().min(1, 'Choose a crew.');
-const stopIds = z
-  .array(z.string())
-  .min(1, 'Choose at least one stop.')
-  .max(STOPS_PER_ACTION, `Choose at most ${STOPS_PER_ACTION} stops at a time.`);
+const dayOrNone = z.union([z.literal('').transform(() => null), z.null(), day], 'Choose a day.');
+const crewId = z.string('Choose a crew.').min(1, 'Choose a crew.');
+const propertyId = z.string('Choose a customer.').min(1, 'Choose a customer.');
 
-/** An empty field of a form. */
-const blank = z.union([z.literal(''), z.null()]).transform(() => null);
-const time = z.union([blank, z.iso.time({ precision: -1 })], 'Enter a time, such as 08:30.');
+/** @param {string} thing */
+const some = (thing) =>
+  z
+    .array(z.string(), `Choose at least one ${thing}.`)
+    .min(1, `Choose at least one ${thing}.`)
+    .max(CHOSEN_MAX, `Choose at most ${CHOSEN_MAX} ${thing}s at a time.`);
+const stopIds = some('stop');
+const planIds = some('plan');
 
-const MINUTES = `Enter whole minutes, from 1 to ${VISIT_MAX_MINUTES}.`;
-const minutes = z
-  .union([z.number(), z.string(), z.null()])
-  .transform((typed) => (typed === null || typed === '' ? null : Number(typed)))
-  .pipe(z.int(MINUTES).min(1, MINUTES).max(VISIT_MAX_MINUTES, MINUTES).nullable());
+const customer = customerForm.partial().shape;
+const job = jobForm.partial().shape;
 
-/** A list, or one text with semicolons between the services. */
-const services = z
-  .union([z.string(), z.array(z.string()).transform((list) => list.join(';'))])
-  .pipe(note)
-  .transform((typed) => [...new Set(typed.split(/\s*[;|\n]\s*/).filter(Boolean))]);
+/**
+ * The rules that span fields, for any form that has those fields.
+ * @type {(form: any, context: z.RefinementCtx) => void}
+ */
+function fieldsAgree(form, context) {
+  /** @type {(field: string, message: string) => void} */
+  const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+  if (!windowRunsForward(form)) refuse('windowEnd', BACKWARD_WINDOW);
+  if (typeof form.lat !== typeof form.lng)
+    refuse('lng', 'Give both the latitude and the longitude.');
+  if (form.lastDay && form.lastDay < form.firstDay)
+    refuse('lastDay', 'The plan ends before it starts.');
+  if (form.to < form.from) refuse('to', 'The pause ends before it starts.');
+}
 
-export const placeForm = z.object({
-  customerName: line.min(1, "Enter the customer's name."),
-  streetLine: line.min(1, 'Enter the street address.'),
-  locality: line,
-  phone: line,
-});
+/** @type {typeof fieldsAgree} */
+function namesCustomer(form, context) {
+  if (form.propertyId) return;
+  for (const [field, message] of [
+    ['customerName', "Enter the customer's name."],
+    ['streetLine', 'Enter the street address.'],
+  ]) {
+    if (!form[field]) context.addIssue({ code: 'custom', path: [field], message });
+  }
+}
 
-export const visitForm = z.object({
-  windowStart: time,
-  windowEnd: time,
-  services,
-  estMinutes: minutes,
-  instructions: note,
-  accessNotes: note,
-});
+/** A known customer by `propertyId`, or else the one that the customer's fields name. */
+const whoFor = { ...customer, propertyId: z.string().optional() };
 
-/** @param {{ windowStart?: string | null, windowEnd?: string | null }} visit */
-export const windowRunsForward = ({ windowStart, windowEnd }) =>
-  !windowStart || !windowEnd || windowStart <= windowEnd;
-export const BACKWARD_WINDOW = 'The window ends before it starts.';
-const atWindowEnd = { path: ['windowEnd'], message: BACKWARD_WINDOW };
+/** `after` is the stop, or for a plan the plan, that it follows. Null is first, and none is last. */
+const after = z.string().nullable().optional();
 
-const someFields = { ...placeForm.partial().shape, ...visitForm.partial().shape };
-
-/** For a known customer by `propertyId`, or else for the one that the place's fields name. */
+/** With `done`, it records a visit that was made today or earlier. */
 export const addStopForm = z
-  .object({ ...someFields, date: day, crewId, propertyId: z.string().optional() })
-  .refine(windowRunsForward, atWindowEnd)
-  .refine((form) => form.propertyId || form.customerName, {
-    path: ['customerName'],
-    message: "Enter the customer's name.",
-  })
-  .refine((form) => form.propertyId || form.streetLine, {
-    path: ['streetLine'],
-    message: 'Enter the street address.',
-  });
+  .object({ ...whoFor, ...job, date: day, crewId, after, done: z.boolean().default(false) })
+  .superRefine(namesCustomer)
+  .superRefine(fieldsAgree);
 
 /** A field that is left out stays as it is. */
 export const editStopForm = z
-  .object({ ...someFields, laterToo: z.boolean().default(false) })
-  .refine(windowRunsForward, atWindowEnd);
+  .object({
+    ...customer,
+    ...job,
+    laterToo: z.boolean().default(false),
+    pastToo: z.boolean().optional(),
+  })
+  .superRefine(fieldsAgree);
 
 export const stopsForm = z.object({ stopIds });
 
@@ -94,14 +93,10 @@ export const moveForm = z
     message: 'Choose a day or a crew.',
   });
 
-const WEEKS = `Enter whole weeks, from 1 to ${REPEAT_MAX_WEEKS}.`;
-export const repeatForm = z.object({
-  stopIds,
-  everyWeeks: z.coerce.number(WEEKS).int(WEEKS).min(1, WEEKS).max(REPEAT_MAX_WEEKS, WEEKS),
-  until: day,
-});
+/** Without `until`, the plan has no last day. */
+export const repeatForm = z.object({ stopIds, everyWeeks, until: dayOrNone.default(null) });
 
-/** `lastDayTo` says where the week's last stops go, in place of the next usual working day. */
+/** `lastDayTo` says where the week's last stops go, in place of the next working day. */
 export const pushWeekForm = z.object({
   from: day,
   crewId: crewId.optional(),
@@ -114,6 +109,7 @@ export const orderForm = z.object({
   date: day,
   stopIds: z.array(z.string()),
   basedOn: z.array(z.string()).optional(),
+  everyWeek: z.boolean().default(false),
 });
 
 export const crewForm = z.object({
@@ -121,99 +117,176 @@ export const crewForm = z.object({
   merge: z.boolean().default(false),
 });
 
-const position = z.object({ placement: z.int(), cancelled: z.boolean() });
+export const addCustomerForm = z
+  .object(customer)
+  .superRefine(namesCustomer)
+  .superRefine(fieldsAgree);
 
-export const undoForm = z.object({
-  steps: z
-    .array(z.object({ id: z.string(), sequence: z.number(), before: position, after: position }))
-    .min(1),
-});
+/** With `pastToo` it is a correction. Without, past visits keep the name and address that they had. */
+export const editCustomerForm = z
+  .object({ ...customer, pastToo: z.boolean().default(true) })
+  .superRefine(fieldsAgree);
+
+/** The customer `propertyId` becomes part of `intoId`. */
+export const joinForm = z
+  .object({ propertyId, intoId: propertyId })
+  .refine((form) => form.propertyId !== form.intoId, 'Choose two different customers.');
+
+export const addPlanForm = z
+  .object({
+    ...whoFor,
+    ...job,
+    rhythm: rhythmSchema,
+    crewId,
+    firstDay: day.optional(),
+    lastDay: dayOrNone.default(null),
+    after,
+  })
+  .superRefine(namesCustomer)
+  .superRefine(fieldsAgree);
+
+/** Without `from`, a change of plans begins today. */
+const plansFrom = { planIds, from: day.optional() };
+
+export const plansForm = z.object(plansFrom);
+
+/** `weekdays` moves plans to other days, and leaves how often each comes. */
+export const changePlansForm = z
+  .object({
+    ...plansFrom,
+    ...job,
+    rhythm: rhythmSchema.optional(),
+    weekdays: weekdays.optional(),
+    crewId: crewId.optional(),
+  })
+  .superRefine(fieldsAgree);
+
+/** `to` is the last day without visits. */
+export const pauseForm = z.object({ ...plansFrom, to: day }).superRefine(fieldsAgree);
+
+/** A `lastDay` of null lets the plans go on. */
+export const endPlansForm = z.object({ planIds, lastDay: dayOrNone });
+
+const PERCENT = 'Enter a percentage from -99 to 100.';
+const AMOUNT = 'Enter an amount of money, such as 2.50.';
+
+/** A percentage is rounded to the nearest multiple of `roundToCents`. */
+export const raisePricesForm = z
+  .object({
+    ...plansFrom,
+    percent: z.number(PERCENT).min(-99, PERCENT).max(100, PERCENT).optional(),
+    addCents: z.int(AMOUNT).min(-PRICE_MAX_CENTS, AMOUNT).max(PRICE_MAX_CENTS, AMOUNT).optional(),
+    roundToCents: z.int().min(1).max(1_000).default(1),
+  })
+  .refine(({ percent, addCents }) => (percent === undefined) !== (addCents === undefined), {
+    path: ['percent'],
+    message: 'Enter either a percentage or an amount.',
+  });
+
+export const nextSeasonForm = z
+  .object({ planIds, firstDay: day, lastDay: dayOrNone.default(null) })
+  .superRefine(fieldsAgree);
+
+export const undoForm = z.object({ changeId: z.int('Choose a change from the history.') });
 
 /**
- * City, state and zip: what an address has after its street.
- * @param {{ streetLine: string, addressLine: string }} place
+ * One customer's place.
+ * @typedef {Customer & object & PropertyParts} Property
+ * @typedef {object} PropertyParts
+ * @property {string} id
+ * @property {string | null} positionSource 'mapbox' or 'notFound', once Mapbox was asked.
+ * @property {Record<string, string>} otherColumns The sheet's other columns, which phones never get.
+ * @property {{ until: string, at: string, place: Partial<Customer> }[]} former The names and
+ *   addresses that it had, oldest first. Each holds for the days before `until`, and for the visits
+ *   that were finished by the time `at`.
+ * @property {boolean} removed Adding it was undone, or it was joined to another.
+ * @property {string | null} joinedTo
  */
-export const localityOf = ({ streetLine, addressLine }) =>
-  addressLine.startsWith(streetLine) ? addressLine.slice(streetLine.length).replace(/^, /, '') : '';
 
 /**
- * @param {string} streetLine
- * @param {string} locality
+ * A property's standing order.
+ * @typedef {object} Plan
+ * @property {string} id
+ * @property {string} propertyId
+ * @property {Terms[]} terms By date. The first one's `from` is the plan's first day.
+ * @property {string | null} lastDay
+ * @property {{ from: string, to: string }[]} pauses
+ * @property {boolean} removed Adding it was undone.
+ *
+ * @typedef {Job & { from: string, rhythm: Rhythm, crewId: string }} Terms What holds from a date.
  */
-export const addressOf = (streetLine, locality) =>
-  locality ? `${streetLine}, ${locality}` : streetLine;
 
 /**
- * @typedef {z.output<typeof visitForm>} Visit
- * @typedef {z.output<typeof undoForm>} Undo
+ * One visit, without its work.
+ * @typedef {Customer & Job & StopParts} ScheduledStop
+ * @typedef {object} StopParts
+ * @property {string} id
+ * @property {string} propertyId
+ * @property {string | null} planId Null for a one-off.
+ * @property {string} crewId
+ * @property {string} date
+ * @property {number} sequence
+ * @property {number} placement
+ * @property {Status} status
+ * @property {boolean} moved The office chose its crew and day.
+ * @property {boolean} cancelled
+ * @property {boolean} removed It counts as cancelled because its plan no longer has it.
+ * @property {string} addressLine
+ * @property {boolean} positionFound
+ * @property {Record<string, string>} otherColumns
+ * @property {string[]} thisVisitOnly The fields in which it differs from its plan and property.
+ *
+ * @typedef {Partial<Customer & Job & Pick<StopParts, 'otherColumns'>>} OwnFields
+ */
+
+/**
  * @typedef {{ id: string, name: string }} Crew
- * @typedef {Stop & { propertyId: string, crewId: string, crewName: string }} OfficeStop
- * @typedef {Crew & { stops: OfficeStop[], removedStops: OfficeStop[] }} CrewDay
+ * @typedef {Stop & ScheduledStop & { crewName: string }} OfficeStop
+ * @typedef {Crew & { stops: OfficeStop[], removedStops: OfficeStop[] }} CrewDay `removedStops` are the cancelled ones.
  * @typedef {OfficeStop & { nextVisit: string | null }} NotDoneStop
  * @typedef {{ date: string, crew: string }} Slot
  * @typedef {Slot & { id: string, customerName: string, streetLine: string }} NamedStop
  */
 
 /**
+ * A plan as it stands today, with the terms that are still to begin and the pauses not yet over.
+ * @typedef {Omit<Terms, 'from'> & Pick<Plan, 'id' | 'lastDay' | 'pauses'> &
+ *   { firstDay: string, later: Terms[], nextVisit: string | null }} PlanToday
+ * @typedef {Customer & Pick<Property, 'id' | 'otherColumns'> &
+ *   { addressLine: string, plans: PlanToday[], nextVisit: string | null }} CustomerRow
+ * @typedef {{ property: CustomerRow & Pick<Stop, 'phones'>, coming: OfficeStop[], past: OfficeStop[], more: boolean }} CustomerRecord
+ * @typedef {Customer & Job & { id: string, addressLine: string, lastDate: string | null }} Match
+ *   Its job is the customer's usual one.
+ */
+
+/**
  * What an action did, or with `preview` what it would do.
  * @typedef {object} Outcome
  * @property {string} summary One sentence.
- * @property {(NamedStop & { to?: Slot })[]} stops Those that it touches, each where it was.
- * @property {(NamedStop & { reason: string })[]} unchanged Chosen, but left as they are.
+ * @property {(NamedStop & { to?: Slot, phone?: string })[]} stops Those that it touches, each where it was.
+ * @property {(NamedStop & { reason: string })[]} unchanged Those that it leaves as they are.
+ * @property {PlanOutcome[]} plans
  * @property {string[]} warnings
- * @property {Undo | null} undo The body for `PUT /office/undo`.
+ * @property {{ changeId: number } | null} undo The body for `PUT /office/undo`.
+ * @property {number} version For the next change's `If-Match`.
  */
 
 /**
- * What loading a sheet will do. Nothing loads while `openQuestions` is above 0.
- * @typedef {object} Plan
- * @property {string} id Differs whenever the plan would do anything differently.
- * @property {number} stops The sheet's rows, without those that its reader left out.
- * @property {number} routes The crew-days that they name.
- * @property {number} added
- * @property {number} changed
- * @property {number} moved
- * @property {number} removed Stops that it cancels.
- * @property {number} reordered Routes whose stops change places.
- * @property {string[]} newCrews
- * @property {PlanDay[]} days Those on which anything happens, by date and crew.
- * @property {{ from: string, to: string }[]} corrected Customers' details, for all their visits.
- * @property {{ row: number, reason: string }[]} leftOutRows
- * @property {Question[]} questions Answered ones too, until it is loaded.
- * @property {number} openQuestions
- */
-
-/**
- * @typedef {{ id: string, customerName: string, streetLine: string }} PlanStop
- * @typedef {{ field: string, from: string, to: string }} FieldChange
- */
-
-/**
- * @typedef {object} PlanDay
- * @property {string} date
- * @property {string} crew
- * @property {(PlanStop & { row: number })[]} added
- * @property {(PlanStop & { row: number, changes: FieldChange[] })[]} changed
- * @property {(PlanStop & { row: number, changes: FieldChange[], from: Slot })[]} moved To this day.
- * @property {PlanStop[]} cancelled
- * @property {number} unchanged
- * @property {'same' | 'kept' | 'replaced'} order Kept: the office's order stays, though the sheet
- *   has another. Replaced: the sheet's order takes the place of the present one.
- */
-
-/**
- * @typedef {object} Question
+ * @typedef {object} PlanOutcome
  * @property {string} id
- * @property {'leftOut' | 'similar'} kind
- * @property {string} text The question, in a sentence or two that name the stop.
- * @property {NamedStop & { status: Status }} stop
- * @property {(Omit<NamedStop, 'id'> & { row: number }) | null} row Null for `leftOut`.
- * @property {'keep' | 'cancel' | 'same' | 'new' | null} answer
+ * @property {string} propertyId
+ * @property {string} customerName
+ * @property {string} streetLine
+ * @property {string} detail What changes for this plan, or why nothing does.
+ * @property {string[]} dates Its first few visits from the day of the change.
  */
 
 /**
- * @typedef {object} Answers
- * @property {'keep' | 'cancel'} [leftOut]
- * @property {'same' | 'new'} [similar]
- * @property {Record<string, 'keep' | 'cancel' | 'same' | 'new'>} [each] By question id. These win.
+ * @typedef {object} HistoryEntry
+ * @property {number} id
+ * @property {string} at
+ * @property {string | null} author Null for the command line, or an erased account.
+ * @property {string} summary
+ * @property {boolean} undone
+ * @property {boolean} canUndo Undoing it is still refused if a later change has built on it.
  */

@@ -1,10 +1,5 @@
 /** The schedule as a route sheet, which loads back with no change. */
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
-import { localityOf } from '../forms/schedule.js';
-import { listCrews } from '../accounts/crews.js';
-import { ON_ROUTE, stopsWhere } from '../schedule/storedStops.js';
-import { grouped } from '../db/bulk.js';
 
 /**
  * @import { Stop } from '../../src/utils/rules/snapshot.js'
@@ -25,7 +20,7 @@ const CELLS = {
   Crew: (_stop, crew) => crew,
   Customer: (stop) => stop.customerName,
   Address: (stop) => stop.streetLine,
-  City: localityOf,
+  City: (stop) => stop.locality,
   Phone: (stop) => stop.phone,
   // A position that Mapbox found would come back as the owner's own.
   Latitude: (stop) => (stop.positionFound ? null : stop.lat),
@@ -60,23 +55,3 @@ export const csvLines = (rows) =>
     quoted_match: /[\n\r;\t]/,
     cast: { string: (text) => (/^'*[=+\-@\t\r＝＋－＠]/.test(text) ? `'${text}` : text) },
   });
-
-/**
- * A day at a time, so that a long schedule holds up no crew.
- * @param {Business} business
- * @param {{ from: string, to?: string }} range
- */
-export async function* scheduleAsSheet(business, { from, to = '9999-12-31' }) {
-  yield BYTE_ORDER_MARK + csvLines([SHEET_COLUMNS]);
-  const sql = 'SELECT DISTINCT date FROM stops WHERE date BETWEEN ? AND ? ORDER BY date';
-  for (const { date } of business.db.all(sql, from, to)) {
-    const stored = stopsWhere(business, `stops.date = ? AND ${ON_ROUTE}`, date);
-    const routes = grouped(stored, ({ crewId }) => crewId);
-    yield csvLines(
-      listCrews(business).flatMap(({ id, name }) =>
-        (routes.get(id) ?? []).map(({ stop }) => sheetCells(stop, name)),
-      ),
-    );
-    await letOthersIn();
-  }
-}

@@ -3,11 +3,13 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { english } from '../forms/english.js';
 import { authorOf, skipLine } from '../../src/utils/words/stops.js';
-import { stopsWhere } from '../schedule/storedStops.js';
+import { datesBetween } from '../schedule/calendar.js';
+import { stopsOnDays } from '../schedule/stops.js';
+import { holdsWork, officeStops } from './days.js';
 import { Refusal } from '../Refusal.js';
 import { BYTE_ORDER_MARK, csvLines, SHEET_COLUMNS, sheetCells } from '../import/download.js';
 import { CLASH_MARK, WORK_COLUMNS } from '../forms/sheet.js';
-import { crewNames, keptPhotos, ON_RECORD } from './property.js';
+import { keptPhotos } from './property.js';
 
 /**
  * @import { Stop } from '../../src/utils/rules/snapshot.js'
@@ -62,43 +64,6 @@ function workCells(stop, clock, timeZone) {
 const extraCell = (text) => (/^-\d{1,9}(\.\d{1,4})?$/.test(text) ? Number(text) : text);
 
 /**
- * The visits are chosen at one moment, so one that is moved during a long export is neither
- * doubled nor missed.
- * @param {Business} business
- * @param {Range} range
- * @returns {string[][]} Stop ids, in the export's order.
- */
-function turnsOf({ db }, { from, to }) {
-  const [{ ids }] = db.all(
-    `SELECT json_group_array(id) AS ids FROM (
-       SELECT stops.id FROM stops JOIN crews ON crews.id = crew_id
-       WHERE date BETWEEN ? AND ? AND ${ON_RECORD} ORDER BY date, name_key, sequence, stops.rowid)`,
-    from,
-    to,
-  );
-  const all = JSON.parse(ids);
-  return Array.from({ length: Math.ceil(all.length / VISITS_PER_TURN) }, (_, n) =>
-    all.slice(n * VISITS_PER_TURN, (n + 1) * VISITS_PER_TURN),
-  );
-}
-
-/**
- * The sheet's own columns that any of these visits has.
- * @param {Business} business
- * @param {string[][]} turns
- */
-async function extraNames({ db }, turns) {
-  /** @type {Set<string>} */
-  const names = new Set();
-  const sql = `SELECT DISTINCT extra.key FROM stops, json_each(extras) AS extra WHERE ${AMONG}`;
-  for (const ids of turns) {
-    for (const { key } of db.all(sql, JSON.stringify(ids))) names.add(key);
-    await letOthersRun();
-  }
-  return [...names];
-}
-
-/**
  * A sheet's own Status column must not pass for ours.
  * @param {string[]} extras
  */
@@ -120,19 +85,20 @@ function headerWith(extras) {
  */
 async function* pieces(business, range, clock) {
   const { timeZone } = clock.resolvedOptions();
-  const turns = turnsOf(business, range);
-  const extras = await extraNames(business, turns);
+  const extras = [
+    ...new Set(stopsOnDays(business, range).flatMap((stop) => Object.keys(stop.otherColumns))),
+  ];
   yield BYTE_ORDER_MARK + csvLines([headerWith(extras)]);
-  for (const ids of turns) {
-    const names = crewNames(business);
-    const visits = business.db.reading(() => stopsWhere(business, AMONG, JSON.stringify(ids)));
-    visits.sort((a, b) => ids.indexOf(a.stop.id) - ids.indexOf(b.stop.id));
+  for (const date of datesBetween(range.from, range.to)) {
+    const visits = officeStops(business, stopsOnDays(business, { from: date, to: date }));
     yield csvLines(
-      visits.map(({ stop, crewId, extras: own }) => [
-        ...sheetCells(stop, names.get(crewId) ?? ''),
-        ...workCells(stop, clock, timeZone),
-        ...extras.map((name) => (Object.hasOwn(own, name) ? extraCell(own[name]) : '')),
-      ]),
+      visits
+        .filter((stop) => !stop.cancelled || holdsWork(stop))
+        .map((stop) => [
+          ...sheetCells(stop, stop.crewName),
+          ...workCells(stop, clock, timeZone),
+          ...extras.map((name) => extraCell(stop.otherColumns[name] ?? '')),
+        ]),
     );
     await letOthersRun();
   }

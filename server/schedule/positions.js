@@ -1,68 +1,71 @@
 /** Positions for the properties whose sheet gave none. */
-import { geocode } from '../services/mapbox.js';
-
-/** @import { Business } from '../db/business.js' */
-
-const GEOCODING_TIMEOUT_MS = 30_000;
-
-// A former customer's address is not worth paying for.
-const WITHOUT_POSITION = `
-  lat IS NULL AND EXISTS (
-    SELECT 1 FROM stops WHERE property_id = properties.id AND date >= ? AND cancelled = 0)`;
+import { addressOf } from '../forms/fields.js';
+import { logRoutes, NO_ROUTE, routesVisiting } from './log.js';
+import { allProperties, propertiesWithIds, writeProperties } from './properties.js';
+import { comingRecords } from './stops.js';
 
 /**
+ * @import { Business } from '../db/business.js'
+ * @import { Property } from '../forms/schedule.js'
+ */
+
+/** @param {Property} property */
+const wasNeverAsked = ({ lat, positionSource }) => lat === null && positionSource === null;
+
+/**
+ * A former customer's address is not worth paying for, so only those with a coming visit count.
  * @param {Business} business
  * @param {string} today
  */
-export function missingPositions({ db }, today) {
-  const rows = db.all(
-    `SELECT id, customer_name AS customerName, address_line AS addressLine, position_source
-     FROM properties WHERE ${WITHOUT_POSITION} ORDER BY customer_name`,
+export function missingPositions(business, today) {
+  const without = allProperties(business).filter(({ lat }) => lat === null);
+  const coming = comingRecords(
+    business,
+    without.map(({ id }) => id),
     today,
+    1,
   );
+  const visited = new Set(coming.map(({ propertyId }) => propertyId));
+  const missing = without
+    .filter(({ id }) => visited.has(id))
+    .sort((a, b) => a.customerName.localeCompare(b.customerName));
   return {
-    waiting: rows.filter((row) => row.position_source === null).map(({ id }) => id),
-    notFound: rows
-      .filter((row) => row.position_source === 'notFound')
-      .map(({ id, customerName, addressLine }) => ({ id, customerName, addressLine })),
+    waiting: missing.filter(wasNeverAsked).map(({ id }) => id),
+    notFound: missing
+      .filter(({ positionSource }) => positionSource === 'notFound')
+      .map((one) => ({ id: one.id, customerName: one.customerName, addressLine: addressOf(one) })),
   };
 }
 
-const NEVER_ASKED = 'lat IS NULL AND position_source IS NULL';
-
 /**
- * Asks Mapbox about those of these properties that it was never asked about. A miss is kept too,
- * so that no address is paid for twice.
+ * Looks up those of these properties that were never looked up. A miss is kept too, so that no
+ * address is paid for twice.
  * @param {Business} business
- * @param {import('../../src/utils/rules/drive.js').Mapbox} mapbox
  * @param {string[]} propertyIds
+ * @param {(addresses: string[]) => Promise<Map<string, { lat: number, lng: number } | null>>} lookUp
  */
-export async function findPositions({ db, clock }, mapbox, propertyIds) {
-  const asked = db.all(
-    `SELECT id, address_line AS address FROM properties
-     WHERE id IN (SELECT value FROM json_each(?)) AND ${NEVER_ASKED}`,
-    JSON.stringify(propertyIds),
-  );
-  const patience = new AbortController();
-  const stopWaiting = clock.after(GEOCODING_TIMEOUT_MS, () => patience.abort());
-  const addresses = asked.map(({ address }) => address);
-  const positions = await geocode(mapbox, addresses, patience.signal).finally(stopWaiting);
-  return db.transaction(() => {
-    const counts = { found: 0, notFound: 0 };
-    for (const { id, address } of asked) {
-      const position = positions.get(address);
-      // The office may have corrected the address while Mapbox was answering.
-      const { changes } = db.run(
-        `UPDATE properties SET lat = ?, lng = ?, position_source = ?
-         WHERE id = ? AND address_line = ? AND ${NEVER_ASKED}`,
-        position?.lat ?? null,
-        position?.lng ?? null,
-        position ? 'mapbox' : 'notFound',
-        id,
-        address,
-      );
-      counts[position ? 'found' : 'notFound'] += changes;
-    }
-    return counts;
+export async function findPositions(business, propertyIds, lookUp) {
+  const waiting = () =>
+    [...propertiesWithIds(business, propertyIds).values()].filter(wasNeverAsked);
+  const asked = new Map(waiting().map((property) => [property.id, addressOf(property)]));
+  const positions = await lookUp([...asked.values()]);
+  return business.db.transaction(() => {
+    // The office may have corrected an address while the answer was on its way.
+    const answered = waiting()
+      .filter((property) => asked.get(property.id) === addressOf(property))
+      .map((property) => {
+        const position = positions.get(addressOf(property));
+        return { ...property, ...position, positionSource: position ? 'mapbox' : 'notFound' };
+      });
+    writeProperties(business, answered);
+    logRoutes(business, [
+      NO_ROUTE,
+      ...routesVisiting(
+        business,
+        answered.map(({ id }) => id),
+      ),
+    ]);
+    const found = answered.filter(({ lat }) => lat !== null).length;
+    return { found, notFound: answered.length - found };
   });
 }

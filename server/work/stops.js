@@ -3,8 +3,8 @@ import { applyOperation } from '../../src/utils/rules/operationTable.js';
 import { decidingChange, NO_WORK } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
 import { listCrews } from '../accounts/crews.js';
-import { addPlacement } from '../schedule/placements.js';
-import { placementsOf, settleStop, stopsWithIds } from '../schedule/stops.js';
+import { addPlacement, placementsOf, settleStop } from '../schedule/placements.js';
+import { stopsWithIds } from '../schedule/stops.js';
 
 /**
  * @import { Stop } from '../../src/utils/rules/snapshot.js'

@@ -6,7 +6,8 @@ import { buildApp } from '../../server/app.js';
 import { addUser } from '../../server/accounts/accounts.js';
 import { openBusiness } from '../../server/db/business.js';
 import { crewIdFor } from '../../server/accounts/crews.js';
-import { onRoute, stopsOfCrew } from '../../server/schedule/storedStops.js';
+import { officeStops } from '../../server/reports/days.js';
+import { stopsOnDays } from '../../server/schedule/stops.js';
 import { loadSheet } from '../../server/import/loadSheet.js';
 import { readSheet } from '../../server/import/read/readSheet.js';
 import { systemClock } from '../../src/utils/rules/clock.js';
@@ -70,16 +71,22 @@ export function scratchDir(t) {
 
 export function businessHelpers(business, today = localDate(business.now())) {
   const stored = (crew) =>
-    stopsOfCrew(business, crewIdFor(business, crew), today, addDays(today, 30));
+    officeStops(
+      business,
+      stopsOnDays(business, {
+        crewId: crewIdFor(business, crew),
+        from: today,
+        to: addDays(today, 30),
+      }),
+    );
   return {
     business,
     today,
     load: (rows, answers = { leftOut: 'cancel', similar: 'new' }) =>
       loadSheet(business, readSheet(Buffer.from(sheetOf(rows, today))), { answers }),
-    route: () => onRoute(stored('Oak')).filter(({ date }) => date === today),
+    route: () => stored('Oak').filter(({ date, sequence }) => date === today && sequence > 0),
     /** A stop as the server has it now, removed or not. */
-    stop: (name) =>
-      [...stored('Oak'), ...stored('Elm')].find(({ stop }) => stop.customerName === name).stop,
+    stop: (name) => [...stored('Oak'), ...stored('Elm')].find((stop) => stop.customerName === name),
     operationCount: () => business.db.all('SELECT count(*) AS n FROM operations')[0].n,
   };
 }

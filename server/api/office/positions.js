@@ -4,7 +4,9 @@ import { POSITIONS_PER_REQUEST } from '../../forms/records.js';
 import { findPositions, missingPositions } from '../../schedule/positions.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { officeToday } from '../../schedule/calendar.js';
-import { mapboxOf } from '../../services/mapbox.js';
+import { geocode, mapboxOf } from '../../services/mapbox.js';
+
+const GEOCODING_TIMEOUT_MS = 30_000;
 
 const todayQuery = z.object({ today: z.iso.date().optional() });
 const findBody = z.object({ propertyIds: z.array(z.string()).max(POSITIONS_PER_REQUEST) });
@@ -24,6 +26,12 @@ export async function positionRoutes(app, { business, env }) {
   app.put('/office/positions', async ({ body }) => {
     const { propertyIds } = valid(findBody, body);
     if (!mapbox) throw new Refusal('conflict', 'The server has no MAPBOX_TOKEN.');
-    return inTurn(() => findPositions(business, mapbox, propertyIds));
+    /** @param {string[]} addresses */
+    const lookUp = (addresses) => {
+      const patience = new AbortController();
+      const stopWaiting = business.clock.after(GEOCODING_TIMEOUT_MS, () => patience.abort());
+      return geocode(mapbox, addresses, patience.signal).finally(stopWaiting);
+    };
+    return inTurn(() => findPositions(business, propertyIds, lookUp));
   });
 }

@@ -1,98 +1,99 @@
-import { Readable } from 'node:stream';
+/** The office's routes for days, customers, plans, the history and the settings. */
 import { z } from 'zod';
-import {
-  addStopForm,
-  crewForm,
-  editStopForm,
-  moveForm,
-  orderForm,
-  placeForm,
-  pushWeekForm,
-  repeatForm,
-  stopsForm,
-  undoForm,
-} from '../../forms/schedule.js';
 import { listCrews } from '../../accounts/crews.js';
-import { listDeletionRequests } from '../../work/deletionRequests.js';
-import { Refusal, valid } from '../../Refusal.js';
+import { chosenSettings, settingsOf } from '../../db/settings.js';
+import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX, SEARCH_MAX_CHARACTERS } from '../../forms/records.js';
+import * as forms from '../../forms/schedule.js';
+import { settingsForm } from '../../forms/settings.js';
+import { crewsOnDay, customerRecord, notDone } from '../../reports/days.js';
 import { addCrew, renameCrew } from '../../schedule/actions/crews.js';
-import { addStop, correctProperty, editStop } from '../../schedule/actions/edit.js';
-import { cancelStops, moveStops, undoChange } from '../../schedule/actions/move.js';
+import { addCustomer, editCustomer, joinCustomers } from '../../schedule/actions/customers.js';
+import { bringBackStops, cancelStops, moveChosen } from '../../schedule/actions/move.js';
 import { reorderStops } from '../../schedule/actions/order.js';
-import { perform } from '../../schedule/actions/outcome.js';
+import * as plans from '../../schedule/actions/plans.js';
 import { pushWeek } from '../../schedule/actions/pushWeek.js';
 import { repeatStops } from '../../schedule/actions/repeat.js';
-import { completeStop, reopenStop } from '../../schedule/actions/status.js';
-import { officeToday } from '../../schedule/calendar.js';
-import { scheduleAsSheet } from '../../import/download.js';
-import { crewsOnDay, hasStops, notDone } from '../../schedule/reads.js';
-import { callerOf } from '../callers.js';
+import { changeSettings } from '../../schedule/actions/settings.js';
+import { editStop } from '../../schedule/actions/stops.js';
+import { customerRows, searchCustomers } from '../../schedule/customers.js';
+import { listHistory } from '../../schedule/history.js';
+import { allProperties } from '../../schedule/properties.js';
+import { hasStops, usualServices } from '../../schedule/stops.js';
+import {
+  addOrRecordStop,
+  completeStop,
+  reopenStop,
+  undoWithWork,
+} from '../../work/officeActions.js';
+import { listDeletionRequests } from '../../work/deletionRequests.js';
+import { officeRouter } from './changes.js';
 
-/** @import { Office, Result } from '../../schedule/actions/outcome.js' */
+const HISTORY_PAGE = 100;
 
-const someDay = z.iso.date().optional();
-const dayQuery = z.object({ date: z.iso.date() });
-const todayQuery = z.object({ today: someDay });
-const actionQuery = todayQuery.extend({ preview: z.stringbool().optional() });
-const rangeQuery = todayQuery.extend({ from: someDay, to: someDay });
-const idParams = z.object({ id: z.string().default('') });
+const noQuery = z.object({});
+const dayQuery = z.object({ date: z.iso.date('Choose a day.') });
+const searchQuery = z.object({ q: z.string().max(SEARCH_MAX_CHARACTERS) });
+const historyQuery = z.object({ before: z.coerce.number().int().optional() });
+const customerQuery = z.object({
+  until: z.iso.date('Choose a day.').optional(),
+  days: z.coerce.number().int().min(1).max(PAST_DAYS_MAX).default(PAST_DAYS_AT_FIRST),
+});
 
-/**
- * Every write here is a PUT, which no other site's page can send with our cookie.
- * @type {import('../../app.js').Routes}
- */
+/** @type {import('../../app.js').Routes} */
 export async function scheduleRoutes(app, { business }) {
-  /**
-   * @template Form
-   * @param {string} path
-   * @param {z.ZodType<Form>} schema
-   * @param {(office: Office, form: Form, id: string) => Result} act
-   */
-  const action = (path, schema, act) =>
-    app.put(`/office/${path}`, async (request) => {
-      const form = valid(schema, request.body);
-      const { id } = valid(idParams, request.params);
-      const asked = { ...valid(actionQuery, request.query), admin: callerOf(request) };
-      return perform(business, asked, (office) => act(office, form, id));
-    });
+  const { change, view } = officeRouter(app, business);
 
-  action('stops', addStopForm, addStop);
-  action('stops/:id', editStopForm, (office, form, id) => editStop(office, id, form));
-  action('stops/:id/complete', z.unknown(), (office, _, id) => completeStop(office, id));
-  action('stops/:id/reopen', z.unknown(), (office, _, id) => reopenStop(office, id));
-  action('properties/:id', placeForm.partial(), (office, form, id) =>
-    correctProperty(office, id, form),
-  );
-  action('move', moveForm, moveStops);
-  action('cancel', stopsForm, cancelStops);
-  action('undo', undoForm, undoChange);
-  action('repeat', repeatForm, repeatStops);
-  action('push-week', pushWeekForm, pushWeek);
-  action('order', orderForm, reorderStops);
-  action('crews', crewForm, addCrew);
-  action('crews/:id', crewForm, (office, form, id) => renameCrew(office, id, form));
-
-  app.get('/office/day', async ({ query }) => {
-    const { date } = valid(dayQuery, query);
-    const crews = crewsOnDay(business, date);
-    return { date, crews, deletionRequests: listDeletionRequests(business) };
-  });
-
-  app.get('/office/crews', async () => ({
-    crews: listCrews(business),
-    hasStops: hasStops(business),
+  view('day', dayQuery, ({ date }) => ({
+    date,
+    crews: crewsOnDay(business, date),
+    deletionRequests: listDeletionRequests(business),
   }));
+  view('not-done', noQuery, ({ today }) => notDone(business, today));
+  change('stops', forms.addStopForm, addOrRecordStop);
+  change('stops/:id', forms.editStopForm, editStop);
+  change('stops/:id/complete', z.unknown(), completeStop);
+  change('stops/:id/reopen', z.unknown(), reopenStop);
+  change('move', forms.moveForm, moveChosen);
+  change('cancel', forms.stopsForm, cancelStops);
+  change('bring-back', forms.stopsForm, bringBackStops);
+  change('repeat', forms.repeatForm, repeatStops);
+  change('push-week', forms.pushWeekForm, pushWeek);
+  change('order', forms.orderForm, reorderStops);
 
-  app.get('/office/not-done', async ({ query }) =>
-    notDone(business, officeToday(business, valid(todayQuery, query).today)),
-  );
+  view('customers', noQuery, ({ today }) => ({
+    customers: customerRows(business, allProperties(business), today),
+    usualServices: usualServices(business),
+  }));
+  view('properties', searchQuery, ({ q, today }) => searchCustomers(business, q, today));
+  view('properties/:id', customerQuery, (query, id) => customerRecord(business, id, query));
+  change('properties', forms.addCustomerForm, addCustomer);
+  change('properties/:id', forms.editCustomerForm, editCustomer);
+  change('join', forms.joinForm, joinCustomers);
 
-  app.get('/office/schedule.csv', async ({ query }, reply) => {
-    const { today, from = officeToday(business, today), to } = valid(rangeQuery, query);
-    if (to && to < from) throw new Refusal('invalid', 'The last day is before the first.');
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="schedule-${from}.csv"`)
-      .send(Readable.from(scheduleAsSheet(business, { from, to }), { objectMode: false }));
+  change('plans', forms.addPlanForm, plans.addPlan);
+  change('plans/change', forms.changePlansForm, plans.changePlans);
+  change('plans/pause', forms.pauseForm, plans.pausePlans);
+  change('plans/resume', forms.plansForm, plans.resumePlans);
+  change('plans/end', forms.endPlansForm, plans.endPlans);
+  change('plans/raise-prices', forms.raisePricesForm, plans.raisePrices);
+  change('plans/next-season', forms.nextSeasonForm, plans.startNextSeason);
+
+  view('crews', noQuery, () => ({ crews: listCrews(business), hasStops: hasStops(business) }));
+  change('crews', forms.crewForm, addCrew);
+  change('crews/:id', forms.crewForm, renameCrew);
+
+  view('history', historyQuery, ({ before }) => {
+    const changes = listHistory(business, { before, limit: HISTORY_PAGE + 1 });
+    return { changes: changes.slice(0, HISTORY_PAGE), more: changes.length > HISTORY_PAGE };
   });
+  change('undo', forms.undoForm, undoWithWork);
+
+  view('settings', noQuery, () => ({
+    ...settingsOf(business),
+    timeZoneChosen: 'timeZone' in chosenSettings(business),
+  }));
+  change('settings', settingsForm, (office, form) => ({
+    ...changeSettings(office, form),
+    ...settingsOf(business),
+  }));
 }

@@ -1,13 +1,16 @@
-import { crewIdFor, crewNamed } from '../../accounts/crews.js';
-import { ON_ROUTE } from '../storedStops.js';
+/** Adding, renaming and merging crews. */
+import { crewIdFor, crewNamed, mergeCrews, peopleOnCrew } from '../../accounts/crews.js';
 import { Refusal } from '../../Refusal.js';
-import { changeSchedule } from '../edits.js';
-import { stopCount } from '../wording.js';
-import { crewById } from './outcome.js';
+import { save } from '../edits.js';
+import { plansWithIds, writePlans } from '../plans.js';
+import { ON_ROUTE } from '../stopRecords.js';
+import { counted } from '../wording.js';
+import { crewById } from './choices.js';
 
 /**
  * @import { Crew } from '../../forms/schedule.js'
- * @import { Office, Result } from './outcome.js'
+ * @import { Office } from '../edits.js'
+ * @import { Result } from '../perform.js'
  */
 
 /**
@@ -25,18 +28,54 @@ export function addCrew({ business }, { name }) {
 }
 
 /**
+ * Where both crews have an order for a day, the merged crew's stops follow the other's.
+ * @param {Office} office
+ * @param {string} from
+ * @param {string} to
+ */
+function handOver(office, from, to) {
+  const { business, today } = office;
+  const { db } = business;
+  const planIds = db.all('SELECT id FROM plans WHERE instr(body, ?)', from).map(({ id }) => id);
+  writePlans(
+    business,
+    [...plansWithIds(business, planIds).values()].map((plan) => ({
+      ...plan,
+      terms: plan.terms.map((terms) => (terms.crewId === from ? { ...terms, crewId: to } : terms)),
+    })),
+  );
+  db.run(
+    `INSERT INTO orders SELECT ?1, weekday, date, ids FROM orders WHERE crew_id = ?2
+    ON CONFLICT DO UPDATE SET ids = (SELECT json_group_array(value) FROM (
+      SELECT value FROM json_each(orders.ids) UNION ALL SELECT value FROM json_each(excluded.ids)))`,
+    ...[to, from],
+  );
+  db.run('DELETE FROM orders WHERE crew_id = ?', from);
+  for (const table of ['stops', 'placements'])
+    db.run(`UPDATE ${table} SET crew_id = ? WHERE crew_id = ?`, to, from);
+  mergeCrews(business, from, to);
+  const routes = db.all(
+    'SELECT DISTINCT crew_id AS crewId, date FROM stops WHERE crew_id = ? AND date >= ?',
+    to,
+    today,
+  );
+  office.routes.push({ crewId: to, date: '' }, ...routes);
+}
+
+/**
  * Giving a crew another's name merges the two, which has to be asked for.
  * @param {Office} office
- * @param {string} id
  * @param {{ name: string, merge: boolean }} form
+ * @param {string} id
  * @returns {Result}
  */
-export function renameCrew({ business }, id, { name, merge }) {
+export function renameCrew(office, { name, merge }, id) {
+  const { business } = office;
   const crew = crewById(business, id);
   if (crew.name === name) return {};
   const other = crewNamed(business, name);
   if (!other || other.id === id) {
-    changeSchedule(business, { crews: [{ id, name }] });
+    save(office, 'crew', [{ id, name }]);
     return { did: ['rename', 'Renamed', `${crew.name} to ${name}`] };
   }
   if (!merge) {
@@ -46,15 +85,16 @@ export function renameCrew({ business }, id, { name, merge }) {
     );
   }
 
-  const [{ stops, people }] = business.db.all(
-    `SELECT (SELECT count(*) FROM stops WHERE crew_id = ? AND ${ON_ROUTE}) AS stops,
-      (SELECT count(*) FROM users WHERE crew_id = ?) AS people`,
-    ...[id, id],
+  const [{ stops }] = business.db.all(
+    `SELECT count(*) AS stops FROM stops WHERE crew_id = ? AND ${ON_ROUTE}`,
+    id,
   );
-  changeSchedule(business, { crewMerges: [{ from: id, to: other.id }] });
-  const what = `${stopCount(stops)} and ${people} ${people === 1 ? 'person' : 'people'}`;
+  const people = peopleOnCrew(business, id);
+  handOver(office, id, other.id);
+  const what = `${counted(stops, 'stop')} and ${people} ${people === 1 ? 'person' : 'people'}`;
   return {
     did: ['merge', 'Merged', `${crew.name}, with its ${what}, into ${other.name}`],
-    warnings: ['A merge cannot be undone.'],
+    warnings: ['A merge cannot be undone, and neither can the changes before it.'],
+    final: true,
   };
 }

@@ -1,70 +1,62 @@
-/** Moving and cancelling stops, and taking either back. */
-import { refusePastDay, dayInWords } from '../calendar.js';
-import { changeSchedule, editOf } from '../edits.js';
-import { chosenEntries, sameRoute } from '../entries.js';
-import { nameOrCount, slotInWords } from '../wording.js';
-import { doubleVisitWarnings } from './doubles.js';
-import { crewById, namesFor, sortOut } from './outcome.js';
+/** Moving stops, cancelling them, and bringing them back. */
+import { dayInWords, requireComingDay } from '../calendar.js';
+import { moveStops } from '../changes.js';
+import { save } from '../edits.js';
+import { sameRoute } from '../stopRecords.js';
+import { chosenStops } from '../stops.js';
+import { nameOrCount, namesIn, slotInWords } from '../wording.js';
+import { crewById, doubleVisitWarnings, sortOut } from './choices.js';
 
 /**
- * @import { Undo } from '../../forms/schedule.js'
- * @import { Business } from '../../db/business.js'
- * @import { Entry, Route } from '../entries.js'
- * @import { Office, Result } from './outcome.js'
+ * @import { ScheduledStop } from '../../forms/schedule.js'
+ * @import { Office } from '../edits.js'
+ * @import { Result } from '../perform.js'
+ * @import { Route } from '../stopRecords.js'
  */
 
-const COMPLETED = 'It is completed.';
-
-/** @param {Entry} entry */
-const positionOf = ({ placement, cancelled }) => ({ placement, cancelled: cancelled === 1 });
-
-/**
- * @param {Business} business
- * @param {Entry[]} entries As they were before the change.
- * @returns {Undo}
- */
-function undoFor({ db }, entries) {
-  const before = new Map(entries.map((entry) => [entry.id, entry]));
-  const steps = chosenEntries(db, [...before.keys()]).map((now) => {
-    const was = before.get(now.id) ?? now;
-    return { id: now.id, sequence: was.sequence, before: positionOf(was), after: positionOf(now) };
-  });
-  return { steps };
+/** @param {ScheduledStop} stop */
+function whyItIsSettled({ status, removed }) {
+  if (status === 'completed') return 'It is completed.';
+  return (
+    removed && 'It is no longer on the schedule: its plan has changed, or adding it was undone.'
+  );
 }
 
 /**
- * Puts each stop at the end of its new route. A skipped or cancelled one is scheduled again.
  * @param {Office} office
- * @param {Entry[]} entries
- * @param {(entry: Entry) => Route} destinationOf
+ * @param {ScheduledStop[]} chosen
+ * @param {(stop: ScheduledStop) => Route} destinationOf
  * @param {(what: string) => Result['did']} describe
  * @returns {Result}
  */
-export function moveEach({ business, today }, entries, destinationOf, describe) {
-  const names = namesFor(business, entries);
-  const { taken, unchanged } = sortOut(entries, names, (entry) => {
-    if (entry.status === 'completed') return COMPLETED;
-    refusePastDay(destinationOf(entry).date, today);
-    const isWaiting = entry.status === 'scheduled' && !entry.cancelled;
-    return isWaiting && sameRoute(entry, destinationOf(entry)) && 'It is already there.';
+export function moveEach(office, chosen, destinationOf, describe) {
+  const { business, today } = office;
+  const { taken, unchanged } = sortOut(business, chosen, (stop) => {
+    const isWaiting = stop.status === 'scheduled' && !stop.cancelled;
+    if (!whyItIsSettled(stop)) requireComingDay(destinationOf(stop).date, today);
+    return (
+      whyItIsSettled(stop) ||
+      (isWaiting && sameRoute(stop, destinationOf(stop)) && 'It is already there.')
+    );
   });
   if (taken.length === 0) return { unchanged };
 
-  changeSchedule(business, {
-    stops: taken.map((entry) =>
-      editOf(entry, 'move', { ...destinationOf(entry), cancelled: 0, sequence: null }),
-    ),
-  });
-  const stops = taken.map((entry) => ({
-    ...names.stop(entry),
-    to: names.slot(destinationOf(entry)),
+  const moves = taken.map((stop) => ({
+    id: stop.id,
+    propertyId: stop.propertyId,
+    ...destinationOf(stop),
   }));
+  moveStops(office, moves);
+  const names = namesIn(business);
   return {
-    did: describe(nameOrCount(stops)),
-    stops,
+    did: describe(nameOrCount(taken)),
+    stops: taken.map((stop, n) => ({
+      ...names.stop(stop),
+      phone: stop.phone,
+      to: names.slot(moves[n]),
+    })),
     unchanged,
-    warnings: doubleVisitWarnings(business, stops),
-    undo: undoFor(business, taken),
+    warnings: doubleVisitWarnings(business, moves),
   };
 }
 
@@ -72,84 +64,56 @@ export function moveEach({ business, today }, entries, destinationOf, describe) 
  * @param {Office} office
  * @param {{ stopIds: string[], date?: string, crewId?: string }} form
  */
-export function moveStops(office, { stopIds, date, crewId }) {
-  if (date) refusePastDay(date, office.today);
+export function moveChosen(office, { stopIds, date, crewId }) {
+  if (date) requireComingDay(date, office.today);
   const crew = crewId && crewById(office.business, crewId).name;
   const where = crew && date ? slotInWords({ crew, date }) : date ? dayInWords(date) : crew;
   return moveEach(
     office,
-    chosenEntries(office.business.db, stopIds),
-    (entry) => ({ crewId: crewId ?? entry.crewId, date: date ?? entry.date }),
+    chosenStops(office.business, stopIds),
+    (stop) => ({ crewId: crewId ?? stop.crewId, date: date ?? stop.date }),
     (what) => ['move', 'Moved', `${what} to ${where}`],
   );
 }
 
 /**
- * @param {Office} office
- * @param {{ stopIds: string[] }} form
- * @returns {Result}
+ * @param {boolean} cancelled
+ * @param {[string, string]} verbs
+ * @param {string} already
+ * @returns {(office: Office, form: { stopIds: string[] }) => Result}
  */
-export function cancelStops({ business }, { stopIds }) {
-  const entries = chosenEntries(business.db, stopIds);
-  const names = namesFor(business, entries);
-  const { taken, unchanged } = sortOut(entries, names, ({ status, cancelled }) =>
-    status === 'completed' ? COMPLETED : cancelled === 1 && 'It is already cancelled.',
-  );
-  if (taken.length === 0) return { unchanged };
+const settingCancelled =
+  (cancelled, verbs, already) =>
+  (office, { stopIds }) => {
+    const { business } = office;
+    const { taken, unchanged } = sortOut(
+      business,
+      chosenStops(business, stopIds),
+      (stop) => whyItIsSettled(stop) || (stop.cancelled === cancelled && already),
+    );
+    if (taken.length === 0) return { unchanged };
+    save(
+      office,
+      'stop',
+      taken.map(({ id }) => ({ id, cancelled })),
+    );
+    const dates = new Set(taken.map(({ date }) => date));
+    const when = dates.size === 1 ? ` on ${dayInWords(taken[0].date)}` : '';
+    return {
+      did: [...verbs, nameOrCount(taken) + when],
+      stops: taken.map(namesIn(business).stop),
+      unchanged,
+      warnings: cancelled ? [] : doubleVisitWarnings(business, taken),
+    };
+  };
 
-  changeSchedule(business, {
-    stops: taken.map((entry) => editOf(entry, 'edit', { cancelled: 1 })),
-  });
-  const stops = taken.map(names.stop);
-  const undo = undoFor(business, taken);
-  return { did: ['cancel', 'Cancelled', nameOrCount(stops)], stops, unchanged, undo };
-}
-
-/**
- * Puts stops back as they were, but for any that a crew or the office has since dealt with.
- * @param {Office} office
- * @param {Undo} undo
- * @returns {Result}
- */
-export function undoChange({ business }, { steps }) {
-  const { db } = business;
-  const stepsById = new Map(steps.map((step) => [step.id, step]));
-  /** @param {Entry} entry */
-  const stepOf = ({ id }) => /** @type {Undo['steps'][number]} */ (stepsById.get(id));
-  /**
-   * @param {Entry} entry
-   * @returns {Route}
-   */
-  const formerRoute = (entry) =>
-    db.all(
-      'SELECT crew_id AS crewId, date FROM placements WHERE stop_id = ? AND number = ?',
-      ...[entry.id, stepOf(entry).before.placement],
-    )[0];
-
-  const entries = chosenEntries(db, [...stepsById.keys()]);
-  const names = namesFor(business, entries);
-  const { taken, unchanged } = sortOut(entries, names, (entry) => {
-    const { before, after } = stepOf(entry);
-    if (entry.status === 'completed') return 'It has been completed since.';
-    const { placement, cancelled } = positionOf(entry);
-    if (placement !== after.placement || cancelled !== after.cancelled || !formerRoute(entry)) {
-      return 'It has been moved, cancelled or put back since.';
-    }
-    const wasMoved = before.placement !== after.placement;
-    return wasMoved && entry.status === 'skipped' && 'It has been skipped since.';
-  });
-  if (taken.length === 0) return { unchanged };
-
-  changeSchedule(business, {
-    stops: taken.map((entry) => {
-      const { sequence, before } = stepOf(entry);
-      const position = { sequence, placement: before.placement, ...formerRoute(entry) };
-      return editOf(entry, 'restore', { ...position, cancelled: before.cancelled ? 1 : 0 });
-    }),
-  });
-  const stops = taken.map((entry) => ({
-    ...names.stop(entry),
-    to: names.slot(formerRoute(entry)),
-  }));
-  return { did: ['put back', 'Put back', nameOrCount(stops)], stops, unchanged };
-}
+export const cancelStops = settingCancelled(
+  true,
+  ['cancel', 'Cancelled'],
+  'It is already cancelled.',
+);
+export const bringBackStops = settingCancelled(
+  false,
+  ['bring back', 'Brought back'],
+  'It is not cancelled.',
+);

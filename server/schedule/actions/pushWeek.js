@@ -1,71 +1,45 @@
 /** After a lost day, each remaining day of the week takes the place of the next working day. */
-import { addDays } from '../../../src/utils/rules/dates.js';
-import { ON_ROUTE } from '../storedStops.js';
+import { settingsOf } from '../../db/settings.js';
 import { Refusal } from '../../Refusal.js';
-import { dayInWords, refusePastDay, weekdayOf } from '../calendar.js';
-import { entriesWhere } from '../entries.js';
+import { dayInWords, daysAfter, requireComingDay, weekdayOf } from '../calendar.js';
+import { stopsOnRoutes } from '../stops.js';
+import { crewById } from './choices.js';
 import { moveEach } from './move.js';
-import { crewById } from './outcome.js';
-
-/** How far to look, each way, for the days of the week on which the business works. */
-const HABIT_DAYS = 28;
-const FRIDAY = 5;
-
-const BETWEEN_DATES = `stops.crew_id IN (SELECT id FROM crews) AND date BETWEEN ? AND ? AND ${ON_ROUTE}`;
 
 /**
- * The first day after this one that falls on a weekday which the business works. Until it has a
- * whole week of stops to judge by, Monday to Friday count as such.
- * @param {string} date
- * @param {string[]} busyDates In order.
- */
-function nextUsualDay(date, busyDates) {
-  const usual = new Set(busyDates.map(weekdayOf));
-  const hasWholeWeek = addDays(busyDates[0], 6) <= busyDates[busyDates.length - 1];
-  let next = addDays(date, 1);
-  while (!usual.has(weekdayOf(next)) && (hasWholeWeek || weekdayOf(next) > FRIDAY)) {
-    next = addDays(next, 1);
-  }
-  return next;
-}
-
-/**
- * @param {import('./outcome.js').Office} office
+ * @param {import('../edits.js').Office} office
  * @param {{ from: string, crewId?: string, lastDayTo?: string }} form
  */
 export function pushWeek(office, { from, crewId, lastDayTo }) {
   const { business, today } = office;
-  refusePastDay(from, today);
+  requireComingDay(from, today);
   const whose = crewId ? ` of ${crewById(business, crewId).name}` : '';
-  const sunday = addDays(from, 7 - weekdayOf(from));
-  const entries = entriesWhere(business.db, BETWEEN_DATES, from, sunday).filter(
-    (entry) => !crewId || entry.crewId === crewId,
-  );
-  const last = entries.filter(({ status }) => status !== 'completed').at(-1)?.date;
+  const { workingDays } = settingsOf(business);
+  const week = stopsOnRoutes(business, { crewId, from, to: daysAfter(from, 7 - weekdayOf(from)) });
+  // An odd job on a day off was put there for a reason, and the rain fell on another day.
+  const stops = week.filter(({ date }) => date === from || workingDays.includes(weekdayOf(date)));
+  const last = stops.findLast(({ status }) => status !== 'completed')?.date;
   if (!last) return {};
   if (lastDayTo && lastDayTo <= last) {
     throw new Refusal('invalid', `Choose a day after ${dayInWords(last)} for that day's stops.`);
   }
 
-  /** @type {string[]} */
-  const busyDates = business.db
-    .all(
-      `SELECT DISTINCT date FROM stops WHERE ${BETWEEN_DATES} ORDER BY date`,
-      ...[addDays(from, -HABIT_DAYS), addDays(sunday, HABIT_DAYS)],
-    )
-    .map(({ date }) => date);
   /** @param {string} date */
-  const nextWorkingDay = (date) =>
-    (date === last && lastDayTo) ||
-    (busyDates.find((busy) => busy > date && busy <= sunday) ?? nextUsualDay(date, busyDates));
-  const dates = new Set(entries.map(({ date }) => date));
-  const nextDays = new Map(Array.from(dates, (date) => [date, nextWorkingDay(date)]));
+  function nextWorkingDay(date) {
+    if (date === last && lastDayTo) return lastDayTo;
+    let next = daysAfter(date, 1);
+    while (!workingDays.includes(weekdayOf(next))) next = daysAfter(next, 1);
+    return next;
+  }
 
   const spill = `those of ${dayInWords(last)} to ${dayInWords(nextWorkingDay(last))}`;
-  return moveEach(
+  const moved = moveEach(
     office,
-    entries,
-    (entry) => ({ crewId: entry.crewId, date: nextDays.get(entry.date) ?? entry.date }),
+    stops,
+    (stop) => ({ crewId: stop.crewId, date: nextWorkingDay(stop.date) }),
     (what) => ['push', 'Pushed', `${what}${whose} back a working day: ${spill}`],
   );
+  const left = week.length - stops.length;
+  const staying = `Stops on days that are not working days stay where they are: ${left}.`;
+  return { ...moved, warnings: [...(moved.warnings ?? []), ...(left > 0 ? [staying] : [])] };
 }

@@ -1,94 +1,161 @@
-/** Repeats stops as ordinary ones: there is no series to keep in step afterwards. */
-import { addDays } from '../../../src/utils/rules/dates.js';
+/** Repeating a stop gives it a plan, or carries its plan on. */
+import { JOB_FIELD_NAMES, pick, servicesKey } from '../../forms/fields.js';
+import { rhythmInWords } from '../../forms/rhythm.js';
 import { Refusal } from '../../Refusal.js';
-import { aYearAfter, dayInWords, dayNumber, refusePastDay } from '../calendar.js';
-import { changeSchedule, editOf } from '../edits.js';
-import { chosenEntries, detailsOf, entriesNear, isOnRoute, servicesKey } from '../entries.js';
-import { stopSeed, unusedIds } from '../../db/ids.js';
-import { nameOrCount, stopCount } from '../wording.js';
-import { namesFor, sortOut } from './outcome.js';
-
-/** @import { Entry } from '../entries.js' */
-
-// Crews' requests wait while these are made.
-const COPIES_PER_ACTION = 20_000;
-
-/** @param {Entry} entry */
-function visitKey(entry) {
-  const details = detailsOf(entry);
-  return [entry.date, entry.propertyId, details.windowStart, servicesKey(details)].join('\n');
-}
+import { byId, grouped, known } from '../../db/bulk.js';
+import {
+  dayInWords,
+  daysAfter,
+  latest,
+  mondayOf,
+  requireComingDay,
+  weekdayOf,
+  yearsAfter,
+} from '../calendar.js';
+import { save } from '../edits.js';
+import { termsOn } from '../occurrences.js';
+import { newPlans, plansOfProperties } from '../plans.js';
+import { adopted, savePlans } from '../savePlans.js';
+import { rowsAmong } from '../stopRecords.js';
+import { chosenStops } from '../stops.js';
+import { rhythmChangeFrom } from '../terms.js';
+import { nameOrCount, namesIn } from '../wording.js';
+import { sortOut } from './choices.js';
+import { plansOutcome } from './plansOutcome.js';
 
 /**
- * @param {import('./outcome.js').Office} office
- * @param {{ stopIds: string[], everyWeeks: number, until: string }} form
- * @returns {import('./outcome.js').Result}
+ * @import { z } from 'zod'
+ * @import { Rhythm } from '../../forms/rhythm.js'
+ * @import { repeatForm, ScheduledStop } from '../../forms/schedule.js'
  */
-export function repeatStops({ business, today }, { stopIds, everyWeeks, until }) {
-  const { db } = business;
-  refusePastDay(until, today);
-  if (until > aYearAfter(today)) {
-    throw new Refusal('invalid', `Repeat for at most a year, to ${dayInWords(aYearAfter(today))}.`);
-  }
-  const entries = chosenEntries(db, stopIds);
-  const comingDays = Array.from({ length: dayNumber(until) - dayNumber(today) + 1 }, (_, n) =>
-    addDays(today, n),
-  );
-  /** @param {string} first */
-  const daysAfter = (first) =>
-    comingDays.filter(
-      (date) => date > first && (dayNumber(date) - dayNumber(first)) % (everyWeeks * 7) === 0,
-    );
-  const firstDays = new Set(entries.map(({ date }) => date));
-  const daysByFirst = new Map(Array.from(firstDays, (first) => [first, daysAfter(first)]));
-  /** @param {Entry} entry */
-  const daysOf = (entry) => daysByFirst.get(entry.date) ?? [];
 
-  const total = entries.reduce((sum, entry) => sum + daysOf(entry).length, 0);
-  if (total > COPIES_PER_ACTION) {
+/**
+ * A customer who is repeated for the same job on the same weekday has one plan for it.
+ * @param {{ propertyId: string, services: string[], windowStart: string | null }} job
+ * @param {number} weekday
+ */
+const jobKey = (job, weekday) =>
+  [job.propertyId, servicesKey(job), job.windowStart, weekday].join('\n');
+
+/**
+ * @param {import('../edits.js').Office} office
+ * @param {z.output<typeof repeatForm>} form
+ * @returns {import('../perform.js').Result}
+ */
+export function repeatStops(office, { stopIds, everyWeeks, until }) {
+  const { business, today } = office;
+  if (until) requireComingDay(until, today);
+  if (until && until > yearsAfter(today)) {
     throw new Refusal(
       'invalid',
-      `This would add ${stopCount(total)}. Add at most ${stopCount(COPIES_PER_ACTION)} at a time.`,
+      `Repeat for at most a year, to ${dayInWords(yearsAfter(today))}, or leave the last day empty.`,
     );
   }
+  const { taken, unchanged } = sortOut(
+    business,
+    chosenStops(business, stopIds),
+    ({ date, planId }) =>
+      !planId &&
+      until !== null &&
+      daysAfter(date, everyWeeks * 7) > until &&
+      'Its next visit would be after the last day.',
+  );
 
-  // A visit that is there already, with any crew, is not made again.
-  const wanted = entries.flatMap((entry) => daysOf(entry).map((date) => ({ ...entry, date })));
-  const there = entriesNear(db, wanted, 0);
-  const known = new Set([...there].filter(isOnRoute).map(visitKey));
-  const copies = wanted.filter((copy) => {
-    const key = visitKey(copy);
-    return !known.has(key) && known.add(key);
+  const existing = plansOfProperties(
+    business,
+    taken.map(({ propertyId }) => propertyId),
+  );
+  const plansById = byId(existing);
+  const plansByJob = new Map(
+    existing.flatMap((plan) => {
+      const { rhythm, ...job } = termsOn(plan, today);
+      const weekdays = rhythm.kind === 'weeks' ? rhythm.weekdays : [];
+      return weekdays.map((weekday) => [jobKey({ ...plan, ...job }, weekday), plan]);
+    }),
+  );
+  /** @param {ScheduledStop} stop */
+  const keyOf = (stop) => jobKey(stop, weekdayOf(stop.date));
+  /** @param {ScheduledStop} stop */
+  const planOf = (stop) => plansById.get(stop.planId ?? '') ?? plansByJob.get(keyOf(stop));
+  const firsts = [...grouped(taken, (stop) => planOf(stop)?.id ?? keyOf(stop)).values()].map(
+    ([first]) => first,
+  );
+  /** @type {(stop: ScheduledStop, weekdays?: number[]) => Rhythm} */
+  const rhythmOf = ({ date }, weekdays = [weekdayOf(date)]) => ({
+    kind: 'weeks',
+    everyWeeks,
+    weekdays,
+    inWeekOf: date,
   });
 
-  const names = namesFor(business, entries);
-  const copied = new Set(copies.map(({ id }) => id));
-  const { taken, unchanged } = sortOut(entries, names, (entry) => {
-    if (daysOf(entry).length === 0) return 'Its next visit would be after the last day.';
-    return !copied.has(entry.id) && 'It is already on the schedule on each of those days.';
+  const carriedOn = firsts.flatMap((stop) => {
+    const plan = planOf(stop);
+    if (!plan) return [];
+    const lastDay = until && plan.lastDay && latest(until, plan.lastDay);
+    const from = latest(today, stop.date);
+    const { rhythm } = termsOn(plan, from);
+    if (rhythm.kind === 'weeks' && rhythm.everyWeeks === everyWeeks) return { ...plan, lastDay };
+    return rhythmChangeFrom(from)({ ...plan, lastDay }, (was) =>
+      rhythmOf(stop, was.kind === 'weeks' ? was.weekdays : undefined),
+    );
   });
-  if (taken.length === 0) return { unchanged };
+  const oneOffs = firsts.filter((stop) => !planOf(stop));
+  // New plans join the standing order as they are made, and so in their route's order.
+  const added = newPlans(
+    business,
+    oneOffs.map((stop) => ({
+      ...pick(stop, [...JOB_FIELD_NAMES, 'propertyId', 'crewId']),
+      rhythm: rhythmOf(stop),
+      firstDay: latest(today, stop.date),
+      lastDay: until,
+    })),
+  );
+  const changed = byId(savePlans(office, [...carriedOn, ...added]));
 
-  const seeds = copies.map((copy) => stopSeed(copy, copy.key, detailsOf(copy)));
-  const ids = unusedIds(db, 'stops', seeds);
-  changeSchedule(business, {
-    stops: copies.map((copy, n) =>
-      editOf(copy, 'add', { id: ids[n], placement: 1, cancelled: 0, sequence: null }),
+  // A visit of an earlier day is the plan's too, so that repeating it again finds the plan.
+  const rows = byId(
+    rowsAmong(
+      business,
+      'id',
+      oneOffs.map(({ id }) => id),
     ),
-  });
+  );
+  save(
+    office,
+    'stop',
+    oneOffs.flatMap(({ id, crewId, date }, n) =>
+      date < today
+        ? adopted(known(rows, id), added[n], { period: mondayOf(date), due: date, crewId }, today)
+        : [],
+    ),
+  );
 
-  const stops = taken.map(names.stop);
+  const names = namesIn(business);
+  const isChanged = (/** @type {ScheduledStop} */ stop) =>
+    !planOf(stop) || changed.has(planOf(stop)?.id ?? '');
+  const repeated = taken.filter(isChanged);
+  const already = taken
+    .filter((stop) => !isChanged(stop))
+    .map((stop) => ({
+      ...names.stop(stop),
+      reason: 'It is already on the schedule on each of those days.',
+    }));
+  if (repeated.length === 0) return { unchanged: [...unchanged, ...already] };
+  const outcome = plansOutcome(
+    office,
+    [...changed.values()],
+    today,
+    (plan) => `Comes ${rhythmInWords(termsOn(plan, yearsAfter(today)).rhythm)}.`,
+  );
   const howOften = everyWeeks === 1 ? 'every week' : `every ${everyWeeks} weeks`;
-  const spared = total - copies.length;
   return {
     did: [
-      'add',
-      'Added',
-      `${stopCount(copies.length)}, repeating ${nameOrCount(stops)} ${howOften} until ${dayInWords(until)}`,
+      'repeat',
+      'Repeated',
+      `${nameOrCount(repeated)} ${howOften}${until ? ` until ${dayInWords(until)}` : ''}`,
     ],
-    stops,
-    unchanged,
-    warnings:
-      spared > 0 ? [`Already on the schedule, and not added again: ${stopCount(spared)}.`] : [],
+    stops: repeated.map(names.stop),
+    plans: outcome.plans,
+    unchanged: [...unchanged, ...already, ...outcome.unchanged],
   };
 }

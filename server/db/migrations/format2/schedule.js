@@ -1,9 +1,6 @@
 /** Format 2's schedule: properties, and each stop's placements. */
-import { applyOperation, operationSchema } from '../../../../src/utils/rules/operationTable.js';
-import { NO_WORK } from '../../../../src/utils/rules/stops.js';
-import { idFrom } from '../../ids.js';
-import { inOtherTowns, searchTextOf } from '../../../schedule/places.js';
-import { spellingKey } from '../../../schedule/spelling.js';
+import { idFrom } from './ids.js';
+import { searchText, spellingKey, streetSpelling } from './spelling.js';
 
 /** @import { Database } from '../../database.js' */
 
@@ -61,6 +58,14 @@ const TABLES = `
 
 const PLACE_PARTS = [['customerName'], ['streetLine', 'addressLine'], ['lat', 'lng']];
 
+/** @type {(...places: { streetLine: string, addressLine: string }[]) => boolean} */
+function inOtherTowns(...places) {
+  const [a, b] = places.map(({ streetLine, addressLine }) =>
+    streetSpelling(addressLine.slice(streetLine.length).replace(/^, /, '').split(',')[0]),
+  );
+  return !a.startsWith(b) && !b.startsWith(a);
+}
+
 /**
  * A property takes its latest stop's spelling. A stop that differs keeps its own, and so reads as
  * it did.
@@ -79,7 +84,7 @@ function gatherProperties(db) {
         `INSERT INTO properties
           (id, spelling_key, search_text, customer_name, street_line, address_line, lat, lng)
         VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-        ...[property.id, key, searchTextOf(property)],
+        ...[property.id, key, searchText(`${property.customerName} ${property.addressLine}`)],
         ...PLACE_PARTS.flat().map((field) => property[field]),
       );
     }
@@ -92,18 +97,27 @@ function gatherProperties(db) {
   }
 }
 
-/** @param {Database} db */
+/** @type {Record<string, string>} */
+const STATUS_AFTER = { complete: 'completed', skip: 'skipped', reopen: 'scheduled' };
+
+/**
+ * The latest change that was not undone decides. None is older than the change that it follows.
+ * @param {Database} db
+ */
 function deriveStatuses(db) {
-  const stops = new Map();
-  const changes = `SELECT stop_id, body, at FROM operations
+  /** @type {Map<string, { stopId: string, at: string, status: string, undone?: true }>} */
+  const changes = new Map();
+  const sql = `SELECT stop_id, body, at FROM operations
     WHERE body ->> 'type' IN ('complete', 'undo', 'skip', 'reopen') ORDER BY position`;
-  for (const { stop_id, body, at } of db.all(changes)) {
-    const stamp = { at, placement: 1, authorId: '', authorName: null };
-    const stop = stops.get(stop_id) ?? { ...NO_WORK, placement: 1 };
-    stops.set(stop_id, applyOperation(stop, operationSchema.parse(JSON.parse(body)), stamp));
+  for (const { stop_id: stopId, body, at } of db.all(sql)) {
+    const { id, type, follows, completionId } = JSON.parse(body);
+    const earliest = changes.get(follows)?.at ?? at;
+    if (type === 'undo') Object.assign(changes.get(completionId) ?? {}, { undone: true });
+    else changes.set(id, { stopId, at: earliest > at ? earliest : at, status: STATUS_AFTER[type] });
   }
-  for (const [id, { status }] of stops) {
-    db.run('UPDATE stops SET status = ? WHERE id = ?', status, id);
+  const inTime = [...changes.values()].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  for (const { stopId, status } of inTime.filter(({ undone }) => !undone)) {
+    db.run('UPDATE stops SET status = ? WHERE id = ?', status, stopId);
   }
 }
 

@@ -1,5 +1,14 @@
 /** Format 2's work: photos apart from their records, former standings, and the log of changes. */
-import { SKIP_REASON_NAMES } from '../../../../src/utils/rules/forms.js';
+
+const SKIP_REASON_NAMES = {
+  gateLocked: 'Gate locked',
+  weather: 'Weather',
+  customerAsked: 'Customer asked',
+  hazard: 'Pet or hazard in yard',
+  equipment: 'Equipment problem',
+  outOfTime: 'Out of time',
+  other: 'Other',
+};
 
 const TABLES = `
   -- The placement that the work was done on, and for a completion the services that the crew saw.

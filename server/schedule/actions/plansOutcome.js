@@ -1,0 +1,76 @@
+/** What a change of plans comes to, in dates. */
+import { grouped, known } from '../../db/bulk.js';
+import { labelOf } from '../../forms/fields.js';
+import { yearsAfter } from '../calendar.js';
+import { hasOwnChanges } from '../followPlans.js';
+import { propertiesWithIds } from '../properties.js';
+import { isOnRoute, recordsToCome, rowsAmong } from '../stopRecords.js';
+import { asStops } from '../stops.js';
+import { namesIn } from '../wording.js';
+
+/**
+ * @import { Outcome, Plan, ScheduledStop } from '../../forms/schedule.js'
+ * @import { Office } from '../edits.js'
+ */
+
+const DATES_NAMED = 4;
+
+/** @param {ScheduledStop} stop */
+function whyItDiffers({ status, cancelled, moved, thisVisitOnly }) {
+  if (status !== 'scheduled') return `It is ${status}, and stays as it was.`;
+  if (cancelled) return 'It was cancelled, and stays so.';
+  const own = [
+    ...(moved ? ['day and crew'] : []),
+    ...thisVisitOnly.map((name) => labelOf(name).toLowerCase()),
+  ];
+  return `It keeps its own ${own.join(', ')}.`;
+}
+
+/**
+ * Each plan's next visits, and the single visits that do not simply follow it.
+ * @param {Office} office
+ * @param {Plan[]} plans As they are now saved.
+ * @param {string} from
+ * @param {(plan: Plan) => string} detailOf
+ * @returns {Pick<Outcome, 'plans' | 'unchanged'>}
+ */
+export function plansOutcome({ business, today }, plans, from, detailOf) {
+  const propertyIds = plans.map(({ propertyId }) => propertyId);
+  const planIds = new Set(plans.map(({ id }) => id));
+  const rows = rowsAmong(business, 'property_id', propertyIds, 'date >= ?', from).filter(
+    ({ planId }) => planIds.has(planId ?? ''),
+  );
+  const toCome = recordsToCome(
+    business,
+    () => plans,
+    { from, to: yearsAfter(today), today },
+    DATES_NAMED,
+  );
+  const visits = grouped([...rows.filter(isOnRoute), ...toCome], ({ planId }) => planId);
+  const properties = propertiesWithIds(business, propertyIds);
+  const names = namesIn(business);
+  const single = rows.filter(
+    (row) => !row.removed && (row.status !== 'scheduled' || row.cancelled || hasOwnChanges(row)),
+  );
+  return {
+    plans: plans.map((plan) => {
+      const { customerName, streetLine } = known(properties, plan.propertyId);
+      const dates = (visits.get(plan.id) ?? [])
+        .map(({ date }) => date)
+        .sort()
+        .slice(0, DATES_NAMED);
+      return {
+        id: plan.id,
+        propertyId: plan.propertyId,
+        customerName,
+        streetLine,
+        detail: detailOf(plan),
+        dates,
+      };
+    }),
+    unchanged: asStops(business, single).map((stop) => ({
+      ...names.stop(stop),
+      reason: whyItDiffers(stop),
+    })),
+  };
+}

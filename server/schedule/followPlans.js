@@ -1,0 +1,160 @@
+/** Keeps the rows of a plan's visits in step with the plan. */
+import { isDeepStrictEqual } from 'node:util';
+import { grouped } from '../db/bulk.js';
+import { businessDate } from '../db/settings.js';
+import { daysAfter, latest, mondayOf } from './calendar.js';
+import { occurrencesBetween, periodStart, runsOn } from './occurrences.js';
+import { allPlans } from './plans.js';
+import {
+  laidOutUntil,
+  recordOf,
+  recordsToCome,
+  rowsAmong,
+  sameRoute,
+  writeRecords,
+} from './stopRecords.js';
+
+/**
+ * @import { Business } from '../db/business.js'
+ * @import { Plan } from '../forms/schedule.js'
+ * @import { Occurrence } from './occurrences.js'
+ * @import { Route, StopRecord } from './stopRecords.js'
+ */
+
+/** A phone holds a week, and the rest is room for days on which nothing can be written. */
+const DAYS_LAID_OUT = 14;
+
+/**
+ * Makes rows of the visits that have come near. Whatever a phone may hold is then a row, whose
+ * placements remember each crew and day on which work for it may arrive.
+ * @param {Business} business
+ */
+export function layOutVisits(business) {
+  const today = businessDate(business);
+  const to = daysAfter(today, DAYS_LAID_OUT);
+  if (laidOutUntil(business) >= to) return;
+  business.db.transaction(() => {
+    writeRecords(
+      business,
+      recordsToCome(business, () => allPlans(business), { from: '', to, today }),
+    );
+    business.db.run('UPDATE laid_out SET until = max(until, ?)', to);
+  });
+}
+
+/** @param {StopRecord} row */
+export const hasOwnChanges = ({ moved, own }) => moved || Object.keys(own).length > 0;
+
+/** @param {StopRecord} row */
+const isTouched = (row) => hasOwnChanges(row) || row.cancelled || row.status !== 'scheduled';
+
+/** @type {(row: StopRecord, occurrence: Occurrence) => boolean} */
+const onItsDay = (row, { due }) => row.due === due;
+
+/** @type {(row: StopRecord, occurrence: Occurrence) => boolean} */
+const inItsPeriod = (row, { period, due }) =>
+  row.period === period ||
+  (row.period?.length !== period.length && mondayOf(row.due ?? '') === mondayOf(due));
+
+/**
+ * Gives each occurrence the row that already serves its period, if one does. A visit that was moved,
+ * cancelled, edited or finished goes first, so that it is never made again.
+ * @param {StopRecord[]} rows
+ * @param {Occurrence[]} occurrences
+ */
+export function pairUp(rows, occurrences) {
+  /** @type {Map<StopRecord, Occurrence>} */
+  const pairs = new Map();
+  const open = new Set(occurrences);
+  const touchedFirst = rows.toSorted((a, b) => Number(isTouched(b)) - Number(isTouched(a)));
+  for (const isGone of [false, true]) {
+    const some = touchedFirst.filter(
+      ({ removed, status }) => isGone === (removed && status !== 'completed'),
+    );
+    for (const fits of [onItsDay, inItsPeriod]) {
+      for (const row of some.filter((one) => !pairs.has(one))) {
+        const occurrence = occurrences.find((one) => open.has(one) && fits(row, one));
+        if (occurrence && open.delete(occurrence)) pairs.set(row, occurrence);
+      }
+    }
+  }
+  return { pairs, open };
+}
+
+/**
+ * A row as its plan now wants it.
+ * @param {StopRecord} row
+ * @param {Occurrence | undefined} occurrence
+ * @param {{ plan: Plan, before: Plan, today: string }} change
+ * @returns {StopRecord}
+ */
+function inStep(row, occurrence, { plan, before, today }) {
+  const next = occurrence ? { ...row, period: occurrence.period, due: occurrence.due } : row;
+  if (row.status !== 'scheduled' || row.date < today) return next;
+  if (row.moved || (!occurrence && !row.cancelled && hasOwnChanges(row))) {
+    // The office asked for this very visit, so only a pause or an end over its day takes it away.
+    const runs = runsOn(plan, row.date);
+    return runs === runsOn(before, row.date) ? next : { ...next, removed: !runs };
+  }
+  if (!occurrence) return { ...next, removed: true };
+  const route = { crewId: occurrence.crewId, date: occurrence.due };
+  if (route.date < today) return next;
+  return {
+    ...next,
+    ...route,
+    removed: false,
+    placement: sameRoute(row, route) ? row.placement : 0,
+  };
+}
+
+/**
+ * Moves, adds and removes the rows of these plans' visits from today on.
+ * @param {Business} business
+ * @param {string} today
+ * @param {{ plan: Plan, before: Plan }[]} changes
+ * @returns {Route[]} Those that it changed.
+ */
+export function followPlans(business, today, changes) {
+  if (changes.length === 0) return [];
+  // This week's and this month's earlier visits still count for their periods.
+  const from = mondayOf(periodStart(today, true));
+  const planIds = changes.map(({ plan }) => plan.id);
+  const rows = rowsAmong(
+    business,
+    'plan_id',
+    planIds,
+    '(due >= ?2 OR moved AND date >= ?3)',
+    from,
+    today,
+  );
+  const rowsByPlan = grouped(rows, ({ planId }) => planId);
+  const until = laidOutUntil(business);
+  const lastDue = rows.reduce((last, { due }) => latest(last, due ?? ''), until);
+  const occurrences = occurrencesBetween(from, daysAfter(lastDue, 31));
+
+  /** @type {Route[]} */
+  const left = [];
+  const written = changes.flatMap((change) => {
+    const own = rowsByPlan.get(change.plan.id) ?? [];
+    const { pairs, open } = pairUp(own, occurrences(change.plan));
+    const ids = new Set(own.map(({ id }) => id));
+    // A far visit needs a row too, if its id is that of a row which now serves another day.
+    const added = [...open]
+      .filter(({ id, due }) => due >= today && (due <= until || ids.has(id)))
+      .map((occurrence) => {
+        let { id } = occurrence;
+        while (ids.has(id)) id += '0';
+        ids.add(id);
+        return recordOf(change.plan, { ...occurrence, id });
+      });
+    const changed = own.flatMap((row) => {
+      const next = inStep(row, pairs.get(row), { ...change, today });
+      if (isDeepStrictEqual(next, row)) return [];
+      left.push(row);
+      return next;
+    });
+    return [...changed, ...added];
+  });
+  writeRecords(business, written);
+  return [...left, ...written];
+}

@@ -1,0 +1,89 @@
+/** The office's actions that touch a stop's work. */
+import { Refusal } from '../Refusal.js';
+import { addStop } from '../schedule/actions/stops.js';
+import { undoChange } from '../schedule/actions/undo.js';
+import { save } from '../schedule/edits.js';
+import { chosenStops } from '../schedule/stops.js';
+import { namesIn, slotInWords } from '../schedule/wording.js';
+import { recordForOffice } from './operations.js';
+import { settle } from './stops.js';
+
+/**
+ * @import { Office } from '../schedule/edits.js'
+ * @import { Result } from '../schedule/perform.js'
+ */
+
+/**
+ * @param {Office} office
+ * @param {'complete' | 'reopen'} type
+ * @param {string} stopId
+ */
+const record = ({ business, authorId }, type, stopId) =>
+  recordForOffice(business, /** @type {any} */ ({ id: authorId }), { type, stopId });
+
+/** @type {(office: Office, form: unknown, stopId: string) => Result} */
+export function completeStop(office, _form, stopId) {
+  const { business, today } = office;
+  const [found] = chosenStops(business, [stopId]);
+  const stop = namesIn(business).stop(found);
+  if (found.status === 'completed')
+    return { unchanged: [{ ...stop, reason: 'It is already completed.' }] };
+  if (found.date > today) {
+    throw new Refusal(
+      'invalid',
+      'This stop is on a later day. If it is done, move it to today first.',
+    );
+  }
+  record(office, 'complete', stopId);
+  return {
+    did: ['mark', 'Marked', `${stop.customerName} complete for ${slotInWords(stop)}`],
+    stops: [stop],
+  };
+}
+
+/** @type {(office: Office, form: unknown, stopId: string) => Result} */
+export function reopenStop(office, _form, stopId) {
+  const { business, today } = office;
+  const names = namesIn(business);
+  const [found] = chosenStops(business, [stopId]);
+  const stop = names.stop(found);
+  if (found.status === 'scheduled')
+    return { unchanged: [{ ...stop, reason: 'It is not completed or skipped.' }] };
+  // Only its completion kept a cancelled stop on the route, and reopening must not hide it.
+  save(office, 'stop', [{ id: stopId, cancelled: false, removed: false }]);
+  office.edits.clear();
+  record(office, 'reopen', stopId);
+
+  // A stop that was completed on an earlier placement goes back to its latest.
+  const to = names.slot(chosenStops(business, [stopId])[0]);
+  const passed = 'Its day has passed, so it waits under Not done to be moved or marked complete.';
+  return {
+    did: ['reopen', 'Reopened', `${stop.customerName} for ${slotInWords(to)}`],
+    stops: [{ ...stop, to }],
+    warnings: to.date < today ? [passed] : [],
+  };
+}
+
+/** @type {(...asked: Parameters<typeof addStop>) => Result} */
+export function addOrRecordStop(office, form) {
+  const added = addStop(office, form);
+  if (!form.done) return added;
+  const [stop] = added.stops;
+  completeStop(office, null, stop.id);
+  // Work is taken back by Reopen, and not by Undo.
+  office.edits.clear();
+  return {
+    ...added,
+    did: ['record', 'Recorded', `a visit to ${stop.customerName} by ${slotInWords(stop)}`],
+  };
+}
+
+/**
+ * A skip counts again once its stop is back on the placement where it was made.
+ * @type {(...asked: Parameters<typeof undoChange>) => Result}
+ */
+export function undoWithWork(office, form) {
+  const { placedIds = [], ...result } = undoChange(office, form);
+  for (const id of placedIds) settle(office.business, id);
+  return result;
+}
