@@ -1,66 +1,65 @@
-/** Loading a sheet is a plan, and then its application. */
-import { Refusal } from '../Refusal.js';
-import { officeToday } from '../schedule/calendar.js';
-import { changeSchedule } from '../schedule/edits.js';
-import { draftSheet } from './plan/draft.js';
+/** Loads a route sheet's rows as stops. */
+import { crewIdFor, crewNamed } from '../accounts/crews.js';
+import { grouped } from '../db/bulk.js';
+import { CUSTOMER_FIELD_NAMES, JOB_FIELD_NAMES, pick } from '../forms/fields.js';
+import { addStops, editStops, orderDays } from '../schedule/changes.js';
+import { save } from '../schedule/edits.js';
+import { perform } from '../schedule/perform.js';
+import { newProperties, propertiesAt } from '../schedule/properties.js';
+import { routeKey } from '../schedule/stopRecords.js';
+import { stopsOnRoutes } from '../schedule/stops.js';
 
-/**
- * @import { Answers, Plan } from '../forms/schedule.js'
- * @import { Business } from '../db/business.js'
- * @import { Sheet } from './plan/draft.js'
- * @typedef {{ answers?: Answers, today?: string }} Options
- */
-
-const ATTEMPTS = 3;
-
-/**
- * @param {Business} business
- * @param {Sheet} sheet
- * @param {Options} options
- */
-const draft = (business, sheet, { answers = {}, today }) =>
-  business.db.reading(() =>
-    draftSheet(business, sheet, { answers, today: officeToday(business, today) }),
-  );
-
-/**
- * Changes nothing, and takes no lock.
- * @param {Business} business
- * @param {Sheet} sheet
- * @param {Options} [options]
- */
-export const planSheet = (business, sheet, options = {}) => draft(business, sheet, options).plan;
-
-/**
- * Null if someone else changed the schedule between the plan and the lock.
- * @param {Business} business
- * @param {Sheet} sheet
- * @param {Options & { planId?: string }} options
- */
-function tryToLoad(business, sheet, options) {
-  const { plan, edits, version } = draft(business, sheet, options);
-  const stale = options.planId !== undefined && options.planId !== plan.id;
-  if (stale || plan.openQuestions > 0) return { ...plan, loaded: false, stale };
-  // They are settled, and for a large sheet most of the plan's bulk.
-  plan.questions = [];
-  return changeSchedule(business, edits, version) ? { ...plan, loaded: true, stale } : null;
+export function loadSheet(business, sheet, { answers = {}, today, preview } = {}) {
+  return perform(business, { today, preview }, (office) => {
+    const newCrews = [...new Set(sheet.rows.map(({ crew }) => crew))].filter(
+      (name) => !crewNamed(business, name),
+    );
+    const rows = sheet.rows.map((row) => {
+      const place = { locality: '', ...row };
+      const [property] = propertiesAt(business, [place])[0];
+      const { id } = property ?? save(office, 'property', newProperties(business, [place]))[0];
+      const fields = pick(row, [...CUSTOMER_FIELD_NAMES, ...JOB_FIELD_NAMES]);
+      return { crewId: crewIdFor(business, row.crew), date: row.date, propertyId: id, fields };
+    });
+    const counts = { added: 0, changed: 0, moved: 0, removed: 0, reordered: 0 };
+    const routes = [...grouped(rows, routeKey).values()];
+    for (const route of routes) {
+      const [{ crewId, date }] = route;
+      const there = stopsOnRoutes(business, { crewId, from: date, to: date });
+      const stopIds = route.map((row) => {
+        const at = there.findIndex(({ propertyId }) => propertyId === row.propertyId);
+        if (at < 0) {
+          counts.added += 1;
+          return addStops(office, [row])[0];
+        }
+        const [{ id }] = there.splice(at, 1);
+        counts.changed += editStops(office, [{ id, fields: row.fields }]).length;
+        return id;
+      });
+      const gone = there.filter(
+        ({ status }) => status === 'scheduled' && answers.leftOut === 'cancel',
+      );
+      counts.removed += save(
+        office,
+        'stop',
+        gone.map(({ id }) => ({ id, cancelled: true })),
+      ).length;
+      orderDays(office, [{ crewId, date, stopIds }]);
+    }
+    return {
+      did: ['load', 'Loaded', 'a sheet'],
+      ...{
+        ...counts,
+        newCrews,
+        stops: rows.length,
+        routes: routes.length,
+        loaded: !preview,
+        stale: false,
+      },
+      ...{ days: [], corrected: [], leftOutRows: [], remarks: [], questions: [], openQuestions: 0 },
+    };
+  });
 }
 
-/**
- * Loads all of the sheet or none. None is loaded while a question is open, or if its plan is no
- * longer the one that `planId` names.
- * @param {Business} business
- * @param {Sheet} sheet
- * @param {Options & { planId?: string }} [options]
- * @returns {Plan & { loaded: boolean, stale: boolean }}
- */
-export function loadSheet(business, sheet, options = {}) {
-  for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
-    const result = tryToLoad(business, sheet, options);
-    if (result) return result;
-  }
-  throw new Refusal(
-    'conflict',
-    'The schedule kept changing while the sheet was loading, so nothing was loaded. Try again.',
-  );
-}
+export const planSheet = (business, sheet, options) =>
+  loadSheet(business, sheet, { ...options, preview: true });
