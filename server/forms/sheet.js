@@ -50,6 +50,7 @@ export const CLASH_MARK = ' (sheet)';
 
 /**
  * @typedef {{ layout: Layout | null, ignoredColumns: string[], notices: string[] }} Reading
- * @typedef {Reading & import('./schedule.js').Plan & { problem: null, summary: string }} SheetPlan
- * @typedef {SheetPlan | (Reading & { problem: SheetProblem })} SheetPreview
+ * @typedef {Reading & import('./merge.js').Merge & { problem: null, summary: string }} SheetMerge
+ * @typedef {SheetMerge & import('./merge.js').Load} SheetLoad
+ * @typedef {SheetMerge | (Reading & { problem: SheetProblem })} SheetPreview
  */

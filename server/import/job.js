@@ -1,8 +1,5 @@
 /** Reads a sheet, then plans or loads it. It blocks its thread, so it runs in the worker. */
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-import { systemClock } from '../../src/utils/rules/clock.js';
-import { DATABASE_FILE, openBusiness } from '../db/business.js';
+import { holdsBusiness, openDataFolder } from '../db/dataFolder.js';
 import { businessDate } from '../db/settings.js';
 import { Refusal } from '../Refusal.js';
 import { rememberColumns, rememberedColumns } from './layouts.js';
@@ -54,9 +51,12 @@ function problemOf(error) {
 export function runJob({ bytes, task, dir = '', now, dates, headerRow, columns = [], options }) {
   /** @type {Report} */
   const report = { layout: null, ignoredColumns: [], notices: [], problem: null };
-  const open = () => openBusiness(dir, now ? { ...systemClock, now: () => now } : systemClock);
+  const open = () => ({
+    ...openDataFolder(dir, { create: task === 'load', readOnly: task !== 'load' }),
+    ...(now && { now: () => now }),
+  });
   // A sheet that is refused must not start a business.
-  let business = dir && existsSync(path.join(dir, DATABASE_FILE)) ? open() : undefined;
+  let business = dir && holdsBusiness(dir) ? open() : undefined;
   try {
     const remembered = business && rememberedColumns(business);
     const opened = openSheet(bytes, { headerRow, columns: parseChoices(columns), remembered });

@@ -1,1 +1,0 @@
-export { holdsBusiness, openDataFolder } from '../db/dataFolder.js';
