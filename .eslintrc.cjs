@@ -23,7 +23,7 @@ const mayImport = {
   rules: [],
   words: ['rules'],
   server: ['words', 'rules'],
-  office: ['words', 'rules', 'server'],
+  office: ['words', 'rules', 'server', 'components'],
 };
 
 const zones = Object.entries(mayImport).map(([name, allowed]) => ({
@@ -35,7 +35,34 @@ const zones = Object.entries(mayImport).map(([name, allowed]) => ({
   message: `${name} may import ${allowed.join(', ') || 'no other layer'}.`,
 }));
 
-zones.push({ target: './office', from: './server', except: ['./forms'] });
+zones.push(
+  { target: './office', from: './server', except: ['./forms'] },
+  { target: './office', from: './src/components', except: ['./map', './theme.js'] },
+);
+
+/** Each of the server's folders may import only those before it. */
+const serverFolders = [
+  'forms',
+  'db',
+  'accounts',
+  'routing',
+  'schedule',
+  'work',
+  'import',
+  'reports',
+  'services',
+  'backup',
+  'api',
+  'commands',
+].map((name) => `./server/${name}`);
+
+zones.push(
+  ...serverFolders.slice(0, -1).map((target, n) => ({
+    target,
+    from: serverFolders.slice(n + 1),
+    message: "The server's folders import one way: see docs/architecture.md.",
+  })),
+);
 
 /** Where a bare string would be words on screen. */
 const BARE_WORDS = [

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { ESLint } from 'eslint';
 
@@ -16,6 +17,9 @@ for (const [filePath, target, allowed] of [
   ['src/utils/rules/x.js', '../api/auth.js', false],
   ['server/x.js', '../src/utils/rules/stops.js', true],
   ['server/x.js', '../src/utils/sync/view.js', false],
+  ['server/work/x.js', '../schedule/stops.js', true],
+  ['server/schedule/x.js', '../work/stops.js', false],
+  ['server/db/x.js', '../accounts/crews.js', false],
   ['office/x.js', '../server/forms/english.js', true],
   ['office/x.js', '../server/Refusal.js', false],
 ]) {
@@ -36,5 +40,24 @@ test('ESLint does not let a screen hold a bare string', async () => {
   assert.deepEqual(
     messages.map(({ ruleId }) => ruleId),
     ['no-restricted-syntax'],
+  );
+});
+
+test('a migration imports no live code', () => {
+  const folder = path.resolve('server/db/migrations');
+  const imported = readdirSync(folder, { recursive: true })
+    .filter((name) => name.endsWith('.js'))
+    .map((name) => path.join(folder, name))
+    .flatMap((file) =>
+      Array.from(
+        readFileSync(file, 'utf8').matchAll(/^(?:import .*|\}) from '(\..*)';$/gm),
+        (match) => path.resolve(path.dirname(file), match[1]),
+      ),
+    );
+
+  assert.ok(imported.length > 0);
+  assert.deepEqual(
+    imported.filter((file) => !file.startsWith(folder)),
+    [],
   );
 });

@@ -85,9 +85,17 @@ export const editStopForm = z
 
 export const stopsForm = z.object({ stopIds });
 
-/** Without `date` each stop keeps its day, and without `crewId` its crew. */
+/**
+ * Without `date` each stop keeps its day, and without `crewId` its crew. With `bestSlot`, each
+ * joins its new route where it fits best, and not at the end.
+ */
 export const moveForm = z
-  .object({ stopIds, date: day.optional(), crewId: crewId.optional() })
+  .object({
+    stopIds,
+    date: day.optional(),
+    crewId: crewId.optional(),
+    bestSlot: z.boolean().default(false),
+  })
   .refine((form) => form.date || form.crewId, {
     path: ['date'],
     message: 'Choose a day or a crew.',
@@ -263,6 +271,7 @@ export const undoForm = z.object({ changeId: z.int('Choose a change from the his
  * What an action did, or with `preview` what it would do.
  * @typedef {object} Outcome
  * @property {string} summary One sentence.
+ * @property {boolean} changed
  * @property {(NamedStop & { to?: Slot, phone?: string })[]} stops Those that it touches, each where it was.
  * @property {(NamedStop & { reason: string })[]} unchanged Those that it leaves as they are.
  * @property {PlanOutcome[]} plans

@@ -131,7 +131,7 @@ export function addToHistory({ business, authorId, edits }, { summary, undoes, f
 export function earlierReply({ db }, { key, request }) {
   const [earlier] = db.all('SELECT request, reply FROM replies WHERE key = ?', key);
   if (!earlier || earlier.request === request) return earlier && JSON.parse(earlier.reply);
-  throw new Refusal('invalid', 'This Idempotency-Key was used for another change.');
+  throw new Refusal('invalid', 'This Idempotency-Key was used for another change.', { keyUsed: 1 });
 }
 
 /**

@@ -31,7 +31,7 @@ import { logRoutes, NO_ROUTE } from './log.js';
 /**
  * An outcome whose summary is still in parts: the verb, as in "will move" and in "Moved", and the
  * rest. Without them nothing was changed.
- * @typedef {Partial<Omit<Outcome, 'summary' | 'undo' | 'version'>> &
+ * @typedef {Partial<Omit<Outcome, 'summary' | 'changed' | 'undo' | 'version'>> &
  *   { did?: [string, string, string], undoes?: number, final?: boolean }} Result
  */
 
@@ -85,6 +85,7 @@ export function perform(business, { authorId = null, today, preview, once, versi
     }
     return {
       summary,
+      changed: Boolean(did),
       stops: [],
       unchanged: [],
       plans: [],

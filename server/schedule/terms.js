@@ -53,29 +53,30 @@ export function withTerms(plan, day, change) {
 
 /**
  * Gives a function that changes any plan's rhythm from this day on. A week, or for two monthly
- * rhythms a month, is never served by both: where the old one has already come round in it, or the
- * new one's day has passed, the new one begins with the next.
+ * rhythms a month, is served by one rhythm only. It stays with the old one if either's day in it
+ * has passed, so that it gets neither two visits nor none.
  * @param {string} from
  */
 export function rhythmChangeFrom(from) {
-  const nextMonth = periodStart(daysAfter(periodStart(from, true), 31), true);
-  const [week, month] = [daysAfter(periodStart(from, false), 7), nextMonth].map((next, n) => ({
-    next,
-    occurrences: occurrencesBetween(periodStart(from, n === 1), daysAfter(next, -1)),
-  }));
+  const [week, month] = [false, true].map((isMonthly) => {
+    const start = periodStart(from, isMonthly);
+    const next = periodStart(daysAfter(start, isMonthly ? 31 : 7), isMonthly);
+    return { start, next, earlier: occurrencesBetween(start, daysAfter(from, -1)) };
+  });
 
   /** @type {(plan: Plan, change: (rhythm: Rhythm) => Rhythm) => Plan} */
   return (plan, change) => {
-    const { rhythm: old } = termsOn(plan, from);
-    const begins = latest(from, plan.terms[0].from);
-    const rhythm = anchored(change(old), begins, old);
-    const { next, occurrences } = old.kind !== 'weeks' && rhythm.kind !== 'weeks' ? month : week;
-    const asItWas = occurrences(plan);
-    const asItWouldBe = occurrences({ ...plan, terms: [{ ...plan.terms[0], from: '', rhythm }] });
-    const isCut = asItWas.length > 0 && [...asItWas, ...asItWouldBe].some(({ due }) => due < from);
-    return withTerms(plan, isCut ? next : from, (terms) => ({
-      rhythm: anchored(change(terms.rhythm), begins, terms.rhythm),
-    }));
+    const terms = termsOn(plan, from);
+    /** @param {Rhythm} old */
+    const changed = (old) => anchored(change(old), latest(from, plan.terms[0].from), old);
+    const rhythms = [terms.rhythm, changed(terms.rhythm)];
+    const { start, next, earlier } = rhythms.some(({ kind }) => kind === 'weeks') ? week : month;
+    const hasPassed = rhythms.some(
+      (rhythm) =>
+        earlier({ ...plan, lastDay: null, pauses: [], terms: [{ ...terms, from: '', rhythm }] })
+          .length > 0,
+    );
+    return withTerms(plan, hasPassed ? next : start, ({ rhythm }) => ({ rhythm: changed(rhythm) }));
   };
 }
 
