@@ -1,4 +1,4 @@
-/** What loading the sheet will do, by day and crew. */
+/** What loading will do: to a route sheet's stops by day and crew, and to a list's plans by crew. */
 import { useState } from 'react';
 import { counted } from '../../server/forms/english.js';
 import { fullDate, shortDate } from '../dates.js';
@@ -6,86 +6,128 @@ import { Field } from '../parts/Field.js';
 import { Notice } from '../parts/Notice.js';
 import { LongList } from './LongList.js';
 
-/** @import { FieldChange, PlanDay, PlanStop, Slot } from '../../server/forms/schedule.js' */
+/** @import { FieldChange, MergeDay, MergePlan } from '../../server/forms/merge.js' */
 
-/** Up to this many routes are shown with their stops from the start. */
-const ROUTES_OPEN = 4;
+/**
+ * @typedef {keyof typeof VERBS} Verb
+ * @typedef {{ verb: Verb, customerName: string, streetLine: string, details: string[] }} Line
+ * @typedef {{ title: string, crew: string, lines: Line[], order?: MergeDay['order'] }} Group
+ */
 
-const KINDS = /** @type {const} */ ([
-  { kind: 'cancelled', verb: 'Cancel', tone: 'danger' },
-  { kind: 'moved', verb: 'Move', tone: 'caution' },
-  { kind: 'changed', verb: 'Change', tone: '' },
-  { kind: 'added', verb: 'Add', tone: 'done' },
-]);
+/** Up to this many groups need no filter, and up to this many lines are shown from the start. */
+const FEW_GROUPS = 4;
+const FEW_LINES = 30;
+
+const VERBS = {
+  cancel: { label: 'Cancel', done: 'cancelled', tone: 'danger' },
+  end: { label: 'End', done: 'ended', tone: 'danger' },
+  move: { label: 'Move', done: 'moved', tone: 'caution' },
+  change: { label: 'Change', done: 'changed', tone: '' },
+  add: { label: 'Add', done: 'added', tone: 'done' },
+};
+const VERB_NAMES = /** @type {Verb[]} */ (Object.keys(VERBS));
 
 const ORDER_WORDS = {
   kept: 'The office’s order stays, though the sheet has another.',
   replaced: 'The sheet’s order replaces the present one.',
 };
 
-/** @param {{ stop: PlanStop & { changes?: FieldChange[], from?: Slot }, verb: string, tone: string }} props */
-function StopLine({ stop: { customerName, streetLine, changes, from }, verb, tone }) {
-  return (
-    <li>
-      <span className={`chip ${tone}`}>{verb}</span>
-      <div>
-        <b>{customerName}</b> <span className="quiet">{streetLine}</span>
-        {from && (
-          <p className="quiet">
-            From {from.crew}, {shortDate(from.date)}
-          </p>
-        )}
-        {changes?.map((change) => (
-          <p key={change.field} className="quiet">
-            {change.field}: {change.from || 'none'} → {change.to || 'none'}
-          </p>
-        ))}
-      </div>
-    </li>
-  );
+/** @param {FieldChange[]} changes */
+const inWords = (changes) =>
+  changes.map(({ field, from, to }) => `${field}: ${from || 'none'} → ${to || 'none'}`);
+
+/** @type {(day: MergeDay) => Group} */
+function groupOfDay({ date, crew, order, cancelled, moved, changed, added }) {
+  /** @type {(verb: Verb, stop: Omit<Line, 'verb' | 'details'>, details?: string[]) => Line} */
+  const line = (verb, stop, details = []) => ({ ...stop, verb, details });
+  const lines = [
+    ...cancelled.map((stop) => line('cancel', stop)),
+    ...moved.map((stop) =>
+      line('move', stop, [
+        `From ${stop.from.crew}, ${shortDate(stop.from.date)}`,
+        ...inWords(stop.changes),
+      ]),
+    ),
+    ...changed.map((stop) => line('change', stop, inWords(stop.changes))),
+    ...added.map((stop) => line('add', stop)),
+  ];
+  return { title: `${fullDate(date)} · ${crew}`, crew, order, lines };
 }
 
-/** @param {{ day: PlanDay, startsOpen: boolean }} props */
-function Route({ day, startsOpen }) {
+/** @type {(plans: MergePlan[]) => Group[]} */
+const groupsOfPlans = (plans) =>
+  [...new Set(plans.map(({ crew }) => crew))]
+    .sort((a, b) => Number(!a) - Number(!b) || a.localeCompare(b))
+    .map((crew) => ({
+      title: crew || 'Customers with no plan',
+      crew,
+      lines: plans
+        .filter((plan) => plan.crew === crew)
+        .sort((a, b) => VERB_NAMES.indexOf(a.verb) - VERB_NAMES.indexOf(b.verb))
+        .map(({ rhythm, dates, changes, ...plan }) => {
+          const when = [rhythm, dates.map(shortDate).join(' · ')].filter(Boolean).join(': ');
+          const details = crew ? [when[0].toUpperCase() + when.slice(1)] : [];
+          return { ...plan, details: [...details, ...inWords(changes)] };
+        }),
+    }));
+
+/** @param {{ group: Group, startsOpen: boolean }} props */
+function GroupDetails({ group: { title, lines, order = 'same' }, startsOpen }) {
   const [isOpen, setOpen] = useState(startsOpen);
   return (
     <details open={isOpen} onToggle={({ currentTarget }) => setOpen(currentTarget.open)}>
       <summary>
-        <span className="grow">
-          <b>{fullDate(day.date)}</b> · {day.crew}
-        </span>
-        {KINDS.filter(({ kind }) => day[kind].length > 0).map(({ kind, tone }) => (
-          <span key={kind} className={`chip ${tone}`}>
-            {day[kind].length} {kind}
-          </span>
-        ))}
-        {day.order !== 'same' && <span className="chip caution">order {day.order}</span>}
-        {day.unchanged > 0 && <span className="quiet">{day.unchanged} unchanged</span>}
+        <b className="grow">{title}</b>
+        {VERB_NAMES.map((verb) => {
+          const { length } = lines.filter((line) => line.verb === verb);
+          return (
+            length > 0 && (
+              <span key={verb} className={`chip ${VERBS[verb].tone}`}>
+                {length} {VERBS[verb].done}
+              </span>
+            )
+          );
+        })}
+        {order !== 'same' && <span className="chip caution">order {order}</span>}
       </summary>
       {isOpen && (
-        <ul className="sheet-stops">
-          {day.order !== 'same' && <li>{ORDER_WORDS[day.order]}</li>}
-          {KINDS.flatMap(({ kind, verb, tone }) =>
-            day[kind].map((stop) => <StopLine key={stop.id} stop={stop} verb={verb} tone={tone} />),
-          )}
-        </ul>
+        <div className="sheet-stops">
+          {order !== 'same' && <p>{ORDER_WORDS[order]}</p>}
+          <LongList items={lines} noun="customers">
+            {({ verb, customerName, streetLine, details }, n) => (
+              <li key={n}>
+                <span className={`chip ${VERBS[verb].tone}`}>{VERBS[verb].label}</span>
+                <div>
+                  <b>{customerName}</b> <span className="quiet">{streetLine}</span>
+                  {details.map((detail) => (
+                    <p key={detail} className="quiet">
+                      {detail}
+                    </p>
+                  ))}
+                </div>
+              </li>
+            )}
+          </LongList>
+        </div>
       )}
     </details>
   );
 }
 
-/** @param {{ days: PlanDay[] }} props */
-function Routes({ days }) {
+/** @param {{ groups: Group[], isFiltered: boolean }} props */
+function Groups({ groups, isFiltered }) {
   const [crew, setCrew] = useState('');
-  const [kind, setKind] = useState(/** @type {(typeof KINDS)[number]['kind'] | ''} */ (''));
-  const isShort = days.length <= ROUTES_OPEN;
-  const shown = isShort
-    ? days
-    : days.filter((day) => (!crew || day.crew === crew) && (!kind || day[kind].length > 0));
+  const [verb, setVerb] = useState('');
+  const shown = groups.filter(
+    (group) =>
+      !isFiltered ||
+      ((!crew || group.crew === crew) && (!verb || group.lines.some((line) => line.verb === verb))),
+  );
+  const startsOpen = groups.flatMap(({ lines }) => lines).length <= FEW_LINES;
 
   return (
     <>
-      {!isShort && (
+      {isFiltered && (
         <div className="columns">
           <Field
             label="Routes of"
@@ -94,20 +136,20 @@ function Routes({ days }) {
             onChange={({ target }) => setCrew(target.value)}
           >
             <option value="">All crews</option>
-            {[...new Set(days.map((day) => day.crew))].sort().map((name) => (
+            {[...new Set(groups.map((group) => group.crew))].sort().map((name) => (
               <option key={name}>{name}</option>
             ))}
           </Field>
           <Field
             label="Routes with"
             as="select"
-            value={kind}
-            onChange={({ target }) => setKind(/** @type {typeof kind} */ (target.value))}
+            value={verb}
+            onChange={({ target }) => setVerb(target.value)}
           >
             <option value="">Any change</option>
-            {KINDS.map((one) => (
-              <option key={one.kind} value={one.kind}>
-                Stops {one.kind}
+            {VERB_NAMES.filter((name) => name !== 'end').map((name) => (
+              <option key={name} value={name}>
+                Stops {VERBS[name].done}
               </option>
             ))}
           </Field>
@@ -115,9 +157,9 @@ function Routes({ days }) {
       )}
       {shown.length === 0 && <p className="quiet">No route matches.</p>}
       <LongList items={shown} noun="routes">
-        {(day) => (
-          <li key={`${day.date} ${day.crew}`}>
-            <Route day={day} startsOpen={isShort} />
+        {(group) => (
+          <li key={group.title}>
+            <GroupDetails group={group} startsOpen={startsOpen} />
           </li>
         )}
       </LongList>
@@ -125,50 +167,48 @@ function Routes({ days }) {
   );
 }
 
-/** @param {{ plan: import('../../server/forms/sheet.js').SheetPlan }} props */
-export function PlanView({ plan }) {
-  const { summary, days, corrected, leftOutRows, newCrews, openQuestions } = plan;
+/** @param {{ title: string, noun: string, sentences: string[] }} props */
+const Sentences = ({ title, noun, sentences }) =>
+  sentences.length > 0 && (
+    <>
+      <h3>{title}</h3>
+      <LongList items={sentences} noun={noun}>
+        {(sentence, n) => (
+          <li key={n}>
+            <p>{sentence}</p>
+          </li>
+        )}
+      </LongList>
+    </>
+  );
+
+/** @param {{ merge: import('../../server/forms/sheet.js').SheetMerge }} props */
+export function Changes({ merge }) {
+  const { summary, remarks, days, plans, corrected, leftOutRows, newCrews, openQuestions } = merge;
+  const groups = [...groupsOfPlans(plans), ...days.map(groupOfDay)];
   return (
-    <section aria-label="Plan">
-      <h2>Plan</h2>
+    <section aria-label="What will change">
+      <h2>What will change</h2>
       {newCrews.length > 0 ? (
         <Notice tone="caution">{summary} Check that no crew is misspelt.</Notice>
       ) : (
         <p>{summary}</p>
       )}
-      {days.length > 0 ? (
-        <Routes days={days} />
-      ) : (
-        <p>{openQuestions > 0 ? 'The rest depends on your answers.' : 'No route changes.'}</p>
-      )}
-      {corrected.length > 0 && (
-        <>
-          <h3>Corrected for all of the customer’s visits</h3>
-          <LongList items={corrected} noun="customers">
-            {({ from, to }) => (
-              <li key={from + to}>
-                <p>
-                  {from} → <b>{to}</b>
-                </p>
-              </li>
-            )}
-          </LongList>
-        </>
-      )}
-      {leftOutRows.length > 0 && (
-        <>
-          <h3>{counted(leftOutRows.length, 'row')} left out</h3>
-          <LongList items={leftOutRows} noun="rows">
-            {({ row, reason }) => (
-              <li key={row}>
-                <p>
-                  Row {row}: {reason}
-                </p>
-              </li>
-            )}
-          </LongList>
-        </>
-      )}
+      {remarks.map((remark) => (
+        <p key={remark}>{remark}</p>
+      ))}
+      {groups.length > 0 && <Groups groups={groups} isFiltered={days.length > FEW_GROUPS} />}
+      {groups.length === 0 && openQuestions > 0 && <p>The rest depends on your answers.</p>}
+      <Sentences
+        title="Changed for the customer"
+        noun="customers"
+        sentences={corrected.map(({ from, to }) => `${from} → ${to}`)}
+      />
+      <Sentences
+        title={`${counted(leftOutRows.length, 'row')} left out`}
+        noun="rows"
+        sentences={leftOutRows.map(({ row, reason }) => `Row ${row}: ${reason}`)}
+      />
     </section>
   );
 }

@@ -1,8 +1,11 @@
 /** Which column holds which field, for the owner to check and change. */
 import { useState } from 'react';
-import { counted } from '../../server/forms/english.js';
+import { Field } from '../parts/Field.js';
 
-/** @import { Layout } from '../../server/forms/sheet.js' */
+/**
+ * @import { Layout } from '../../server/forms/sheet.js'
+ * @import { Choices } from './useSheetDraft.js'
+ */
 
 /**
  * @param {object} props
@@ -10,7 +13,8 @@ import { counted } from '../../server/forms/english.js';
  * @param {Layout['columns']} props.columns
  * @param {(labels: string[]) => void} props.onChange
  */
-function FieldRow({ field: { name, required, columns: labels }, columns, onChange }) {
+function FieldRow({ field, columns, onChange }) {
+  const { name, required, fallbacks, columns: labels } = field;
   const [isJoining, setJoining] = useState(false);
   const slots = labels.length === 0 || isJoining ? [...labels, ''] : labels;
   const isMissing = required && labels.length === 0;
@@ -42,6 +46,9 @@ function FieldRow({ field: { name, required, columns: labels }, columns, onChang
             </span>
           </div>
         ))}
+        {fallbacks.length > 0 && (
+          <p className="quiet">Where that is empty: {fallbacks.join(', ')}</p>
+        )}
       </td>
       <td>
         {slots === labels && (
@@ -59,48 +66,59 @@ function FieldRow({ field: { name, required, columns: labels }, columns, onChang
 }
 
 /**
+ * Folded unless something is wrong, so that the page opens on what the sheet will do.
  * @param {object} props
  * @param {Layout} props.layout
- * @param {Record<string, string[]>} props.chosen
+ * @param {Pick<Choices, 'columns' | 'headerRow'>} props.chosen
  * @param {boolean} props.hasProblem
- * @param {(chosen: Record<string, string[]>) => void} props.onChange
+ * @param {(change: Partial<Choices>) => void} props.onChange
  */
 export function Columns({ layout, chosen, hasProblem, onChange }) {
-  const { columns } = layout;
+  const { columns, topRows } = layout;
   const [showsAll, setShowsAll] = useState(false);
   const fields = layout.fields.map((field) => ({
     ...field,
-    columns: chosen[field.name] ?? field.columns,
+    columns: chosen.columns[field.name] ?? field.columns,
   }));
+  // Choosing a Frequency column is how a list with unknown names is told from a route sheet.
+  const lacksDate = fields.some(
+    ({ name, columns: labels }) => name === 'Date' && labels.length === 0,
+  );
   const shown = fields.filter(
-    (field) => showsAll || field.required || field.columns.length > 0 || field.name in chosen,
+    (field) =>
+      showsAll ||
+      field.required ||
+      field.columns.length > 0 ||
+      field.name in chosen.columns ||
+      (field.name === 'Frequency' && lacksDate),
   );
-  const unused = columns.filter(
-    ({ label }) => !fields.some((field) => field.columns.includes(label)),
-  );
-
-  // Columns that have our own names, or that the owner has been through, need no second look.
-  const [hasGuesses] = useState(
-    () =>
-      !fields.some((field) => field.chosen) &&
-      (unused.length > 0 ||
-        fields.some((field) =>
-          field.columns.some((label) => label.toLowerCase() !== field.name.toLowerCase()),
-        )),
-  );
+  const used = fields.flatMap((field) => [...field.columns, ...field.fallbacks]);
+  const unused = columns.filter(({ label }) => !used.includes(label));
+  const hasChosen = Object.keys(chosen.columns).length > 0 || chosen.headerRow !== undefined;
 
   return (
-    <details
-      className="sheet-columns"
-      open={hasGuesses || hasProblem || Object.keys(chosen).length > 0}
-    >
+    <details className="sheet-columns" open={hasProblem || hasChosen}>
       <summary>
         <h2>Columns</h2>
-        <span className="quiet">
-          {columns.length - unused.length} of {counted(columns.length, 'column')} in use
+        <span className="quiet sheet-clipped">
+          {unused.length > 0
+            ? `Not used: ${unused.map(({ label }) => label).join(', ')}`
+            : 'All are used'}
         </span>
       </summary>
-      <p className="quiet">What you change here is remembered for sheets with this header.</p>
+      <Field
+        label="Header row"
+        as="select"
+        value={chosen.headerRow ?? layout.headerRow}
+        // Another header has other columns.
+        onChange={({ target }) => onChange({ headerRow: Number(target.value), columns: {} })}
+      >
+        {topRows.map(({ number, samples }) => (
+          <option key={number} value={number}>
+            Row {number}: {samples.join(', ')}
+          </option>
+        ))}
+      </Field>
       <table>
         <thead>
           <tr>
@@ -114,16 +132,21 @@ export function Columns({ layout, chosen, hasProblem, onChange }) {
               key={field.name}
               field={field}
               columns={columns}
-              onChange={(labels) => onChange({ ...chosen, [field.name]: labels })}
+              onChange={(labels) =>
+                onChange({ columns: { ...chosen.columns, [field.name]: labels } })
+              }
             />
           ))}
         </tbody>
       </table>
-      {shown.length < fields.length && (
-        <p>
+      <p className="actions">
+        {shown.length < fields.length && (
           <button onClick={() => setShowsAll(true)}>Show all fields</button>
-        </p>
-      )}
+        )}
+        <span className="quiet">
+          The columns that you choose are remembered for sheets like this one.
+        </span>
+      </p>
       {unused.length > 0 && (
         <>
           <h3>Not sent to crews, but kept for the export</h3>

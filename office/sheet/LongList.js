@@ -5,7 +5,7 @@ const PAGE = 25;
 /**
  * A list that shows its start, so that a sheet of any size makes a short page.
  * @template Item
- * @param {{ items: Item[], noun: string, children: (item: Item) => import('react').ReactNode }} props
+ * @param {{ items: Item[], noun: string, children: (item: Item, index: number) => import('react').ReactNode }} props
  */
 export function LongList({ items, noun, children }) {
   const [length, setLength] = useState(PAGE);

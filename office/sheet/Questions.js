@@ -1,46 +1,39 @@
-/** What the plan will not guess, to answer one by one or all at once. */
+/** What the server will not guess, to answer one by one or all at once. */
+import { QUESTION_KINDS } from '../../server/forms/merge.js';
 import { Choice } from '../parts/Field.js';
 import { LongList } from './LongList.js';
 
 /**
- * @import { Question } from '../../server/forms/schedule.js'
+ * @import { Question } from '../../server/forms/merge.js'
  * @typedef {import('./useSheetDraft.js').Choices['answers']} Answers
  */
 
-const KINDS = /** @type {const} */ ([
-  {
-    kind: 'similar',
-    title: 'The same stop, or a new one?',
-    hint: 'The same stop keeps its photos and notes, and takes the row’s day, crew and spelling.',
-    options: [
-      { answer: 'same', label: 'Same stop', forAll: 'All are the same' },
-      { answer: 'new', label: 'New stop', forAll: 'All are new' },
-    ],
-  },
-  {
-    kind: 'leftOut',
-    title: 'Keep or cancel?',
-    hint: 'These stops are scheduled, and the sheet leaves them out of their crew’s day.',
-    options: [
-      { answer: 'keep', label: 'Keep', forAll: 'Keep all' },
-      { answer: 'cancel', label: 'Cancel', forAll: 'Cancel all' },
-    ],
-  },
-]);
+/**
+ * The options that every one of these questions offers in the same words.
+ * @param {Question[]} questions
+ */
+const sharedOptions = (questions) =>
+  questions[0].options.filter(({ answer, label }) =>
+    questions.every(({ options }) =>
+      options.some((one) => one.answer === answer && one.label === label),
+    ),
+  );
 
 /** @param {{ questions: Question[], answers: Answers, onChange: (answers: Answers) => void }} props */
 export function Questions({ questions, answers, onChange }) {
   /**
    * Answers each question that is on the page, and not one that comes up later.
    * @param {Question[]} asked
-   * @param {NonNullable<Question['answer']>} answer
+   * @param {string} answer
    */
   const give = (asked, answer) =>
     onChange({ ...answers, ...Object.fromEntries(asked.map(({ id }) => [id, answer])) });
 
-  return KINDS.map(({ kind, title, hint, options }) => {
+  return Object.entries(QUESTION_KINDS).map(([kind, { title, hint }]) => {
     const asked = questions.filter((question) => question.kind === kind);
     if (asked.length === 0) return null;
+    // Different words for a rhythm hardly ever mean the same.
+    const forAll = asked.length > 1 && kind !== 'rhythm' ? sharedOptions(asked) : [];
     return (
       <section key={kind} aria-label={title}>
         <div className="actions">
@@ -48,19 +41,18 @@ export function Questions({ questions, answers, onChange }) {
             <h2>{title}</h2>
             <p className="quiet">{hint}</p>
           </div>
-          {asked.length > 1 &&
-            options.map(({ answer, forAll }) => (
-              <button key={answer} onClick={() => give(asked, answer)}>
-                {forAll}
-              </button>
-            ))}
+          {forAll.map(({ answer, label }) => (
+            <button key={answer} onClick={() => give(asked, answer)}>
+              All: {label}
+            </button>
+          ))}
         </div>
         <LongList items={asked} noun="questions">
           {(question) => (
             <li key={question.id}>
               <div role="radiogroup" aria-label={question.text} className="sheet-question">
                 <p className="grow">{question.text}</p>
-                {options.map(({ answer, label }) => (
+                {question.options.map(({ answer, label }) => (
                   <Choice
                     key={answer}
                     type="radio"

@@ -1,40 +1,50 @@
 import { counted } from '../../server/forms/english.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
+import { Changes } from './Changes.js';
 import { Columns } from './Columns.js';
-import { PlanView } from './PlanView.js';
+import { ListStart } from './ListStart.js';
 import { Questions } from './Questions.js';
 import { useSheetDraft } from './useSheetDraft.js';
 
-/** @import { SheetPlan } from '../../server/forms/sheet.js' */
+/** @import { SheetLoad, SheetMerge } from '../../server/forms/sheet.js' */
 
 /**
- * @param {SheetPlan | null} plan
+ * @param {SheetMerge | null} merge
  * @param {{ isPlanning: boolean, isLoading: boolean }} progress
  */
-function statusOf(plan, { isPlanning, isLoading }) {
+function statusOf(merge, { isPlanning, isLoading }) {
   if (isLoading) return 'Loading…';
-  if (isPlanning) return 'Making the plan…';
-  if (!plan) return 'Nothing has changed.';
-  if (plan.openQuestions > 0) return `Answer ${counted(plan.openQuestions, 'question')} first.`;
-  const cancels = plan.removed > 0 ? ` It cancels ${counted(plan.removed, 'stop')}.` : '';
-  return `Ready to load.${cancels}`;
+  if (isPlanning) return 'Checking…';
+  if (!merge) return 'Nothing has changed.';
+  if (merge.openQuestions > 0) return `Answer ${counted(merge.openQuestions, 'question')} first.`;
+  if (merge.removed === 0) return 'Ready to load.';
+  return merge.kind === 'list'
+    ? `Ready to load. It ends ${counted(merge.removed, 'plan')}.`
+    : `Ready to load. It cancels ${counted(merge.removed, 'stop')}.`;
 }
 
-/** @param {{ name: string, file: Blob, onLoaded: (plan: SheetPlan) => void, onDiscard: () => void }} props */
+/** @param {{ name: string, file: Blob, onLoaded: (load: SheetLoad) => void, onDiscard: () => void }} props */
 export function SheetDraft({ name, file, onLoaded, onDiscard }) {
   const { choices, choose, preview, planError, isPlanning, planAgain, loading } = useSheetDraft(
     file,
     onLoaded,
   );
   const { layout, problem } = preview ?? {};
-  const plan = preview?.problem === null && !planError ? preview : null;
+  const merge = preview?.problem === null && !planError ? preview : null;
   const asksDateOrder = problem?.code === 'dateOrderUnclear';
-  const isReady = plan?.openQuestions === 0 && !isPlanning && !loading.isPending;
+  const needsCrew = Boolean(problem?.message.startsWith('Choose a crew'));
+  const isList = layout?.kind === 'list';
+  const hasCrewColumn = layout?.fields.some((field) => field.name === 'Crew' && field.columns[0]);
+  const isReady =
+    merge?.openQuestions === 0 && !isPlanning && !loading.isPending && choices.start !== '';
 
   return (
     <>
       <p className="sheet-name">
         {name}
+        {layout && !problem && (
+          <span className="quiet"> · {isList ? 'customer list' : 'route sheet'}</span>
+        )}
         {layout?.tab && <span className="quiet"> · tab “{layout.tab}”</span>}
       </p>
       {planError && (
@@ -47,7 +57,7 @@ export function SheetDraft({ name, file, onLoaded, onDiscard }) {
           </p>
         </Notice>
       )}
-      {problem && (
+      {problem && !needsCrew && (
         <Notice tone={asksDateOrder || problem.needsColumns ? 'caution' : 'danger'}>
           {name} was not loaded. {problem.message}
         </Notice>
@@ -78,27 +88,35 @@ export function SheetDraft({ name, file, onLoaded, onDiscard }) {
         {layout && (
           <Columns
             layout={layout}
-            chosen={choices.columns}
-            hasProblem={Boolean(problem) && !asksDateOrder}
+            chosen={choices}
+            hasProblem={Boolean(problem) && !asksDateOrder && !needsCrew}
             // Other columns make other rows, to which the earlier answers do not belong.
-            onChange={(columns) => choose({ columns, answers: {} })}
+            onChange={(change) => choose({ ...change, answers: {} })}
           />
         )}
-        {plan && plan.questions.length > 0 && (
+        {isList && (
+          <ListStart
+            choices={choices}
+            asksCrew={!hasCrewColumn || needsCrew || choices.crew !== undefined}
+            crewError={needsCrew ? problem?.message : undefined}
+            onChange={choose}
+          />
+        )}
+        {merge && merge.questions.length > 0 && (
           <Questions
-            questions={plan.questions}
+            questions={merge.questions}
             answers={choices.answers}
             onChange={(answers) => choose({ answers })}
           />
         )}
-        {plan && <PlanView plan={plan} />}
+        {merge && <Changes merge={merge} />}
       </fieldset>
 
       <div className="sheet-foot">
         <ErrorNotice error={loading.error} />
         <div className="actions">
           <p role="status" className="grow">
-            {statusOf(plan, { isPlanning, isLoading: loading.isPending })}
+            {statusOf(merge, { isPlanning, isLoading: loading.isPending })}
           </p>
           <button className="plain" disabled={loading.isPending} onClick={onDiscard}>
             Discard
@@ -106,9 +124,9 @@ export function SheetDraft({ name, file, onLoaded, onDiscard }) {
           <button
             className="next"
             disabled={!isReady}
-            onClick={() => plan && loading.mutate(plan.id)}
+            onClick={() => merge && loading.mutate(merge.id)}
           >
-            Load the sheet
+            Load the {isList ? 'list' : 'sheet'}
           </button>
         </div>
       </div>

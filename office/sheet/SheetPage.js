@@ -6,9 +6,11 @@ import { Page } from '../parts/Page.js';
 import { SheetDraft } from './SheetDraft.js';
 import './sheet.css';
 
-/** @import { SheetPlan } from '../../server/forms/sheet.js' */
+/** @import { SheetLoad } from '../../server/forms/sheet.js' */
 
 /** @typedef {{ number: number, name: string, file: Blob }} Upload */
+
+const UPLOAD = 'Upload a route sheet or customer list';
 
 let uploads = 0;
 
@@ -25,15 +27,20 @@ async function copyOf(file) {
   return { number: ++uploads, name: file.name, file: new Blob([await file.arrayBuffer()]) };
 }
 
-/** @param {{ loaded: SheetPlan }} props */
-function Result({ loaded: { summary, days, newCrews } }) {
+/** @param {{ loaded: SheetLoad }} props */
+function Result({ loaded: { summary, kind, firstDate, newCrews } }) {
   return (
     <Notice tone="done">
       <p>{summary}</p>
       <p className="actions">
-        <Link className="button" to={days[0] ? `/office?date=${days[0].date}` : '/office'}>
+        <Link className="button" to={firstDate ? `/office?date=${firstDate}` : '/office'}>
           See the routes
         </Link>
+        {kind === 'list' && (
+          <Link className="button" to="/office/customers">
+            See the customers
+          </Link>
+        )}
         {newCrews.length > 0 && (
           <Link className="button" to="/office/people">
             Add the crews’ people
@@ -46,7 +53,7 @@ function Result({ loaded: { summary, days, newCrews } }) {
 
 export function SheetPage() {
   const [state, setState] = useState(
-    /** @type {{ upload?: Upload, loaded?: SheetPlan, error?: unknown }} */ ({}),
+    /** @type {{ upload?: Upload, loaded?: SheetLoad, error?: unknown }} */ ({}),
   );
   const { upload, loaded, error } = state;
 
@@ -60,9 +67,10 @@ export function SheetPage() {
 
   const picker = (
     <label className={upload || loaded ? 'button' : 'button next'}>
-      Upload a route sheet
+      {upload ? 'Another file' : UPLOAD}
       <input
         className="unseen"
+        aria-label={upload && `Another file. ${UPLOAD}`}
         type="file"
         accept=".csv,.tsv,.txt,.xlsx"
         onChange={async ({ currentTarget: input }) => {
@@ -75,7 +83,7 @@ export function SheetPage() {
   );
 
   return (
-    <Page title="Route sheet" narrow actions={upload && picker}>
+    <Page title="Sheet" narrow actions={upload && picker}>
       <ErrorNotice error={error} />
       {loaded && <Result loaded={loaded} />}
       {upload ? (
@@ -83,15 +91,21 @@ export function SheetPage() {
           key={upload.number}
           name={upload.name}
           file={upload.file}
-          onLoaded={(plan) => setState({ loaded: plan })}
+          onLoaded={(load) => setState({ loaded: load })}
           onDiscard={() => setState({})}
         />
       ) : (
         <section className="sheet-start">
-          <h2>Load stops from Excel, Google Sheets or another product</h2>
+          <h2>Load a spreadsheet from Excel, Google Sheets or another product</h2>
           <p>
-            A CSV or .xlsx file with one stop a row, and columns for the date, crew, customer and
-            address. You see what it will change before anything does.
+            A <b>customer list</b> sets up the season. Each row has a customer, an address, a
+            frequency such as “Every other week”, and a weekday.
+          </p>
+          <p>
+            A <b>route sheet</b> has one visit a row, with its date, crew, customer and address.
+          </p>
+          <p className="quiet">
+            Either can be CSV or .xlsx. You see what it will change before anything does.
           </p>
           {picker}
         </section>

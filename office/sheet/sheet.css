@@ -1,4 +1,4 @@
-/* The route sheet's page. */
+/* The Sheet page. */
 .sheet-start {
   display: grid;
   justify-items: start;
@@ -21,7 +21,7 @@
   gap: 12px;
 }
 .sheet-steps {
-  gap: 32px;
+  gap: 20px;
 }
 .sheet-steps summary {
   display: flex;
@@ -46,6 +46,15 @@
   rotate: 45deg;
 }
 
+.sheet-clipped {
+  flex: 1 1 0;
+  overflow: hidden;
+  white-space: nowrap;
+  text-overflow: ellipsis;
+}
+.sheet-columns > .field {
+  max-width: 32rem;
+}
 .sheet-columns > :not(summary) {
   margin-top: 12px;
 }
@@ -77,8 +86,7 @@
 }
 
 .sheet-unused,
-.sheet-list,
-.sheet-stops {
+.sheet-list {
   padding: 0;
   list-style: none;
 }
@@ -105,7 +113,8 @@
 .sheet-stops {
   padding: 0 0 10px 29px;
 }
-.sheet-stops li {
+.sheet-stops .sheet-list > li {
+  border: 0;
   display: flex;
   align-items: baseline;
   gap: 12px;
@@ -114,7 +123,7 @@
 .sheet-stops .chip {
   flex: none;
   justify-content: center;
-  min-width: 5rem;
+  min-width: 4.5rem;
 }
 
 .sheet-foot {
@@ -131,6 +140,9 @@
 @media (max-width: 40rem) {
   :is(.sheet-steps, .sheet-foot) :is(p, div).grow {
     flex-basis: 100%;
+  }
+  .sheet-stops {
+    padding-left: 0;
   }
   .sheet-columns thead {
     display: none;
