@@ -3,13 +3,15 @@ import { Outlet, ScrollRestoration } from 'react-router';
 import { watchChanges } from './api/live.js';
 import { queryClient, readAgain } from './api/queries.js';
 import { isOutage } from './api/request.js';
-import { useCrews } from './api/schedule.js';
 import { useSession } from './api/session.js';
 import { ServerFacts, ServerWarnings } from './backup/ServerState.js';
+import { forgetNewOrders, NewOrders } from './day/NewOrders.js';
 import { Header } from './Header.js';
 import { closeDialog, DialogHost, useHasDialog } from './parts/DialogHost.js';
 import { dismissMessage, Message } from './parts/Message.js';
 import { Notice } from './parts/Notice.js';
+import { Loading } from './parts/Page.js';
+import { useBusinessTimeZone } from './settings/useSettings.js';
 import { SignIn, SignInDialog } from './SignIn.js';
 
 const reads = queryClient.getQueryCache();
@@ -26,14 +28,14 @@ const outage = () =>
 function forgetAll() {
   closeDialog();
   dismissMessage();
+  forgetNewOrders();
   queryClient.clear();
 }
 
 function Office() {
   const { signedIn } = useSession();
   const problem = useSyncExternalStore(watchReads, outage);
-  // One read on every view, so that each learns of an outage or of the session's end.
-  useCrews();
+  const timeZone = useBusinessTimeZone();
 
   useEffect(() => (signedIn ? watchChanges(readAgain) : undefined), [signedIn]);
   useEffect(() => forgetAll, []);
@@ -45,10 +47,11 @@ function Office() {
         {problem && <Notice tone="caution">Not up to date. {problem}</Notice>}
         <ServerWarnings />
       </div>
-      <Outlet />
+      {timeZone ? <Outlet /> : <Loading />}
       <ServerFacts />
       <div className="dock" id="dock">
         <Message />
+        <NewOrders />
       </div>
       <DialogHost />
       {!signedIn && <SignInDialog />}

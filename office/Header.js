@@ -6,6 +6,7 @@ import { showDialog } from './parts/DialogHost.js';
 import { Menu } from './parts/Menu.js';
 import { tellFailure } from './parts/Message.js';
 import { ChangePasswordDialog } from './people/ChangePasswordDialog.js';
+import { useSettings } from './settings/useSettings.js';
 
 /** These stay in the header on a phone. */
 const FIRST_VIEWS = { Day: '/office', Customers: '/office/customers' };
@@ -18,6 +19,8 @@ const SECOND_VIEWS = {
   People: '/office/people',
 };
 
+const MENU_VIEWS = { History: '/office/history', Settings: '/office/settings' };
+
 /** @param {{ views: Record<string, string>, className?: string }} props */
 const Links = ({ views, className }) =>
   Object.entries(views).map(([name, path]) => (
@@ -27,19 +30,21 @@ const Links = ({ views, className }) =>
   ));
 
 export function Header() {
+  const name = useSettings().data?.name;
   const signOut = useWrite(() => request('DELETE', '/session').then(signedOut), {
     onError: tellFailure,
   });
   return (
     <header className="top">
       <Link to="/office" className="brand">
-        Lawn Care Crew
+        {name || 'Lawn Care Crew'}
       </Link>
       <nav aria-label="Office">
         <Links views={FIRST_VIEWS} />
         <Links views={SECOND_VIEWS} className="second" />
         <Menu label="More">
           <Links views={SECOND_VIEWS} className="second" />
+          <Links views={MENU_VIEWS} />
           <hr />
           <a href="/">Open the crew’s app</a>
           <button onClick={() => showDialog(<ChangePasswordDialog />)}>Change password</button>

@@ -1,10 +1,11 @@
 import { counted } from '../server/forms/english.js';
 import { dotted } from '../src/utils/words/stops.js';
 import { useRead } from './api/queries.js';
-import { fullDate, shortDate, useToday } from './dates.js';
+import { fullDate, shortDate } from './dates.js';
 import { Notice } from './parts/Notice.js';
 import { Loaded, Page } from './parts/Page.js';
-import { Selection, Tick } from './stops/Selection.js';
+import { Tick } from './parts/Ticks.js';
+import { Selection } from './stops/Selection.js';
 import { StopEntry } from './stops/StopEntry.js';
 
 /**
@@ -18,7 +19,7 @@ function PastDay({ date, stops }) {
   return (
     <section aria-label={title}>
       <div className="route-title">
-        <Tick stops={stops} label={`Tick all of ${title}`} />
+        <Tick items={stops} label={`Tick all of ${title}`} />
         <h2>{title}</h2>
         <p>{counted(stops.length, 'stop')}</p>
       </div>
@@ -48,7 +49,7 @@ function PastDays({ stops, total }) {
       {total > stops.length && (
         <Notice tone="caution">{`These are the newest ${stops.length} of ${total}. Older ones appear as you deal with them.`}</Notice>
       )}
-      <Tick stops={stops} label="Tick all">
+      <Tick items={stops} label="Tick all">
         Tick all
       </Tick>
       {dates.map((date) => (
@@ -60,7 +61,7 @@ function PastDays({ stops, total }) {
 
 export function NotDonePage() {
   /** @type {import('@tanstack/react-query').UseQueryResult<NotDone>} */
-  const notDone = useRead(`/not-done?today=${useToday()}`, { keepPrevious: true });
+  const notDone = useRead('/not-done');
   return (
     <Page title="Not done">
       <Loaded read={notDone}>{(list) => <PastDays {...list} />}</Loaded>

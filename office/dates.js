@@ -1,10 +1,13 @@
-/** Dates as the office reads them: in English, and with the year. */
+/** Dates as the office reads them: in English, and in the business's time zone. */
 import moment from 'moment';
 import { create } from 'zustand';
-import { localDate } from '../src/utils/rules/dates.js';
 
 // Checked often, and not timed for midnight, because a sleeping computer's timers stand still.
 const CLOCK_CHECK_MS = 1_000;
+const MINUTE_MS = 60_000;
+const DATE = 'YYYY-MM-DD';
+
+export const BROWSER_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** @param {string} date */
 export const fullDate = (date) => moment(date).format('dddd, MMM D, YYYY');
@@ -14,20 +17,9 @@ export const fullDate = (date) => moment(date).format('dddd, MMM D, YYYY');
  * @param {string} date
  */
 export const shortDate = (date) =>
-  moment(date).format(moment().isSame(date, 'year') ? 'ddd, MMM D' : 'ddd, MMM D, YYYY');
-
-/** @param {string} timestamp */
-export const dateAndTime = (timestamp) => moment(timestamp).format('MMM D, YYYY, h:mm A');
-
-/**
- * The time alone, or with its date when that is not `date`.
- * @param {string} date The day that the reader has in mind.
- * @param {string | number} at
- */
-export function timeOn(date, at) {
-  const time = moment(at);
-  return time.format(time.isSame(date, 'day') ? 'h:mm A' : 'MMM D, h:mm A');
-}
+  moment(date).format(
+    date.startsWith(useClock.getState().today.slice(0, 4)) ? 'ddd, MMM D' : 'ddd, MMM D, YYYY',
+  );
 
 /**
  * "13 h 15", "2 h" or "45 min".
@@ -39,16 +31,53 @@ export function duration(minutes) {
   return rest === 0 ? `${hours} h` : `${hours} h ${String(rest).padStart(2, '0')}`;
 }
 
-const MINUTE_MS = 60_000;
+/**
+ * Sweden writes a time as "2027-01-05 08:30:00", which moment reads.
+ * @param {string} timeZone
+ */
+const wallClockIn = (timeZone) =>
+  new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
 
-/** @param {number} now */
-const clockAt = (now) => ({ today: localDate(now), minute: now - (now % MINUTE_MS) });
+let wallClock = wallClockIn(BROWSER_TIME_ZONE);
 
-const useClock = create(() => clockAt(Date.now()));
+/**
+ * What a clock on the business's wall shows.
+ * @param {string | number} at
+ */
+export const businessTime = (at) => moment.utc(wallClock.format(new Date(at)));
+
+/** @param {string} timestamp */
+export const dateAndTime = (timestamp) => businessTime(timestamp).format('MMM D, YYYY, h:mm A');
+
+/**
+ * The time alone, or with its date when that is not `date`.
+ * @param {string} date The day that the reader has in mind.
+ * @param {string | number} at
+ */
+export function timeOn(date, at) {
+  const time = businessTime(at);
+  return time.format(time.format(DATE) === date ? 'h:mm A' : 'MMM D, h:mm A');
+}
+
+function readClock() {
+  const now = Date.now();
+  return { today: businessTime(now).format(DATE), minute: now - (now % MINUTE_MS) };
+}
+
+const useClock = create(() => ({ ...readClock(), timeZone: '' }));
 
 export function startClock() {
-  setInterval(() => useClock.setState(clockAt(Date.now())), CLOCK_CHECK_MS);
+  setInterval(() => useClock.setState(readClock()), CLOCK_CHECK_MS);
 }
+
+/** @param {string} timeZone */
+export function setTimeZone(timeZone) {
+  wallClock = wallClockIn(timeZone);
+  useClock.setState({ ...readClock(), timeZone });
+}
+
+/** Empty until the business's settings have been read. */
+export const useTimeZone = () => useClock(({ timeZone }) => timeZone);
 
 export const useToday = () => useClock(({ today }) => today);
 
@@ -62,4 +91,4 @@ export const LAST_DATE = '9999-12-31';
  * A year that is still being typed reads 0002, 0020, then 0202.
  * @param {string} text
  */
-export const isWholeDate = (text) => text >= '1000' && moment(text, 'YYYY-MM-DD', true).isValid();
+export const isWholeDate = (text) => text >= '1000' && moment(text, DATE, true).isValid();

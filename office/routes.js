@@ -1,5 +1,8 @@
+import { CustomerPage } from './customers/CustomerPage.js';
+import { CustomersPage } from './customers/CustomersPage.js';
 import { DayPage } from './day/DayPage.js';
 import { Frame } from './Frame.js';
+import { HistoryPage } from './HistoryPage.js';
 import { NotDonePage } from './NotDonePage.js';
 import { PeoplePage } from './people/PeoplePage.js';
 import { SetupPage } from './people/SetupPage.js';
@@ -7,8 +10,7 @@ import { Crashed, NotFound } from './Problems.js';
 import { SheetPage } from './sheet/SheetPage.js';
 import { ExportPage } from './records/ExportPage.js';
 import { ProofPage } from './records/ProofPage.js';
-import { PropertyPage } from './records/PropertyPage.js';
-import { SearchPage } from './records/SearchPage.js';
+import { SettingsPage } from './settings/SettingsPage.js';
 
 /** @type {import('react-router').RouteObject[]} */
 export const routes = [
@@ -21,8 +23,10 @@ export const routes = [
       { path: 'not-done', Component: NotDonePage },
       { path: 'people', Component: PeoplePage },
       { path: 'sheet', Component: SheetPage },
-      { path: 'customers', Component: SearchPage },
-      { path: 'properties/:id', Component: PropertyPage },
+      { path: 'customers', Component: CustomersPage },
+      { path: 'customers/:id', Component: CustomerPage },
+      { path: 'history', Component: HistoryPage },
+      { path: 'settings', Component: SettingsPage },
       { path: 'visits/:id', Component: ProofPage },
       { path: 'reports', Component: ExportPage },
       { path: '*', Component: NotFound },

@@ -1,20 +1,19 @@
 /** What can be done with the ticked stops. */
 import { useState } from 'react';
-import { addDays } from '../../src/utils/rules/dates.js';
-import { REPEAT_MAX_WEEKS } from '../../server/forms/schedule.js';
+import { repeatForm } from '../../server/forms/schedule.js';
 import { counted } from '../../server/forms/english.js';
 import { useToday } from '../dates.js';
+import { ChangeDialog } from '../forms/ChangeDialog.js';
+import { DayField, FormField } from '../forms/fields.js';
+import { useCheckedForm } from '../forms/useCheckedForm.js';
 import { DateField } from '../parts/DateField.js';
-import { Field } from '../parts/Field.js';
 import { CrewField } from './CrewField.js';
 import { PreviewDialog } from './PreviewDialog.js';
 
 /**
  * @import { OfficeStop } from '../../server/forms/schedule.js'
- * @typedef {{ stops: OfficeStop[], onDone: () => void }} Props
+ * @typedef {{ stops: OfficeStop[], onDone?: () => void, version?: number }} Props
  */
-
-const USUAL_REPEAT_DAYS = 8 * 7;
 
 /** @param {OfficeStop[]} stops */
 const idsOf = (stops) => stops.map(({ id }) => id);
@@ -24,12 +23,17 @@ const nameOf = (stops) =>
   stops.length === 1 ? stops[0].customerName : counted(stops.length, 'stop');
 
 /** @param {Props} props */
-export function MoveDialog({ stops, onDone }) {
+export function MoveDialog({ stops, ...dialog }) {
   const today = useToday();
   const [firstDate] = useState(stops.some((stop) => stop.date < today) ? today : '');
   const [date, setDate] = useState(firstDate);
   const [crewId, setCrewId] = useState('');
-  const body = { stopIds: idsOf(stops), date: date || undefined, crewId: crewId || undefined };
+  const body = {
+    stopIds: idsOf(stops),
+    date: date || undefined,
+    crewId: crewId || undefined,
+    bestSlot: true,
+  };
   return (
     <PreviewDialog
       title={`Move ${nameOf(stops)}`}
@@ -37,7 +41,7 @@ export function MoveDialog({ stops, onDone }) {
       path="/move"
       body={date || crewId ? body : null}
       missing="Choose a day, a crew or both."
-      onDone={onDone}
+      {...dialog}
     >
       <div className="columns">
         <DateField
@@ -59,7 +63,7 @@ export function MoveDialog({ stops, onDone }) {
 }
 
 /** @param {Props} props */
-export function CancelDialog({ stops, onDone }) {
+export function CancelDialog({ stops, ...dialog }) {
   return (
     <PreviewDialog
       title={`Cancel ${nameOf(stops)}?`}
@@ -67,44 +71,43 @@ export function CancelDialog({ stops, onDone }) {
       danger
       path="/cancel"
       body={{ stopIds: idsOf(stops) }}
-      onDone={onDone}
+      {...dialog}
     />
   );
 }
 
 /** @param {Props} props */
-export function RepeatDialog({ stops, onDone }) {
-  const today = useToday();
-  const latest = stops.reduce((last, { date }) => (date > last ? date : last), today);
-  const [firstUntil] = useState(addDays(latest, USUAL_REPEAT_DAYS));
-  const [until, setUntil] = useState(firstUntil);
-  const [everyWeeks, setEveryWeeks] = useState('1');
+export function BringBackDialog({ stops, ...dialog }) {
   return (
     <PreviewDialog
+      title={`Bring back ${nameOf(stops)}?`}
+      action="Bring back"
+      path="/bring-back"
+      body={{ stopIds: idsOf(stops) }}
+      {...dialog}
+    />
+  );
+}
+
+/** @param {Props} props */
+export function RepeatDialog({ stops, ...dialog }) {
+  const checked = useCheckedForm(repeatForm, { everyWeeks: '1', until: '' }, (values) => ({
+    stopIds: idsOf(stops),
+    ...values,
+  }));
+  return (
+    <ChangeDialog
       title={`Repeat ${nameOf(stops)}`}
       action="Repeat"
       path="/repeat"
-      body={everyWeeks && until ? { stopIds: idsOf(stops), everyWeeks, until } : null}
-      missing="Enter how often, and until when."
-      onDone={onDone}
+      checked={checked}
+      {...dialog}
     >
+      <p>Each stop becomes a plan, which you then change under Customers.</p>
       <div className="columns">
-        <Field
-          label="Every how many weeks"
-          type="number"
-          min={1}
-          max={REPEAT_MAX_WEEKS}
-          value={everyWeeks}
-          onChange={({ target }) => setEveryWeeks(target.value)}
-        />
-        <DateField
-          label="Until"
-          hint="At most a year from today."
-          min={today}
-          defaultValue={firstUntil}
-          onDate={setUntil}
-        />
+        <FormField name="everyWeeks" label="Every how many weeks" inputMode="numeric" />
+        <DayField name="until" hint="Left empty, it goes on." />
       </div>
-    </PreviewDialog>
+    </ChangeDialog>
   );
 }

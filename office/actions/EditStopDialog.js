@@ -1,64 +1,64 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
-import { editStopForm, localityOf } from '../../server/forms/schedule.js';
+import { z } from 'zod';
+import { JOB_FIELD_NAMES } from '../../server/forms/fields.js';
+import { editStopForm } from '../../server/forms/schedule.js';
+import { useRead } from '../api/queries.js';
 import { shortDate } from '../dates.js';
-import { changedOf } from '../parts/changedOf.js';
-import { FormDialog } from '../parts/Dialog.js';
-import { closeDialog } from '../parts/DialogHost.js';
-import { Choice } from '../parts/Field.js';
-import { AddressFields, FormField, VisitFields } from './stopFields.js';
-import { useScheduleWrite } from './useScheduleWrite.js';
+import { ChangeDialog } from '../forms/ChangeDialog.js';
+import { ChangedSince } from '../forms/ChangedSince.js';
+import { Question } from '../forms/fields.js';
+import { AccessNotesField, JobFields, PriceField } from '../forms/JobFields.js';
+import { fieldsIn, textsOf } from '../forms/typed.js';
+import { useCheckedForm } from '../forms/useCheckedForm.js';
 
-/** @param {{ stop: import('../../server/forms/schedule.js').OfficeStop }} props */
+/** @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js' */
+
+const NAMES = [...JOB_FIELD_NAMES, 'accessNotes'];
+
+// Neither answer is safe to assume: a new gate code is for good, and an extra service for one day.
+const schema = editStopForm.safeExtend({
+  laterToo: /** @type {any} */ (z.boolean('Choose which visits this is for.')),
+});
+
+/** @param {{ stop: OfficeStop }} props */
 export function EditStopDialog({ stop }) {
-  const form = useForm({
-    resolver: zodResolver(editStopForm),
-    defaultValues: {
-      customerName: stop.customerName,
-      streetLine: stop.streetLine,
-      locality: localityOf(stop),
-      phone: stop.phone,
-      services: stop.services.join('; '),
-      windowStart: stop.windowStart ?? '',
-      windowEnd: stop.windowEnd ?? '',
-      estMinutes: String(stop.estMinutes ?? ''),
-      accessNotes: stop.accessNotes,
-      instructions: stop.instructions,
-      laterToo: false,
-    },
-  });
-  const { dirtyFields } = form.formState;
-  const edited = Object.keys(dirtyFields).some((name) => name !== 'laterToo');
-  const write = useScheduleWrite(`/stops/${stop.id}`);
+  const isFinished = stop.status !== 'scheduled';
+  const checked = useCheckedForm(
+    schema,
+    { ...textsOf(NAMES, stop), laterToo: isFinished ? false : null },
+    ({ laterToo }, changed) => ({ ...fieldsIn(changed), laterToo }),
+  );
+  /** @type {import('@tanstack/react-query').UseQueryResult<{ crews: CrewDay[] }>} */
+  const day = useRead(`/day?date=${stop.date}`);
+  const now = day.data?.crews.flatMap(({ stops }) => stops).find(({ id }) => id === stop.id);
 
   return (
-    <FormDialog
+    <ChangeDialog
       title={`Edit ${stop.customerName}, ${shortDate(stop.date)}`}
       action="Save"
-      wide
-      dirty={edited}
-      disabled={!edited}
-      write={write}
-      onSubmit={form.handleSubmit((values) => write.mutate(changedOf(values, dirtyFields)))}
-      onClose={closeDialog}
+      path={`/stops/${stop.id}`}
+      wide={!isFinished}
+      checked={checked}
     >
-      <FormProvider {...form}>
-        <FormField
-          name="customerName"
-          label="Customer"
-          hint="The name, address and phone are corrected on all of this customer's visits."
-        />
-        <AddressFields />
-        <hr />
-        {stop.status === 'scheduled' ? (
-          <>
-            <VisitFields />
-            <Choice label="Make these changes to later visits too" {...form.register('laterToo')} />
-          </>
-        ) : (
-          <p className="quiet">{`This visit is ${stop.status}, so the rest of it stays as it was.`}</p>
-        )}
-      </FormProvider>
-    </FormDialog>
+      {isFinished ? (
+        <>
+          <p>{`This visit is ${stop.status}, so only its price can be corrected.`}</p>
+          <PriceField />
+        </>
+      ) : (
+        <>
+          <JobFields />
+          <AccessNotesField />
+          <Question
+            name="laterToo"
+            label="Which visits"
+            answers={[
+              [false, 'This visit only'],
+              [true, 'This and later visits'],
+            ]}
+          />
+        </>
+      )}
+      <ChangedSince names={NAMES} shown={stop} now={now} />
+    </ChangeDialog>
   );
 }

@@ -1,100 +1,70 @@
-import { counted } from '../../server/forms/english.js';
+import { useEffect, useState } from 'react';
 import { usePreview } from '../api/schedule.js';
-import { shortDate } from '../dates.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
+import { Consequences } from './Consequences.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 import './actions.css';
 
 /** @import { Outcome } from '../../server/forms/schedule.js' */
 
-/** @param {Outcome['stops'][number]} stop */
-function journeyOf({ date, crew, to }) {
-  const from = shortDate(date);
-  if (!to) return `${from} · ${crew}`;
-  return to.crew === crew
-    ? `${from} → ${shortDate(to.date)}`
-    : `${from} · ${crew} → ${shortDate(to.date)} · ${to.crew}`;
+const TYPING_PAUSE_MS = 250;
+
+/**
+ * The body once it has stood still for a moment, and null until then.
+ * @param {object | null} body
+ */
+function useSettled(body) {
+  const text = JSON.stringify(body);
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled === text ? body : null;
 }
 
 /**
- * Stops that share a heading stand together, so that a week's push reads in a few lines.
- * @param {{ stops: { heading: string, customerName: string }[] }} props
+ * @typedef {object} PreviewDialogProps
+ * @property {string} title
+ * @property {string} action
+ * @property {string} path
+ * @property {object | null} body Null while the form is incomplete.
+ * @property {string} [missing] What the incomplete form still needs.
+ * @property {() => void} [onIncomplete] With this, the main button works on an incomplete form too.
+ * @property {boolean} [danger]
+ * @property {boolean} [dirty]
+ * @property {boolean} [wide]
+ * @property {(outcome: Outcome) => void} [onDone]
+ * @property {number} [version] What its author was shown, if that was before the dialog opened.
+ * @property {(outcome: Outcome) => import('react').ReactNode} [details] More of the preview.
+ * @property {import('react').ReactNode} [children] The form's fields.
  */
-function Groups({ stops }) {
-  const headings = [...new Set(stops.map(({ heading }) => heading))];
-  return headings.map((heading) => {
-    const names = stops.filter((stop) => stop.heading === heading).map((stop) => stop.customerName);
-    return (
-      <details key={heading} open={headings.length <= 3}>
-        <summary>
-          {heading} <span className="quiet">{counted(names.length, 'stop')}</span>
-        </summary>
-        <p>{names.join(' · ')}</p>
-      </details>
-    );
-  });
-}
-
-/** @param {{ outcome: Outcome }} props */
-function Consequences({ outcome: { summary, stops, unchanged, warnings } }) {
-  return (
-    <>
-      <Notice>{summary}</Notice>
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="caution">
-          {warning}
-        </Notice>
-      ))}
-      <div>
-        <Groups stops={stops.map((stop) => ({ ...stop, heading: journeyOf(stop) }))} />
-        <Groups
-          stops={unchanged.map((stop) => ({ ...stop, heading: `Left as is: ${stop.reason}` }))}
-        />
-      </div>
-    </>
-  );
-}
 
 /**
- * Says what a change will do, in the server's own words, before it lets the change be made.
- * @param {object} props
- * @param {string} props.title
- * @param {string} props.action
- * @param {string} props.path
- * @param {object | null} props.body Null while the form is incomplete.
- * @param {string} [props.missing] What the incomplete form still needs.
- * @param {boolean} [props.aboutStops] Such a change is pointless when it touches none.
- * @param {boolean} [props.danger]
- * @param {() => void} [props.onDone]
- * @param {import('react').ReactNode} [props.children] The form's fields.
+ * Says what a change will do before it lets the change be made.
+ * @param {PreviewDialogProps} props
  */
-export function PreviewDialog({
-  path,
-  body,
-  missing,
-  aboutStops = true,
-  onDone,
-  children,
-  ...dialog
-}) {
-  const write = useScheduleWrite(path, onDone);
-  const { data, error } = usePreview(path, body, !write.isPending);
+export function PreviewDialog({ path, body, missing, onIncomplete, children, ...rest }) {
+  const { onDone, version, details, ...dialog } = rest;
+  const write = useScheduleWrite(path, onDone, version);
+  const { data, error } = usePreview(path, useSettled(body), write.version);
+  const { noteConflict } = write;
+  useEffect(() => noteConflict(error), [noteConflict, error]);
   const outcome = error ? undefined : data;
-  const doesNothing = aboutStops && outcome?.stops.length === 0;
   return (
     <FormDialog
       {...dialog}
-      write={{ isPending: write.isPending, error: error ? null : write.error }}
-      disabled={!outcome || doesNothing}
-      onSubmit={() => body && write.mutate(body)}
+      write={write}
+      disabled={body ? !outcome?.changed : !onIncomplete}
+      onSubmit={() => (body ? write.mutate(body, outcome) : onIncomplete?.())}
       onClose={closeDialog}
     >
       {children}
       <div className="consequences">
         <ErrorNotice error={error} />
-        {outcome && <Consequences outcome={outcome} />}
+        {outcome && <Consequences outcome={outcome}>{details?.(outcome)}</Consequences>}
         {!outcome && !error && <Notice>{body ? 'Working out what this will do…' : missing}</Notice>}
       </div>
     </FormDialog>

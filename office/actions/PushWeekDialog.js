@@ -29,7 +29,7 @@ export function PushWeekDialog(shown) {
       </div>
       <DateField
         label="The last day's stops go to"
-        hint="Left empty, they go to the next working day. Days on which nobody works are skipped."
+        hint="Left empty, they go to the next working day."
         min={today}
         onDate={setLastDayTo}
       />

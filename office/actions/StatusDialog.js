@@ -30,7 +30,7 @@ export function StatusDialog({ stop, verb }) {
       title={title(stop.customerName)}
       action={action}
       write={write}
-      onSubmit={() => write.mutate(undefined)}
+      onSubmit={() => write.mutate()}
       onClose={closeDialog}
     >
       <p className="quiet">{`${stop.streetLine} · ${shortDate(stop.date)} · ${stop.crewName}`}</p>

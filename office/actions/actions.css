@@ -3,7 +3,7 @@
   display: grid;
   align-content: start;
   gap: 8px;
-  min-height: 9rem;
+  min-height: 6rem;
 }
 .consequences summary {
   padding: 10px 4px;
@@ -17,6 +17,14 @@
 .consequences details p {
   padding: 0 0 8px 22px;
   font-size: 0.875rem;
+}
+
+.plan-outcomes {
+  padding: 0 4px;
+  list-style: none;
+}
+.plan-outcomes li {
+  padding-block: 4px;
 }
 
 .suggestions {

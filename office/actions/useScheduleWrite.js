@@ -1,46 +1,85 @@
+import { nanoid } from 'nanoid';
+import { useCallback, useState } from 'react';
 import { useWrite } from '../api/queries.js';
-import { changeSchedule, previewShown } from '../api/schedule.js';
+import { paramsOf } from '../api/request.js';
+import { changeSchedule, shownVersion } from '../api/schedule.js';
+import { shortDate } from '../dates.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { tell } from '../parts/Message.js';
 
 /** @import { Outcome } from '../../server/forms/schedule.js' */
 
 const NAMED_AT_MOST = 3;
+const SAVED_BEFORE =
+  'Your first try was saved after all, as the form stood then. Go back, look at it, and change it from there.';
 
 /** @param {Outcome} outcome */
 const caveatsOf = ({ warnings, unchanged }) => [
   ...warnings,
-  ...unchanged.map(({ customerName, reason }) => `Left as is: ${customerName}. ${reason}`),
+  ...unchanged.map(
+    ({ customerName, date, reason }) =>
+      `Left as is: ${customerName}, ${shortDate(date)}. ${reason}`,
+  ),
 ];
 
 /**
- * Green only when it went as foreseen: a crew may finish a stop after the preview.
+ * Says what a change did, with its Undo. It is green only when it went as foreseen, since a crew may
+ * finish a stop after the preview.
  * @param {Outcome} outcome
  * @param {Outcome} [preview]
  */
-function tellOutcome(outcome, preview) {
-  const { summary, undo } = outcome;
+export function tellOutcome(outcome, preview) {
+  const { summary, changed, undo } = outcome;
   const foreseen = new Set(preview && caveatsOf(preview));
   const caveats = caveatsOf(outcome).filter((caveat) => !foreseen.has(caveat));
   const more =
     caveats.length > NAMED_AT_MOST ? [`And ${caveats.length - NAMED_AT_MOST} more.`] : [];
+  const key = nanoid();
   tell([summary, ...caveats.slice(0, NAMED_AT_MOST), ...more].join(' '), {
-    tone: caveats.length > 0 ? 'caution' : 'done',
-    undo: undo ? () => changeSchedule('/undo', undo).then(tellOutcome) : undefined,
+    tone: changed && caveats.length === 0 ? 'done' : 'caution',
+    undo: undo ? () => changeSchedule('/undo', undo, { key }).then(tellOutcome) : undefined,
   });
 }
 
 /**
- * A dialog's change of the schedule. Once it is made, the page says what it did and offers its Undo.
+ * One form's change of the schedule. It has one key, so however often it is sent, it is made once.
+ * It is based on what the page showed when the form opened, until its author has been told of a
+ * change by someone else.
  * @param {string} path
- * @param {() => void} [onDone]
+ * @param {(outcome: Outcome) => void} [onDone]
+ * @param {number} [version]
  */
-export function useScheduleWrite(path, onDone) {
-  return useWrite((/** @type {object | undefined} */ body) => changeSchedule(path, body), {
-    onSuccess(outcome, body) {
-      tellOutcome(outcome, previewShown(path, body));
-      closeDialog();
-      onDone?.();
+export function useScheduleWrite(path, onDone, version) {
+  const [key] = useState(nanoid);
+  const [seen, setSeen] = useState(() => ({
+    version: version ?? shownVersion(),
+    conflict: /** @type {unknown} */ (null),
+  }));
+
+  const noteConflict = useCallback((/** @type {unknown} */ error) => {
+    const { changeId } = paramsOf(error);
+    setSeen((was) => (changeId > was.version ? { version: changeId, conflict: error } : was));
+  }, []);
+
+  const write = useWrite(
+    (/** @type {{ body?: object, preview?: Outcome }} */ { body }) =>
+      changeSchedule(path, body, { key, version: seen.version }),
+    {
+      onError: noteConflict,
+      onSuccess(outcome, { preview }) {
+        tellOutcome(outcome, preview);
+        closeDialog();
+        onDone?.(outcome);
+      },
     },
-  });
+  );
+
+  return {
+    /** @type {(body?: object, preview?: Outcome) => void} */
+    mutate: (body, preview) => write.mutate({ body, preview }),
+    isPending: write.isPending,
+    error: paramsOf(write.error).keyUsed ? new Error(SAVED_BEFORE) : (write.error ?? seen.conflict),
+    version: seen.version,
+    noteConflict,
+  };
 }

@@ -11,11 +11,20 @@ export const queryClient = new QueryClient({
     queries: {
       networkMode: 'always',
       retry: false,
-      refetchInterval: ({ state }) => (isOutage(state.error) ? RETRY_MS : POLL_MS),
+      refetchInterval: ({ state, meta }) =>
+        isOutage(state.error) ? RETRY_MS : meta?.follows !== 'nothing' && POLL_MS,
     },
     mutations: { networkMode: 'always' },
   },
 });
+
+/**
+ * The reads that follow this kind of news. A read's `meta.follows` narrows that to the office's own
+ * changes, or to nothing.
+ * @param {'crews' | 'office'} news
+ * @returns {import('@tanstack/react-query').QueryFilters}
+ */
+const following = (news) => ({ predicate: ({ meta }) => (meta?.follows ?? news) === news });
 
 let wanted = false;
 let reading = false;
@@ -27,8 +36,8 @@ export async function readAgain() {
   reading = true;
   while (wanted) {
     // A read that is already under way may be older than the change.
-    wanted = queryClient.isFetching() > 0;
-    await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    wanted = queryClient.isFetching(following('crews')) > 0;
+    await queryClient.invalidateQueries(following('crews'), { cancelRefetch: false });
   }
   reading = false;
 }
@@ -36,14 +45,15 @@ export async function readAgain() {
 /**
  * @template Data
  * @param {string} path Under /api/office, with its query.
- * @param {{ enabled?: boolean, keepPrevious?: boolean }} [options]
+ * @param {{ enabled?: boolean, keepPrevious?: boolean, follows?: 'office' }} [options]
  * @returns {import('@tanstack/react-query').UseQueryResult<Data>}
  */
-export function useRead(path, { enabled = true, keepPrevious = false } = {}) {
+export function useRead(path, { enabled = true, keepPrevious = false, follows } = {}) {
   return useQuery({
     queryKey: [path],
     queryFn: () => request('GET', path),
     enabled,
+    meta: { follows },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -62,7 +72,7 @@ export function useWrite(send, options) {
         readAgain();
         throw error;
       });
-      await queryClient.invalidateQueries();
+      await queryClient.invalidateQueries(following('office'));
       return result;
     },
     ...options,

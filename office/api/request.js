@@ -25,6 +25,12 @@ class RequestError extends Error {
 export const hasCode = (error, code) => error instanceof RequestError && error.code === code;
 
 /**
+ * What a refusal says beside its message.
+ * @param {unknown} error
+ */
+export const paramsOf = (error) => (error instanceof RequestError ? error.params : {});
+
+/**
  * The server's fault or the network's, so trying again may help.
  * @param {unknown} error
  */
@@ -43,7 +49,8 @@ function noAnswer(writes) {
  * @param {string} method
  * @param {string} path Under /api/office.
  * @param {Blob | object} [body] A file, or JSON.
- * @param {{ timeoutMs?: number, contentType?: string, writes?: boolean }} [options]
+ * @param {{ timeoutMs?: number, contentType?: string, writes?: boolean,
+ *   headers?: Record<string, string> }} [options]
  * @returns {Promise<any>}
  */
 export async function request(method, path, body, options = {}) {
@@ -54,7 +61,7 @@ export async function request(method, path, body, options = {}) {
     contentType = isFile ? 'application/octet-stream' : 'application/json',
   } = options;
   const content = body && {
-    headers: { 'content-type': contentType },
+    headers: { 'content-type': contentType, ...options.headers },
     body: isFile ? body : JSON.stringify(body),
   };
   const { status, reply } = await fetch(API + path, {

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { counted, english } from '../../server/forms/english.js';
 import { authorOf } from '../../src/utils/words/stops.js';
 import { photosOnPhones } from '../stops/photos.js';
-import { Tick } from '../stops/Selection.js';
+import { Tick } from '../parts/Ticks.js';
 import { StopEntry } from '../stops/StopEntry.js';
 import { workloadOf } from './progress.js';
 import { SortableRoute } from './SortableRoute.js';
@@ -34,7 +34,7 @@ function Route({ crew }) {
   return (
     <section aria-label={crew.name}>
       <div className="route-title">
-        <Tick stops={stops} label={`Tick all of ${crew.name}`} />
+        <Tick items={stops} label={`Tick all of ${crew.name}`} />
         <h2>{crew.name}</h2>
         <p className="grow">{workloadOf(crew.stops)}</p>
         <StillOnPhones stops={[...crew.stops, ...crew.removedStops]} />
@@ -50,8 +50,13 @@ function Route({ crew }) {
       )}
       {removed.length > 0 && (
         <>
-          <p className="notice caution">Work on stops that were removed from this route</p>
-          <ul className="route">
+          <div className="cancelled-title">
+            <Tick
+              items={removed}
+              label={`Tick the cancelled stops of ${crew.name}`}
+            >{`${removed.length} cancelled`}</Tick>
+          </div>
+          <ul className="route cancelled">
             {removed.map((stop) => (
               <StopEntry key={stop.id} stop={stop} />
             ))}

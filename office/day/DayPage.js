@@ -10,7 +10,8 @@ import { showDialog } from '../parts/DialogHost.js';
 import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { FindPositions } from '../positions/FindPositions.js';
-import { Selection, Tick } from '../stops/Selection.js';
+import { Tick } from '../parts/Ticks.js';
+import { Selection } from '../stops/Selection.js';
 import { CrewCards } from './CrewCards.js';
 import { CrewRoute } from './CrewRoute.js';
 import { DayPicker } from './DayPicker.js';
@@ -35,9 +36,9 @@ function DayActions({ crewId }) {
       </button>
       <button
         className="next"
-        onClick={() => showDialog(<AddStopDialog date={firstOpen} crewId={crewId} />)}
+        onClick={() => showDialog(<AddStopDialog date={date} crewId={crewId} />)}
       >
-        <Plus /> Add a stop
+        <Plus /> {date < today ? 'Record a visit' : 'Add a stop'}
       </button>
     </>
   );
@@ -53,7 +54,7 @@ function Board({ crews }) {
     <Selection stops={[...stops, ...removed]}>
       <CrewCards crews={crews} />
       <div className="board-tools actions">
-        <Tick stops={stops} label="Tick all">
+        <Tick items={stops} label="Tick all">
           Tick all
         </Tick>
         {crewId && (
@@ -126,7 +127,8 @@ export function DayPage() {
               <Board key={date} crews={crews} />
             ) : (
               <p className="empty">
-                No stops on this day. Add one, or <Link to="/office/sheet">load a sheet</Link>.
+                No stops on this day. Add one, or give a{' '}
+                <Link to="/office/customers">customer</Link> a plan.
               </p>
             )}
           </>

@@ -13,8 +13,9 @@ export function FirstSteps() {
   const steps = [
     {
       done: schedule.hasStops,
-      title: 'Load your route sheet',
-      detail: 'A CSV or Excel file, from any product. You see what it will do before it loads.',
+      title: 'Load your customer list',
+      detail:
+        'A CSV or Excel file of your customers and how often they come, or a route sheet. You see what it will do before it loads.',
       link: { to: '/office/sheet', children: 'Load a sheet' },
     },
     {

@@ -33,9 +33,11 @@ export function Page({ title, beside, actions, narrow = false, children }) {
 export function Loaded({ read: { data, error }, children }) {
   if (error && !isOutage(error)) return <ErrorNotice error={error} />;
   if (data !== undefined) return children(data);
-  return (
-    <p role="status" className="empty quiet">
-      Loading…
-    </p>
-  );
+  return <Loading />;
 }
+
+export const Loading = () => (
+  <p role="status" className="empty quiet">
+    Loading…
+  </p>
+);

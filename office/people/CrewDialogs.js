@@ -47,7 +47,6 @@ function MergeDialog({ crew }) {
       title={`Merge ${crew.name} into another crew`}
       action="Merge"
       danger
-      aboutStops={false}
       path={`/crews/${crew.id}`}
       body={into ? { name: into.name, merge: true } : null}
       missing="Choose the crew that stays."

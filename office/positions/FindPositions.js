@@ -4,7 +4,6 @@ import { POSITIONS_PER_REQUEST } from '../../server/forms/records.js';
 import { counted } from '../../server/forms/english.js';
 import { useRead, useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
-import { useToday } from '../dates.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { tell } from '../parts/Message.js';
 import { propertyPath } from '../records/paths.js';
@@ -18,7 +17,7 @@ const addresses = (count) => (count === 1 ? '1 address' : `${count} addresses`);
 /** Offers to look up the addresses of coming stops that the crews' maps cannot show. */
 export function FindPositions() {
   /** @type {import('@tanstack/react-query').UseQueryResult<import('../../server/forms/records.js').Positions>} */
-  const read = useRead(`/positions?today=${useToday()}`);
+  const read = useRead('/positions');
   // Fixed when the question is put, so that no more is sent than it names.
   const [offered, setOffered] = useState(/** @type {string[] | null} */ (null));
   const { waiting = [], notFound = [] } = read.data ?? {};

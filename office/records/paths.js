@@ -1,2 +1,2 @@
 /** @param {string} id */
-export const propertyPath = (id) => `/office/properties/${encodeURIComponent(id)}`;
+export const propertyPath = (id) => `/office/customers/${encodeURIComponent(id)}`;

@@ -1,33 +1,3 @@
-.matches {
-  padding: 0;
-  list-style: none;
-}
-.matches a {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 0 16px;
-  padding: 10px 12px;
-  border-bottom: 1px solid var(--rule);
-  text-decoration: none;
-}
-.matches a:hover {
-  background: var(--raised);
-}
-.matches strong {
-  text-decoration: underline;
-  text-underline-offset: 3px;
-}
-
-.visits-title {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: end;
-  justify-content: space-between;
-  gap: 8px 16px;
-  margin-bottom: 12px;
-}
-
 .proof-facts {
   display: flex;
   flex-wrap: wrap;

@@ -1,81 +1,45 @@
-/** Ticking stops, and the bar of what can be done with them. */
-import { createContext, use, useState } from 'react';
-import { createPortal } from 'react-dom';
-import { counted } from '../../server/forms/english.js';
-import { CancelDialog, MoveDialog, RepeatDialog } from '../actions/ChosenStops.js';
+import { BringBackDialog, CancelDialog, MoveDialog, RepeatDialog } from '../actions/ChosenStops.js';
+import { useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
+import { Ticks } from '../parts/Ticks.js';
+import { isOffRoute } from './lines.js';
+
+/** @import { OfficeStop } from '../../server/forms/schedule.js' */
 
 /**
- * @import { ReactNode } from 'react'
- * @import { OfficeStop } from '../../server/forms/schedule.js'
- * @typedef {{ ids: Set<string>, tick: (stops: OfficeStop[], on: boolean) => void }} Ticks
+ * Offers only what applies to some of the stops.
+ * @param {import('../actions/ChosenStops.js').Props} chosen
  */
-
-const TicksContext = createContext(/** @type {Ticks} */ ({ ids: new Set(), tick() {} }));
-
-/** @param {{ stops: OfficeStop[], onDone: () => void }} chosen */
-function ActionBar(chosen) {
-  const unfinished = chosen.stops.some(({ status }) => status !== 'completed');
-  return createPortal(
-    <section className="action-bar actions" aria-label="Ticked stops">
-      <p role="status">{`${counted(chosen.stops.length, 'stop')} ticked`}</p>
-      <button disabled={!unfinished} onClick={() => showDialog(<MoveDialog {...chosen} />)}>
-        Move
+function StopActions(chosen) {
+  const today = useToday();
+  const unfinished = chosen.stops.filter(({ status }) => status !== 'completed');
+  const actions = /** @type {const} */ ([
+    ['Move', MoveDialog, unfinished.length > 0],
+    ['Cancel', CancelDialog, unfinished.some(({ cancelled }) => !cancelled)],
+    ['Bring back', BringBackDialog, unfinished.some((one) => one.cancelled && one.date >= today)],
+    ['Repeat', RepeatDialog, chosen.stops.some((one) => !one.planId && !isOffRoute(one))],
+  ]);
+  return actions
+    .filter(([, , applies]) => applies)
+    .map(([name, Dialog]) => (
+      <button key={name} onClick={() => showDialog(<Dialog {...chosen} />)}>
+        {name}
       </button>
-      <button disabled={!unfinished} onClick={() => showDialog(<CancelDialog {...chosen} />)}>
-        Cancel
-      </button>
-      <button onClick={() => showDialog(<RepeatDialog {...chosen} />)}>Repeat</button>
-      <button className="plain" onClick={chosen.onDone}>
-        Untick all
-      </button>
-    </section>,
-    /** @type {HTMLElement} */ (document.getElementById('dock')),
-  );
+    ));
 }
 
 /**
- * Only stops that are on the page count as ticked, so nothing out of sight is ever changed.
- * @param {{ stops: OfficeStop[], children: ReactNode }} props
+ * Stops that can be ticked, to move, cancel, bring back or repeat.
+ * @param {{ stops: OfficeStop[], children: import('react').ReactNode }} props
  */
 export function Selection({ stops, children }) {
-  const [ids, setIds] = useState(/** @type {Set<string>} */ (new Set()));
-  const ticked = stops.filter(({ id }) => ids.has(id));
-
-  /** @type {Ticks['tick']} */
-  function tick(some, on) {
-    const next = new Set(ticked.map(({ id }) => id));
-    for (const { id } of some) next[on ? 'add' : 'delete'](id);
-    setIds(next);
-  }
-
   return (
-    <TicksContext value={{ ids, tick }}>
+    <Ticks
+      items={stops}
+      noun="stop"
+      actions={(ticked, more) => <StopActions stops={ticked} {...more} />}
+    >
       {children}
-      {ticked.length > 0 && <ActionBar stops={ticked} onDone={() => setIds(new Set())} />}
-    </TicksContext>
-  );
-}
-
-/**
- * The box for one stop, or for a crew's or a day's.
- * @param {{ stops: OfficeStop[], label: string, children?: ReactNode }} props
- */
-export function Tick({ stops, label, children }) {
-  const { ids, tick } = use(TicksContext);
-  const count = stops.filter(({ id }) => ids.has(id)).length;
-  const all = count > 0 && count === stops.length;
-  return (
-    <label className="tick">
-      <input
-        type="checkbox"
-        aria-label={label}
-        checked={all}
-        disabled={stops.length === 0}
-        ref={(box) => void (box && (box.indeterminate = count > 0 && !all))}
-        onChange={() => tick(stops, !all)}
-      />
-      {children}
-    </label>
+    </Ticks>
   );
 }

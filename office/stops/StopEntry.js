@@ -1,16 +1,18 @@
 import { Ban, Check, ChevronDown, Circle, KeyRound, SkipForward } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
+import { moneyInWords } from '../../server/forms/fields.js';
 import { english } from '../../server/forms/english.js';
-import { statusLine } from '../../src/utils/words/stops.js';
 import { timeWindow } from '../../src/utils/words/times.js';
+import { BringBackDialog } from '../actions/ChosenStops.js';
 import { EditStopDialog } from '../actions/EditStopDialog.js';
 import { StatusDialog } from '../actions/StatusDialog.js';
 import { duration, shortDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { PhoneLinks } from '../parts/PhoneLinks.js';
 import { propertyPath } from '../records/paths.js';
-import { Tick } from './Selection.js';
+import { Tick } from '../parts/Ticks.js';
+import { isOffRoute, statusLine } from './lines.js';
 import { StopPhotos } from './StopPhotos.js';
 import { StopRecord } from './StopRecord.js';
 import './stops.css';
@@ -25,9 +27,6 @@ const LOOKS = {
   completed: { Icon: Check, tone: 'done' },
   skipped: { Icon: SkipForward, tone: 'caution' },
 };
-
-/** @param {OfficeStop} stop */
-const isOffRoute = ({ cancelled, status }) => cancelled && status !== 'completed';
 
 /** @param {{ stop: OfficeStop, verb: 'complete' | 'reopen' }} props */
 function StatusButton({ stop, verb }) {
@@ -64,11 +63,28 @@ function StopStatus({ stop }) {
           </Link>
         )}
       </div>
-      <p className="quiet">{statusLine(english, stop)}</p>
+      {!isOffRoute(stop) && <p className="quiet">{statusLine(stop)}</p>}
       {stop.cancelled && stop.status === 'completed' && (
         <span className="chip caution">Done after it was cancelled</span>
       )}
     </div>
+  );
+}
+
+/**
+ * A stop of an earlier day comes back by being moved, and one that its plan has dropped not at all.
+ * @param {{ stop: OfficeStop }} props
+ */
+function BringBackButton({ stop }) {
+  if (useToday() > stop.date || stop.removed) return null;
+  return (
+    <button
+      className="plain small"
+      aria-label={`Bring back ${stop.customerName}`}
+      onClick={() => showDialog(<BringBackDialog stops={[stop]} />)}
+    >
+      Bring back
+    </button>
   );
 }
 
@@ -114,7 +130,7 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
   const classes = ['stop', stop.status, unfolded && 'unfolded', item?.className];
   return (
     <li {...item} className={classes.filter(Boolean).join(' ')}>
-      <Tick stops={[stop]} label={`Tick ${heading.text}`} />
+      <Tick items={[stop]} label={`Tick ${heading.text}`} />
       <span className="station">{station}</span>
       <div className="stop-who">
         <h3>
@@ -122,7 +138,7 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
         </h3>
         <p className="quiet facts">
           <span>{dated ? stop.crewName : stop.streetLine}</span>
-          {!dated && <PhoneLinks phone={stop.phone} />}
+          {!dated && <PhoneLinks {...stop} />}
         </p>
         {aside && <p className="quiet">{aside}</p>}
       </div>
@@ -130,6 +146,7 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
         <p>{stop.services.join(', ')}</p>
         <p className="facts">
           {stop.estMinutes !== null && <span>{duration(stop.estMinutes)}</span>}
+          {stop.priceCents !== null && <span>{moneyInWords(stop.priceCents)}</span>}
           {(stop.windowStart || stop.windowEnd) && <span>{timeWindow(english, stop)}</span>}
         </p>
       </div>
@@ -139,14 +156,14 @@ export function StopEntry({ stop, dated = false, station, aside, item, children 
         className="plain icon stop-fold"
         aria-label={`Details of ${heading.text}`}
         aria-expanded={unfolded}
-        title="Gate notes and instructions"
+        title="Access notes and instructions"
         onClick={() => setUnfolded(!unfolded)}
       >
         {(stop.accessNotes || stop.instructions) && <KeyRound />}
         <ChevronDown />
       </button>
       <div className="stop-buttons">
-        {!isOffRoute(stop) && <StopButtons stop={stop} />}
+        {isOffRoute(stop) ? <BringBackButton stop={stop} /> : <StopButtons stop={stop} />}
         {children}
       </div>
       <StopRecord stop={stop} unfolded={unfolded}>

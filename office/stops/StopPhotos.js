@@ -3,25 +3,17 @@ import { useState } from 'react';
 import { PHASES } from '../../src/utils/rules/forms.js';
 import { photosIn } from '../../src/utils/rules/stops.js';
 import { counted, english } from '../../server/forms/english.js';
-import { authorOf } from '../../src/utils/words/stops.js';
-import { timeSeenFrom } from '../../src/utils/words/times.js';
 import { request } from '../api/request.js';
 import { ConfirmButton } from '../parts/ConfirmButton.js';
 import { Dialog } from '../parts/Dialog.js';
+import { whoAndWhen } from './lines.js';
 import { photoUrl, thumbnailUrl } from './photos.js';
 
 /** @import { Photo, Stop } from '../../src/utils/rules/snapshot.js' */
 
-/**
- * @param {Photo} photo
- * @param {Stop} stop
- */
-const takenLine = (photo, stop) =>
-  `${authorOf(english, photo)}, ${timeSeenFrom(english, photo.at, stop.date)}`;
-
 /** @param {{ photo: Photo, stop: Stop, name: string }} props */
 function Thumbnail({ photo, stop, name }) {
-  const title = takenLine(photo, stop);
+  const title = whoAndWhen(photo, stop);
   if (photo.received === 'record' || photo.received === 'erased') {
     const [Icon, state] =
       photo.received === 'record' ? [Smartphone, 'On phone'] : [ImageOff, 'Erased'];
@@ -95,7 +87,7 @@ export function RemovedPhotos({ stop }) {
           {stop.removedPhotos.map((photo, n) => (
             <div key={photo.id} className="removed-photo actions">
               <Thumbnail photo={photo} stop={stop} name={`Removed photo ${n + 1}`} />
-              <p className="grow">{takenLine(photo, stop)}</p>
+              <p className="grow">{whoAndWhen(photo, stop)}</p>
               {photo.received !== 'erased' && (
                 <ConfirmButton
                   label="Erase"

@@ -1,8 +1,15 @@
-import { ClipboardList, KeyRound, MessageSquareText, SkipForward } from 'lucide-react';
+import {
+  ClipboardList,
+  KeyRound,
+  MessageSquareText,
+  Pencil,
+  Plus,
+  SkipForward,
+} from 'lucide-react';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { english } from '../../server/forms/english.js';
-import { authorOf, changeLine, skipLine } from '../../src/utils/words/stops.js';
-import { timeSeenFrom } from '../../src/utils/words/times.js';
+import { skipLine } from '../../src/utils/words/stops.js';
+import { changeLine, isOffRoute, ownChanges, whoAndWhen } from './lines.js';
 import { RemovedPhotos } from './StopPhotos.js';
 
 /**
@@ -13,7 +20,7 @@ import { RemovedPhotos } from './StopPhotos.js';
  * @param {string} [props.by]
  * @param {string} [props.className]
  */
-function Fact({ icon: Icon, label, text, by, className = '' }) {
+export function Fact({ icon: Icon, label, text, by, className = '' }) {
   if (!text) return null;
   return (
     <p className={`fact ${className}`}>
@@ -29,23 +36,25 @@ function Fact({ icon: Icon, label, text, by, className = '' }) {
 /**
  * What the crew wrote, and once unfolded, what it was told.
  * @param {object} props
- * @param {import('../../src/utils/rules/snapshot.js').Stop} props.stop
+ * @param {import('../../server/forms/schedule.js').OfficeStop} props.stop
  * @param {boolean} props.unfolded
  * @param {import('react').ReactNode} props.children What can be done about a skip.
  */
 export function StopRecord({ stop, unfolded, children }) {
-  const deciding = decidingChange(stop);
+  // A cancelled stop's status line is not a crew's, so a skip before it counts as earlier.
+  const deciding = isOffRoute(stop) ? undefined : decidingChange(stop);
   const earlier = stop.changes.filter((change) => change !== deciding && !change.undone);
   return (
     <div className="stop-record">
+      <Fact icon={Pencil} label="This visit only" text={ownChanges(stop)} className="own" />
       {unfolded && (
         <div className="briefing">
-          <Fact icon={KeyRound} label="Gate notes" text={stop.accessNotes} />
+          <Fact icon={KeyRound} label="Access notes" text={stop.accessNotes} />
           <Fact icon={ClipboardList} label="Instructions" text={stop.instructions} />
-          {!stop.accessNotes && !stop.instructions && <p>No gate notes or instructions.</p>}
+          {!stop.accessNotes && !stop.instructions && <p>No access notes or instructions.</p>}
         </div>
       )}
-      {stop.skip && (
+      {stop.skip && deciding && (
         <div className="actions">
           <Fact
             icon={SkipForward}
@@ -62,13 +71,23 @@ export function StopRecord({ stop, unfolded, children }) {
           icon={MessageSquareText}
           label="Note"
           text={note.text}
-          by={`${authorOf(english, note)}, ${timeSeenFrom(english, note.at, stop.date)}`}
+          by={whoAndWhen(note, stop)}
+          className="note"
+        />
+      ))}
+      {stop.extraWork.map((extra) => (
+        <Fact
+          key={extra.id}
+          icon={Plus}
+          label="Extra work"
+          text={extra.service}
+          by={whoAndWhen(extra, stop)}
           className="note"
         />
       ))}
       {earlier.map((change) => (
         <p key={change.id} className="quiet typed">
-          {`Earlier: ${changeLine(english, change, stop.date)}`}
+          {`Earlier: ${changeLine(change, stop)}`}
           {change.skip && ` (${skipLine(english, change.skip)})`}
         </p>
       ))}

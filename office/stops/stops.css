@@ -27,16 +27,6 @@
   padding-block: 4px;
 }
 
-.tick {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  min-height: 44px;
-  padding: 0 12px;
-  font-weight: 700;
-  cursor: pointer;
-}
-
 .stop {
   position: relative;
   display: grid;
@@ -55,7 +45,17 @@
     linear-gradient(var(--text), var(--text)) 59px 0 / 6px var(--line-length, 100%) no-repeat,
     linear-gradient(var(--rule), var(--rule)) 88px 100% / 100% 1px no-repeat var(--ground);
 }
-.stop:last-child {
+.cancelled-title {
+  margin-top: 8px;
+  border-bottom: 2px solid var(--rule);
+}
+.cancelled > .stop {
+  --line-length: 0px;
+}
+.cancelled .station {
+  border-color: var(--rule);
+}
+:not(.cancelled) > .stop:last-child {
   --line-length: 24px;
 }
 .stop:has(> .tick :checked) {
@@ -281,36 +281,5 @@ button.small.plain {
   }
   .stop-photos .thumbnail {
     height: 38px;
-  }
-}
-
-.action-bar {
-  padding: 10px var(--gutter);
-  color: #ffffff;
-  background: light-dark(var(--header), #22386b);
-}
-.action-bar p {
-  margin-right: 12px;
-  font-weight: 800;
-}
-.action-bar button:not(.plain) {
-  border-color: #ffffff;
-  outline-color: #ffffff !important;
-  color: var(--navy);
-  background: #ffffff;
-}
-@media (max-width: 36rem) {
-  .action-bar {
-    gap: 0 4px;
-    padding-block: 4px;
-    font-size: 0.875rem;
-  }
-  .action-bar p {
-    margin-right: auto;
-    width: 50%;
-    order: 1;
-  }
-  .action-bar .plain {
-    order: 2;
   }
 }

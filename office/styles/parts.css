@@ -25,6 +25,9 @@
   grid-template-columns: repeat(auto-fit, minmax(min(11rem, 100%), 1fr));
   gap: 16px;
 }
+.columns.narrow {
+  grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
+}
 .actions {
   display: flex;
   flex-wrap: wrap;
@@ -73,6 +76,37 @@
   gap: 10px;
   min-height: 44px;
   cursor: pointer;
+}
+.weekdays {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  margin-top: 4px;
+}
+.weekdays label {
+  position: relative;
+  display: grid;
+  place-items: center;
+  min-width: 3.5em;
+  min-height: 44px;
+  border: 2px solid var(--quiet);
+  border-radius: 22px;
+  font-weight: 700;
+}
+.weekdays label input {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+}
+.weekdays label:has(:checked) {
+  border-color: var(--text);
+  color: var(--ground);
+  background: var(--text);
+}
+.weekdays label:has(:focus-visible) {
+  outline: 3px solid var(--text);
+  outline-offset: 2px;
 }
 
 .notice {
@@ -182,4 +216,63 @@ button.plain.icon {
 }
 .menu hr {
   margin-block: 4px;
+}
+
+.tick {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  padding: 0 12px;
+  font-weight: 700;
+  cursor: pointer;
+}
+
+.action-bar {
+  padding: 10px var(--gutter);
+  color: #ffffff;
+  background: light-dark(var(--header), #22386b);
+}
+.action-bar p {
+  font-weight: 800;
+}
+.action-bar button:not(.plain) {
+  border-color: #ffffff;
+  outline-color: #ffffff !important;
+  color: var(--navy);
+  background: #ffffff;
+}
+@media (width < 40rem) {
+  .action-bar {
+    gap: 4px;
+    padding-block: 4px 8px;
+    font-size: 0.875rem;
+  }
+  .action-bar > div:first-child {
+    justify-content: space-between;
+    width: 100%;
+  }
+  .action-bar button:not(.plain) {
+    padding-inline: 10px;
+  }
+}
+
+/* A list of things, each with its buttons at the end. */
+.rows {
+  padding: 0;
+  list-style: none;
+}
+.rows > li {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+  padding-block: 8px;
+  border-bottom: 1px solid var(--rule);
+}
+.rows > li > :first-child {
+  flex: 1 1 12rem;
+}
+form.settings {
+  max-width: 36rem;
 }

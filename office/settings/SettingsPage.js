@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { pick } from '../../server/forms/fields.js';
+import { settingsForm } from '../../server/forms/settings.js';
+import { useScheduleWrite } from '../actions/useScheduleWrite.js';
+import { FormField, WeekdaysField } from '../forms/fields.js';
+import { useCheckedForm } from '../forms/useCheckedForm.js';
+import { Choice } from '../parts/Field.js';
+import { ErrorNotice } from '../parts/Notice.js';
+import { Loaded, Page } from '../parts/Page.js';
+import { useSettings } from './useSettings.js';
+
+/** @import { Settings } from '../../server/forms/settings.js' */
+
+const NAMES = /** @type {(keyof Settings)[]} */ (Object.keys(settingsForm.shape));
+
+/** @param {{ settings: Settings, onEdit: () => void, onSaved: () => void }} props */
+function SettingsForm({ settings, onEdit, onSaved }) {
+  const { form, body, isDirty } = useCheckedForm(settingsForm, settings, (_, changed) => changed);
+  const write = useScheduleWrite('/settings', onSaved);
+  const zones = new Set([settings.timeZone, ...Intl.supportedValuesOf('timeZone')]);
+  return (
+    <FormProvider {...form}>
+      <form
+        className="stack settings"
+        noValidate
+        onFocus={onEdit}
+        onSubmit={form.handleSubmit(() => write.isPending || write.mutate(body ?? {}))}
+      >
+        <FormField name="name" label="Business name" hint="It heads each proof of a visit." />
+        <FormField name="timeZone" as="select" hint="It decides what today is, wherever you are.">
+          {[...zones].sort().map((zone) => (
+            <option key={zone} value={zone}>
+              {zone.replaceAll('_', ' ')}
+            </option>
+          ))}
+        </FormField>
+        <WeekdaysField name="workingDays" />
+        <Choice label="Crews record their hours in the app" {...form.register('trackHours')} />
+        <FormField
+          name="privacyUrl"
+          type="url"
+          hint="The address of your privacy policy, which the app links to. The app stores ask for one."
+        />
+        <ErrorNotice error={write.error} />
+        <div className="actions">
+          <button className="next" disabled={!isDirty} aria-busy={write.isPending}>
+            Save
+          </button>
+        </div>
+      </form>
+    </FormProvider>
+  );
+}
+
+/**
+ * The form follows the server until someone starts on it, and again once it is saved.
+ * @param {{ saved: Settings }} props
+ */
+function Editor({ saved }) {
+  const [opened, setOpened] = useState(/** @type {Settings | null} */ (null));
+  const [saves, setSaves] = useState(0);
+  const settings = opened ?? saved;
+  return (
+    <SettingsForm
+      key={JSON.stringify([saves, settings])}
+      settings={settings}
+      onEdit={() => setOpened(settings)}
+      onSaved={() => {
+        setOpened(null);
+        setSaves(saves + 1);
+      }}
+    />
+  );
+}
+
+export function SettingsPage() {
+  return (
+    <Page title="Settings" narrow>
+      <Loaded read={useSettings()}>{(reply) => <Editor saved={pick(reply, NAMES)} />}</Loaded>
+    </Page>
+  );
+}
