@@ -150,6 +150,7 @@ test('a form that is open when the session ends keeps its text, and saves after 
   const office = await openOffice(t, server);
   await office.tap('Edit Alder Court');
   await office.field('Instructions').fill('Mind the new roses');
+  await office.field('This visit only').check();
 
   await changeUser(server.business, emailOf('admin'), { password: `new-${PASSWORD}` });
   await office.field('Password').waitFor();
