@@ -193,7 +193,10 @@ test("an extra visit offers the usual job, and an earlier one is the office's re
 
   await office.sees('Entered in the office by Test Admin');
   const [visit] = (await server.record('Alder Court')).past;
-  assert.deepEqual([visit.date, visit.status, visit.priceCents], [server.day(-3), 'completed', 4500]);
+  assert.deepEqual(
+    [visit.date, visit.status, visit.priceCents],
+    [server.day(-3), 'completed', 4500],
+  );
 });
 
 test('a new name is either from now on or a correction, and never assumed', async (t) => {
@@ -227,7 +230,10 @@ test('one name and street in two towns are two customers, until they are joined'
     { ...twin, locality: 'Anytown' },
     { ...twin, locality: 'Otherville', on: 1 },
   ]);
-  await office.page.getByRole('row', { name: /Anytown/ }).getByRole('link').click();
+  await office.page
+    .getByRole('row', { name: /Anytown/ })
+    .getByRole('link')
+    .click();
   await office.tap('Edit');
   await office.field('Access notes').fill('Gate code 1357');
   await office.confirm('Save');
