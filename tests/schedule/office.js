@@ -37,8 +37,8 @@ export async function openSchedule(t, rows) {
   const route = async (n = 0, crew = 'Oak') =>
     (await crewsOn(n)).find(({ name }) => name === crew)?.stops ?? [];
   const everything = () =>
-    ['crews', 'properties', 'stops', 'placements', 'operations', 'changes'].map((table) =>
-      business.db.all(`SELECT * FROM ${table}`),
+    ['crews', 'properties', 'plans', 'stops', 'orders', 'placements', 'operations', 'changes'].map(
+      (table) => business.db.all(`SELECT * FROM ${table}`),
     );
 
   return {
