@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { useScheduleWrite } from '../actions/useScheduleWrite.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { Page } from '../parts/Page.js';
 import { SheetDraft } from './SheetDraft.js';
@@ -27,8 +28,9 @@ async function copyOf(file) {
   return { number: ++uploads, name: file.name, file: new Blob([await file.arrayBuffer()]) };
 }
 
-/** @param {{ loaded: SheetLoad }} props */
-function Result({ loaded: { summary, kind, firstDate, newCrews } }) {
+/** @param {{ loaded: SheetLoad, onUndone: () => void }} props */
+function Result({ loaded: { summary, kind, firstDate, newCrews, undo }, onUndone }) {
+  const undoing = useScheduleWrite('/undo', onUndone);
   return (
     <Notice tone="done">
       <p>{summary}</p>
@@ -46,7 +48,13 @@ function Result({ loaded: { summary, kind, firstDate, newCrews } }) {
             Add the crews’ people
           </Link>
         )}
+        {undo && (
+          <button disabled={undoing.isPending} onClick={() => undoing.mutate(undo)}>
+            Undo
+          </button>
+        )}
       </p>
+      <ErrorNotice error={undoing.error} />
     </Notice>
   );
 }
@@ -85,7 +93,7 @@ export function SheetPage() {
   return (
     <Page title="Sheet" narrow actions={upload && picker}>
       <ErrorNotice error={error} />
-      {loaded && <Result loaded={loaded} />}
+      {loaded && <Result loaded={loaded} onUndone={() => setState({})} />}
       {upload ? (
         <SheetDraft
           key={upload.number}

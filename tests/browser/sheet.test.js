@@ -173,6 +173,10 @@ test('a list of 300 customers gets its crew and its start, and becomes a season'
     [140, 153],
   ].map((days) => visitsOf(office.server, 'Pine', ...days));
   assert.deepEqual(visits, [0, 400, 400]);
+
+  await office.tap('Undo');
+  await office.button('Dismiss').waitFor();
+  assert.equal(visitsOf(office.server, 'Pine', 0, 27), 0);
 });
 
 test("a list's unknown word is asked about once, and a load whose reply is lost happens once", async (t) => {
