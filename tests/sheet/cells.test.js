@@ -42,6 +42,7 @@ const SPELLINGS = [
   ['Services', 'priceCents', 6000, ['Mow $45, Edge $15', 'Mulch (3, $60.00)']],
   ['Services', 'priceCents', undefined, ['Mow', 'Weeding $40/hour', 'Weeding $40.50 an hour']],
   ['Stop ID', 'stopId', 'a-1', ['a-1']],
+  ['Download ID', 'downloadId', '7', ['7']],
   ['Notes', 'instructions', '=2 dogs', ['=2 dogs', "'=2 dogs"]],
   ['Notes', 'instructions', "'Tis locked", ["'Tis locked"]],
   ['Services', 'services', ['Mow', 'Edge'], ['Mow;Edge;', 'Mow, Edge', 'Mow | Edge', 'Mow\nEdge']],

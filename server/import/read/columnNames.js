@@ -61,6 +61,7 @@ const NAMES = {
     Done, Completed, Completed date, Date completed, Visit completed date, Inactive, Inactive since,
     Inactive starting on, Archived, Is prospect`,
   stopId: 'Stop ID',
+  downloadId: 'Download ID',
 };
 
 /** @typedef {keyof typeof NAMES} Field */
@@ -85,7 +86,7 @@ export const FIELD_KEYS = /** @type {Field[]} */ (Object.keys(NAMES));
 /** @type {Record<SheetKind, Field[]>} */
 export const FIELDS_OF = {
   route: FIELD_KEYS.filter((field) => !['weekday', 'firstDay', 'lastDay'].includes(field)),
-  list: FIELD_KEYS.filter((field) => !['date', 'stopId'].includes(field)),
+  list: FIELD_KEYS.filter((field) => !['date', 'stopId', 'downloadId'].includes(field)),
 };
 
 /** @type {Record<SheetKind, Field[]>} */

@@ -150,6 +150,7 @@ export function readRow(cells, readDate, otherColumns) {
     row: cells.row.number,
     date,
     stopId: cells.one('stopId', readLine) ?? undefined,
+    downloadId: cells.one('downloadId', readLine) ?? undefined,
     crew: cells.one('crew', readLine) ?? (isList ? undefined : cells.refuseEmpty('crew')),
     order: cells.one('order', numbers.readOrder) ?? undefined,
     customerName: readName(cells),

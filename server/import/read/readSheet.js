@@ -39,6 +39,7 @@ import { excerpt, quoted } from './wording.js';
  * @property {string} [crew] Its name. Every row of a route sheet has one.
  * @property {string} [date] Every row of a route sheet has one, and no row of a list.
  * @property {string} [stopId]
+ * @property {string} [downloadId] Which of our downloads the row left in.
  * @property {number} [order] Its place in its route, where the sheet numbers them.
  * @property {string | null} [firstDay]
  * @property {string | null} [lastDay]
