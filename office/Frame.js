@@ -12,6 +12,7 @@ import { dismissMessage, Message } from './parts/Message.js';
 import { Notice } from './parts/Notice.js';
 import { Loading } from './parts/Page.js';
 import { useBusinessTimeZone } from './settings/useSettings.js';
+import { RefillNotice } from './refill/RefillNotice.js';
 import { SignIn, SignInDialog } from './SignIn.js';
 
 const reads = queryClient.getQueryCache();
@@ -46,6 +47,7 @@ function Office() {
       <div className="alerts">
         {problem && <Notice tone="caution">Not up to date. {problem}</Notice>}
         <ServerWarnings />
+        <RefillNotice />
       </div>
       {timeZone ? <Outlet /> : <Loading />}
       <ServerFacts />

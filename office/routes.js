@@ -7,6 +7,7 @@ import { NotDonePage } from './NotDonePage.js';
 import { PeoplePage } from './people/PeoplePage.js';
 import { SetupPage } from './people/SetupPage.js';
 import { Crashed, NotFound } from './Problems.js';
+import { RefillPage } from './refill/RefillPage.js';
 import { SheetPage } from './sheet/SheetPage.js';
 import { ExportPage } from './records/ExportPage.js';
 import { ProofPage } from './records/ProofPage.js';
@@ -29,6 +30,7 @@ export const routes = [
       { path: 'settings', Component: SettingsPage },
       { path: 'visits/:id', Component: ProofPage },
       { path: 'reports', Component: ExportPage },
+      { path: 'refill', Component: RefillPage },
       { path: '*', Component: NotFound },
     ],
   },

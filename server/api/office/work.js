@@ -10,16 +10,19 @@ import { callerOf } from '../callers.js';
 const idParams = z.object({ id: z.string() });
 const placeBody = z.object({ stopId: z.string() });
 
+/** @param {import('../../db/business.js').Business} business */
+export function refillState(business) {
+  const restore = recentRestore(business);
+  return {
+    restore: restore && { at: restore.at, backupMadeAt: restore.backupMadeAt },
+    people: restore ? reportsSince(business, restore.id) : [],
+    missingStops: listMissingStops(business),
+  };
+}
+
 /** @type {import('../../app.js').Routes} */
 export async function workRoutes(app, { business }) {
-  app.get('/office/refill', async () => {
-    const restore = recentRestore(business);
-    return {
-      restore: restore && { at: restore.at, backupMadeAt: restore.backupMadeAt },
-      people: restore ? reportsSince(business, restore.id) : [],
-      missingStops: listMissingStops(business),
-    };
-  });
+  app.get('/office/refill', async () => refillState(business));
 
   app.put('/office/missing-stops/:id', async (request) => {
     placeWork(business, valid(idParams, request.params).id, valid(placeBody, request.body).stopId);
