@@ -10,6 +10,7 @@ const DEFAULTS = {
   name: '',
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   workingDays: [1, 2, 3, 4, 5],
+  dayHours: 8,
   shop: null,
   trackHours: false,
   privacyUrl: '',

@@ -2,7 +2,7 @@
 import { createInstance } from 'i18next';
 import translation from '../../src/utils/words/en/index.js';
 
-const i18n = createInstance();
+export const i18n = createInstance();
 i18n.init({
   lng: 'en',
   resources: { en: { translation } },

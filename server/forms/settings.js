@@ -1,8 +1,9 @@
 /** The business's settings, as the office's form and the API take them. */
 import { z } from 'zod';
+import { positionForm } from './routes.js';
 
 const NAME_MAX_CHARACTERS = 200;
-const SHOP = 'Enter a latitude from -90 to 90 and a longitude from -180 to 180.';
+const HOURS = 'Enter a number of hours from 1 to 24.';
 const LINK = 'Enter a whole address, such as https://example.com/privacy.';
 
 /** @param {string} timeZone */
@@ -27,12 +28,9 @@ export const settingsForm = z
       .array(z.int().min(1).max(7))
       .min(1, 'Choose at least one day.')
       .overwrite((days) => [...new Set(days)].sort()),
-    shop: z
-      .object({
-        lat: z.number(SHOP).min(-90, SHOP).max(90, SHOP),
-        lng: z.number(SHOP).min(-180, SHOP).max(180, SHOP),
-      })
-      .nullable(),
+    /** A crew's day with more work than this is overloaded. */
+    dayHours: z.number(HOURS).min(1, HOURS).max(24, HOURS),
+    shop: positionForm.nullable(),
     trackHours: z.boolean(),
     privacyUrl: z.union(
       [z.literal(''), z.url({ protocol: /^https?$/, error: LINK }).max(2000)],

@@ -4,7 +4,7 @@ import { digestOf } from '../../db/ids.js';
 import { valid } from '../../Refusal.js';
 import { officeToday } from '../../schedule/calendar.js';
 import { scheduleVersion } from '../../schedule/history.js';
-import { perform } from '../../schedule/perform.js';
+import { performShowingWeeks } from '../../schedule/week.js';
 import { callerOf } from '../callers.js';
 
 /**
@@ -60,7 +60,8 @@ export const officeRouter = (app, business) => ({
     app.put(`/office/${path}`, async (request) => {
       const form = valid(schema, request.body);
       const { id } = valid(idParams, request.params);
-      return perform(business, askedBy(request, request.body), (office) => act(office, form, id));
+      const asked = askedBy(request, request.body);
+      return performShowingWeeks(business, asked, (office) => act(office, form, id));
     }),
 
   /**

@@ -3,6 +3,7 @@ import { liveRoutes } from './live.js';
 import { peopleRoutes } from './people.js';
 import { positionRoutes } from './positions.js';
 import { recordRoutes } from './reports.js';
+import { routeRoutes } from './routes.js';
 import { scheduleRoutes } from './schedule.js';
 import { sheetRoutes } from './sheet.js';
 import { workRoutes } from './work.js';
@@ -10,6 +11,7 @@ import { workRoutes } from './work.js';
 const OFFICE_ROUTES = [
   liveRoutes,
   scheduleRoutes,
+  routeRoutes,
   sheetRoutes,
   peopleRoutes,
   recordRoutes,

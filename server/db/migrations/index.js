@@ -6,6 +6,7 @@ import * as accounts3 from './format3/accounts.js';
 import * as schedule3 from './format3/schedule.js';
 import * as settings3 from './format3/settings.js';
 import * as work3 from './format3/work.js';
+import * as workingDays3 from './format3/workingDays.js';
 
 /**
  * The data folder's format version is the number of these that have run. A released migration never
@@ -15,5 +16,6 @@ import * as work3 from './format3/work.js';
 export const MIGRATIONS = [
   (db) => db.exec(FORMAT_1),
   (db) => [schedule2, people2, work2].forEach(({ migrate }) => migrate(db)),
-  (db) => [settings3, accounts3, work3, schedule3].forEach(({ migrate }) => migrate(db)),
+  (db) =>
+    [settings3, accounts3, work3, schedule3, workingDays3].forEach(({ migrate }) => migrate(db)),
 ];

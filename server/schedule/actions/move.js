@@ -2,6 +2,7 @@
 import { dayInWords, requireComingDay } from '../calendar.js';
 import { moveStops } from '../changes.js';
 import { save } from '../edits.js';
+import { fitMovedStops } from '../slots.js';
 import { sameRoute } from '../stopRecords.js';
 import { chosenStops } from '../stops.js';
 import { nameOrCount, namesIn, slotInWords } from '../wording.js';
@@ -62,18 +63,21 @@ export function moveEach(office, chosen, destinationOf, describe) {
 
 /**
  * @param {Office} office
- * @param {{ stopIds: string[], date?: string, crewId?: string }} form
+ * @param {{ stopIds: string[], date?: string, crewId?: string, bestSlot?: boolean }} form
  */
-export function moveChosen(office, { stopIds, date, crewId }) {
+export function moveChosen(office, { stopIds, date, crewId, bestSlot }) {
   if (date) requireComingDay(date, office.today);
   const crew = crewId && crewById(office.business, crewId).name;
   const where = crew && date ? slotInWords({ crew, date }) : date ? dayInWords(date) : crew;
-  return moveEach(
+  const chosen = chosenStops(office.business, stopIds);
+  const moved = moveEach(
     office,
-    chosenStops(office.business, stopIds),
+    chosen,
     (stop) => ({ crewId: crewId ?? stop.crewId, date: date ?? stop.date }),
     (what) => ['move', 'Moved', `${what} to ${where}`],
   );
+  if (bestSlot) fitMovedStops(office, chosen);
+  return moved;
 }
 
 /**

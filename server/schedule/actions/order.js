@@ -20,6 +20,13 @@ import { namesIn, slotInWords } from '../wording.js';
  */
 
 /**
+ * Such as "Oak's Tuesdays".
+ * @param {import('../../forms/schedule.js').Slot} slot
+ */
+export const weekdaysInWords = ({ crew, date }) =>
+  `${crew}'s ${WEEKDAY_NAMES[weekdayOf(date) - 1]}s`;
+
+/**
  * @param {string[]} ids
  * @param {string} id
  * @param {string | null} after Null is the front, and one that is not among them the end.
@@ -92,7 +99,7 @@ export function reorderStops(office, { crewId, date, stopIds, basedOn, everyWeek
     save(office, 'order', [{ id: orderId(route, false), ids: null }]);
   }
   if (!isOrderOf(stopIds, read())) orderDays(office, [{ ...route, stopIds }]);
-  const weekly = `${slot.crew}'s ${WEEKDAY_NAMES[weekdayOf(date) - 1]}s, from ${dayInWords(date)} on`;
+  const weekly = `${weekdaysInWords(slot)}, from ${dayInWords(date)} on`;
   if (office.edits.size === 0) return {};
   return {
     did: ['reorder', 'Reordered', everyWeek ? weekly : `the route of ${slotInWords(slot)}`],

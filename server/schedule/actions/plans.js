@@ -18,6 +18,7 @@ import { rhythmChangeFrom, withPause, withTerms } from '../terms.js';
 import { counted } from '../wording.js';
 import { crewById, customerFor } from './choices.js';
 import { fieldsInWords } from './customers.js';
+import { fittingPlans } from './fitPlans.js';
 import { orderWeekday, placedAfter, plansOnWeekday } from './order.js';
 import { plansOutcome } from './plansOutcome.js';
 
@@ -54,11 +55,14 @@ export function addPlan(office, form) {
       (other.lastDay ?? firstDay) >= firstDay &&
       servicesKey(termsOn(other, firstDay)) === servicesKey(plan.terms[0]),
   );
+  const fit = after === undefined ? null : fittingPlans(office, [plan.id], firstDay);
   savePlans(office, [plan]);
   const [first] = occurrencesBetween(firstDay, daysAfter(firstDay, 366))(plan, 1);
   if (!first)
     throw new Refusal('invalid', 'No visit would fall between the first day and the last.');
   if (after !== undefined) {
+    // The chosen slot is on one weekday, and the plan may have others.
+    fit?.();
     const route = { crewId, date: first.due };
     const ids = plansOnWeekday(business, route).map(({ id }) => id);
     orderWeekday(office, route, placedAfter(ids, plan.id, after));
@@ -133,7 +137,8 @@ export function changePlans(office, form) {
     ...pick(form, ['crewId']),
     ...job,
   });
-  return changeEach(
+  const fit = rhythm || weekdays || crewId ? fittingPlans(office, form.planIds, from) : null;
+  const result = changeEach(
     office,
     form,
     (old) => {
@@ -158,6 +163,8 @@ export function changePlans(office, form) {
       `${what.replace('how often', 'rhythm')} of ${which} from ${day}`,
     ],
   );
+  fit?.();
+  return result;
 }
 
 /** @type {(office: Office, form: z.output<typeof forms.pauseForm>) => Result} */
