@@ -7,9 +7,7 @@ import { request } from '../api/request.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { tell } from '../parts/Message.js';
 import { propertyPath } from '../records/paths.js';
-
-// Longer than the server waits for Mapbox.
-const TIMEOUT_MS = 45_000;
+import { MAPBOX_TIMEOUT_MS } from './PositionField.js';
 
 /** @param {number} count */
 const addresses = (count) => (count === 1 ? '1 address' : `${count} addresses`);
@@ -32,7 +30,9 @@ export function FindPositions() {
       {notFound.length > 0 && (
         <details>
           <summary>Mapbox was not sure of {addresses(notFound.length)}</summary>
-          <p className="quiet">Correct an address, and it can be looked up again.</p>
+          <p className="quiet">
+            Correct an address to look it up again, or set its position on the day’s map.
+          </p>
           <ul>
             {notFound.map(({ id, customerName, addressLine }) => (
               <li key={id}>
@@ -57,7 +57,7 @@ function Question({ propertyIds, onClose }) {
     while (sent < propertyIds.length && isOpen.current) {
       const part = propertyIds.slice(sent, sent + POSITIONS_PER_REQUEST);
       const body = { propertyIds: part };
-      const reply = await request('PUT', '/positions', body, { timeoutMs: TIMEOUT_MS });
+      const reply = await request('PUT', '/positions', body, { timeoutMs: MAPBOX_TIMEOUT_MS });
       sent += part.length;
       found += reply.found;
       notFound += reply.notFound;

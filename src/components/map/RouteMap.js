@@ -12,9 +12,9 @@ import { StopRow } from '../StopRow.js';
 import { Text } from '../Text.js';
 import { GUTTER } from '../theme.js';
 import { Estimate } from './Estimate.js';
+import { MapLayers } from './MapLayers.js';
 import { Pin } from './Pin.js';
-import { Sketch } from './Sketch.js';
-import { StreetCredits, StreetMap } from './StreetMap';
+import { StreetCredits } from './StreetMap';
 import { useStreets } from './useStreets.js';
 
 const SHARE_OF_WINDOW = 0.46;
@@ -62,10 +62,7 @@ export function RouteMap({ header, ...props }) {
   );
 }
 
-/**
- * The sketch shows at once, and stays in front until the streets behind it have loaded.
- * @param {Props} props
- */
+/** @param {Props} props */
 function PlacedStops({ map, stops, nextStopId, onOpen }) {
   const { t } = useTranslation();
   // Work on a stop makes new stops, which must not move a map that the crew has zoomed.
@@ -79,28 +76,19 @@ function PlacedStops({ map, stops, nextStopId, onOpen }) {
     ));
 
   const mapbox = map.drive || waypointsOf(stops).length === 1 ? map.mapbox : null;
-  const { progress, key, onLoad, onFail } = useStreets(mapbox, map.attempt);
-  const showsStreets = progress === 'loaded';
+  const streets = useStreets(mapbox, map.attempt);
   return (
     <>
-      <Estimate map={map} stops={stops} streetsFailed={progress === 'failed'} />
+      <Estimate map={map} stops={stops} streetsFailed={streets.progress === 'failed'} />
       <View
         role="group"
         aria-label={t('map.label')}
         onLayout={onLayout}
         style={[styles.map, { height: size.height }]}
       >
-        {mapbox && progress !== 'failed' && (
-          <StreetMap
-            key={key}
-            {...{ mapbox, positions, size, onLoad, onFail }}
-            drive={map.drive}
-            pins={showsStreets ? pins : []}
-          />
-        )}
-        {!showsStreets && <Sketch positions={positions} pins={pins} size={size} />}
+        <MapLayers {...{ streets, mapbox, positions, pins, size }} drive={map.drive} />
       </View>
-      {showsStreets && <StreetCredits />}
+      {streets.progress === 'loaded' && <StreetCredits />}
     </>
   );
 }

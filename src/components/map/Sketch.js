@@ -6,33 +6,38 @@ import { useTheme } from '../theme.js';
 
 /**
  * Pins and straight lines, which need no map library and no signal.
- * @param {object} props
- * @param {import('../../utils/rules/geography.js').Position[]} props.positions
- * @param {import('react').ReactElement[]} props.pins One for each position.
- * @param {import('../../utils/rules/geography.js').Size} props.size
+ * Without `lines`, one line runs through every pin.
+ * @param {import('./streetLayers.js').Drawing} props
  */
-export function Sketch({ positions, pins, size }) {
+export function Sketch({ positions, pins, size, lines, frame = positions, pinRoom = PIN_ROOM }) {
   const { tones } = useTheme();
   const points = useMemo(() => {
-    const view = viewOf(positions, size);
+    const view = viewOf(frame, size);
     return spread(
       positions.map((position) => pointAt(position, view)),
       size,
+      pinRoom,
     ).map(({ x, y }) => ({ x: x + size.width / 2, y: y + size.height / 2 }));
-  }, [positions, size]);
+  }, [positions, frame, size, pinRoom]);
+  const { now, before } = lines ?? { now: [...positions.keys()], before: [] };
+  /** @type {(indexes: number[], width: number) => import('react').ReactElement} */
+  const line = (indexes, width) => (
+    <Polyline
+      points={indexes.map((n) => `${points[n].x},${points[n].y}`).join(' ')}
+      fill="none"
+      stroke={tones.plain.text}
+      strokeWidth={width}
+      strokeLinejoin="round"
+    />
+  );
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: tones.raised.ground }]}>
       <Svg {...size} aria-hidden>
-        <Polyline
-          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-          fill="none"
-          stroke={tones.plain.text}
-          strokeWidth={5}
-          strokeLinejoin="round"
-        />
+        {before.length > 0 && line(before, 1)}
+        {line(now, 5)}
       </Svg>
       {points.map(({ x, y }, n) => (
-        <View key={pins[n].key} style={[styles.pin, { left: x, top: y }]}>
+        <View key={pins[n].key} style={[styles.pin, { left: x, top: y, margin: -pinRoom / 2 }]}>
           {pins[n]}
         </View>
       ))}
@@ -40,4 +45,4 @@ export function Sketch({ positions, pins, size }) {
   );
 }
 
-const styles = StyleSheet.create({ pin: { position: 'absolute', margin: -PIN_ROOM / 2 } });
+const styles = StyleSheet.create({ pin: { position: 'absolute' } });

@@ -13,12 +13,16 @@ import { tileStyle, useStreetLayers, useStyleName } from './streetLayers.js';
  */
 
 /** @param {import('./streetLayers.js').StreetMapProps} props */
-export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail }) {
+export function StreetMap({ mapbox, pins, onLoad, onFail, onPick, ...drawing }) {
   const { t } = useTranslation();
   const container = useRef(/** @type {HTMLDivElement | null} */ (null));
   const [drawn, setDrawn] = useState(/** @type {Drawn | null} */ (null));
-  const { wholeRoute, onZoom, pinPositions, layers } = useStreetLayers({ positions, drive, size });
+  const { wholeRoute, onZoom, pinPositions, layers } = useStreetLayers(drawing);
   const styleName = useStyleName();
+
+  const pick = useEffectEvent((/** @type {import('maplibre-gl').MapMouseEvent} */ event) =>
+    onPick?.(event.lngLat.wrap().toArray()),
+  );
 
   const makeMap = useEffectEvent((/** @type {Library} */ library) => {
     const map = new library.Map({
@@ -40,6 +44,7 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
     map.on('zoomend', () => onZoom(map.getZoom()));
+    map.on('click', (event) => pick(event));
     map.on('webglcontextlost', onFail);
     // Once the map is up, a tile that fails leaves only a gap.
     let isUp = false;
@@ -85,7 +90,7 @@ export function StreetMap({ mapbox, positions, pins, drive, size, onLoad, onFail
   }, [drawn, layers]);
 
   return (
-    <div ref={container} style={size}>
+    <div ref={container} style={drawing.size}>
       {drawn && <MapboxLogo />}
       {drawn &&
         pins.map((pin, n) => (

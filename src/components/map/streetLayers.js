@@ -8,21 +8,30 @@ import { useTheme } from '../theme.js';
  * @import { Drive, Mapbox } from '../../utils/rules/drive.js'
  * @import { Position, Size } from '../../utils/rules/geography.js'
  *
- * @typedef {object} StreetMapProps
- * @property {Mapbox} mapbox
+ * @typedef {object} Drawing
  * @property {Position[]} positions
- * @property {import('react').ReactElement[]} pins One for each position; none until it has loaded.
- * @property {Drive | null} drive
+ * @property {import('react').ReactElement[]} pins One for each position.
  * @property {Size} size
+ * @property {number} [pinRoom]
+ * @property {Position[]} [frame] What the map shows at first, if not all of the positions.
+ * @property {{ now: number[], before: number[] }} [lines] Straight lines through the positions of
+ *   these indexes: the route, and thinly the one that it replaces.
+ *
+ * @typedef {object} Streets
+ * @property {Mapbox} mapbox
+ * @property {Drive | null} drive
  * @property {() => void} onLoad
  * @property {() => void} onFail
+ * @property {(position: Position) => void} [onPick] A click on the streets, in a browser.
+ *
+ * @typedef {Drawing & Streets} StreetMapProps It has no pins until it has loaded.
  */
 
 /**
  * @param {Position[][]} coordinates
  * @returns {GeoJSON.MultiLineString}
  */
-const lines = (coordinates) => ({ type: 'MultiLineString', coordinates });
+const shapeOf = (coordinates) => ({ type: 'MultiLineString', coordinates });
 
 /**
  * Mapbox's streets as plain pictures, which any map library can show.
@@ -48,11 +57,11 @@ export const useStyleName = () => (useColorScheme() === 'dark' ? 'dark-v11' : 's
 
 /**
  * A pin that had to give way to another is tied to its true place by a thin line.
- * @param {Pick<StreetMapProps, 'positions' | 'drive' | 'size'>} props
+ * @param {Omit<Drawing, 'pins'> & Pick<Streets, 'drive'>} props
  */
-export function useStreetLayers({ positions, drive, size }) {
+export function useStreetLayers({ positions, drive, size, pinRoom, lines, frame = positions }) {
   const { text: color } = useTheme().tones.plain;
-  const wholeRoute = useMemo(() => viewOf(positions, size), [positions, size]);
+  const wholeRoute = useMemo(() => viewOf(frame, size), [frame, size]);
   const [zoom, onZoom] = useState(wholeRoute.zoom);
 
   return useMemo(() => {
@@ -61,12 +70,16 @@ export function useStreetLayers({ positions, drive, size }) {
     const pinPositions = spread(
       positions.map((position) => pointAt(position, view)),
       { width: size.width * growth, height: size.height * growth },
+      pinRoom,
     ).map((point) => positionAt(point, view));
     const ties = positions.map((position, n) => [position, pinPositions[n]]);
+    /** @param {number[]} [indexes] */
+    const through = (indexes) => (indexes?.length ? [indexes.map((n) => positions[n])] : []);
     const layers = [
-      { id: 'drive', shape: lines(drive ? [drive.line] : []), color, width: 5 },
-      { id: 'ties', shape: lines(ties), color, width: 2 },
+      { id: 'before', shape: shapeOf(through(lines?.before)), color, width: 1 },
+      { id: 'drive', shape: shapeOf(drive ? [drive.line] : through(lines?.now)), color, width: 5 },
+      { id: 'ties', shape: shapeOf(ties), color, width: 2 },
     ];
     return { wholeRoute, zoom, onZoom, pinPositions, layers };
-  }, [positions, drive, size, wholeRoute, zoom, color]);
+  }, [positions, drive, size, pinRoom, lines, wholeRoute, zoom, color]);
 }

@@ -16,7 +16,6 @@ const RADIANS = Math.PI / 180;
 
 /** The room that a pin takes: a touch target, and a little air. */
 export const PIN_ROOM = 48;
-const PIN_GAP_SOUGHT = PIN_ROOM + 2;
 const SPREAD_ROUNDS = 500;
 
 /** @param {Stop} stop */
@@ -105,7 +104,8 @@ export const heightForPins = (count, width) => Math.ceil((count * PIN_ROOM ** 2 
  * @param {Point[]} points
  * @param {Size} box
  */
-export function spread(points, { width, height }) {
+export function spread(points, { width, height }, pinRoom = PIN_ROOM) {
+  const gapSought = pinRoom + 2;
   const pins = points.map((point) => ({ ...point }));
   for (let round = 0, crowded = true; crowded && round < SPREAD_ROUNDS; round++) {
     crowded = false;
@@ -113,12 +113,12 @@ export function spread(points, { width, height }) {
       for (let m = 0; m < n; m++) {
         const other = pins[m];
         const gap = Math.hypot(pin.x - other.x, pin.y - other.y);
-        if (gap >= PIN_ROOM) continue;
+        if (gap >= pinRoom) continue;
         crowded = true;
         // Without a wobble, pins at one place or along an edge would stay in one row.
         const wobble = Math.sin(n + m + round) / 4;
         const angle = Math.atan2(pin.y - other.y, pin.x - other.x) + wobble;
-        const step = (PIN_GAP_SOUGHT - gap) / 2;
+        const step = (gapSought - gap) / 2;
         nudge(pin, angle, step);
         nudge(other, angle, -step);
       }
@@ -132,7 +132,7 @@ export function spread(points, { width, height }) {
    * @param {number} step
    */
   function nudge(pin, angle, step) {
-    pin.x = within(pin.x + Math.cos(angle) * step, (width - PIN_GAP_SOUGHT) / 2);
-    pin.y = within(pin.y + Math.sin(angle) * step, (height - PIN_GAP_SOUGHT) / 2);
+    pin.x = within(pin.x + Math.cos(angle) * step, (width - gapSought) / 2);
+    pin.y = within(pin.y + Math.sin(angle) * step, (height - gapSought) / 2);
   }
 }
