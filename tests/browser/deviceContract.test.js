@@ -40,6 +40,7 @@ describe('the browser twins', () => {
       (await page.evaluateHandle(() => window.device)).evaluate(action, input),
     restart: () => page.reload(),
     fillDisk: () => devTools('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 }),
+    freeDisk: () => devTools('Storage.overrideQuotaForOrigin', { origin: site.url }),
     setConnected: (connected) => page.context().setOffline(!connected),
     async leaveAndReturn() {
       await setHidden(true);
@@ -48,14 +49,13 @@ describe('the browser twins', () => {
     openedUrls: () => page.evaluate(() => window.openedUrls),
     async captureOf(bytes) {
       const frame = await page.evaluateHandle(
-        // A camera gives no broken frames, so bytes that are no picture stand for a failed frame.
+        // Bytes that are no picture stand for a frame that has been lost.
         async (dataUrl) =>
-          createImageBitmap(await (await fetch(dataUrl)).blob()).catch(() => ({
-            width: 1,
-            close() {
-              this.width = 0;
-            },
-          })),
+          createImageBitmap(await (await fetch(dataUrl)).blob()).catch(async () => {
+            const lost = await createImageBitmap(new ImageData(1, 1));
+            lost.close();
+            return lost;
+          }),
         `data:image/jpeg;base64,${bytes.toString('base64')}`,
       );
       sources.set(frame, bytes);

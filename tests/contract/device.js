@@ -10,6 +10,7 @@ import { photoContract } from './photos.js';
  *   A browser gets the action as source text, so it may use nothing but its arguments and globals.
  * @property {() => Promise<void>} restart Starts the app again, as after an update.
  * @property {() => Promise<void>} fillDisk
+ * @property {() => Promise<void>} freeDisk
  * @property {(connected: boolean) => Promise<void>} setConnected
  * @property {() => Promise<void>} leaveAndReturn
  * @property {() => Promise<string[]>} openedUrls

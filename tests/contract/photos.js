@@ -112,7 +112,9 @@ export function photoContract(test, harness) {
     await harness.fillDisk();
     const names = { photo: 'p.jpg', thumbnail: 'p.thumb.jpg' };
     await assert.rejects(call('save', [taken, names, { willRetry: true }]));
-    assert.notEqual(await harness.read(taken), null);
+    await harness.freeDisk();
+    await save(taken);
+    assert.equal(await shapeOf('p.jpg'), 'jpeg 1920x1440');
   });
 
   test("one user never sees or removes another's photos", async () => {

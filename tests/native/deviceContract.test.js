@@ -12,6 +12,7 @@ deviceContract(test, {
     phone.disk.moveContainer();
   },
   fillDisk: async () => phone.disk.fill(),
+  freeDisk: async () => phone.disk.free(),
   setConnected: async (connected) => phone.network.setConnected(connected),
   async leaveAndReturn() {
     for (const state of ['inactive', 'background', 'active']) phone.system.setAppState(state);

@@ -9,6 +9,12 @@ import { shrink } from './shrink.web.js';
  */
 const objectUrls = new Map();
 
+/**
+ * A frame can be encoded only once, and a save that failed may be tried again.
+ * @type {WeakMap<ImageBitmap, Awaited<ReturnType<typeof shrink>>>}
+ */
+const encoded = new WeakMap();
+
 /** @type {import('./contracts.js').Device['photoFilesOf']} */
 export function photoFilesOf(userId) {
   const store = openStore(`lawn-care-crew/photos/${userId}`, 'files');
@@ -22,22 +28,18 @@ export function photoFilesOf(userId) {
   const urlKey = (name) => `${userId}/${name}`;
 
   return {
-    async save(capture, names, { willRetry = false } = {}) {
-      try {
-        const { photo, thumbnail } = await shrink(capture);
-        await setMany(
-          [
-            [names.photo, photo.bytes],
-            [names.thumbnail, thumbnail.bytes],
-          ],
-          store,
-        );
-        capture.close();
-        return { size: photo.bytes.byteLength, width: photo.width, height: photo.height };
-      } catch (error) {
-        if (!willRetry) capture.close();
-        throw error;
-      }
+    async save(capture, names) {
+      const jpegs = encoded.get(capture) ?? (await shrink(capture));
+      encoded.set(capture, jpegs);
+      const { bytes, width, height } = jpegs.photo;
+      await setMany(
+        [
+          [names.photo, bytes],
+          [names.thumbnail, jpegs.thumbnail.bytes],
+        ],
+        store,
+      );
+      return { size: bytes.byteLength, width, height };
     },
 
     list: () => keys(store),

@@ -14,7 +14,8 @@ function startWorker() {
 let worker = startWorker();
 
 /**
- * Encodes a frame of the camera as a photo and its thumbnail.
+ * Encodes a frame of the camera as a photo and its thumbnail. The frame is used up, since copying
+ * it to the worker would take as long as encoding it.
  * @param {ImageBitmap} frame
  * @returns {Promise<{ photo: Jpeg, thumbnail: Jpeg }>}
  */
@@ -28,6 +29,6 @@ export function shrink(frame) {
       if (data.failure) reject(new Error(data.failure));
       else resolve(data);
     };
-    worker.postMessage(frame, [port2]);
+    worker.postMessage(frame, [port2, frame]);
   });
 }
