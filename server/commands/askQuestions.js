@@ -1,51 +1,47 @@
-/** Asks a plan's questions at a terminal. */
+/** Asks a merge's questions at a terminal. */
 import select from '@inquirer/select';
+import { QUESTION_KINDS } from '../forms/merge.js';
 import { openQuestions } from '../import/planText.js';
 
-/**
- * @import { Plan, Question } from '../forms/schedule.js'
- * @typedef {NonNullable<Question['answer']>} Answer
- */
+/** @import { Merge, Question } from '../forms/merge.js' */
 
-/** @type {Record<Question['kind'], { value: Answer, name: string, forAll: string }[]>} */
-const CHOICES = {
-  similar: [
-    { value: 'same', name: 'The same stop', forAll: 'All are the same stops' },
-    { value: 'new', name: 'A new stop', forAll: 'All are new stops' },
-  ],
-  leftOut: [
-    { value: 'keep', name: 'Keep it', forAll: 'Keep them all' },
-    { value: 'cancel', name: 'Cancel it', forAll: 'Cancel them all' },
-  ],
+/** @type {Record<string, Record<string, string>>} */
+const FOR_ALL = {
+  similar: { same: 'All are the same', new: 'All are new' },
+  conflict: { office: 'Leave them all as they are', sheet: "Take all of the sheet's" },
+  leftOut: { keep: 'Keep them all', cancel: 'Cancel them all' },
 };
 
 /** @param {Question[]} questions */
 function askForAll(questions) {
+  const together = FOR_ALL[questions[0].kind];
+  if (!together || questions.length === 1) return '';
   for (const { text } of questions) console.log(`  ${text}`);
-  const together = CHOICES[questions[0].kind].map(({ value, forAll }) => ({ value, name: forAll }));
   return select({
     message: `How do you answer these ${questions.length}?`,
-    choices: /** @type {{ value: Answer | null, name: string }[]} */ ([
-      { value: null, name: 'One by one' },
-      ...together,
-    ]),
+    choices: Object.entries({ '': 'One by one', ...together }).map(([value, name]) => ({
+      value,
+      name,
+    })),
   });
 }
 
 /**
  * Asks one kind at a time, as a stop that a row turns out not to be may be left out in its turn.
- * @param {Plan} plan
- * @returns {Promise<Record<string, Answer>>} By question id.
+ * @param {Merge} merge
+ * @returns {Promise<Record<string, string>>} By question id.
  */
-export async function askQuestions(plan) {
-  const similar = openQuestions(plan, 'similar');
-  const questions = similar.length > 0 ? similar : openQuestions(plan, 'leftOut');
-  /** @type {Record<string, Answer>} */
+export async function askQuestions(merge) {
+  const [questions] = Object.keys(QUESTION_KINDS)
+    .map((kind) => openQuestions(merge, kind))
+    .filter((open) => open.length > 0);
+  /** @type {Record<string, string>} */
   const answers = {};
   try {
-    const forAll = questions.length > 1 ? await askForAll(questions) : null;
-    for (const { id, kind, text } of questions) {
-      answers[id] = forAll ?? (await select({ message: text, choices: CHOICES[kind] }));
+    const forAll = await askForAll(questions);
+    for (const { id, text, options } of questions) {
+      const choices = options.map(({ answer, label }) => ({ value: answer, name: label }));
+      answers[id] = forAll || (await select({ message: text, choices }));
     }
   } catch (error) {
     const interrupted = error instanceof Error && error.name === 'ExitPromptError';

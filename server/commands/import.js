@@ -1,19 +1,30 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { z } from 'zod';
 import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
-import { leftOutLine, planLines, questionsText, summaryOf } from '../import/planText.js';
+import { addressOf, BLANK_CUSTOMER, BLANK_JOB, line, pick } from '../forms/fields.js';
+import { valid } from '../Refusal.js';
+import { leftOutLine, mergeLines, questionsText, summaryOf } from '../import/planText.js';
 import { reportFromWorker } from '../import/inWorker.js';
 import { holdsBusiness } from '../db/dataFolder.js';
 
 /**
- * @import { Answers, Plan } from '../forms/schedule.js'
+ * @import { Answers, Merge } from '../forms/merge.js'
  * @import { Layout, SheetProblem } from '../forms/sheet.js'
- * @import { Job, Report } from '../import/job.js'
- * @typedef {{ dates?: 'mdy' | 'dmy', column?: string[] }} SheetOptions
- * @typedef {Omit<Job, 'task'>} Source
+ * @import { Report, SheetJob } from '../import/job.js'
+ * @typedef {{ dates?: 'mdy' | 'dmy', column?: string[], headerRow?: number }} SheetOptions
+ * @typedef {Omit<SheetJob, 'task'>} Source
  */
 
+const listOptions = z.object({
+  start: z.iso.date('Write the day as in 2027-04-05.').optional(),
+  crew: line.min(1, "Enter the crew's name.").optional(),
+});
+
 const REMEDIES = {
+  rhythm:
+    'Write these as in "every 2 weeks on Friday", or load the list at a terminal or on the office page.',
+  conflict: 'Pass --conflict office or --conflict sheet.',
   similar: 'Pass --similar same or --similar new.',
   leftOut: 'Pass --left-out keep or --left-out cancel.',
 };
@@ -24,12 +35,13 @@ const REMEDIES = {
  */
 function refusalText({ code, message, needsColumns }, layout) {
   if (code === 'dateOrderUnclear') return `${message} Pass --dates mdy or --dates dmy.`;
+  if (message.startsWith('Choose a crew')) return `${message} Pass --crew NAME.`;
   if (!needsColumns || !layout) return message;
   const labels = layout.columns.map(({ label }) => JSON.stringify(label)).join(', ');
   return `${message}\nChoose as in --column "Customer=Client Name". The columns are ${labels}.`;
 }
 
-/** @param {Job} job */
+/** @param {SheetJob} job */
 async function run(job) {
   const report = await reportFromWorker(job);
   if (report.problem) throw new Error(refusalText(report.problem, report.layout));
@@ -53,21 +65,21 @@ function printReading({ layout, ignoredColumns, notices }) {
 }
 
 /**
- * @param {Plan} plan
+ * @param {Merge} plan
  * @param {(text: string) => void} [print]
  */
 const printPlan = (plan, print = console.log) =>
-  print([...planLines(plan), summaryOf(plan)].join('\n'));
+  print([...mergeLines(plan), summaryOf(plan)].join('\n'));
 
 /**
  * @param {string} file
  * @param {SheetOptions} options
  * @returns {Promise<Source>}
  */
-export async function sheetSource(file, { dates, column }) {
+export async function sheetSource(file, { dates, column, headerRow }) {
   // One byte past the limit is enough to refuse a file of any size.
   const bytes = await buffer(createReadStream(file, { end: SHEET_MAX_BYTES }));
-  return { bytes, dates, columns: column };
+  return { bytes, dates, headerRow, columns: column };
 }
 
 /** @param {Source} source */
@@ -77,15 +89,34 @@ export async function readSource(source) {
   return report.sheet;
 }
 
+/**
+ * A row as a dry run prints it. Scripts read these fields, so each is there even without its column.
+ * @param {import('../import/read/readSheet.js').SheetRow} row
+ */
+function printable(row) {
+  const all = { ...BLANK_CUSTOMER, ...BLANK_JOB, ...row };
+  return {
+    ...pick(all, ['date', 'crew', 'customerName']),
+    addressLine: addressOf(all),
+    ...pick(all, [
+      'lat',
+      'lng',
+      'windowStart',
+      'windowEnd',
+      'services',
+      'estMinutes',
+      'instructions',
+      'accessNotes',
+    ]),
+    ...(row.phone && { phone: row.phone }),
+    ...pick(row, ['stopId', 'priceCents', 'rhythm', 'firstDay', 'lastDay']),
+  };
+}
+
 /** @param {Source} source */
 async function dryRun(source) {
-  const { stops, leftOutRows } = await readSource(source);
-  const shown = stops.map(({ row, streetLine, extras, stopId, phone, ...stop }) => ({
-    ...stop,
-    ...(phone && { phone }),
-    ...(stopId && { stopId }),
-  }));
-  console.log(JSON.stringify(shown, null, 2));
+  const { rows, leftOutRows } = await readSource(source);
+  console.log(JSON.stringify(rows.map(printable), null, 2));
 
   if (source.dir && holdsBusiness(source.dir)) {
     const { plan } = await run({ ...source, task: 'plan' });
@@ -101,7 +132,7 @@ async function load(source) {
   const report = await run({ ...source, task: 'load' });
   printReading(report);
   let { plan } = report;
-  let { answers } = source;
+  let { options } = source;
   printPlan(plan);
   while (!plan.loaded) {
     if (!process.stdin.isTTY || !process.stdout.isTTY)
@@ -109,12 +140,13 @@ async function load(source) {
     const { askQuestions } = await import('./askQuestions.js');
     const each = await askQuestions(plan);
 
-    const { plan: now } = await run({ ...source, answers, task: 'plan' });
+    const { plan: now } = await run({ ...source, options, task: 'plan' });
     if (now.id === plan.id) {
-      answers = { ...answers, each: { ...answers?.each, ...each } };
-      ({ plan } = await run({ ...source, answers, task: 'load' }));
+      const { answers } = options ?? {};
+      options = { ...options, answers: { ...answers, each: { ...answers?.each, ...each } } };
+      ({ plan } = await run({ ...source, options, task: 'load' }));
     } else {
-      console.log('The schedule changed meanwhile, so here is the new plan.');
+      console.log('The schedule changed meanwhile, so here is what the sheet would do now.');
       plan = now;
     }
     printPlan(plan);
@@ -123,13 +155,19 @@ async function load(source) {
 
 /**
  * @param {string} file
- * @param {SheetOptions & Answers & { data?: string, dryRun?: boolean }} options
+ * @param {SheetOptions & Answers & { data?: string, dryRun?: boolean, start?: string, crew?: string }} given
  */
-export async function importSheet(file, options) {
-  const { data: dir, leftOut, similar } = options;
-  if (!dir && !options.dryRun) {
+export async function importSheet(file, given) {
+  if (!given.data && !given.dryRun) {
     throw new Error('Pass --data DIR to load the sheet, or --dry-run to check it.');
   }
-  const source = { ...(await sheetSource(file, options)), dir, answers: { leftOut, similar } };
-  await (options.dryRun ? dryRun : load)(source);
+  const options = {
+    ...valid(listOptions, given),
+    answers: pick(given, ['leftOut', 'similar', 'conflict']),
+  };
+  await (given.dryRun ? dryRun : load)({
+    ...(await sheetSource(file, given)),
+    dir: given.data,
+    options,
+  });
 }

@@ -85,6 +85,7 @@ export const QUESTION_KINDS = {
  * @property {number} moved
  * @property {number} removed Cancelled stops, or ended plans.
  * @property {number} reordered Routes whose stops change places.
+ * @property {number} held Changes that are not made, since nobody could be asked. `remarks` names them.
  * @property {string | null} firstDate The first day with a visit of the sheet's, from today on if there is one.
  * @property {string | null} start The day from which a list holds.
  * @property {string[]} newCrews

@@ -1,65 +1,117 @@
-/** Loads a route sheet's rows as stops. */
-import { crewIdFor, crewNamed } from '../accounts/crews.js';
-import { grouped } from '../db/bulk.js';
-import { CUSTOMER_FIELD_NAMES, JOB_FIELD_NAMES, pick } from '../forms/fields.js';
-import { addStops, editStops, orderDays } from '../schedule/changes.js';
-import { save } from '../schedule/edits.js';
+/** A load is a merge, worked out without the write lock, and then one change of the schedule. */
+import { crewIdFor } from '../accounts/crews.js';
+import { digestOf } from '../db/ids.js';
+import { Refusal } from '../Refusal.js';
+import { officeToday } from '../schedule/calendar.js';
+import { layOutVisits } from '../schedule/followPlans.js';
+import { earlierReply, scheduleVersion } from '../schedule/history.js';
 import { perform } from '../schedule/perform.js';
-import { newProperties, propertiesAt } from '../schedule/properties.js';
-import { routeKey } from '../schedule/stopRecords.js';
-import { stopsOnRoutes } from '../schedule/stops.js';
+import { rowsAmong } from '../schedule/stopRecords.js';
+import { remember } from './memory.js';
+import { Draft } from './plan/Draft.js';
+import { mergeList } from './plan/mergeList.js';
+import { mergeRoutes } from './plan/mergeRoutes.js';
+import { countsInWords } from './planText.js';
 
-export function loadSheet(business, sheet, { answers = {}, today, preview } = {}) {
-  return perform(business, { today, preview }, (office) => {
-    const newCrews = [...new Set(sheet.rows.map(({ crew }) => crew))].filter(
-      (name) => !crewNamed(business, name),
-    );
-    const rows = sheet.rows.map((row) => {
-      const place = { locality: '', ...row };
-      const [property] = propertiesAt(business, [place])[0];
-      const { id } = property ?? save(office, 'property', newProperties(business, [place]))[0];
-      const fields = pick(row, [...CUSTOMER_FIELD_NAMES, ...JOB_FIELD_NAMES]);
-      return { crewId: crewIdFor(business, row.crew), date: row.date, propertyId: id, fields };
-    });
-    const counts = { added: 0, changed: 0, moved: 0, removed: 0, reordered: 0 };
-    const routes = [...grouped(rows, routeKey).values()];
-    for (const route of routes) {
-      const [{ crewId, date }] = route;
-      const there = stopsOnRoutes(business, { crewId, from: date, to: date });
-      const stopIds = route.map((row) => {
-        const at = there.findIndex(({ propertyId }) => propertyId === row.propertyId);
-        if (at < 0) {
-          counts.added += 1;
-          return addStops(office, [row])[0];
-        }
-        const [{ id }] = there.splice(at, 1);
-        counts.changed += editStops(office, [{ id, fields: row.fields }]).length;
-        return id;
-      });
-      const gone = there.filter(
-        ({ status }) => status === 'scheduled' && answers.leftOut === 'cancel',
-      );
-      counts.removed += save(
-        office,
-        'stop',
-        gone.map(({ id }) => ({ id, cancelled: true })),
-      ).length;
-      orderDays(office, [{ crewId, date, stopIds }]);
-    }
-    return {
-      did: ['load', 'Loaded', 'a sheet'],
-      ...{
-        ...counts,
-        newCrews,
-        stops: rows.length,
-        routes: routes.length,
-        loaded: !preview,
-        stale: false,
-      },
-      ...{ days: [], corrected: [], leftOutRows: [], remarks: [], questions: [], openQuestions: 0 },
-    };
+/**
+ * @import { Business } from '../db/business.js'
+ * @import { Answers, Load } from '../forms/merge.js'
+ * @import { Asked } from '../schedule/perform.js'
+ * @import { Sheet } from './read/readSheet.js'
+ */
+
+/**
+ * @typedef {Omit<Asked, 'preview'> & { answers?: Answers, planId?: string, start?: string, crew?: string }} Options
+ *   `planId` is the id of the merge that was shown. `start` and `crew` are for a customer list.
+ */
+
+const ATTEMPTS = 3;
+const OVERTAKEN = new Refusal(
+  'conflict',
+  'The schedule kept changing while the sheet was loading, so nothing was loaded. Try again.',
+);
+
+/**
+ * @param {Business} business
+ * @param {Sheet} sheet
+ * @param {Options} options
+ */
+function draftOf(business, sheet, { answers = {}, today, ...options }) {
+  layOutVisits(business);
+  return business.db.reading(() => {
+    const draft = new Draft(business, sheet, { answers, today: officeToday(business, today) });
+    if (sheet.kind === 'list') mergeList(draft, sheet, options);
+    else mergeRoutes(draft, sheet);
+    const { merge } = draft;
+    merge.leftOutRows.sort((a, b) => a.row - b.row);
+    merge.id = digestOf(Object.values(merge).flat());
+    return { draft, version: scheduleVersion(business) };
   });
 }
 
-export const planSheet = (business, sheet, options) =>
-  loadSheet(business, sheet, { ...options, preview: true });
+/**
+ * Changes nothing.
+ * @param {Business} business
+ * @param {Sheet} sheet
+ * @param {Options} [options]
+ */
+export const planSheet = (business, sheet, options = {}) =>
+  draftOf(business, sheet, options).draft.merge;
+
+/**
+ * @param {Business} business
+ * @param {Sheet} sheet
+ * @param {Options} options
+ * @returns {Load}
+ */
+function tryToLoad(business, sheet, options) {
+  const { draft, version } = draftOf(business, sheet, options);
+  const { merge, statuses } = draft;
+  const stale = options.planId !== undefined && options.planId !== merge.id;
+  if (stale || merge.openQuestions > 0) return { ...merge, loaded: false, stale, undo: null };
+
+  const { load, undo } = perform(business, { ...options, preview: false }, (office) => {
+    const isOvertaken =
+      scheduleVersion(business) !== version ||
+      rowsAmong(business, 'id', statuses.keys()).some(
+        ({ id, status }) => status !== statuses.get(id),
+      );
+    if (isOvertaken) throw OVERTAKEN;
+    for (const name of merge.newCrews) crewIdFor(business, name);
+    for (const step of draft.steps) step(office);
+    const hasChanged = office.edits.size > 0;
+    remember(business, draft.memories, hasChanged ? version + 1 : 0);
+    /** @type {[string, string, string]} */
+    const did = [
+      'load',
+      'Loaded',
+      `${merge.kind === 'list' ? 'a customer list' : 'a route sheet'}: ${countsInWords(merge)}`,
+    ];
+    // The questions are settled, and for a large sheet most of the reply's bulk.
+    return {
+      did: hasChanged ? did : undefined,
+      load: { ...merge, questions: [], loaded: true, stale },
+    };
+  });
+  return { ...load, undo };
+}
+
+/**
+ * Loads all of the sheet or none. None is loaded while a question is open, or if the merge is no
+ * longer the one that `planId` names.
+ * @param {Business} business
+ * @param {Sheet} sheet
+ * @param {Options} [options]
+ * @returns {Load}
+ */
+export function loadSheet(business, sheet, options = {}) {
+  for (let attempt = 1; ; attempt += 1) {
+    const first = options.once && earlierReply(business, options.once);
+    if (first) return { ...first.load, undo: first.undo };
+    try {
+      return tryToLoad(business, sheet, options);
+    } catch (error) {
+      if (error !== OVERTAKEN || attempt === ATTEMPTS) throw error;
+    }
+  }
+}

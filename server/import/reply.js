@@ -4,13 +4,17 @@ import { questionsText, summaryOf } from './planText.js';
 /** @import { Report, SheetJob } from './job.js' */
 
 const REMEDIES = {
+  rhythm:
+    'Write these as in "every 2 weeks on Friday", or answer them in the form field "answers".',
+  conflict: 'Send it again with conflict=office or conflict=sheet.',
   similar: 'Send it again with similar=same or similar=new.',
   leftOut: 'Send it again with leftOut=keep or leftOut=cancel.',
 };
 
 const STALE = {
   code: 'stalePlan',
-  message: 'Nothing was loaded: the schedule changed after this plan was made. Check the new plan.',
+  message:
+    'Nothing was loaded: the schedule changed after this preview was made. Check the new one.',
 };
 
 /**

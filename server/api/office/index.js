@@ -1,4 +1,5 @@
 import { signedIn } from '../callers.js';
+import { downloadRoutes } from './download.js';
 import { liveRoutes } from './live.js';
 import { peopleRoutes } from './people.js';
 import { positionRoutes } from './positions.js';
@@ -13,6 +14,7 @@ const OFFICE_ROUTES = [
   scheduleRoutes,
   routeRoutes,
   sheetRoutes,
+  downloadRoutes,
   peopleRoutes,
   recordRoutes,
   positionRoutes,

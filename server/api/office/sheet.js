@@ -1,27 +1,26 @@
+import { createHash } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { errorCodes } from 'fastify';
 import { z } from 'zod';
 import { parseJson } from '../../../src/utils/rules/json.js';
 import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
+import { line } from '../../forms/fields.js';
 import { replyFromWorker } from '../../import/inWorker.js';
 import { valid } from '../../Refusal.js';
+import { askedBy } from './changes.js';
+import { WORKBOOK_TYPE } from './download.js';
 
-const FILE_TYPES = [
-  'text/csv',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  'application/octet-stream',
-];
+const FILE_TYPES = ['text/csv', WORKBOOK_TYPE, 'application/octet-stream'];
 
 const sheetQuery = z.object({
   dates: z.enum(['mdy', 'dmy']).optional(),
   column: z.preprocess((given) => [given ?? []].flat(), z.array(z.string())),
   headerRow: z.coerce.number().int().min(1).optional(),
-  start: z.iso.date().optional(),
-  crew: z.string().optional(),
+  start: z.iso.date('Choose a day.').optional(),
+  crew: line.optional(),
   leftOut: z.enum(['keep', 'cancel']).optional(),
   similar: z.enum(['same', 'new']).optional(),
-  today: z.iso.date().optional(),
-  preview: z.stringbool().default(false),
+  conflict: z.enum(['office', 'sheet']).optional(),
   plan: z.string().optional(),
 });
 
@@ -33,7 +32,7 @@ const sheetForm = z.object({
   answers: z
     .preprocess(
       (given) => (typeof given === 'string' ? parseJson(z.unknown(), given) : given),
-      z.record(z.string(), z.enum(['keep', 'cancel', 'same', 'new'])),
+      z.record(z.string(), z.string()),
     )
     .default({}),
 });
@@ -58,17 +57,22 @@ export async function sheetRoutes(app, { business }) {
   app.put('/office/sheet', { bodyLimit: SHEET_MAX_BYTES }, async (request, reply) => {
     const query = valid(sheetQuery, request.query);
     const form = valid(sheetForm, { .../** @type {object} */ (request.body) });
+    const file = createHash('sha256').update(form.sheet).digest('hex');
+    const { preview, ...asked } = askedBy(request, [file, query, form.answers]);
+    const { leftOut, similar, conflict, start, crew } = query;
     const { status, json } = await replyFromWorker({
       bytes: form.sheet,
-      task: query.preview ? 'plan' : 'load',
+      task: preview ? 'plan' : 'load',
       dir: business.dir,
       now: business.now(),
       dates: query.dates,
       columns: query.column,
       headerRow: query.headerRow,
       options: {
-        answers: { leftOut: query.leftOut, similar: query.similar, each: form.answers },
-        today: query.today,
+        ...asked,
+        answers: { leftOut, similar, conflict, each: form.answers },
+        start,
+        crew: crew || undefined,
         planId: query.plan,
       },
     });

@@ -1,4 +1,4 @@
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import { data } from './data.js';
 
 /** @import { Command } from 'commander' */
@@ -20,22 +20,35 @@ export const withSheetOptions = (command) =>
       '--column <field=column>',
       'the column that holds a field, as in "Customer=Client Name"; repeat it to join columns',
       (text, /** @type {string[]} */ earlier = []) => [...earlier, text],
-    );
+    )
+    .option('--header-row <number>', 'the row that names the columns', (text) => {
+      if (/^[1-9]\d*$/.test(text)) return Number(text);
+      throw new InvalidArgumentError('Enter a row number.');
+    });
 
 /** @param {Command} program */
 export function addImportCommand(program) {
   withSheetOptions(program.command('import <file>'))
-    .description('load a route sheet, as CSV or .xlsx')
+    .description('load a route sheet or a customer list, as CSV or .xlsx')
     .addOption(data())
     .addOption(
-      choice('--left-out <answer>', "for stops that the sheet leaves out of a crew's day", [
+      choice('--left-out <answer>', 'for stops and plans that the sheet leaves out', [
         'keep',
         'cancel',
       ]),
     )
     .addOption(
-      choice('--similar <answer>', 'for rows that resemble a scheduled stop', ['same', 'new']),
+      choice('--similar <answer>', 'for rows that resemble a stop or a plan', ['same', 'new']),
     )
-    .option('--dry-run', 'print the stops as JSON, with --data the plan too, and change nothing')
+    .addOption(
+      choice(
+        '--conflict <answer>',
+        'whose change stands, where the office and the sheet both made one',
+        ['office', 'sheet'],
+      ),
+    )
+    .option('--start <date>', 'the day from which a customer list holds (default: today)')
+    .option('--crew <name>', "the crew for a customer list's rows that name none")
+    .option('--dry-run', 'print the rows as JSON, with --data the changes too, and change nothing')
     .action(async (file, options) => (await import('../import.js')).importSheet(file, options));
 }

@@ -5,6 +5,7 @@ import * as work2 from './format2/work.js';
 import * as accounts3 from './format3/accounts.js';
 import * as schedule3 from './format3/schedule.js';
 import * as settings3 from './format3/settings.js';
+import * as sheets3 from './format3/sheets.js';
 import * as work3 from './format3/work.js';
 import * as workingDays3 from './format3/workingDays.js';
 
@@ -17,5 +18,7 @@ export const MIGRATIONS = [
   (db) => db.exec(FORMAT_1),
   (db) => [schedule2, people2, work2].forEach(({ migrate }) => migrate(db)),
   (db) =>
-    [settings3, accounts3, work3, schedule3, workingDays3].forEach(({ migrate }) => migrate(db)),
+    [settings3, accounts3, work3, schedule3, sheets3, workingDays3].forEach(({ migrate }) =>
+      migrate(db),
+    ),
 ];

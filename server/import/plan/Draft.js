@@ -1,0 +1,200 @@
+/** A merge while it is worked out: its report, its questions, and what it will write. */
+import { isDeepStrictEqual } from 'node:util';
+import { listCrews, nameKey } from '../../accounts/crews.js';
+import { grouped } from '../../db/bulk.js';
+import { digestOf, unusedIds } from '../../db/ids.js';
+import { spellingKey } from '../../schedule/spelling.js';
+
+/**
+ * @import { Business } from '../../db/business.js'
+ * @import { Answers, FieldChange, Merge, Question } from '../../forms/merge.js'
+ * @import { OwnFields, Property, ScheduledStop } from '../../forms/schedule.js'
+ * @import { Office } from '../../schedule/edits.js'
+ * @import { Remembered } from '../memory.js'
+ * @import { Sheet, SheetRow } from '../read/readSheet.js'
+ */
+
+/**
+ * A row, and what is found out about it.
+ * @typedef {object} Line
+ * @property {SheetRow} row
+ * @property {string} key The spelling key of its name and street.
+ * @property {Property} [property]
+ * @property {ScheduledStop} [stop]
+ * @property {Remembered} [base] What it last said.
+ * @property {boolean} [corrects] It is known to be its customer's, however it spells the name and street.
+ * @property {OwnFields} [own] Details of the customer that hold for this visit only.
+ * @property {FieldChange[]} [changes] What it changes of its customer.
+ * @property {string[]} [held] Fields of a conflict that nobody has settled yet.
+ */
+
+/** @type {(row: SheetRow) => Line} */
+export const lineOf = (row) => ({ row, key: spellingKey(row) });
+
+/** @type {(labels: Record<string, string>) => Question['options']} */
+export const optionsOf = (labels) =>
+  Object.entries(labels).map(([answer, label]) => ({ answer, label }));
+
+const SIDES = optionsOf({ office: 'Leave it as it is', sheet: "Take the sheet's" });
+
+export class Draft {
+  /** @type {((office: Office) => void)[]} */
+  steps = [];
+  /** @type {[string, Remembered][]} */
+  memories = [];
+  /** @type {Map<string, string>} The stops that it changes, each with the status that it was read in. */
+  statuses = new Map();
+
+  /**
+   * @param {Business} business
+   * @param {Sheet} sheet
+   * @param {{ today: string, answers: Answers }} options
+   */
+  constructor(business, { kind, rows, leftOutRows }, { today, answers }) {
+    this.business = business;
+    this.today = today;
+    this.answers = answers;
+    this.crews = new Map(listCrews(business).map((crew) => [nameKey(crew.name), crew]));
+    this.crewNames = new Map([...this.crews.values()].map(({ id, name }) => [id, name]));
+    this.knownCrewIds = new Set(this.crewNames.keys());
+    /** @type {Merge} */
+    this.merge = {
+      ...{ id: '', kind, stops: rows.length, routes: 0, firstDate: null, start: null },
+      ...{ added: 0, changed: 0, moved: 0, removed: 0, reordered: 0, held: 0, openQuestions: 0 },
+      ...{ newCrews: [], days: [], plans: [], corrected: [], remarks: [], questions: [] },
+      leftOutRows: leftOutRows.map(({ row, reason }) => ({ row, reason })),
+    };
+  }
+
+  /**
+   * The id that a crew has, or will get.
+   * @param {string} name
+   */
+  crewId(name) {
+    const key = nameKey(name);
+    const crew = this.crews.get(key) ?? {
+      id: unusedIds(this.business.db, 'crews', [key])[0],
+      name,
+    };
+    this.crews.set(key, crew);
+    this.crewNames.set(crew.id, crew.name);
+    return crew.id;
+  }
+
+  /** @param {string} id */
+  crewName = (id) => this.crewNames.get(id) ?? '';
+
+  /**
+   * Starts the crew, if it is new.
+   * @param {string} id
+   */
+  giveWorkTo(id) {
+    if (!this.knownCrewIds.has(id)) this.merge.newCrews.push(this.crewName(id));
+    this.knownCrewIds.add(id);
+    return id;
+  }
+
+  /**
+   * @param {Omit<Question, 'answer'>} question
+   * @param {string} [otherwise] The answer, unless this very question has one.
+   */
+  ask(question, otherwise) {
+    const given = question.options.find(
+      ({ answer }) => answer === this.answers.each?.[question.id],
+    );
+    const answer = given?.answer ?? otherwise ?? null;
+    this.merge.questions.push({ ...question, answer });
+    if (!answer) this.merge.openQuestions += 1;
+    return answer;
+  }
+
+  /** @param {string} text A question that could not be asked. */
+  hold(text) {
+    this.merge.held += 1;
+    this.merge.remarks.push(`Held back: ${text}`);
+  }
+
+  /**
+   * A caller that answers the other two kinds beforehand cannot be asked. There the office's side
+   * is "held": it stays and is named, and the row is not remembered, so that it can be settled later.
+   * @param {string} id
+   * @param {string} text
+   * @param {Partial<Question>} [more]
+   */
+  askWhich(id, text, more) {
+    const { conflict, leftOut, similar, each } = this.answers;
+    const isHeld = !conflict && leftOut && similar && !each?.[`conflict:${id}`];
+    if (isHeld) this.hold(text);
+    const question = { id: `conflict:${id}`, text, options: SIDES, ...more };
+    const answer = this.ask({ ...question, kind: 'conflict' }, isHeld ? 'office' : conflict);
+    return isHeld ? 'held' : answer;
+  }
+
+  /**
+   * @param {string} source
+   * @param {Remembered} next
+   * @param {Remembered} [last]
+   */
+  remember(source, next, last) {
+    if (!isDeepStrictEqual(next, last)) this.memories.push([source, next]);
+  }
+}
+
+/**
+ * Finds the earlier sheets of which this one is an edit: it has most of their rows that still count.
+ * @param {Remembered[]} rows
+ * @param {{ has: (id: string) => boolean }} found The ids of those that it has.
+ * @param {Line[]} lines
+ */
+export function earlierSheets(rows, found, lines) {
+  const sheets = grouped(
+    rows.filter(({ gone }) => !gone),
+    ({ sheet }) => sheet,
+  );
+  const edited = [...sheets]
+    .filter(([, some]) => some.filter(({ id }) => found.has(id)).length * 2 > some.length)
+    .map(([sheet]) => sheet);
+  const fresh = digestOf(lines.map(({ key, row }) => [key, row.date])).slice(0, 12);
+  return {
+    edited: new Set(edited),
+    /** @param {Remembered} [base] */
+    sheetFor: (base) => edited[0] ?? base?.sheet ?? fresh,
+  };
+}
+
+/**
+ * Pairs lines with things that have their key, each at most once. Where several have it, `likenesses`
+ * tell them apart, the closest first.
+ * @template {{ id: string }} Thing
+ * @template {Line} Row
+ * @param {Map<string, Row>} pairs Each thing's line, by the thing's id. This adds to it.
+ * @param {Row[]} lines
+ * @param {Thing[]} things
+ * @param {[(line: Row) => string, (thing: Thing) => string]} keys
+ * @param {((line: Row, thing: Thing) => unknown)[]} likenesses
+ */
+export function pairUp(pairs, lines, things, [lineKey, thingKey], likenesses) {
+  const paired = new Set(pairs.values());
+  const loose = lines.filter((line) => !paired.has(line));
+  if (loose.length === 0 || things.length === 0) return;
+  const alike = grouped(things, thingKey);
+  for (const [key, group] of grouped(loose, lineKey)) {
+    for (const isLike of likenesses) {
+      for (const line of group.filter((one) => !paired.has(one))) {
+        const thing = alike.get(key)?.find((one) => !pairs.has(one.id) && isLike(line, one));
+        if (thing && paired.add(line)) pairs.set(thing.id, line);
+      }
+    }
+  }
+}
+
+/**
+ * What a line is remembered as saying. A column that it lacks keeps what it said before.
+ * @param {Line} line
+ * @returns {Remembered['said']}
+ */
+export function saidBy({ row, base, held = [] }) {
+  const { row: _, stopId, downloadId, readAs, unclear, ...fields } = row;
+  for (const name of held) Reflect.deleteProperty(fields, name);
+  return { ...base?.said, ...fields };
+}
