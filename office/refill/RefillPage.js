@@ -21,7 +21,7 @@ const when = (time) => dateAndTime(utcTimestamp(time));
 function UnplacedWork({ stop }) {
   const { customerName, addressLine, date, crewId, crewName, completedAt, skipReason } = stop;
   return (
-    <li className="stack">
+    <li className="unplaced">
       <div>
         <h3>{customerName}</h3>
         <p className="quiet">{dotted(addressLine, shortDate(date), crewName)}</p>

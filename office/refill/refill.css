@@ -8,3 +8,10 @@
   padding: 12px 0;
   border-top: 1px solid var(--rule);
 }
+
+.refill-list > .unplaced {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-start;
+  gap: 12px;
+}

@@ -30,7 +30,7 @@ export async function copyRoutes(app, { business, changes }) {
   });
 
   // It needs no sign-in, because a phone that is signed out must wipe an erased person's copies too.
-  // An account's id cannot be guessed, and the reply says nothing else about it.
+  // A stranger cannot guess an account's id, and the reply says nothing else about it.
   app.post('/erased-accounts', async (request) => {
     const asked = JSON.stringify(valid(accountsBody, request.body).ids);
     const isErased = 'erased_at IS NOT NULL AND users.id IN (SELECT value FROM json_each(?))';

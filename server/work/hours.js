@@ -13,17 +13,20 @@ const OWN_DAYS_ON_PHONE = 14;
 const MARGIN_DAYS = 2;
 
 /**
- * Everyone's taps that can bear on the days of these dates.
+ * The taps that can bear on the days of these dates.
  * @param {Business} business
  * @param {{ from: string, to: string }} range
+ * @param {string[]} [personIds] By default, everyone's.
  * @returns {HoursTap[]}
  */
-const tapsAround = ({ db }, { from, to }) =>
+const tapsAround = ({ db }, { from, to }, personIds) =>
   db
     .all(
-      `SELECT body, at FROM operations WHERE type = 'hours' AND at BETWEEN ? AND ?
+      `SELECT body, at FROM operations WHERE type = 'hours' AND at BETWEEN ?1 AND ?2
+        AND (?3 IS NULL OR body ->> 'personId' IN (SELECT value FROM json_each(?3)))
       ORDER BY at, position`,
       ...[addDays(from, -MARGIN_DAYS), addDays(to, MARGIN_DAYS + 1)],
+      personIds ? JSON.stringify(personIds) : null,
     )
     .map(({ body, at }) => hoursTapOf(JSON.parse(body), at));
 
@@ -47,8 +50,8 @@ export const workedDaysBetween = (business, range) =>
 export function hoursForPhone(business, user, people, today) {
   const range = { from: addDays(today, -OWN_DAYS_ON_PHONE), to: today };
   const yesterday = addDays(today, -1);
-  return tapsAround(business, range).filter(
-    ({ personId, date }) =>
-      personId === user.id || (date >= yesterday && people.some(({ id }) => id === personId)),
+  const personIds = people.map(({ id }) => id);
+  return tapsAround(business, range, personIds).filter(
+    ({ personId, date }) => personId === user.id || date >= yesterday,
   );
 }

@@ -119,9 +119,9 @@ export function judgeStopWork(business, operation, tap) {
   const { place } = verdicts.find(({ refusal }) => !refusal) ?? {};
   if (!place) throw refuse(verdicts[0]?.refusal ?? 'futureStop');
 
+  const onStop = scheduled ? 'stop_id = ?' : "stop_id IS NULL AND body ->> 'stopId' = ?";
   const [{ count }] = business.db.all(
-    `SELECT (SELECT count(*) FROM operations WHERE stop_id = ?1) + (SELECT count(*) FROM operations
-      WHERE stop_id IS NULL AND body ->> 'stopId' = ?1) AS count`,
+    `SELECT count(*) AS count FROM operations WHERE ${onStop}`,
     id,
   );
   if (count >= OPERATIONS_PER_STOP) throw refuse('stopFull', { limit: OPERATIONS_PER_STOP });

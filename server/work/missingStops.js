@@ -82,7 +82,7 @@ export function noteMissingStop(business, { id, crewId, date, customerName, addr
 }
 
 /**
- * Loading the same sheet again, or making the same plan, brings a stop back under its old id.
+ * Loading the same sheet again brings a stop back under its old id.
  * @param {Business} business
  */
 export function placeReturnedWork(business) {

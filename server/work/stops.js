@@ -3,7 +3,9 @@ import { applyOperation } from '../../src/utils/rules/operationTable.js';
 import { decidingChange, NO_WORK } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
 import { listCrews } from '../accounts/crews.js';
+import { businessDate } from '../db/settings.js';
 import { addPlacement, placementsOf, settleStop } from '../schedule/placements.js';
+import { recordsWithIds, writeRecords } from '../schedule/stopRecords.js';
 import { stopsWithIds } from '../schedule/stops.js';
 
 /**
@@ -23,6 +25,7 @@ import { stopsWithIds } from '../schedule/stops.js';
  * @returns {(Bare & Stop)[]}
  */
 function replay({ db }, stops, stopIdSql, condition, ...parameters) {
+  if (stops.length === 0) return [];
   /** @type {Map<string, any>} */
   const byId = new Map(stops.map((stop) => [stop.id, { ...stop, ...NO_WORK }]));
   const rows = db.all(
@@ -112,16 +115,22 @@ export function stopToJudge(business, stop, targetId = '') {
  * The number of a stop's placement on a crew and day. A restore may have forgotten that one, and
  * then it is added, without moving the stop.
  * @param {Business} business
- * @param {{ id: string, placement: number }} stop
+ * @param {ScheduledStop} stop
  * @param {{ crewId: string, date: string }} place
  */
 export function placementAt(business, stop, { crewId, date }) {
-  const numbers = placementsOf(business, stop.id)
-    .filter((one) => one.crewId === crewId && one.date === date)
-    .map(({ number }) => number);
+  // A plan's visit that lies far ahead is not a row yet.
+  if (placementsOf(business, stop.id).length === 0) {
+    writeRecords(
+      business,
+      recordsWithIds(business, [stop.id], () => businessDate(business)),
+    );
+  }
+  const isThere = stop.crewId === crewId && stop.date === date && stop.status !== 'completed';
   const isCrewKnown = listCrews(business).some(({ id }) => id === crewId);
-  if (numbers.includes(stop.placement) || !isCrewKnown) return stop.placement;
-  return numbers.pop() ?? addPlacement(business, stop.id, { crewId, date });
+  return isThere || !isCrewKnown
+    ? stop.placement
+    : addPlacement(business, stop.id, { crewId, date });
 }
 
 /**

@@ -1,4 +1,5 @@
 /** What a yard's other visits tell the next crew: notes, the last visit and the last mown photo. */
+import { grouped } from '../db/bulk.js';
 import { earlierVisits, stopsWithIds } from '../schedule/stops.js';
 import { withWork } from './stops.js';
 
@@ -60,8 +61,15 @@ const afterPhotoOf = ({ photos }) =>
 export function readYards(business, stopIds) {
   const earlier = earlierVisits(business, stopIds, VISITS_LOOKED_BACK);
   const earlierIds = JSON.stringify(earlier.map(({ id }) => id));
-  const pinned = stopIds.length > 0 ? pinnedNotes(business) : [];
+  const pinned = grouped(
+    stopIds.length > 0 ? pinnedNotes(business) : [],
+    (note) => note.propertyId,
+  );
   const notes = notesWhere(business, `${ON_THESE_STOPS} AND ${PINNED} IS NOT 1`, earlierIds);
+  const [earlierOf, notesOf] = [
+    grouped(earlier, ({ stopId }) => stopId),
+    grouped(notes, ({ stopId }) => stopId),
+  ];
   const photoSql = `SELECT DISTINCT stop_id FROM operations WHERE type = 'photo' AND ${ON_THESE_STOPS}`;
   const withPhotos = new Set(business.db.all(photoSql, earlierIds).map(({ stop_id }) => stop_id));
 
@@ -79,20 +87,15 @@ export function readYards(business, stopIds) {
   const visits = new Map(withWork(business, wanted).map((visit) => [visit.id, visit]));
 
   return ({ id, propertyId }) => {
-    const dates = new Map(
-      earlier.filter(({ stopId }) => stopId === id).map((visit) => [visit.id, visit.date]),
-    );
     const [last, mown] = [finishedIds, mownIds].map((ids) => visits.get(ids.get(id) ?? ''));
     const photoId = mown && afterPhotoOf(mown);
     return {
-      pinnedNotes: pinned.filter((note) => note.propertyId === propertyId),
-      recentNotes: notes
-        .flatMap((note) => {
-          const date = dates.get(note.stopId);
-          return date ? { ...note, date } : [];
-        })
-        .slice(-RECENT_NOTES)
-        .reverse(),
+      pinnedNotes: pinned.get(propertyId) ?? [],
+      recentNotes: (earlierOf.get(id) ?? [])
+        .flatMap(({ id: visitId, date }) =>
+          (notesOf.get(visitId) ?? []).toReversed().map((note) => ({ ...note, date })),
+        )
+        .slice(0, RECENT_NOTES),
       lastVisit: last ? { ...last, photoId: afterPhotoOf(last) } : null,
       lastMown: photoId ? { date: mown.date, photoId } : null,
     };

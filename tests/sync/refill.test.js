@@ -5,6 +5,7 @@ import { addUser, changeUser, eraseUser } from '../../server/accounts/accounts.j
 import { crewIdFor } from '../../server/accounts/crews.js';
 import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { workedDaysBetween } from '../../server/work/hours.js';
+import { addDays } from '../../src/utils/rules/dates.js';
 import { COPIES_MAX_BYTES } from '../../src/utils/rules/limits.js';
 import { actionsOf, DAY, HOUR, MINUTE, startDay } from '../simulation/world.js';
 import { credentialsOf, emailOf, ROWS } from '../support/business.js';
@@ -120,6 +121,29 @@ test('a stop that was moved since the backup is completed where the work was don
 
   const done = world.route().filter(({ status }) => status === 'completed');
   assert.deepEqual(done.map(({ id }) => id).sort(), stopIds.sort());
+});
+
+test("so is a plan's visit that the backup has weeks ahead", async (t) => {
+  const { world, phone, act } = await startDay(t);
+  const firstDay = addDays(world.today, 70);
+  await world.office('PUT', '/plans', {
+    customerName: 'Fir Bakery',
+    streetLine: '7 Example Ave',
+    crewId: crewIdFor(world.business, 'Oak'),
+    rhythm: { kind: 'weeks', everyWeeks: 1, weekdays: [2] },
+    firstDay,
+  });
+  const backup = await world.backUp();
+  const { crews } = (await world.office('GET', `/day?date=${firstDay}`)).json();
+  const [{ id }] = crews.flatMap(({ stops }) => stops);
+  await world.office('PUT', '/move', { stopIds: [id], date: world.today });
+  await world.clock.pass(1_000);
+  await act.complete(id);
+  await world.clock.pass(MINUTE);
+
+  await restore(world, backup, { lead: phone });
+
+  assert.equal(world.route().find((stop) => stop.id === id).status, 'completed');
 });
 
 async function workOnAddedStop(t) {

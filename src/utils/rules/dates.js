@@ -30,8 +30,10 @@ export const dateOf = (timestamp) => timestamp.slice(0, DATE.length);
  * @param {string} at
  * @param {string} timestamp
  */
-export const dateAt = (at, timestamp) =>
-  format(moment(at).utcOffset(moment.parseZone(timestamp).format('Z')), DATE);
+export function dateAt(at, timestamp) {
+  const offsetMs = Date.parse(timestamp.replace(/[+-]\d\d:\d\d$/, 'Z')) - Date.parse(timestamp);
+  return dateOf(utcTimestamp(Date.parse(at) + offsetMs));
+}
 
 /** @param {number} time */
 export const utcTimestamp = (time) => new Date(time).toISOString();

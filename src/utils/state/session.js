@@ -30,8 +30,8 @@ import { openVault } from './vault.js';
  *   | { phase: 'signedIn', crew: CrewSync }} SessionState
  */
 
-/** How often a signed-out phone asks again about the work that was left on it. */
-const ASK_AGAIN_MS = 60_000;
+/** How often a signed-out phone asks whether someone whose work it holds has been erased. */
+const LOOK_AGAIN_MS = 60_000;
 
 /**
  * @param {object} options
@@ -135,34 +135,41 @@ export function createSession({ device, clock, adapter }) {
       finishing.push(device.watchNetwork(session.networkChanged), session.close);
     }
     recount();
-    if (!vault.present) {
-      finishing.push(
-        clock.after(ASK_AGAIN_MS, askAgain),
-        device.watchNetwork((connected) => connected && askAgain()),
-        device.watchForeground((inFront) => inFront && askAgain()),
-      );
+    finishing.push(watchLeftBehind());
+  }
+
+  /** Looks once, and goes on looking while nobody is signed in. Gives a way to stop. */
+  function watchLeftBehind() {
+    let cancelTimer = () => {};
+    function look() {
+      cancelTimer();
+      if (!vault.present) cancelTimer = clock.after(LOOK_AGAIN_MS, look);
+      wipeErased().catch((error) => log.note('erased accounts not checked', problemOf(error)));
     }
-    wipeErased().catch((error) => log.note('erased accounts not checked', problemOf(error)));
+    look();
+    const unwatch = device.watchForeground((inFront) => inFront && look());
+    return () => [cancelTimer(), unwatch()];
   }
 
-  /** Work that is on its way is left alone, and is asked about when its session is done. */
-  function askAgain() {
-    const isSending = ended.some((one) => !one.isShutOut());
-    if (isSending) finishing.push(clock.after(ASK_AGAIN_MS, askAgain));
-    else changeSession(async () => {});
-  }
-
-  /** The office may have erased someone who has no session on this phone, but still has work. */
+  /** The office may have erased someone whose work is still on this phone. */
   async function wipeErased() {
-    const withSession = [vault.present, ...vault.departed].map((login) => login?.userId);
-    const userIds = (await usersOnPhone(storage)).filter((id) => !withSession.includes(id));
+    const userIds = (await usersOnPhone(storage)).filter(
+      (id) => id !== vault.present?.userId && !isBeingSent(id),
+    );
     if (userIds.length === 0) return;
     await copies.keepWithinLimits();
     for (const id of await fetchErased(transport, userIds)) {
-      await inTurn(() => wipeUser({ storage, copies, files: device.photoFilesOf(id) }, id));
-      recount();
+      await inTurn(async () => {
+        // A session that was shut out may now send its work, and wipes the rest itself.
+        if (ended.some(({ userId }) => userId === id)) return resumeEnded();
+        await wipeUser({ storage, copies, files: device.photoFilesOf(id) }, id);
+        recount();
+      });
     }
   }
+
+  /** @param {string} id */
+  const isBeingSent = (id) => ended.some((one) => one.userId === id && !one.isShutOut());
 
   /** A burst of progress costs one count. */
   function recount() {
@@ -171,8 +178,6 @@ export function createSession({ device, clock, adapter }) {
     inTurn(async () => {
       isCounting = false;
       if (store.getState().phase !== 'signedOut') return;
-      const isBeingSent = (/** @type {string} */ userId) =>
-        ended.some((one) => one.userId === userId && !one.isShutOut());
       store.setState({ waiting: await waitingWork(storage, isBeingSent) });
     }).catch((error) => log.note('work not counted', problemOf(error)));
   }
@@ -188,9 +193,9 @@ export function createSession({ device, clock, adapter }) {
     await Promise.all([present && vault.save(null, [...departed, present]), stopAll(running)]);
     await removeUnder(storage, CACHE_PREFIX);
     if (state.phase === 'signedIn') await rememberName(storage, state.crew.store.getState().user);
-    const isBeingSent = (/** @type {string} */ id) =>
+    const hasToken = (/** @type {string} */ id) =>
       vault.departed.some(({ userId }) => userId === id);
-    show({ phase: 'signedOut', problem, waiting: await waitingWork(storage, isBeingSent) });
+    show({ phase: 'signedOut', problem, waiting: await waitingWork(storage, hasToken) });
   }
 
   /** @param {() => Promise<void>} change */
