@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
@@ -15,7 +15,13 @@ export function StopNews({ items, onOpenQueue }) {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * MOST_OF_THE_SCREEN;
   const toQueue = onOpenQueue && (
-    <Button compact tone="danger" label={t('queue.title')} onPress={onOpenQueue} />
+    <Button
+      small
+      tone="danger"
+      label={t('queue.title')}
+      onPress={onOpenQueue}
+      style={styles.toQueue}
+    />
   );
   return (
     <ScrollView tabIndex={0} style={{ maxHeight }}>
@@ -33,3 +39,5 @@ export function StopNews({ items, onOpenQueue }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ toQueue: { width: 108, alignSelf: 'center' } });

@@ -36,7 +36,8 @@ export function StopDetailScreen(props) {
 /** @param {Props} props */
 function StopOrMessage({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { stop, frame } = useStopFrame(params.stopId, { ...params, offersUndo: true });
+  const { stopId, readOnly } = params;
+  const { stop, frame } = useStopFrame(stopId, { readOnly, offersUndo: !readOnly });
   if (stop) return <StopDetail navigation={navigation} stop={stop} frame={frame} />;
   return (
     <Screen {...frame}>

@@ -8,7 +8,13 @@ import { PASSWORD, startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
 import { linesOf, loadedWidth } from './support/pages.js';
 import { openPhone } from './support/phone.js';
-import { beforeMidnight, endSession, failReads, moveStop } from './support/phoneScenes.js';
+import {
+  beforeMidnight,
+  endSession,
+  failReads,
+  moveStop,
+  reverseRoute,
+} from './support/phoneScenes.js';
 import { inSight } from './support/sight.js';
 
 const answer = (page, url, status, error) =>
@@ -153,7 +159,7 @@ test('after a reorder, rows are read out in their new order', async (t) => {
   const phone = await openPhone(t, server, 'member');
   await phone.row('Cedar Dental').waitFor();
 
-  server.business.db.run('UPDATE stops SET sequence = 100 - sequence');
+  await reverseRoute(server);
 
   await phone.row('Cedar Dental').getByText('NEXT STOP').waitFor();
   assert.deepEqual(

@@ -21,6 +21,20 @@ export async function moveStop(server, name, { crew = 'Oak', day = 0 }) {
   assert.equal(status, 200);
 }
 
+/** The office turns today's route of crew Oak around. */
+export async function reverseRoute(server) {
+  const admin = await signedInAs(server, 'admin');
+  const { status } = await admin.request('PUT', '/office/order', {
+    crewId: crewIdFor(server.business, 'Oak'),
+    date: server.today,
+    stopIds: server
+      .route()
+      .map(({ id }) => id)
+      .reverse(),
+  });
+  assert.equal(status, 200);
+}
+
 /** A server whose crew Elm was at the first row's property a week ago, with a note and a photo. */
 export async function serverWithLastVisit(t, rows) {
   let daysAgo = 7;
@@ -66,8 +80,9 @@ export async function endSession({ business }, phone, who) {
   await phone.setOffline(false);
 }
 
-/** Fails the phone's reads from now on, the poll that it is holding included. */
+/** Fails the phone's reads from now on, and ends the poll that it is holding with two changes that cancel out. */
 export async function failReads(server, status) {
   await server.setFault({ path: '/api/changes', status });
-  server.business.db.run('UPDATE stops SET sequence = sequence + 100');
+  await reverseRoute(server);
+  await reverseRoute(server);
 }
