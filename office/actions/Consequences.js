@@ -46,7 +46,7 @@ function Plans({ plans }) {
       <ul className="plan-outcomes">
         {shown.map(({ id, customerName, detail, dates }) => (
           <li key={id}>
-            <b>{customerName}</b> {detail}
+            <b>{customerName}:</b> {detail}
             <p className="quiet">
               {dates.length > 0
                 ? `Visits: ${dates.map(shortDate).join(' · ')}`
@@ -65,13 +65,9 @@ function Plans({ plans }) {
 }
 
 /** @param {{ outcome: Outcome, children?: import('react').ReactNode }} props */
-export function Consequences({
-  outcome: { summary, stops, unchanged, plans, warnings },
-  children,
-}) {
+export function Consequences({ outcome: { stops, unchanged, plans, warnings }, children }) {
   return (
     <>
-      <Notice>{summary}</Notice>
       {warnings.map((warning) => (
         <Notice key={warning} tone="caution">
           {warning}

@@ -5,7 +5,11 @@ import { Field } from '../parts/Field.js';
 export function CrewField({ none, except, ...field }) {
   const crews = useCrews().data?.crews ?? [];
   return (
-    <Field as="select" {...field}>
+    <Field
+      as="select"
+      hint={crews.length === 0 ? 'First add a crew, under People.' : undefined}
+      {...field}
+    >
       <option value="">{none}</option>
       {crews
         .filter(({ id }) => id !== except)

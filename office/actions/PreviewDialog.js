@@ -53,19 +53,21 @@ export function PreviewDialog({ path, body, missing, onIncomplete, children, ...
   const { noteConflict } = write;
   useEffect(() => noteConflict(error), [noteConflict, error]);
   const outcome = error ? undefined : data;
+  const waiting = body ? 'Working out what this will do…' : missing;
   return (
     <FormDialog
       {...dialog}
-      write={write}
+      write={{ ...write, error: write.error === error ? null : write.error }}
+      summary={
+        error ? <ErrorNotice error={error} /> : <Notice>{outcome?.summary ?? waiting}</Notice>
+      }
       disabled={body ? !outcome?.changed : !onIncomplete}
       onSubmit={() => (body ? write.mutate(body, outcome) : onIncomplete?.())}
       onClose={closeDialog}
     >
       {children}
       <div className="consequences">
-        <ErrorNotice error={error} />
         {outcome && <Consequences outcome={outcome}>{details?.(outcome)}</Consequences>}
-        {!outcome && !error && <Notice>{body ? 'Working out what this will do…' : missing}</Notice>}
       </div>
     </FormDialog>
   );

@@ -1,9 +1,28 @@
+/* On a laptop, a long form has its preview beside it. */
+@media (width >= 70rem) {
+  dialog.wide:has(.change-form) {
+    width: 66rem;
+  }
+  dialog.wide form:has(> .change-form) {
+    grid-template-columns: minmax(0, 1fr) 22rem;
+    column-gap: 24px;
+  }
+  dialog.wide .change-form ~ .consequences {
+    position: sticky;
+    top: 0;
+    align-self: start;
+  }
+  dialog.wide .change-form ~ .dialog-foot {
+    grid-column: 1 / -1;
+  }
+}
+
 /* Holds its room while the server works out the next preview, so the buttons stay put. */
 .consequences {
   display: grid;
   align-content: start;
   gap: 8px;
-  min-height: 6rem;
+  min-height: 3rem;
 }
 .consequences summary {
   padding: 10px 4px;

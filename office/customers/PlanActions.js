@@ -22,7 +22,7 @@ export function PlanActions(chosen) {
     ['Pause', PauseDialog, running.length > 0],
     ['Resume', ResumeDialog, running.some(({ pauses }) => pauses.length > 0)],
     ['End', EndDialog, running.length > 0],
-    ['Raise prices', RaisePricesDialog, chosen.plans.some(({ priceCents }) => priceCents !== null)],
+    ['Raise prices', RaisePricesDialog, chosen.plans.length > 1],
     ['Next season', NextSeasonDialog, chosen.plans.some(({ lastDay }) => lastDay)],
   ]);
   return actions

@@ -46,7 +46,7 @@ table.customers {
     display: flex;
     flex-wrap: wrap;
     gap: 0 10px;
-    padding: 6px 0 6px 44px;
+    padding: 6px 4px 6px 44px;
     border-bottom: 1px solid var(--rule);
     font-size: 0.875rem;
   }

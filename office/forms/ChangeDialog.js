@@ -6,7 +6,7 @@ import { PreviewDialog } from '../actions/PreviewDialog.js';
  * @param {{ checked: import('./useCheckedForm.js').CheckedForm } &
  *   Omit<import('../actions/PreviewDialog.js').PreviewDialogProps, 'body'>} props
  */
-export function ChangeDialog({ checked: { form, body, problem, isDirty }, ...dialog }) {
+export function ChangeDialog({ checked: { form, body, problem, isDirty }, children, ...dialog }) {
   return (
     <FormProvider {...form}>
       <PreviewDialog
@@ -15,7 +15,9 @@ export function ChangeDialog({ checked: { form, body, problem, isDirty }, ...dia
         dirty={isDirty}
         onIncomplete={form.handleSubmit(() => {})}
         {...dialog}
-      />
+      >
+        <div className="stack change-form">{children}</div>
+      </PreviewDialog>
     </FormProvider>
   );
 }

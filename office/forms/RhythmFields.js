@@ -1,5 +1,7 @@
 /** How often a plan comes round, as a form asks it. */
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { Choice } from '../parts/Field.js';
 import { DayField, FormField, WeekdaysField } from './fields.js';
 
 /** @import { Rhythm } from '../../server/forms/rhythm.js' */
@@ -39,9 +41,20 @@ export function rhythmIn({ rhythm, weekdays, inWeekOf, day, nth }) {
  * @param {boolean} [props.hasDaysAlone] Weekdays can be chosen without a rhythm.
  */
 export function RhythmFields({ none, hasDaysAlone = false }) {
-  const rhythm = useWatch({ name: 'rhythm' });
+  const { watch, setValue } = useFormContext();
+  const [rhythm, weekdays] = watch(['rhythm', 'weekdays']);
+  // A tap on Friday moves the visit. It adds a second one only when that was asked for.
+  const [takesSeveral, setTakesSeveral] = useState(weekdays.length > 1);
+  const isMonthly = rhythm.startsWith('month');
   const weeks = [...new Set([...USUAL_WEEKS, Number(rhythm) || 1])].sort((a, b) => a - b);
   const hasWeekdays = rhythm === '' ? hasDaysAlone : rhythm !== 'monthDay';
+
+  /** @param {boolean} several */
+  function allowSeveral(several) {
+    setTakesSeveral(several);
+    if (!several) setValue('weekdays', weekdays.slice(0, 1));
+  }
+
   return (
     <>
       <div className="columns">
@@ -69,7 +82,18 @@ export function RhythmFields({ none, hasDaysAlone = false }) {
           </FormField>
         )}
       </div>
-      {hasWeekdays && <WeekdaysField name="weekdays" onlyOne={rhythm === 'monthWeekday'} />}
+      {hasWeekdays && (
+        <div>
+          <WeekdaysField name="weekdays" label="Weekday" onlyOne={isMonthly || !takesSeveral} />
+          {!isMonthly && (
+            <Choice
+              label="On several days of the week"
+              checked={takesSeveral}
+              onChange={({ target }) => allowSeveral(target.checked)}
+            />
+          )}
+        </div>
+      )}
     </>
   );
 }

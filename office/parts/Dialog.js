@@ -39,6 +39,20 @@ export function Dialog({ title, onClose, wide = false, children }) {
   );
 }
 
+/** @param {{ onKeep: () => void, onDiscard: () => void }} props */
+export function DiscardDialog({ onKeep, onDiscard }) {
+  return (
+    <Dialog title="Discard what you entered?" onClose={onKeep}>
+      <div className="actions end">
+        <button onClick={onKeep}>Keep editing</button>
+        <button className="danger" onClick={onDiscard}>
+          Discard
+        </button>
+      </div>
+    </Dialog>
+  );
+}
+
 /**
  * A dialog that makes one write, shows its error, and asks before it drops what was typed.
  * @param {object} props
@@ -51,10 +65,11 @@ export function Dialog({ title, onClose, wide = false, children }) {
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.dirty]
  * @param {boolean} [props.wide]
+ * @param {ReactNode} [props.summary] Stays in sight above the buttons, however long the form is.
  * @param {ReactNode} [props.children]
  */
 export function FormDialog({ title, action, write, onSubmit, onClose, children, ...options }) {
-  const { danger, disabled, dirty, wide } = options;
+  const { danger, disabled, dirty, wide, summary } = options;
   const [asking, setAsking] = useState(false);
   const leave = () => (dirty ? setAsking(true) : onClose());
 
@@ -70,6 +85,7 @@ export function FormDialog({ title, action, write, onSubmit, onClose, children, 
         {children}
         <div className="dialog-foot">
           <ErrorNotice error={write.error} />
+          {summary}
           <div className="actions end">
             <button type="button" onClick={leave}>
               Back
@@ -84,16 +100,7 @@ export function FormDialog({ title, action, write, onSubmit, onClose, children, 
           </div>
         </div>
       </form>
-      {asking && (
-        <Dialog title="Discard what you entered?" onClose={() => setAsking(false)}>
-          <div className="actions end">
-            <button onClick={() => setAsking(false)}>Keep editing</button>
-            <button className="danger" onClick={onClose}>
-              Discard
-            </button>
-          </div>
-        </Dialog>
-      )}
+      {asking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
     </Dialog>
   );
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { useBlocker } from 'react-router';
 import { pick } from '../../server/forms/fields.js';
 import { settingsForm } from '../../server/forms/settings.js';
 import { useScheduleWrite } from '../actions/useScheduleWrite.js';
 import { FormField, WeekdaysField } from '../forms/fields.js';
 import { useCheckedForm } from '../forms/useCheckedForm.js';
+import { DiscardDialog } from '../parts/Dialog.js';
 import { Choice } from '../parts/Field.js';
 import { ErrorNotice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
@@ -18,6 +20,7 @@ const NAMES = /** @type {(keyof Settings)[]} */ (Object.keys(settingsForm.shape)
 function SettingsForm({ settings, onEdit, onSaved }) {
   const { form, body, isDirty } = useCheckedForm(settingsForm, settings, (_, changed) => changed);
   const write = useScheduleWrite('/settings', onSaved);
+  const leaving = useBlocker(isDirty && !write.isPending);
   const zones = new Set([settings.timeZone, ...Intl.supportedValuesOf('timeZone')]);
   return (
     <FormProvider {...form}>
@@ -49,6 +52,9 @@ function SettingsForm({ settings, onEdit, onSaved }) {
           </button>
         </div>
       </form>
+      {leaving.state === 'blocked' && (
+        <DiscardDialog onKeep={leaving.reset} onDiscard={leaving.proceed} />
+      )}
     </FormProvider>
   );
 }

@@ -80,14 +80,17 @@
 .weekdays {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px;
+  gap: 2px;
   margin-top: 4px;
 }
 .weekdays label {
   position: relative;
   display: grid;
   place-items: center;
-  min-width: 3.5em;
+  flex: 1;
+  min-width: max(48px, 3.2em);
+  max-width: 4.5em;
+  font-size: 0.875rem;
   min-height: 44px;
   border: 2px solid var(--quiet);
   border-radius: 22px;
@@ -143,9 +146,10 @@
 }
 
 dialog {
+  --dialog-padding: 24px;
   width: min(32rem, 100%);
   margin: auto;
-  padding: 24px;
+  padding: var(--dialog-padding);
   border: 1px solid var(--rule);
   border-radius: 24px;
   font-size: 1rem;
@@ -153,7 +157,7 @@ dialog {
   white-space: normal;
   color: var(--text);
   background: var(--ground);
-  scroll-padding-bottom: 96px;
+  scroll-padding-bottom: 160px;
 }
 dialog[open] {
   display: grid;
@@ -168,13 +172,36 @@ dialog::backdrop {
 }
 .dialog-foot {
   position: sticky;
-  bottom: -24px;
+  bottom: calc(-1 * var(--dialog-padding));
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 12px;
-  margin: 0 -8px -24px;
-  padding: 8px 8px 24px;
+  margin: 0 -8px calc(-1 * var(--dialog-padding));
+  padding: 8px 8px var(--dialog-padding);
   background: var(--ground);
+}
+
+.dialog-foot .notice {
+  padding-block: 8px;
+}
+@media (width < 40rem) {
+  dialog {
+    max-width: calc(100% - 8px);
+    max-height: calc(100% - 8px);
+    --dialog-padding: 14px;
+  }
+  .dialog-foot {
+    gap: 8px;
+  }
+  .dialog-foot .notice {
+    font-size: 0.875rem;
+  }
+}
+/* With a keyboard or large text, a foot that stayed in sight would cover the form. */
+@media (height < 28rem) {
+  .dialog-foot {
+    position: static;
+  }
 }
 
 button.icon,

@@ -143,6 +143,8 @@ test("the first browser gives the business its time zone, and Settings' then rul
   await office.tap('Save');
   await office.sees(/^Enter a whole address/);
   await office.checkAccess();
+  await office.go('Day');
+  await office.tap('Keep editing');
   await office.field('Privacy policy').fill('https://example.test/privacy');
   await office.tap('Save');
   await office.link('Made-up Lawns').click();

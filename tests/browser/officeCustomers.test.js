@@ -2,7 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import moment from 'moment';
+import { addDays } from '../../src/utils/rules/dates.js';
 import { signedInAs } from '../support/apiClient.js';
+import { startServer } from '../support/business.js';
 import { until } from '../support/until.js';
 import { openOffice } from './support/office.js';
 import { inWords, startWithPlans } from './support/plans.js';
@@ -126,6 +128,21 @@ test('ticked customers move to Fridays, each on its own weeks and at its own pri
     later.map(({ date, priceCents }) => [moment(date).format('dddd'), priceCents]),
     Array(3).fill([target, 12000]),
   );
+});
+
+test("choosing another weekday moves a plan's visits, and adds none unasked", async (t) => {
+  const { server, office } = await start(t);
+  await office.link('Alder Court').click();
+  await office.tap('Change');
+
+  await office.field(server.weekdayName(1)).check();
+  await office.sees(new RegExp(`Comes every week on ${server.weekdayName(1)}\\.$`));
+  await office.field('On several days of the week').check();
+  await office.field(server.weekdayName(3)).check();
+  await office.confirm('Change');
+
+  const [{ rhythm, later }] = (await server.customer('Alder Court')).plans;
+  assert.equal((later[0]?.rhythm ?? rhythm).weekdays.length, 2);
 });
 
 test('a plan is paused, resumed, ended and started again', async (t) => {
@@ -267,4 +284,26 @@ test("a customer's page has numbers to dial, and pinned notes to remove", async 
 
   assert.equal(await office.text('Pinned note').count(), 0);
   await office.sees('New sod');
+});
+
+test("a customer's page goes back through past visits, and cancels a far one", async (t) => {
+  const rows = Array.from({ length: 14 }, (_, n) => ({ Customer: 'Old Yard', day: (n - 8) * 7 }));
+  const server = await startServer(t, { rows });
+  const office = await openOffice(t, server);
+  const visits = (name) => office.page.getByRole('region', { name }).locator('ol > li');
+  const shows = (name, count) => until(async () => (await visits(name).count()) === count);
+  await office.link('Old Yard').click();
+
+  await shows('Past visits', 5);
+  await office.tap('Show earlier visits');
+  await shows('Past visits', 8);
+  await office.field('Up to').fill(addDays(server.today, -49));
+  await shows('Past visits', 2);
+
+  await office.tap('Show all 6');
+  const last = visits('Today and coming').last();
+  await last.getByRole('checkbox').check();
+  await office.tap('Cancel');
+  await office.confirm('Yes, cancel');
+  await last.getByText('Cancelled').waitFor();
 });

@@ -57,9 +57,17 @@ for (const [look, settings] of Object.entries(LOOKS)) {
       await check(link);
       await office.go('Day');
     }
-    for (const view of ['Not done', 'Customers', 'Reports', 'Sheet', 'People']) {
+    for (const view of [
+      'Not done',
+      'Customers',
+      'Reports',
+      'Sheet',
+      'People',
+      'History',
+      'Settings',
+    ]) {
       await office.go(view);
-      await page.locator('a.active', { hasText: view }).waitFor({ state: 'attached' });
+      await page.waitForURL(`**/${view.toLowerCase().replace(' ', '-')}`);
       await check(view);
     }
 
