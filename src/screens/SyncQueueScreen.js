@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button.js';
 import { ConfirmSheet } from '../components/ConfirmSheet.js';
@@ -9,7 +9,7 @@ import { PageTitle } from '../components/Page.js';
 import { QueueRow } from '../components/QueueRow.js';
 import { Screen } from '../components/Screen.js';
 import { useCrewSync, useFrame, useOutage, useServices, useSync } from '../utils/state/hooks.js';
-import { useAction } from '../utils/state/useAction.js';
+import { useRetry } from '../utils/state/useRetry.js';
 import { operationName } from '../utils/words/operations.js';
 import { dotted } from '../utils/words/stops.js';
 
@@ -17,7 +17,7 @@ export function SyncQueueScreen() {
   const { t } = useTranslation();
   const crew = useCrewSync();
   const { toasts } = useServices();
-  const { run } = useAction();
+  const retry = useRetry();
   const unsent = useSync((state) => [
     ...state.unsent.filter((entry) => entry.state === 'failed'),
     ...state.unsent.filter((entry) => entry.state !== 'failed'),
@@ -29,10 +29,6 @@ export function SyncQueueScreen() {
   // The question goes if its work is sent after all.
   const toDiscard = unsent.find(
     ({ operation, state }) => operation.id === discardId && state === 'failed',
-  );
-  const retry = useCallback(
-    (/** @type {string} */ id) => crew.retry(id).catch(toasts.showError),
-    [crew, toasts],
   );
 
   const header = (
@@ -52,7 +48,7 @@ export function SyncQueueScreen() {
     <Message icon="check" title={t('queue.allSent')} detail={t('queue.allSentDetail')} />
   );
   const footer = unsent.length > 0 && (
-    <Button main tone="next" label={t('queue.retryAll')} onPress={() => run(crew.retryAll)} />
+    <Button main tone="next" label={t('queue.retryAll')} onPress={() => retry()} />
   );
   return (
     <Screen {...useFrame()} footer={footer}>

@@ -136,7 +136,7 @@ test('photos that failed in an outage are sent from Today in one tap', async (t)
   assert.equal(await offer.count(), 0);
 });
 
-test('Retry all without signal keeps the reasons, and says what the work waits for', async (t) => {
+test('Retry all without signal keeps the reasons, and says why nothing was sent', async (t) => {
   const server = await startServer(t);
   const phone = await openPhone(t, server, 'member', SMALL);
   await server.setFault({ path: '/api/photos', status: 422 });
@@ -148,7 +148,8 @@ test('Retry all without signal keeps the reasons, and says what the work waits f
 
   await phone.tap('Retry all');
 
-  await inSight(phone.text('Waiting for signal'));
+  await inSight(phone.text(phone.say('problems.unreachable')));
+  await inSight(phone.text('Failed'));
   await inSight(phone.text('The fault switch is set to answer 422.'));
 });
 

@@ -4,7 +4,7 @@ import { newVersion } from '../device/newVersion';
 import { REFUSAL_STATUS } from '../rules/problems.js';
 import { routeNewsText } from '../words/routeNews.js';
 import { useCrewSync, useSync } from './hooks.js';
-import { useAction } from './useAction.js';
+import { useRetry } from './useRetry.js';
 
 /** A second try would end in the same way. */
 const HOPELESS = [
@@ -31,7 +31,7 @@ export function useTodayPrompt() {
   const crew = useCrewSync();
   const news = useSync(({ routeNews }) => routeNewsText(t, routeNews));
   const photoIds = useStalledPhotoIds();
-  const { run } = useAction();
+  const retry = useRetry();
   const [hasNewVersion, setHasNewVersion] = useState(false);
   useEffect(() => newVersion.watch(() => setHasNewVersion(true)), []);
 
@@ -39,8 +39,7 @@ export function useTodayPrompt() {
     return { icon: 'route', text: news, label: t('action.gotIt'), answer: crew.seeRouteNews };
   if (photoIds.length > 0) {
     const text = t('today.photosFailed', { count: photoIds.length });
-    const retry = () => run(() => Promise.all(photoIds.map(crew.retry)));
-    return { icon: 'warning', text, label: t('queue.retry'), answer: retry };
+    return { icon: 'warning', text, label: t('queue.retry'), answer: () => retry(...photoIds) };
   }
   if (!hasNewVersion) return null;
   const text = t('today.newVersion');
