@@ -8,13 +8,15 @@ import { hasPosition, metersBetween, withEnds } from './distance.js';
  * @property {string | null} [windowEnd] HH:mm. The window is kept if work begins by then.
  * @typedef {Place & Timing} Stop
  * @typedef {Ends & { leaveAt?: string }} Day `leaveAt` is when the crew leaves its start, as HH:mm.
+ *   Without it, that is 08:00, or sooner for an early window.
  * @typedef {{ times: number, visits: Uint8Array, drivesTo: Uint8Array }} Week
  */
 
 /** Miles an hour as the crow flies, which is about 25 on a town's roads. */
 export const DRIVING_MPH = 20;
 const METERS_A_MINUTE = (DRIVING_MPH * 1609.344) / 60;
-const USUAL_START = '08:00';
+const USUAL_START = 8 * 60;
+const EARLY_WINDOW_MINUTES = 120;
 
 /** @param {string} time */
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -44,13 +46,13 @@ export class Route {
       }
     }
 
-    this.leaveAt = minutesOf(day.leaveAt ?? USUAL_START);
     this.minutes = Float64Array.from(timings, ({ estMinutes }) => estMinutes ?? 0);
     this.opens = Float64Array.from(timings, ({ windowStart: at }) => (at ? minutesOf(at) : 0));
     this.closes = Float64Array.from(timings, ({ windowEnd: at }) =>
       at ? minutesOf(at) : Infinity,
     );
     this.hasWindows = stops.some(({ windowEnd }) => windowEnd);
+    this.leaveAt = day.leaveAt ? minutesOf(day.leaveAt) : this.usualStart();
 
     /** @type {Map<string, Week>} */
     const distinct = new Map();
@@ -66,6 +68,17 @@ export class Route {
       distinct.set(key, { times: (distinct.get(key)?.times ?? 0) + 1, visits, drivesTo });
     }
     this.weeks = [...distinct.values()];
+  }
+
+  /** A crew leaves early for a window that closes early, but not for one that is open all day. */
+  usualStart() {
+    const inTimeForEach = this.opens.map((opens, place) => {
+      const closes = this.closes[place];
+      const arrival = opens > 0 ? Math.max(opens, closes - EARLY_WINDOW_MINUTES) : closes;
+      const drive = Math.min(this.between(0, place) / METERS_A_MINUTE, EARLY_WINDOW_MINUTES);
+      return Math.floor(arrival - drive);
+    });
+    return Math.min(USUAL_START, ...inTimeForEach);
   }
 
   /**

@@ -64,6 +64,13 @@ test('it names missed windows, missing positions and far ones', async (t) => {
   assert.match(warnings[2], /far from the rest.*: Y500\.$/);
 });
 
+test('a window before the usual start is kept, though the route would be shorter without', async (t) => {
+  const dawn = { 'Window start': '06:30', 'Window end': '06:40' };
+  const office = await openTown(t, [stopAt(2, dawn), stopAt(4), stopAt(1), stopAt(3)]);
+  const { warnings } = await office.put('shorten', { date: day(0) });
+  assert.deepEqual([await office.steps(), warnings], [[2, 1, 3, 4], []]);
+});
+
 test('one stop, no stops, a past day and an unknown crew each get a clear answer', async (t) => {
   const office = await openTown(t, [stopAt(1)]);
   for (const date of [day(0), day(1)]) {
