@@ -10,6 +10,7 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { demoSheet } from '../../server/commands/demoSheet.js';
 import { readSheet } from '../../server/import/read/readSheet.js';
+import { listHistory } from '../../server/schedule/history.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { workbookOf } from '../sheet/workbooks.js';
 import { signedInAs } from '../support/apiClient.js';
@@ -26,8 +27,8 @@ const AS_SEEDED = ['Alder Court', 'Birch Library', 'Cedar Dental'];
 const namesOn = (server) => server.route().map(({ customerName }) => customerName);
 const allStops = ({ business }) => business.db.all('SELECT * FROM stops ORDER BY id');
 const inSpanish = (today, customer) =>
-  `Fecha,Cuadrilla,Cliente,Domicilio\n${today},Pino,${customer},5 Sample St`;
-const SPANISH_NAMES = ['Date=Fecha', 'Crew=Cuadrilla', 'Customer=Cliente', 'Address=Domicilio'];
+  `Cuándo,Quiénes,Dueño,Dónde\n${today},Pino,${customer},5 Sample St`;
+const SPANISH_NAMES = ['Date=Cuándo', 'Crew=Quiénes', 'Customer=Dueño', 'Address=Dónde'];
 
 async function startOffice(t, options) {
   const server = await startServer(t, options);
@@ -58,13 +59,13 @@ function fileWith(t, content) {
 test('a sheet that raises no question loads at once, as a workbook too', async (t) => {
   const office = await startOffice(t);
   const rows = parse(
-    sheetOf([ALDER, { ...BIRCH, Services: 'Rake' }, CEDAR, { ...FIR, Price: 40 }]),
+    sheetOf([ALDER, { ...BIRCH, Services: 'Rake' }, CEDAR, { ...FIR, 'Job #': 40 }]),
   );
 
   const { status, body } = await office.put(await workbookOf(rows));
 
   const counts = { stops: 4, routes: 1, added: 1, changed: 1, removed: 0 };
-  assert.deepEqual(body, { ...body, ...counts, newCrews: [], ignoredColumns: ['Price'] });
+  assert.deepEqual(body, { ...body, ...counts, newCrews: [], ignoredColumns: ['Job #'] });
   assert.deepEqual([status, namesOn(office)], [200, [...AS_SEEDED, 'Fir Lane']]);
 });
 
@@ -120,10 +121,10 @@ test('chosen columns are remembered for that header once a sheet has loaded', as
   await office.put(sheet, [...chosen, ['preview', 'true']]);
   const { problem, layout } = (await office.put(sheet, { preview: true })).body;
   assert.match(problem.message, /no Date or Crew or Customer or Address column/);
-  assert.deepEqual(layout.columns[2], { label: 'Cliente', samples: ['Ada Example'] });
+  assert.deepEqual(layout.columns[2], { label: 'Dueño', samples: ['Ada Example'] });
   await office.put(sheet, chosen);
 
-  const later = await office.put(inSpanish('2099-01-05', 'Bo Example'));
+  const later = await office.put(inSpanish(addDays(office.today, 7), 'Bo Example'));
   assert.equal(later.body.days[0].added[0].customerName, 'Bo Example');
 });
 
@@ -137,8 +138,8 @@ test('bad input gets a clear refusal, and changes nothing', async (t) => {
     [sheetOf([FIR, { ...BIRCH, Minutes: 'soon' }]), {}, 422, /^Row 3.*Minutes/],
     [workbook.subarray(0, 900), {}, 422, /^The file is damaged/],
     [sheetOf([FIR]), { column: 'Customer=Client' }, 422, /no column "Client"/],
-    [sheetOf([FIR]), { leftOut: 'maybe' }, 422, /^leftOut: /],
-    [formOf(sheetOf([FIR]), { any: 'maybe' }), {}, 422, /^answers\.any: /],
+    [sheetOf([FIR]), { leftOut: 'maybe' }, 422, /^Left out: /],
+    [formOf(sheetOf([FIR]), { any: 1 }), {}, 422, /^Answers: /],
     [new FormData(), {}, 422, /Send the file as text\/csv/],
     [tooLarge, {}, 413, /^This is over the limit of 10 MB\.$/],
     [formOf(tooLarge, {}), {}, 413, /^This is over the limit of 10 MB\.$/],
@@ -168,7 +169,7 @@ test('a database that fails in the worker is a failure of the request, and the n
 test('a sheet that outgrows the memory limit is refused, and the process lives to say so', (t) => {
   const rows = Array.from(
     { length: 50_000 },
-    (_, n) => `2099-01-05,Crew ${n % 200},Yard ${n},${n} Sample St`,
+    (_, n) => `2027-01-05,Crew ${n % 200},Yard ${n},${n} Sample St`,
   );
   const file = fileWith(t, ['Date,Crew,Customer,Address', ...rows].join('\n'));
 
@@ -258,16 +259,57 @@ test('import prints the plan, and without a terminal names the stops and the opt
 
 test('import --column is checked, used and remembered', (t) => {
   const data = path.join(scratchDir(t), 'data');
-  const command = ['import', fileWith(t, inSpanish('2099-01-05', 'Ada Example')), '--data', data];
+  const command = ['import', fileWith(t, inSpanish('2027-01-05', 'Ada Example')), '--data', data];
 
-  assert.match(runCommand(command).stderr, /--column "Customer=Client Name".*"Fecha", "Cuadrilla"/);
+  assert.match(runCommand(command).stderr, /--column "Customer=Client Name".*"Cuándo", "Quiénes"/);
   const unknown = runCommand([...command, '--column', 'Customer=Nombre']);
   assert.match(unknown.stderr, /no column "Nombre"/);
   assert.deepEqual([unknown.status, existsSync(data)], [1, false]);
 
   const loaded = runCommand([...command, ...SPANISH_NAMES.flatMap((text) => ['--column', text])]);
-  assert.match(loaded.stderr, /Customer is read from "Cliente"/);
+  assert.match(loaded.stderr, /Customer is read from "Dueño"/);
   assert.equal(JSON.parse(runCommand([...command, '--dry-run']).stdout)[0].crew, 'Pino');
+});
+
+test('import loads a customer list from its start, for the crew that is named', async (t) => {
+  const seeded = await seedBusiness(t);
+  const list = 'Customer,Address,Frequency\nAda Example,5 Made-up Rd,Weekly on Friday';
+  const command = ['import', fileWith(t, list), '--data', seeded.business.dir];
+  const start = addDays(seeded.today, 10);
+
+  assert.match(runCommand(command).stderr, /Choose a crew .* Pass --crew NAME/);
+  assert.match(runCommand([...command, '--start', 'soon']).stderr, /Start: Write the day as in/);
+  const { stdout } = runCommand([...command, '--start', start, '--crew', 'elm']);
+
+  assert.match(
+    stdout,
+    /add +Ada Example, 5 Made-up Rd; every week on Friday with Elm.*1 plan added/s,
+  );
+  const { date } = seeded.stop('Ada Example');
+  assert.ok(start <= date && date < addDays(start, 7), date);
+});
+
+test('a load that is sent again under its key gets the first reply, and has one author', async (t) => {
+  const office = await startOffice(t);
+  const headers = { 'content-type': 'text/csv', 'idempotency-key': 'made-up-key' };
+  const send = () => office.admin.request('PUT', '/office/sheet', sheetOf([...ROWS, FIR]), headers);
+
+  const [first, second] = await Promise.all([send(), send()]);
+
+  assert.deepEqual(
+    [first.body.added, second.body, (await send()).body],
+    [1, first.body, first.body],
+  );
+  const [latest, seeded] = listHistory(office.business, { limit: 9 });
+  assert.deepEqual(
+    [latest.id, latest.author, latest.summary, seeded.author],
+    [
+      first.body.undo.changeId,
+      'Test Admin',
+      'Loaded a route sheet: 1 added, 0 changed, 0 removed.',
+      null,
+    ],
+  );
 });
 
 const [DOWN, ENTER, CTRL_C] = ['\u001B[B', '\r', '\u0003'];
@@ -323,7 +365,7 @@ test('at a terminal, a change meanwhile brings the questions back, and Ctrl+C lo
 });
 
 test("each of the demo's stops has a position of its own and a fictional phone", () => {
-  const { stops } = readSheet(Buffer.from(demoSheet('2027-03-15')));
+  const { rows: stops } = readSheet(Buffer.from(demoSheet('2027-03-15')));
 
   assert.equal(new Set(stops.map(({ lat, lng }) => `${lat} ${lng}`)).size, stops.length);
   for (const { phone } of stops) assert.match(phone, /555-01\d\d$/);

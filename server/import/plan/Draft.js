@@ -147,16 +147,23 @@ export class Draft {
  * @param {Line[]} lines
  */
 export function earlierSheets(rows, found, lines) {
-  const sheets = grouped(
-    rows.filter(({ gone }) => !gone),
-    ({ sheet }) => sheet,
-  );
+  const sheets = grouped(rows, ({ sheet }) => sheet);
+  sheets.delete(undefined);
   const edited = [...sheets]
     .filter(([, some]) => some.filter(({ id }) => found.has(id)).length * 2 > some.length)
     .map(([sheet]) => sheet);
   const fresh = digestOf(lines.map(({ key, row }) => [key, row.date])).slice(0, 12);
   return {
     edited: new Set(edited),
+    /**
+     * A row that has left an edited sheet is no longer one of its rows.
+     * @type {(last: Remembered, gone: Remembered['gone']) => Remembered}
+     */
+    asGone: ({ sheet, ...last }, gone) => ({
+      ...last,
+      ...(sheet && !edited.includes(sheet) && { sheet }),
+      gone,
+    }),
     /** @param {Remembered} [base] */
     sheetFor: (base) => edited[0] ?? base?.sheet ?? fresh,
   };

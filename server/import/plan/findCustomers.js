@@ -32,6 +32,13 @@ export const placeOf = ({ customerName = '', streetLine = '', locality = '' }) =
 export const shareNameOrStreet = (key, other) =>
   key.split('|').some((part, n) => part === other.split('|')[n]);
 
+/**
+ * Twins in one town are a customer who was entered twice, and the first stands for both.
+ * @param {Place[]} places
+ */
+const areOnePlace = (places) =>
+  places.every((one) => places.every((other) => !inOtherTowns(one, other)));
+
 /** @param {Line[]} lines */
 const byPlace = (lines) => [...grouped(lines, ({ key, row }) => `${key} ${row.locality}`).values()];
 
@@ -74,7 +81,7 @@ function presentProperty(business, id) {
 }
 
 /**
- * Gives each line its customer, where there is exactly one that it can be. A sheet may still have
+ * Gives each line its customer, unless it has none yet or could be in several towns. A sheet may still have
  * the name or address that the office has since changed.
  * @param {Draft} draft
  * @param {Line[]} lines
@@ -88,16 +95,17 @@ export function findCustomers({ business }, lines, memory) {
   let everyone;
   propertiesAt(business, places).forEach((exact, n) => {
     let found = exact;
-    if (found.length === 0) {
-      found = (formerly.get(groups[n][0].key) ?? [])
+    if (found.length !== 1) {
+      const meant = (formerly.get(groups[n][0].key) ?? [])
         .filter(({ said }) => !inOtherTowns(placeOf(said), places[n]))
         .flatMap(({ id }) => presentProperty(business, id.split(' ')[0]) ?? []);
+      if (meant.length > 0) found = meant;
     }
     if (found.length === 0) {
       everyone ??= looseIndex(allProperties(business));
       found = /** @type {Property[]} */ (everyone.find(places[n]));
     }
-    if (found.length === 1) for (const line of groups[n]) line.property = found[0];
+    if (areOnePlace(found)) for (const line of groups[n]) line.property = found[0];
   });
 }
 
@@ -150,7 +158,7 @@ export function addCustomers(draft, lines) {
   for (const [n, group] of towns) {
     const [{ row }] = group;
     const found = [...known[n], ...index.find(placeOf(row))];
-    if (found.length > 1) {
+    if (!areOnePlace(found)) {
       const choice = found.map(({ locality }) => locality || 'no town').join('; ');
       throw new Refusal(
         'invalid',

@@ -263,16 +263,18 @@ export function findStops(draft, visits, memory) {
   const pairs = new Map();
   pairCertain(pairs, visits, { memory, stops, left });
   const coming = [...memory.values()].filter(({ said }) => (said.date ?? '') >= today);
-  const { edited, sheetFor } = earlierSheets(coming, pairs, visits);
+  let sheets = earlierSheets(coming, pairs, visits);
   const slots = new Set(visits.flatMap(({ row, mark }) => (mark ? [] : slotKey(row))));
   /** @param {string} id */
   function hasLostItsRow(id) {
     const { said, sheet } = memory.get(id) ?? {};
     return Boolean(
-      said && (slots.has(slotKey(said)) || (edited.has(sheet) && (said.date ?? '') >= today)),
+      said &&
+      (slots.has(slotKey(said)) || (sheets.edited.has(sheet) && (said.date ?? '') >= today)),
     );
   }
   pairSimilar(draft, pairs, visits, [...stops.values()], hasLostItsRow);
+  sheets = earlierSheets(coming, pairs, visits);
 
   const properties = propertiesWithIds(
     business,
@@ -286,5 +288,5 @@ export function findStops(draft, visits, memory) {
     Object.assign(visit, { id, stop, base, property, corrects: property !== visit.property });
   }
   const withoutRow = [...stops.values()].filter((stop) => !pairs.has(stop.id));
-  return { stops, withoutRow, hasLostItsRow, sheetFor };
+  return { stops, withoutRow, hasLostItsRow, ...sheets };
 }

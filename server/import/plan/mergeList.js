@@ -138,11 +138,6 @@ function findPlans(draft, lines, { plans, memory, start }) {
           isLike(row, termsOn(plan, start)),
     ),
   );
-  const sheets = earlierSheets(
-    running.flatMap(({ id }) => memory.get(id) ?? []),
-    pairs,
-    lines,
-  );
 
   const paired = new Set(pairs.values());
   const free = running.filter(({ id }) => !pairs.has(id));
@@ -184,10 +179,15 @@ function findPlans(draft, lines, { plans, memory, start }) {
   for (const [id, line] of pairs)
     Object.assign(line, { plan: plans.get(id), base: memory.get(id) });
 
+  const sheets = earlierSheets(
+    running.flatMap(({ id }) => memory.get(id) ?? []),
+    pairs,
+    lines,
+  );
   const withoutRow = free.filter(
     ({ id }) => !pairs.has(id) && sheets.edited.has(memory.get(id)?.sheet ?? ''),
   );
-  return { withoutRow, inWords, properties, sheetFor: sheets.sheetFor };
+  return { withoutRow, inWords, properties, ...sheets };
 }
 
 /**
@@ -197,7 +197,7 @@ function findPlans(draft, lines, { plans, memory, start }) {
  * @param {string} start
  */
 function beginningOn(plan, day, start) {
-  if (plan.terms[0].from >= start && (plan.lastDay ?? day) >= plan.terms[0].from) {
+  if (plan.terms[0].from >= start && (plan.lastDay ?? day) >= day) {
     const terms = [
       { ...termsOn(plan, day), from: day },
       ...plan.terms.slice(1).filter(({ from }) => from > day),
@@ -254,12 +254,14 @@ function mergePlan(draft, line, old, { start, withRhythm }) {
   // Visits before the start are not the list's to take away.
   if (lastDay !== old.lastDay)
     plan = { ...plan, lastDay: lastDay && latest(lastDay, daysAfter(start, -1)) };
-  plan = withTerms(plan, start, () => ({
+  // Next season's list leaves the rest of this season as it is.
+  const from = firstDay && old.lastDay && firstDay > latest(old.lastDay, start) ? firstDay : start;
+  plan = withTerms(plan, from, () => ({
     ...job,
     ...(crew && { crewId: draft.giveWorkTo(draft.crewId(crew)) }),
   }));
   if (rhythm || firstDay) {
-    plan = withRhythm(plan, (was) =>
+    plan = (from === start ? withRhythm : rhythmChangeFrom(from))(plan, (was) =>
       firstDay ? anchored({ ...(rhythm ?? was), inWeekOf: undefined }, firstDay) : rhythm,
     );
   }
@@ -332,7 +334,7 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
     const { leftOut } = draft.answers;
     // A plan that no list has made ends only if that very plan is asked about.
     const isHeld =
-      leftOut === 'cancel' && isMark && !last?.sheet && !draft.answers.each?.[`leftOut:${plan.id}`];
+      leftOut === 'cancel' && isMark && !last?.key && !draft.answers.each?.[`leftOut:${plan.id}`];
     if (isHeld) draft.hold(`${text} No list made that plan.`);
     const forAll = isHeld ? 'keep' : (leftOut ?? last?.gone);
     const gone = /** @type {Remembered['gone']} */ (
@@ -346,7 +348,8 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
         forAll,
       )
     );
-    if (!isHeld) draft.remember(SOURCES.plans, { id: plan.id, said: {}, ...last, gone }, last);
+    if (!isHeld)
+      draft.remember(SOURCES.plans, found.asGone(last ?? { id: plan.id, said: {} }, gone), last);
     if (gone === 'cancel')
       results.push({ verb: 'end', place, plan: { ...plan, lastDay: daysAfter(start, -1) } });
   }

@@ -33,6 +33,9 @@ const STOP_ID = /^[\w-]{1,64}$/;
 const ROUTE_GROUPS = [['date'], ['crew']];
 const KEEP_OR_CANCEL = optionsOf({ keep: 'Keep it', cancel: 'Cancel it' });
 
+/** @param {ScheduledStop} stop */
+const isWaiting = (stop) => stop.status === 'scheduled' && isOnRoute(stop);
+
 /**
  * A download's base is the file as it left, and then whatever its last load said.
  * @param {Draft} draft
@@ -40,24 +43,22 @@ const KEEP_OR_CANCEL = optionsOf({ keep: 'Keep it', cancel: 'Cancel it' });
  */
 function memoryOf({ business, today }, visits) {
   const downloadId = visits.find(({ row }) => row.downloadId)?.row.downloadId;
-  const csv = downloadId && keptDownload(business, downloadId);
-  if (!csv) {
+  if (!downloadId) {
     const from = visits.reduce((first, { date }) => (date < first ? date : first), today);
-    const memory = recall(business, SOURCES.stops, from);
-    // Nobody knows any more what a forgotten download said, so each difference is a question.
-    for (const {
-      row: { stopId: id },
-      key,
-    } of downloadId ? visits : []) {
-      if (id && !memory.has(id)) memory.set(id, { id, key, said: {}, isPartial: true });
-    }
-    return { source: SOURCES.stops, memory };
+    return { source: SOURCES.stops, memory: recall(business, SOURCES.stops, from) };
   }
+  const csv = keptDownload(business, downloadId);
   /** @type {Map<string, Remembered>} */
   const memory = new Map();
-  for (const line of readSheet(csv).rows.map(lineOf)) {
+  for (const line of csv ? readSheet(csv).rows.map(lineOf) : []) {
     const { stopId: id = '', order = 1 } = line.row;
     memory.set(id, { id, key: line.key, said: saidBy(line), sheet: downloadId, place: order - 1 });
+  }
+  // For a row of a forgotten download, or one pasted in from another, each difference is a question.
+  for (const { row, key } of visits) {
+    const isUnknown = !csv || (row.downloadId ?? downloadId) !== downloadId;
+    if (row.stopId && isUnknown)
+      memory.set(row.stopId, { id: row.stopId, key, said: {}, isPartial: true });
   }
   return { source: downloadId, memory: new Map([...memory, ...recall(business, downloadId)]) };
 }
@@ -148,7 +149,7 @@ function mergeStop(draft, visit, stop) {
   }
 
   const { date = stop.date, crew = present.crew, ...fields } = valuesOf(row, groups);
-  if (!isOverruled || comesBack) Object.assign(fields, differing(visit.own ?? {}, stop));
+  if (!isOverruled || comesBack) Object.assign(fields, visit.own);
   const otherColumns = {
     ...stop.otherColumns,
     ...differing(row.otherColumns, base?.said.otherColumns ?? {}),
@@ -169,10 +170,10 @@ function mergeStop(draft, visit, stop) {
  * @param {ReturnType<typeof findStops>} found
  * @param {ReturnType<typeof memoryOf>} earlier
  */
-function stopsToCancel(draft, visits, { withoutRow, hasLostItsRow }, { source, memory }) {
+function stopsToCancel(draft, visits, { withoutRow, hasLostItsRow, asGone }, { source, memory }) {
   const { leftOut } = draft.answers;
   const lostSlots = new Set(
-    withoutRow.flatMap(({ id }) => {
+    withoutRow.filter(isWaiting).flatMap(({ id }) => {
       const last = memory.get(id);
       return last && !last.gone ? slotKey(last.said) : [];
     }),
@@ -196,7 +197,7 @@ function stopsToCancel(draft, visits, { withoutRow, hasLostItsRow }, { source, m
   ];
   return doubtful.flatMap(({ stop, mark }) => {
     const last = memory.get(stop.id);
-    if (stop.status !== 'scheduled' || !isOnRoute(stop)) return [];
+    if (!isWaiting(stop)) return [];
     // One that the office has brought back since stays.
     if (last?.gone === 'cancel') return [];
     const what = `${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}`;
@@ -223,7 +224,7 @@ function stopsToCancel(draft, visits, { withoutRow, hasLostItsRow }, { source, m
     );
     if (!isHeld && (last || mark || gone === 'cancel')) {
       const unknown = { id: stop.id, said: { date: stop.date }, ...(mark && { isPartial: true }) };
-      draft.remember(source, { ...(last ?? unknown), gone }, last);
+      draft.remember(source, asGone(last ?? unknown, gone), last);
     }
     return gone === 'cancel' ? stop : [];
   });
@@ -248,7 +249,9 @@ function newStops(draft, visits, stops) {
     const property = /** @type {Property} */ (visit.property);
     const { stopId = '' } = row;
     const id =
-      STOP_ID.test(stopId) && !readOccurrenceId(stopId) && !taken.has(stopId) ? stopId : ids[n];
+      STOP_ID.test(stopId) && !readOccurrenceId(stopId)?.planId && !taken.has(stopId)
+        ? stopId
+        : ids[n];
     taken.add(id);
     Object.assign(visit, { id, base: undefined });
     const otherColumns = { ...property.otherColumns, ...row.otherColumns };
@@ -294,7 +297,7 @@ export function mergeRoutes(draft, sheet) {
   // A far visit that its plan no longer has is no stop any more, and its row does not make one.
   const loading = rows.filter(
     ({ id, stop, isUndecided, row }) =>
-      !isUndecided && (stop || !id || (row.stopId && !readOccurrenceId(id))),
+      !isUndecided && (stop || !id || (row.stopId && !readOccurrenceId(id)?.planId)),
   );
   for (const visit of loading) {
     // A copied row says of its customer what its original said.
@@ -371,16 +374,18 @@ export function mergeRoutes(draft, sheet) {
   const routes = [...grouped(rows, routeKey)];
   const orders = routes.flatMap(([key, group]) => {
     const there = (staying.get(key) ?? []).map(({ id }) => id);
-    const { order, stopIds } = orderRoute(
+    const { order, stopIds, isHeld } = orderRoute(
       draft,
       group.filter((visit) => routeOf.has(visit) && sameRoute(visit, routeOf.get(visit) ?? visit)),
       there,
     );
     const [{ crewId, date }] = group;
     if (order === 'replaced' || days.has(key)) dayOf(group[0]).order = order;
-    group.forEach((visit, place) => {
+    group.forEach((visit, n) => {
       const { id, key: spelling, base } = visit;
       if (!id) return;
+      if (isHeld) visit.held = [...(visit.held ?? []), 'order'];
+      const place = isHeld ? (base?.place ?? stopIds.indexOf(id)) : n;
       const isPartial = base?.isPartial && visit.held && { isPartial: true };
       draft.remember(
         source,

@@ -18,7 +18,7 @@ const idsOf = (visits) => visits.map(({ id = '' }) => id);
  * @param {Draft} draft
  * @param {Visit[]} rows Those whose stops are on the route already.
  * @param {string[]} present
- * @returns {MergeDay['order']}
+ * @returns {MergeDay['order'] | 'held'}
  */
 function verdictOnOrder(draft, rows, present) {
   /** @type {(ids: string[], order: string[]) => boolean} */
@@ -42,7 +42,7 @@ function verdictOnOrder(draft, rows, present) {
     ? "The sheet's numbers give another order"
     : 'The sheet and the office have each changed the order';
   const answer = draft.askWhich(`order:${crewId}:${date}`, `${why} for ${slot}.`);
-  return answer === 'sheet' ? 'replaced' : 'kept';
+  return answer === 'sheet' ? 'replaced' : answer === 'held' ? answer : 'kept';
 }
 
 /**
@@ -54,7 +54,9 @@ function verdictOnOrder(draft, rows, present) {
 export function orderRoute(draft, rows, staying) {
   const stays = new Set(staying);
   const there = rows.filter(({ id = '' }) => stays.has(id));
-  const order = verdictOnOrder(draft, there, staying);
+  const verdict = verdictOnOrder(draft, there, staying);
+  const isHeld = verdict === 'held';
+  const order = isHeld ? 'kept' : verdict;
 
   /** @type {string[]} */
   const leading = [];
@@ -70,5 +72,5 @@ export function orderRoute(draft, rows, staying) {
   const ids = staying
     .map((id) => (order === 'replaced' && followers.has(id) ? wanted[next++] : id))
     .flatMap((id) => [...(id === wanted[0] ? leading : []), id, ...(followers.get(id) ?? [])]);
-  return { order, stopIds: wanted.length > 0 ? ids : [...ids, ...leading] };
+  return { order, isHeld, stopIds: wanted.length > 0 ? ids : [...ids, ...leading] };
 }
