@@ -9,7 +9,7 @@ import { ChangePasswordDialog } from './people/ChangePasswordDialog.js';
 import { useSettings } from './settings/useSettings.js';
 
 /** These stay in the header on a phone. */
-const FIRST_VIEWS = { Day: '/office', Customers: '/office/customers' };
+const FIRST_VIEWS = { Day: '/office', Week: '/office/week', Customers: '/office/customers' };
 
 /** On a phone, these move into the menu. */
 const SECOND_VIEWS = {

@@ -12,6 +12,7 @@ import { SheetPage } from './sheet/SheetPage.js';
 import { ExportPage } from './records/ExportPage.js';
 import { ProofPage } from './records/ProofPage.js';
 import { SettingsPage } from './settings/SettingsPage.js';
+import { WeekPage } from './week/WeekPage.js';
 
 /** @type {import('react-router').RouteObject[]} */
 export const routes = [
@@ -21,6 +22,7 @@ export const routes = [
     ErrorBoundary: Crashed,
     children: [
       { index: true, Component: DayPage },
+      { path: 'week', Component: WeekPage },
       { path: 'not-done', Component: NotDonePage },
       { path: 'people', Component: PeoplePage },
       { path: 'sheet', Component: SheetPage },

@@ -1,7 +1,8 @@
 /** What a crew's card in the office works out from its taps. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expectedFinish, presentYard, workloadOf } from '../office/day/progress.js';
+import { expectedFinish, workloadOf } from '../office/day/progress.js';
+import { presentYard } from '../server/forms/presentYard.js';
 
 const at = (time) => `2027-05-04T${time}:00.000Z`;
 const open = (estMinutes, ...photoTimes) => ({

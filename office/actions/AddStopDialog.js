@@ -5,6 +5,7 @@ import { ChangeDialog } from '../forms/ChangeDialog.js';
 import { WhoFor, whoForIn, whoForTexts } from '../forms/CustomerFields.js';
 import { DayField, FormCrewField } from '../forms/fields.js';
 import { JobFields } from '../forms/JobFields.js';
+import { SlotField, slotIn } from '../forms/SlotField.js';
 import { fieldsIn } from '../forms/typed.js';
 import { useCheckedForm } from '../forms/useCheckedForm.js';
 import { Choice } from '../parts/Field.js';
@@ -25,6 +26,7 @@ export function AddStopDialog({ date, crewId = '', customer }) {
       ...whoForIn(values),
       ...fieldsIn(pick(values, JOB_FIELD_NAMES)),
       ...pick(values, ['date', 'crewId']),
+      after: slotIn(values)?.after,
       done: isDone(values),
     }),
   );
@@ -44,6 +46,7 @@ export function AddStopDialog({ date, crewId = '', customer }) {
         <FormCrewField />
       </div>
       {values.date === today && <Choice label="It is done already" {...form.register('done')} />}
+      {!isDone(values) && <SlotField />}
       <JobFields />
     </ChangeDialog>
   );

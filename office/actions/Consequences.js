@@ -3,8 +3,12 @@ import { useState } from 'react';
 import { counted } from '../../server/forms/english.js';
 import { shortDate } from '../dates.js';
 import { Notice } from '../parts/Notice.js';
+import { WeekChange } from '../week/WeekChange.js';
 
-/** @import { Outcome } from '../../server/forms/schedule.js' */
+/**
+ * @import { ChangedWeek } from '../../server/forms/routes.js'
+ * @import { Outcome } from '../../server/forms/schedule.js'
+ */
 
 const GROUPS_OPEN_AT_MOST = 3;
 const PLANS_AT_FIRST = 4;
@@ -64,8 +68,8 @@ function Plans({ plans }) {
   );
 }
 
-/** @param {{ outcome: Outcome, children?: import('react').ReactNode }} props */
-export function Consequences({ outcome: { stops, unchanged, plans, warnings }, children }) {
+/** @param {{ outcome: Outcome & { weeks?: ChangedWeek[] }, children?: import('react').ReactNode }} props */
+export function Consequences({ outcome: { stops, unchanged, plans, warnings, weeks }, children }) {
   return (
     <>
       {warnings.map((warning) => (
@@ -75,6 +79,7 @@ export function Consequences({ outcome: { stops, unchanged, plans, warnings }, c
       ))}
       {children}
       {plans.length > 0 && <Plans plans={plans} />}
+      <WeekChange weeks={weeks} />
       <div>
         {plans.length === 0 && stops.length > 1 && (
           <Groups

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useToday } from '../dates.js';
 import { DateField } from '../parts/DateField.js';
+import { showDialog } from '../parts/DialogHost.js';
+import { CustomersToTell } from '../week/CustomersToTell.js';
 import { CrewField } from './CrewField.js';
 import { PreviewDialog } from './PreviewDialog.js';
 
@@ -16,6 +18,7 @@ export function PushWeekDialog(shown) {
       action="Push back"
       path="/push-week"
       body={from ? { from, crewId: crewId || undefined, lastDayTo: lastDayTo || undefined } : null}
+      onDone={(outcome) => outcome.changed && showDialog(<CustomersToTell outcome={outcome} />)}
       missing="Choose the first day to push."
     >
       <div className="columns">

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { nanoid } from 'nanoid';
 import { queryClient, useRead } from './queries.js';
 import { request } from './request.js';
+import { useSession } from './session.js';
 
 /**
  * @import { UseQueryResult } from '@tanstack/react-query'
@@ -45,11 +46,13 @@ export const changeSchedule = (
  * @returns {UseQueryResult<Outcome>}
  */
 export function usePreview(path, body, version) {
+  // One that failed because the session had ended is tried again after the sign-in.
+  const { signedIn } = useSession();
   const options = { writes: false, timeoutMs: TIMEOUT_MS, headers: { 'if-match': `"${version}"` } };
   return useQuery({
     queryKey: ['preview', path, body, version],
     queryFn: () => request('PUT', `${path}?preview=true`, body ?? {}, options),
-    enabled: body !== null,
+    enabled: signedIn && body !== null,
     meta: { follows: 'nothing' },
     staleTime: Infinity,
     gcTime: 0,

@@ -7,6 +7,7 @@ import { WhoFor, whoForIn, whoForTexts } from '../forms/CustomerFields.js';
 import { DayField, FormCrewField } from '../forms/fields.js';
 import { JobFields } from '../forms/JobFields.js';
 import { RhythmFields, rhythmIn, rhythmTexts } from '../forms/RhythmFields.js';
+import { SlotField, slotIn } from '../forms/SlotField.js';
 import { fieldsIn } from '../forms/typed.js';
 import { useCheckedForm } from '../forms/useCheckedForm.js';
 
@@ -20,6 +21,7 @@ const bodyOf = (values) => ({
     ...fieldsIn(pick(values, JOB_FIELD_NAMES)),
     ...pick(values, ['crewId', 'firstDay', 'lastDay']),
     rhythm: rhythmIn(values),
+    after: slotIn(values)?.after,
   }),
 });
 
@@ -60,6 +62,7 @@ export function AddCustomerDialog({ customer }) {
             <DayField name="firstDay" />
             <DayField name="lastDay" hint="Left empty, it goes on." />
           </div>
+          {values.rhythm > 0 && <SlotField everyWeeks={Number(values.rhythm)} />}
           <JobFields />
         </>
       )}

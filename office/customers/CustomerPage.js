@@ -15,6 +15,7 @@ import { DateField } from '../parts/DateField.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { PhoneLinks } from '../parts/PhoneLinks.js';
+import { PositionDialog } from '../positions/PositionDialog.js';
 import { whoAndWhen } from '../stops/lines.js';
 import { Fact } from '../stops/StopRecord.js';
 import { AddCustomerDialog } from './AddCustomerDialog.js';
@@ -109,6 +110,13 @@ function CustomerActions({ property, coming, past }) {
   return (
     <>
       <button onClick={() => showDialog(<EditCustomerDialog customer={property} />)}>Edit</button>
+      <button
+        onClick={() =>
+          showDialog(<PositionDialog stop={{ ...property, propertyId: property.id }} />)
+        }
+      >
+        Position
+      </button>
       <button onClick={() => showDialog(<JoinDialog customer={property} />)}>Join</button>
       <button className="next" onClick={() => showDialog(addStop)}>
         <Plus /> Extra visit

@@ -1,10 +1,11 @@
 import { MessageSquareText, SkipForward, Smartphone } from 'lucide-react';
 import { Link } from 'react-router';
 import { counted } from '../../server/forms/english.js';
+import { presentYard } from '../../server/forms/presentYard.js';
 import { summarize } from '../../src/utils/rules/stops.js';
 import { timeOn, useNow } from '../dates.js';
 import { photosOnPhones } from '../stops/photos.js';
-import { expectedFinish, presentYard, workloadOf } from './progress.js';
+import { expectedFinish, workloadOf } from './progress.js';
 import { useDayView } from './useDayView.js';
 
 /** @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js' */

@@ -1,7 +1,8 @@
-import { Smartphone } from 'lucide-react';
-import { memo } from 'react';
+import { MapPin, Smartphone } from 'lucide-react';
+import { memo, useState } from 'react';
 import { counted, english } from '../../server/forms/english.js';
 import { authorOf } from '../../src/utils/words/stops.js';
+import { DayMap } from '../map/DayMap.js';
 import { photosOnPhones } from '../stops/photos.js';
 import { Tick } from '../parts/Ticks.js';
 import { StopEntry } from '../stops/StopEntry.js';
@@ -28,6 +29,7 @@ function StillOnPhones({ stops }) {
 /** @param {{ crew: CrewDay }} props */
 function Route({ crew }) {
   const { date, show, filter } = useDayView();
+  const [showsMap, setShowsMap] = useState(false);
   const stops = crew.stops.filter(filter.keeps);
   const removed = crew.removedStops.filter(filter.keeps);
   if (stops.length + removed.length === 0) return null;
@@ -38,7 +40,16 @@ function Route({ crew }) {
         <h2>{crew.name}</h2>
         <p className="grow">{workloadOf(crew.stops)}</p>
         <StillOnPhones stops={[...crew.stops, ...crew.removedStops]} />
+        <button
+          className="plain small"
+          aria-label={`Map of ${crew.name}`}
+          aria-expanded={showsMap}
+          onClick={() => setShowsMap(!showsMap)}
+        >
+          <MapPin /> Map
+        </button>
       </div>
+      {showsMap && <DayMap crew={crew} />}
       {show ? (
         <ol className="route">
           {stops.map((stop) => (

@@ -1,4 +1,4 @@
-import { CloudRain, Plus, X } from 'lucide-react';
+import { CloudRain, Plus, Route, X } from 'lucide-react';
 import { Link } from 'react-router';
 import { counted } from '../../server/forms/english.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';
@@ -11,6 +11,7 @@ import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { FindPositions } from '../positions/FindPositions.js';
 import { Tick } from '../parts/Ticks.js';
+import { ShortenDialog } from '../shorten/ShortenDialog.js';
 import { Selection } from '../stops/Selection.js';
 import { CrewCards } from './CrewCards.js';
 import { CrewRoute } from './CrewRoute.js';
@@ -33,6 +34,9 @@ function DayActions({ crewId }) {
     <>
       <button onClick={() => showDialog(<PushWeekDialog date={firstOpen} crewId={crewId} />)}>
         <CloudRain /> Push the week
+      </button>
+      <button onClick={() => showDialog(<ShortenDialog date={firstOpen} crewId={crewId} />)}>
+        <Route /> Shorten
       </button>
       <button
         className="next"

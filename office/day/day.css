@@ -116,6 +116,9 @@
     flex: 1 1 8rem;
     font-size: 1.05rem;
   }
+  .day-picker ~ .actions svg {
+    display: none;
+  }
   .day-picker {
     margin-right: -8px;
   }
@@ -155,6 +158,10 @@
   }
   .crew-card {
     padding-inline: 8px;
+    font-size: 0.8125rem;
+  }
+  .route-title {
+    column-gap: 10px;
     font-size: 0.8125rem;
   }
   .board-tools {

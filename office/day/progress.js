@@ -1,5 +1,6 @@
 /** How far a crew is through its day, from nothing but the taps and photos that it has sent. */
 import { counted } from '../../server/forms/english.js';
+import { presentYard } from '../../server/forms/presentYard.js';
 import { summarize } from '../../src/utils/rules/stops.js';
 import { dotted } from '../../src/utils/words/stops.js';
 import { duration } from '../dates.js';
@@ -20,28 +21,6 @@ export function workloadOf(stops) {
   const { total, minutes, unestimated } = summarize(stops);
   const length = `${unestimated > 0 ? 'at least ' : ''}${duration(minutes)}`;
   return dotted(counted(total, 'stop'), unestimated < total && length);
-}
-
-/** @param {Stop} stop */
-const lastTouched = ({ updatedAt, photos }) =>
-  Math.max(0, ...[updatedAt ?? [], photos.map(({ at }) => at)].flat().map(Date.parse));
-
-/**
- * The crew is at an open stop when a photo there is the latest that we have heard from it.
- * Otherwise it is on its way to the first open stop after the one that it finished last.
- * @param {Stop[]} stops In the route's order.
- */
-export function presentYard(stops) {
-  const latest = stops
-    .filter((stop) => lastTouched(stop) > 0)
-    .sort((a, b) => lastTouched(a) - lastTouched(b))
-    .at(-1);
-  if (latest?.status === 'scheduled' && latest.photos.length > 0) {
-    return { stop: latest, since: Math.min(...latest.photos.map(({ at }) => Date.parse(at))) };
-  }
-  const from = latest ? stops.indexOf(latest) : 0;
-  const next = [...stops.slice(from), ...stops].find(({ status }) => status === 'scheduled');
-  return next && { stop: next, since: null };
 }
 
 /**

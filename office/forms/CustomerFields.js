@@ -1,11 +1,17 @@
 /** Who a stop or a plan is for: a customer that the business has, or a new one. */
 import { useFormContext } from 'react-hook-form';
-import { CUSTOMER_FIELD_NAMES, JOB_FIELD_NAMES, pick } from '../../server/forms/fields.js';
+import {
+  addressOf,
+  CUSTOMER_FIELD_NAMES,
+  JOB_FIELD_NAMES,
+  pick,
+} from '../../server/forms/fields.js';
 import { SEARCH_MAX_CHARACTERS } from '../../server/forms/records.js';
 import { useRead } from '../api/queries.js';
+import { PositionField } from '../positions/PositionField.js';
 import { FormField } from './fields.js';
 import { AccessNotesField } from './JobFields.js';
-import { fieldsIn, filledIn, textsOf } from './typed.js';
+import { filledIn, textsOf } from './typed.js';
 
 /**
  * @import { Match } from '../../server/forms/schedule.js'
@@ -15,7 +21,7 @@ import { fieldsIn, filledIn, textsOf } from './typed.js';
 const SEARCH_FROM_CHARACTERS = 2;
 const SUGGESTIONS = 4;
 
-/** A position is set on the map. */
+/** A position has a control of its own. */
 export const TYPED_CUSTOMER_FIELDS = CUSTOMER_FIELD_NAMES.filter(
   (name) => name !== 'lat' && name !== 'lng',
 );
@@ -26,6 +32,8 @@ export const TYPED_CUSTOMER_FIELDS = CUSTOMER_FIELD_NAMES.filter(
  */
 export const whoForTexts = (known) => ({
   known: known ?? null,
+  position: null,
+  slot: null,
   ...textsOf(TYPED_CUSTOMER_FIELDS),
   ...textsOf(JOB_FIELD_NAMES, known),
 });
@@ -34,7 +42,7 @@ export const whoForTexts = (known) => ({
 export const whoForIn = (values) =>
   values.known
     ? { propertyId: values.known.id }
-    : fieldsIn(filledIn(pick(values, TYPED_CUSTOMER_FIELDS)));
+    : { ...filledIn(pick(values, TYPED_CUSTOMER_FIELDS)), ...values.position };
 
 /** @param {{ typed: string, except?: string, onPick: (customer: Match) => void }} props */
 export function KnownCustomers({ typed, except, onPick }) {
@@ -91,14 +99,15 @@ export function PlaceFields() {
 
 /** Choosing a known customer offers their usual job, in the fields that hold nothing of the user's. */
 export function WhoFor() {
-  const { watch, getValues, setValue } = useFormContext();
-  const [known, typed] = watch(['known', 'customerName']);
+  const { watch, setValue } = useFormContext();
+  const values = watch();
+  const { known, streetLine, locality } = values;
 
   /** @param {Known} [customer] */
   function choose(customer) {
     const offered = textsOf(JOB_FIELD_NAMES, known ?? {});
     for (const [name, text] of Object.entries(textsOf(JOB_FIELD_NAMES, customer))) {
-      if (getValues(name) === offered[name]) setValue(name, text);
+      if (values[name] === offered[name]) setValue(name, text);
     }
     setValue('known', customer ?? null);
   }
@@ -107,8 +116,14 @@ export function WhoFor() {
   return (
     <>
       <FormField name="customerName" hint="Enter a new customer, or find one by name or address." />
-      <KnownCustomers typed={typed} onPick={choose} />
+      <KnownCustomers typed={values.customerName} onPick={choose} />
       <PlaceFields />
+      <PositionField
+        label="Position"
+        address={addressOf({ streetLine, locality })}
+        value={values.position}
+        onChange={(position) => setValue('position', position)}
+      />
     </>
   );
 }

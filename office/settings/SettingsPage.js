@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import { useBlocker } from 'react-router';
 import { pick } from '../../server/forms/fields.js';
 import { settingsForm } from '../../server/forms/settings.js';
@@ -10,6 +10,7 @@ import { DiscardDialog } from '../parts/Dialog.js';
 import { Choice } from '../parts/Field.js';
 import { ErrorNotice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
+import { PositionField } from '../positions/PositionField.js';
 import { useSettings } from './useSettings.js';
 
 /** @import { Settings } from '../../server/forms/settings.js' */
@@ -18,7 +19,12 @@ const NAMES = /** @type {(keyof Settings)[]} */ (Object.keys(settingsForm.shape)
 
 /** @param {{ settings: Settings, onEdit: () => void, onSaved: () => void }} props */
 function SettingsForm({ settings, onEdit, onSaved }) {
-  const { form, body, isDirty } = useCheckedForm(settingsForm, settings, (_, changed) => changed);
+  const { form, body, isDirty } = useCheckedForm(
+    settingsForm,
+    { ...settings, dayHours: String(settings.dayHours) },
+    (_, changed) =>
+      'dayHours' in changed ? { ...changed, dayHours: Number(changed.dayHours) } : changed,
+  );
   const write = useScheduleWrite('/settings', onSaved);
   const leaving = useBlocker(isDirty && !write.isPending);
   const zones = new Set([settings.timeZone, ...Intl.supportedValuesOf('timeZone')]);
@@ -26,7 +32,6 @@ function SettingsForm({ settings, onEdit, onSaved }) {
     <FormProvider {...form}>
       <form
         className="stack settings"
-        noValidate
         onFocus={onEdit}
         onSubmit={form.handleSubmit(() => write.isPending || write.mutate(body ?? {}))}
       >
@@ -39,10 +44,22 @@ function SettingsForm({ settings, onEdit, onSaved }) {
           ))}
         </FormField>
         <WeekdaysField name="workingDays" />
+        <FormField
+          name="dayHours"
+          label="Hours in a full day"
+          inputMode="decimal"
+          hint="Week marks a crew's day that holds more work than this."
+        />
+        <Controller
+          name="shop"
+          render={({ field }) => (
+            <PositionField label="Shop" value={field.value} onChange={field.onChange} />
+          )}
+        />
         <Choice label="Crews record their hours in the app" {...form.register('trackHours')} />
         <FormField
           name="privacyUrl"
-          type="url"
+          inputMode="url"
           hint="The address of your privacy policy, which the app links to. The app stores ask for one."
         />
         <ErrorNotice error={write.error} />

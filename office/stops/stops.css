@@ -20,6 +20,12 @@
 .route-title .tick {
   margin-inline: -16px -12px;
 }
+.route-title .grow {
+  flex-basis: 6rem;
+}
+.route-title > button {
+  margin-right: -8px;
+}
 .route-title input {
   accent-color: #ffffff;
 }

@@ -39,6 +39,7 @@ test('a push whose reply was lost is made once when pressed again, and Undo undo
 
   assert.equal((await pushes(server)).length, 1);
   assert.equal(server.stop('Alder Court').date, server.day(1));
+  await office.tap('Close');
   await office.tap('Undo');
   await until(() => server.stop('Alder Court').date === server.today);
 });

@@ -136,7 +136,7 @@ test("choosing another weekday moves a plan's visits, and adds none unasked", as
   await office.tap('Change');
 
   await office.field(server.weekdayName(1)).check();
-  await office.sees(new RegExp(`Comes every week on ${server.weekdayName(1)}\\.$`));
+  await office.sees(new RegExp(`Comes every week on ${server.weekdayName(1)}\\.`));
   await office.field('On several days of the week').check();
   await office.field(server.weekdayName(3)).check();
   await office.confirm('Change');
