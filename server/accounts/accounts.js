@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { identityForm, loginKey, nameSchema } from '../forms/logins.js';
-import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
+import { LATE_WORK_MS } from '../../src/utils/rules/limits.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
 import { idFrom } from '../db/ids.js';
 import { Refusal, valid } from '../Refusal.js';
@@ -266,7 +266,7 @@ export function eraseUser(business, id) {
     shutOut(business, id);
     // A phone that was signed out may send too: its owner can never sign in on it again.
     const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', id);
-    letEndedSessionsSend(business, id, (deactivatedAt ?? now()) + HAND_IN_MS);
+    letEndedSessionsSend(business, id, (deactivatedAt ?? now()) + LATE_WORK_MS);
     db.run('DELETE FROM identities WHERE user_id = ?', id);
     db.run(
       `UPDATE users SET email = NULL, display_name = NULL, password_hash = NULL, crew_id = NULL,

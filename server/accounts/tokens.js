@@ -1,6 +1,6 @@
 /** Random tokens, kept only as hashes, so that a copy of the database signs nobody in. */
 import { createHash, randomBytes } from 'node:crypto';
-import { HAND_IN_MS } from '../../src/utils/rules/limits.js';
+import { LATE_WORK_MS } from '../../src/utils/rules/limits.js';
 import { refuse } from '../Refusal.js';
 import { deleteToken, findToken, saveWaitingTokens, storeTokens } from './tokenStore.js';
 
@@ -164,7 +164,7 @@ export function endSessions(business, userId, { maySend, spared = '' }) {
     db.run(
       `UPDATE tokens SET ended_at = ?, sends_until = ?, push_token = NULL
       WHERE user_id = ? AND kind = 'refresh' AND ended_at IS NULL AND hash != ?`,
-      ...[now(), maySend ? now() + HAND_IN_MS : 0, userId, spared],
+      ...[now(), maySend ? now() + LATE_WORK_MS : 0, userId, spared],
     );
   });
 }

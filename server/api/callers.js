@@ -33,10 +33,10 @@ const callers = new WeakMap();
  * @param {FastifyRequest} request
  * @param {TokenKind} kind
  * @param {string} token
- * @param {boolean} [handIn] Admits a session that has ended while it may still send its work.
+ * @param {boolean} [takesWork] Admits a session that has ended while it may still send its work.
  * @returns {Caller}
  */
-export function callerHolding(business, request, kind, token, handIn = false) {
+export function callerHolding(business, request, kind, token, takesWork = false) {
   const session = sessionHolding(business, kind, token);
   if (!session) throw refuse('sessionEnded');
   const [{ user, deactivatedAt, erasedAt }] = accountsWhere(
@@ -47,7 +47,7 @@ export function callerHolding(business, request, kind, token, handIn = false) {
   if (kind !== 'office') notePhoneClock(business, request, user.id);
 
   const isOpen = session.endedAt === null && deactivatedAt === null && erasedAt === null;
-  const goodUntil = isOpen ? session.expiresAt : handIn ? session.sendsUntil : 0;
+  const goodUntil = isOpen ? session.expiresAt : takesWork ? session.sendsUntil : 0;
   if (business.now() < goodUntil) {
     if (isOpen) return { user, session };
     const crew = deactivatedAt === null ? {} : { crewId: null, crewName: null };
@@ -86,19 +86,19 @@ function notePhone(business, request, { id, seenAt }) {
  * @param {Business} business
  * @param {object} [options]
  * @param {boolean} [options.office] For administrators, who may use the office's cookie.
- * @param {boolean} [options.handIn] For routes that only take work in. They accept a refresh token.
+ * @param {boolean} [options.takesWork] For routes that only take work in. They accept a refresh token.
  */
-export function signedIn(business, { office = false, handIn = false } = {}) {
+export function signedIn(business, { office = false, takesWork = false } = {}) {
   /** @param {FastifyRequest} request */
   return async (request) => {
     const [scheme, token = ''] = request.headers.authorization?.split(' ') ?? [];
-    const kind = handIn && scheme === 'Refresh' ? 'refresh' : 'access';
+    const kind = takesWork && scheme === 'Refresh' ? 'refresh' : 'access';
     const caller =
       office && !scheme
         ? callerHolding(business, request, 'office', request.cookies[OFFICE_COOKIE] ?? '')
-        : callerHolding(business, request, kind, token, handIn);
+        : callerHolding(business, request, kind, token, takesWork);
     if (office) requireAdmin(caller.user);
-    else if (!handIn) notePhone(business, request, caller.session);
+    else if (!takesWork) notePhone(business, request, caller.session);
     callers.set(request, caller);
   };
 }

@@ -101,8 +101,11 @@ export async function crewRoutes(app, { business, changes, env }) {
     }));
   });
 
-  const handIn = { onRequest: signedIn(business, { handIn: true }), bodyLimit: BATCH_MAX_BYTES };
-  app.post('/operations', handIn, async (request) => {
+  const takesWork = {
+    onRequest: signedIn(business, { takesWork: true }),
+    bodyLimit: BATCH_MAX_BYTES,
+  };
+  app.post('/operations', takesWork, async (request) => {
     const { operations, sentAt } = valid(batchSchema, request.body);
     const sender = {
       user: callerOf(request),

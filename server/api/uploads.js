@@ -78,7 +78,7 @@ async function receivePhoto(request, incoming) {
 export async function uploadRoutes(app, { business, changes }) {
   await clearIncoming(business);
   await app.register(multipart, { throwFileSizeLimit: false });
-  const handIn = { onRequest: signedIn(business, { handIn: true }) };
+  const takesWork = { onRequest: signedIn(business, { takesWork: true }) };
 
   /**
    * @template Result
@@ -89,7 +89,7 @@ export async function uploadRoutes(app, { business, changes }) {
     changes.madeBy(sessionOf(request), () => business.db.transaction(write));
 
   // The records lead the previews, and are committed while those are still on their way.
-  app.post('/previews', handIn, async (request) => {
+  app.post('/previews', takesWork, async (request) => {
     const receivedAt = business.now();
     /** @type {ReturnType<typeof recordBatch> | undefined} */
     let results;
@@ -125,7 +125,7 @@ export async function uploadRoutes(app, { business, changes }) {
     return { results };
   });
 
-  app.post('/photos', handIn, async (request) => {
+  app.post('/photos', takesWork, async (request) => {
     const receivedAt = business.now();
     const incoming = incomingPhoto(business);
     try {

@@ -1,6 +1,6 @@
 /** The roles in which a phone's work can have been done, and the days that each covers. */
 import { addDays } from '../../src/utils/rules/dates.js';
-import { HAND_IN_MS, WEEK_DAYS } from '../../src/utils/rules/limits.js';
+import { LATE_WORK_MS, WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { formerRolesOf } from '../accounts/formerRoles.js';
 import { businessDate } from '../db/settings.js';
 
@@ -40,7 +40,7 @@ export function rolesAt(business, { user, session }, at, readAt) {
       const wasMoved = user.crewId !== null && user.crewId !== crewId;
       const didNotKnow = readAt ? Date.parse(readAt) <= endedAt : wasMoved;
       const lateSince = user.crewId === null ? endedAt : (toldAt ?? Infinity);
-      return (at < endedAt || didNotKnow) && business.now() <= lateSince + HAND_IN_MS;
+      return (at < endedAt || didNotKnow) && business.now() <= lateSince + LATE_WORK_MS;
     })
     .map(({ crewId, role, endedAt, lastReads }) => {
       // A session that began later may be sending what the last one left on the phone.

@@ -217,7 +217,8 @@ for (const [code, end] of Object.entries(ENDINGS)) {
     const notes = ['First', 'Too late'].map((text) => lead.operation('note', stop, { text }));
     const { tappedAt: takenAt } = notes[0];
     const authorization = `Refresh ${lead.refreshToken}`;
-    const handIn = (note) => post(server, '/operations', { operations: [note] }, { authorization });
+    const takesWork = (note) =>
+      post(server, '/operations', { operations: [note] }, { authorization });
     now += 60_000;
 
     await end(server, lead.user);
@@ -226,9 +227,9 @@ for (const [code, end] of Object.entries(ENDINGS)) {
     assert.equal(outcomeOf(await refresh(server, lead)), code);
     assert.equal(outcomeOf(await lead.upload(stop, await jpeg(), { takenAt })), 'ok');
     now += 7 * DAY_MS - 1;
-    assert.equal((await handIn(notes[0])).body.results[0].refusal, null);
+    assert.equal((await takesWork(notes[0])).body.results[0].refusal, null);
     now += 1;
-    assert.equal(outcomeOf(await handIn(notes[1])), code);
+    assert.equal(outcomeOf(await takesWork(notes[1])), code);
     const { notes: arrived, photos } = server.stop('Alder Court');
     assert.deepEqual([arrived.map(({ text }) => text), photos.length], [['First'], 1]);
   });

@@ -192,9 +192,9 @@ test('each person shows when their phones last synced, and a lost one can be sig
 
   await office('DELETE', `/people/${phone.user.id}/sessions`);
   assert.equal(outcomeOf(await sync()), 'sessionEnded');
-  const handIn = { authorization: `Refresh ${phone.refreshToken}` };
+  const takesWork = { authorization: `Refresh ${phone.refreshToken}` };
   assert.equal(
-    outcomeOf(await post(server, '/operations', { operations: [] }, handIn)),
+    outcomeOf(await post(server, '/operations', { operations: [] }, takesWork)),
     'sessionEnded',
   );
   assert.deepEqual(await seen(), []);

@@ -1,6 +1,8 @@
 /** What must hold, all along and once things calm down. It trusts the ledger, not the app. */
 import assert from 'node:assert/strict';
 import { addDays } from '../../src/utils/rules/dates.js';
+import { stopSchema } from '../../src/utils/rules/snapshot.js';
+import { NO_YARD } from '../../src/utils/rules/stops.js';
 import { DAYS } from './officeSteps.js';
 import { checkStatus, checkTime } from './truth.js';
 
@@ -168,17 +170,7 @@ export async function checkServer(world, story, { onRoute, removed }) {
 /** What the phone shows is what the office has, with no read asked for. */
 export function checkRoute(phone, { onRoute }) {
   const { user, today, stopsById } = phone.shown;
-  const common = ({
-    crewId,
-    crewName,
-    propertyId,
-    lastVisit,
-    lastMown,
-    recentNotes,
-    phones,
-    proof,
-    ...stop
-  }) => stop;
+  const common = (stop) => ({ ...stopSchema.parse(stop), ...NO_YARD, phones: [], proof: '' });
   const expected = onRoute.filter(
     ({ date, crewId }) => date >= addDays(today, -1) && crewId === user.crewId,
   );
