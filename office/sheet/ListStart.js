@@ -19,7 +19,7 @@ export function ListStart({ choices, asksCrew, crewError, onChange }) {
   const today = useToday();
   const crews = useCrews().data?.crews ?? [];
   return (
-    <div className="columns">
+    <div className="columns sheet-list-start">
       <DateField
         label="Start on"
         hint="New plans begin on this day, and changes hold from it."

@@ -43,7 +43,7 @@ export function Questions({ questions, answers, onChange }) {
           </div>
           {forAll.map(({ answer, label }) => (
             <button key={answer} onClick={() => give(asked, answer)}>
-              All: {label}
+              {label}, for all
             </button>
           ))}
         </div>

@@ -11,7 +11,7 @@ import './sheet.css';
 
 /** @typedef {{ number: number, name: string, file: Blob }} Upload */
 
-const UPLOAD = 'Upload a route sheet or customer list';
+const UPLOAD = 'Upload a route sheet or list';
 
 let uploads = 0;
 

@@ -110,6 +110,12 @@
   gap: 0 24px;
   padding-block: 6px;
 }
+.sheet-question:has(.choice:nth-of-type(3)) p {
+  flex-basis: 100%;
+}
+.sheet-list-start > .field {
+  max-width: 26rem;
+}
 .sheet-stops {
   padding: 0 0 10px 29px;
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { crewIdFor } from '../../server/accounts/crews.js';
-import { stopsOnDays } from '../../server/schedule/stops.js';
+import { stopsOnRoutes } from '../../server/schedule/stops.js';
 import { workbookOf } from '../sheet/workbooks.js';
 import { ROWS, sheetOf, startServer } from '../support/business.js';
 import { openOffice } from './support/office.js';
@@ -56,7 +56,7 @@ test('the changes are shown and the questions are answered one by one, before an
 test("after someone else's change, the preview is made again, and an answer for all does not reach the new stop", async (t) => {
   const office = await openSheetPage(t);
   await office.upload(sheetOf([ALDER]));
-  await office.tap('All: Cancel');
+  await office.tap('Cancel it, for all');
   await office.shows('Ready to load. It cancels 2 stops.');
 
   office.server.load([ALDER, BIRCH, CEDAR, FIR]);
@@ -67,7 +67,7 @@ test("after someone else's change, the preview is made again, and an answer for 
   assert.equal(namesOn(office.server).length, 4);
   await office.answer('Fir Lane', 'Keep');
   await office.load();
-  assert.deepEqual(namesOn(office.server), ['Alder Court', 'Fir Lane']);
+  assert.deepEqual(namesOn(office.server).sort(), ['Alder Court', 'Fir Lane']);
 });
 
 test("the owner matches a workbook's columns to the fields, once", async (t) => {
@@ -131,7 +131,7 @@ test('a preview that could not be fetched can be tried again, with the answers k
   await office.sees('Answer 2 questions first.');
 
   await office.server.setFault({ path: '/api/office/sheet', status: 503 });
-  await office.tap('All: Keep');
+  await office.tap('Keep it, for all');
   await office.button('Try again').waitFor();
   assert.equal(await office.button('Load the sheet').isDisabled(), true);
   await office.server.setFault();
@@ -154,7 +154,7 @@ const listOf = (count, frequencyOf = () => 'Weekly') =>
 /** How many visits a crew has in these days, counted from today. */
 function visitsOf({ business, today }, crew, firstDay, lastDay) {
   const range = { from: addDays(today, firstDay), to: addDays(today, lastDay) };
-  return stopsOnDays(business, { crewId: crewIdFor(business, crew), ...range }).length;
+  return stopsOnRoutes(business, { crewId: crewIdFor(business, crew), ...range }).length;
 }
 
 test('a list of 300 customers gets its crew and its start, and becomes a season', async (t) => {
@@ -193,7 +193,7 @@ test("a list's unknown word is asked about once, and a load whose reply is lost 
   await office.shows(/did not answer/);
   await office.load();
 
-  await office.shows(/^Loaded .*2 added/);
+  await office.shows(/^Loaded .*2 plans added/);
   assert.equal(visitsOf(office.server, 'Pine', 7, 13), 2);
 });
 

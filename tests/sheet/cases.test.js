@@ -16,7 +16,7 @@ const CASES = {
       { customerName: 'Ada Example', crew: 'Oak', rhythm: every(1, 2), priceCents: 4500 },
       { rhythm: every(2, 4), priceCents: 5250 },
       { rhythm: every(2, 4), priceCents: 6000 },
-      { rhythm: every(4, 6), readAs: '"monthly" is read as every 4 weeks on Saturday.' },
+      { rhythm: every(4, 6), readAs: '"monthly" with a weekday is read as every 4 weeks.' },
       { rhythm: every(2, 3), priceCents: 4000 },
       { rhythm: null, priceCents: null, services: ['Leaf clean-up'] },
     ],

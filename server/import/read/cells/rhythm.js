@@ -1,6 +1,6 @@
 /** How often a customer comes round, as people write it in English and in Spanish. */
 import moment from 'moment';
-import { rhythmInWords, rhythmSchema } from '../../../forms/rhythm.js';
+import { rhythmSchema } from '../../../forms/rhythm.js';
 
 /** @import { Rhythm } from '../../../forms/rhythm.js' */
 
@@ -140,5 +140,5 @@ export function readRhythm({ frequency, weekday, firstDay }) {
   const isRange = weekdays.length === 2 && /[-–] ?\p{L}+\.?$/u.test(text);
   if (isRange && !often.times) return unclear('may mean two days, or all of those between them');
   if (rhythm.kind !== 'weeks' || !rest.includes('month')) return { rhythm };
-  return { rhythm, readAs: `"${frequency}" is read as ${rhythmInWords(rhythm)}.` };
+  return { rhythm, readAs: `"${frequency}" with a weekday is read as every 4 weeks.` };
 }
