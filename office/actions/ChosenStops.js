@@ -38,6 +38,7 @@ export function MoveDialog({ stops, ...dialog }) {
     <PreviewDialog
       title={`Move ${nameOf(stops)}`}
       action="Move"
+      wide
       path="/move"
       body={date || crewId ? body : null}
       missing="Choose a day, a crew or both."

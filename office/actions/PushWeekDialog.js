@@ -16,6 +16,7 @@ export function PushWeekDialog(shown) {
     <PreviewDialog
       title="Push the rest of the week back a day"
       action="Push back"
+      wide
       path="/push-week"
       body={from ? { from, crewId: crewId || undefined, lastDayTo: lastDayTo || undefined } : null}
       onDone={(outcome) => outcome.changed && showDialog(<CustomersToTell outcome={outcome} />)}

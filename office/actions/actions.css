@@ -1,10 +1,10 @@
 /* On a laptop, a long form has its preview beside it. */
 @media (width >= 70rem) {
   dialog.wide:has(.change-form) {
-    width: 66rem;
+    width: 76rem;
   }
   dialog.wide form:has(> .change-form) {
-    grid-template-columns: minmax(0, 1fr) 22rem;
+    grid-template-columns: minmax(0, 6fr) minmax(0, 5fr);
     column-gap: 24px;
   }
   dialog.wide .change-form ~ .consequences {
@@ -17,12 +17,14 @@
   }
 }
 
-/* Holds its room while the server works out the next preview, so the buttons stay put. */
+/* A preview grows downwards, so that the fields above it stay put. */
+dialog:has(.consequences) {
+  margin-top: clamp(4px, 2vw, 18px);
+}
 .consequences {
   display: grid;
   align-content: start;
   gap: 8px;
-  min-height: 3rem;
 }
 .consequences summary {
   padding: 10px 4px;

@@ -39,6 +39,9 @@ export function DayPicker() {
 
   return (
     <nav className="day-picker" aria-label="Choose a day">
+      <button className="plain" disabled={date === today} onClick={() => open(today)}>
+        Today
+      </button>
       <button
         className="plain icon"
         aria-label="Previous day"
@@ -59,9 +62,6 @@ export function DayPicker() {
       </span>
       <button className="plain icon" aria-label="Next day" onClick={() => open(addDays(date, 1))}>
         <ChevronRight />
-      </button>
-      <button className="plain" disabled={date === today} onClick={() => open(today)}>
-        Today
       </button>
     </nav>
   );

@@ -7,6 +7,17 @@
   display: none;
 }
 
+/* The arrows come before the date's words, whose length would otherwise move them. */
+@media (width >= 40rem) {
+  .day-picker {
+    order: -1;
+    margin-inline: -12px;
+  }
+  .page-title:has(.day-picker) > h1 {
+    font-size: 1.375rem;
+  }
+}
+
 .crew-cards {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(14.5rem, 100%), 1fr));

@@ -75,6 +75,7 @@
   align-items: center;
   gap: 10px;
   min-height: 44px;
+  padding-block: 4px;
   cursor: pointer;
 }
 .weekdays {

@@ -76,6 +76,20 @@ test("a stop's gate notes are folded until they are asked for", async (t) => {
   await office.sees('Gate code 2468');
 });
 
+for (const width of [390, 1280]) {
+  test(`the next day's arrow stays under the finger at ${width} px`, async (t) => {
+    const server = await startServer(t);
+    const office = await openOffice(t, server, 'admin', { viewport: { width, height: 700 } });
+    await office.sees('Alder Court');
+    const spot = await middleOf(office.button('Next day'));
+
+    for (let days = 1; days <= 7; days++) {
+      await office.page.mouse.click(...spot);
+      await office.sees(heading(addDays(server.today, days)));
+    }
+  });
+}
+
 test('the day lives in the URL, with Back and Today', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);

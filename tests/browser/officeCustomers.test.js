@@ -95,6 +95,25 @@ test('a customer and a plan are added in one form, whose preview names the dates
   await office.link('Fir Bakery').waitFor();
 });
 
+test('the best slot gives a new plan its crew, day and place in the route', async (t) => {
+  const yard = (customerName, lng) => ({ customerName, lat: 30, lng, on: 1 });
+  const { server, office } = await start(t, [yard('West Yard', -91.2), yard('East Yard', -91)]);
+  await server.change('/settings', { workingDays: [1, 2, 3, 4, 5, 6, 7] });
+  await office.tap('Add a customer');
+  await office.field('Customer').fill('Middle Yard');
+  await office.field('Address').fill('9 Made Up Rd');
+  await office.field('Position').fill('30, -91.1');
+
+  await office.page.getByRole('radio', { name: /^Oak, .*, after West Yard/ }).check();
+  await office.confirm('Add customer');
+
+  const { crews } = await server.ask('GET', `/day?date=${server.day(8)}`);
+  assert.deepEqual(
+    crews[0].stops.map(({ customerName }) => customerName),
+    ['West Yard', 'Middle Yard', 'East Yard'],
+  );
+});
+
 test('a customer can be added with no plan yet', async (t) => {
   const { server, office } = await start(t);
   await office.tap('Add a customer');

@@ -58,6 +58,7 @@ for (const [look, settings] of Object.entries(LOOKS)) {
       await office.go('Day');
     }
     for (const view of [
+      'Week',
       'Not done',
       'Customers',
       'Reports',

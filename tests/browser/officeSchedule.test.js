@@ -200,6 +200,7 @@ test('a new customer needs an address and a crew, and nothing typed is lost unas
   await office.tap('Keep editing');
   await office.field('Address').fill('9 Made Up Rd');
   await office.choose('Crew', 'Oak');
+  await office.sees(/^This will add Fir Bakery/);
   await server.setFault({ path: '/api/office/stops', status: 502 });
   await office.tap('Add stop');
   await office.dialog().getByRole('alert').waitFor();
