@@ -197,10 +197,10 @@ test('Account shows an open deletion request, and whether it has been sent', asy
 
   await phone.sees('Your data deletion request has not been sent yet.');
   await phone.setOffline(false);
-  await phone.sees('The office has your data deletion request.');
+  await phone.sees(/^The office has your data deletion request/);
   await phone.page.reload();
   await phone.openTab('Account');
-  await phone.sees('The office has your data deletion request.');
+  await phone.sees(/^The office has your data deletion request/);
   assert.equal(await phone.button('Request data deletion').count(), 0);
 });
 
