@@ -26,6 +26,8 @@ import { countsInWords } from './planText.js';
  */
 
 const ATTEMPTS = 3;
+/** With SQLite's usual 2 MB, the indexes of a large sheet are written to disk many times over. */
+const CACHE_KB = 48_000;
 const OVERTAKEN = new Refusal(
   'conflict',
   'The schedule kept changing while the sheet was loading, so nothing was loaded. Try again.',
@@ -105,6 +107,7 @@ function tryToLoad(business, sheet, options) {
  * @returns {Load}
  */
 export function loadSheet(business, sheet, options = {}) {
+  business.db.exec(`PRAGMA cache_size = -${CACHE_KB}`);
   for (let attempt = 1; ; attempt += 1) {
     const first = options.once && earlierReply(business, options.once);
     if (first) return { ...first.load, undo: first.undo };

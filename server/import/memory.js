@@ -45,16 +45,21 @@ export const recall = (business, source, from = '') =>
   );
 
 /**
+ * Turns a row into text at once, which spares memory, and time under the write lock.
+ * @type {(source: string, row: Remembered) => string[]}
+ */
+export const packed = (source, row) => [source, row.id, row.said.date ?? '', JSON.stringify(row)];
+
+/**
  * @param {Business} business
- * @param {[string, Remembered][]} rows Each with its source.
+ * @param {string[][]} rows Each is `packed`.
  * @param {number} changeId The load's entry in the history, or 0 if it changed nothing.
  */
 export const remember = ({ db }, rows, changeId) =>
   writeEach(
     db,
-    `INSERT INTO sheet_rows (source, id, change_id, date, body)
-    SELECT value ->> 0, value ->> '$[1].id', CAST(?2 AS INTEGER),
-      coalesce(value ->> '$[1].said.date', ''), value -> 1 FROM json_each(?1)`,
+    `INSERT INTO sheet_rows (source, id, date, body, change_id)
+    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, CAST(?2 AS INTEGER) FROM json_each(?1)`,
     rows,
     changeId,
   );
@@ -66,10 +71,10 @@ export const remember = ({ db }, rows, changeId) =>
  * @param {string} csv
  */
 export function keepDownload({ db }, id, csv) {
-  const packed = gzipSync(csv, { level: 1 });
+  const zipped = gzipSync(csv, { level: 1 });
   const oldest = `SELECT id FROM downloads ORDER BY rowid DESC LIMIT -1 OFFSET ${DOWNLOADS_KEPT}`;
   db.transaction(() => {
-    db.run('REPLACE INTO downloads (id, csv) VALUES (?, ?)', id, packed);
+    db.run('REPLACE INTO downloads (id, csv) VALUES (?, ?)', id, zipped);
     db.run(`DELETE FROM sheet_rows WHERE source IN (${oldest})`);
     db.run(`DELETE FROM downloads WHERE id IN (${oldest})`);
   });

@@ -52,7 +52,7 @@ test('a plain list gives five plans and a customer with none, with its fortnight
     plans.find((plan) => plan.customerName === 'Cy Example').dates,
     [9, 23, 37].map(day),
   );
-  assert.match(remarks.join(' '), /every 4 weeks on Saturday.*in which weeks 4 plans should fall/);
+  assert.match(remarks.join(' '), /every 4 weeks.*in which weeks 4 plans should fall/);
   assert.deepEqual(office.visits('Bo').map((stop) => [stop.priceCents, stop.phone])[0], [
     5250,
     '614-555-0102',

@@ -317,8 +317,10 @@ test('each download is compared with what it said when it left', async (t) => {
 
   assert.deepEqual(await office.names(), ['Bay', 'Cove', 'Ash', 'Elm']);
   assert.deepEqual(await codesOn(office, 0), ['', '', '2222', '']);
+
+  const later = await downloaded(office);
   office.business.db.run('DELETE FROM downloads');
-  assert.deepEqual(kindsOf(office.plan(saved([ash]))).slice(0, 1), ['conflict']);
+  assert.deepEqual(kindsOf(office.plan(saved([{ ...later[0], Price: 70 }]))), ['conflict']);
 });
 
 test('a new owner on a coming row of the download leaves the past visit as it was', async (t) => {

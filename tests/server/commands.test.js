@@ -92,7 +92,7 @@ test('import --dry-run prints the stops as JSON, and names an ignored column bes
   const { stdout, stderr } = runCommand([
     'import',
     '--dry-run',
-    fileWith(t, sheetOf([{ ...ROWS[1], Price: 40 }])),
+    fileWith(t, sheetOf([{ ...ROWS[1], Price: 40, 'Job #': 7 }])),
   ]);
 
   assert.deepEqual(JSON.parse(stdout), [
@@ -109,16 +109,17 @@ test('import --dry-run prints the stops as JSON, and names an ignored column bes
       estMinutes: null,
       instructions: '',
       accessNotes: '',
+      priceCents: 4000,
     },
   ]);
-  assert.equal(stderr, 'Columns that were ignored: Price.\n');
+  assert.equal(stderr, 'Columns that were ignored: Job #.\n');
 });
 
 test('import asks where day and month are unclear, and loads once told', (t) => {
   const data = path.join(scratchDir(t), 'data');
   const command = [
     'import',
-    fileWith(t, 'Date,Crew,Customer,Address\n01/02/2030,Oak,Yard,1 Sample St'),
+    fileWith(t, 'Date,Crew,Customer,Address\n01/02/2027,Oak,Yard,1 Sample St'),
     '--data',
     data,
   ];
@@ -129,7 +130,7 @@ test('import asks where day and month are unclear, and loads once told', (t) => 
 
   assert.equal(
     runCommand([...command, '--dates', 'dmy']).stdout,
-    '2030-02-01 Oak\n  add     Yard, 1 Sample St\n' +
+    '2027-02-01 Oak\n  add     Yard, 1 Sample St\n' +
       'Loaded 1 stop on 1 route: 1 added, 0 changed, 0 removed. New crews: Oak.\n',
   );
 });

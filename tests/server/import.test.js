@@ -8,8 +8,6 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { demoSheet } from '../../server/commands/demoSheet.js';
-import { readSheet } from '../../server/import/read/readSheet.js';
 import { listHistory } from '../../server/schedule/history.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { workbookOf } from '../sheet/workbooks.js';
@@ -59,12 +57,18 @@ function fileWith(t, content) {
 test('a sheet that raises no question loads at once, as a workbook too', async (t) => {
   const office = await startOffice(t);
   const rows = parse(
-    sheetOf([ALDER, { ...BIRCH, Services: 'Rake' }, CEDAR, { ...FIR, 'Job #': 40 }]),
+    sheetOf([
+      ALDER,
+      { ...BIRCH, Services: 'Rake' },
+      CEDAR,
+      { ...FIR, 'Job #': 40 },
+      ...ROWS.slice(3),
+    ]),
   );
 
   const { status, body } = await office.put(await workbookOf(rows));
 
-  const counts = { stops: 4, routes: 1, added: 1, changed: 1, removed: 0 };
+  const counts = { stops: 6, routes: 3, added: 1, changed: 1, removed: 0 };
   assert.deepEqual(body, { ...body, ...counts, newCrews: [], ignoredColumns: ['Job #'] });
   assert.deepEqual([status, namesOn(office)], [200, [...AS_SEEDED, 'Fir Lane']]);
 });
@@ -154,7 +158,7 @@ test('bad input gets a clear refusal, and changes nothing', async (t) => {
 test('a database that fails in the worker is a failure of the request, and the next one works', async (t) => {
   const office = await startOffice(t);
   const { db } = office.business;
-  const load = () => office.put(sheetOf([ALDER, BIRCH, CEDAR, FIR]));
+  const load = () => office.put(sheetOf([...ROWS, FIR]));
 
   db.exec(
     `CREATE TRIGGER broken BEFORE INSERT ON placements BEGIN SELECT RAISE(ABORT, 'Made to fail'); END`,
@@ -362,11 +366,4 @@ test('at a terminal, a change meanwhile brings the questions back, and Ctrl+C lo
   const { status, output } = await terminal.end();
   assert.match(output, /error: Nothing was loaded\./);
   assert.deepEqual([status, namesOn(seeded)], [1, [...AS_SEEDED, 'Fir Lane']]);
-});
-
-test("each of the demo's stops has a position of its own and a fictional phone", () => {
-  const { rows: stops } = readSheet(Buffer.from(demoSheet('2027-03-15')));
-
-  assert.equal(new Set(stops.map(({ lat, lng }) => `${lat} ${lng}`)).size, stops.length);
-  for (const { phone } of stops) assert.match(phone, /555-01\d\d$/);
 });

@@ -4,6 +4,7 @@ import { listCrews, nameKey } from '../../accounts/crews.js';
 import { grouped } from '../../db/bulk.js';
 import { digestOf, unusedIds } from '../../db/ids.js';
 import { spellingKey } from '../../schedule/spelling.js';
+import { packed } from '../memory.js';
 
 /**
  * @import { Business } from '../../db/business.js'
@@ -40,7 +41,7 @@ const SIDES = optionsOf({ office: 'Leave it as it is', sheet: "Take the sheet's"
 export class Draft {
   /** @type {((office: Office) => void)[]} */
   steps = [];
-  /** @type {[string, Remembered][]} */
+  /** @type {string[][]} */
   memories = [];
   /** @type {Map<string, string>} The stops that it changes, each with the status that it was read in. */
   statuses = new Map();
@@ -136,7 +137,7 @@ export class Draft {
    * @param {Remembered} [last]
    */
   remember(source, next, last) {
-    if (!isDeepStrictEqual(next, last)) this.memories.push([source, next]);
+    if (!isDeepStrictEqual(next, last)) this.memories.push(packed(source, next));
   }
 }
 
