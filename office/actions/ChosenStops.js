@@ -104,7 +104,7 @@ export function RepeatDialog({ stops, ...dialog }) {
       checked={checked}
       {...dialog}
     >
-      <p>Each stop becomes a plan, which you then change under Customers.</p>
+      <p>Each stop becomes a plan, or carries on the one that it has.</p>
       <div className="columns">
         <FormField name="everyWeeks" label="Every how many weeks" inputMode="numeric" />
         <DayField name="until" hint="Left empty, it goes on." />

@@ -1,6 +1,7 @@
 table.customers {
   table-layout: fixed;
   margin-top: -12px;
+  overflow-wrap: anywhere;
 }
 .customers :is(th, td) {
   padding-block: 6px;
@@ -74,6 +75,7 @@ table.customers {
     padding-inline: 6px;
   }
   .customers tbody tr > :is(:nth-child(2), :nth-child(3)) {
+    min-width: 0;
     flex-basis: 100%;
   }
   .customers tbody th a {

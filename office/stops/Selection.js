@@ -17,7 +17,7 @@ function StopActions(chosen) {
     ['Move', MoveDialog, unfinished.length > 0],
     ['Cancel', CancelDialog, unfinished.some(({ cancelled }) => !cancelled)],
     ['Bring back', BringBackDialog, unfinished.some((one) => one.cancelled && one.date >= today)],
-    ['Repeat', RepeatDialog, chosen.stops.some((one) => !one.planId && !isOffRoute(one))],
+    ['Repeat', RepeatDialog, chosen.stops.some((one) => !isOffRoute(one))],
   ]);
   return actions
     .filter(([, , applies]) => applies)

@@ -42,6 +42,32 @@ test('an edit asks which visits it is for, and a visit shows its own changes', a
   );
 });
 
+test('repeating again adds only the new weeks, and can be undone', async (t) => {
+  const server = await startWithPlans(t, []);
+  const office = await openOffice(t, server);
+  const visits = () => server.visits('Elm Crew Yard', 20);
+  async function repeatFor(days) {
+    await office.tick('Elm Crew Yard');
+    await office.tap('Repeat');
+    await office.field('Until').fill(server.day(days));
+    await office.confirm('Repeat');
+  }
+  await repeatFor(21);
+  const [, cancelled, moved, edited] = await visits();
+  await server.change('/cancel', { stopIds: [cancelled.id] });
+  await server.change('/move', { stopIds: [moved.id], date: server.day(15) });
+  await server.change(`/stops/${edited.id}`, { services: 'Hedges' });
+  await office.page.reload();
+
+  await repeatFor(35);
+
+  const dates = async () => (await visits()).map(({ date }) => date);
+  assert.deepEqual(await dates(), [0, 15, 21, 28, 35].map(server.day));
+  await office.tap('Undo');
+  await office.sees(/^Undid/);
+  assert.deepEqual(await dates(), [0, 15, 21].map(server.day));
+});
+
 test("a finished visit's price can be corrected, and nothing else of it", async (t) => {
   const { server, office } = await start(t);
   await (await signedInAs(server, 'member')).send('complete', server.stop('Alder Court'));
