@@ -79,6 +79,8 @@ export function setTimeZone(timeZone) {
 /** Empty until the business's settings have been read. */
 export const useTimeZone = () => useClock(({ timeZone }) => timeZone);
 
+export const businessTimeZone = () => useClock.getState().timeZone;
+
 export const useToday = () => useClock(({ today }) => today);
 
 /** The present time, to the minute. */

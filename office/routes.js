@@ -9,8 +9,8 @@ import { SetupPage } from './people/SetupPage.js';
 import { Crashed, NotFound } from './Problems.js';
 import { RefillPage } from './refill/RefillPage.js';
 import { SheetPage } from './sheet/SheetPage.js';
-import { ExportPage } from './records/ExportPage.js';
-import { ProofPage } from './records/ProofPage.js';
+import { ProofPage } from './reports/ProofPage.js';
+import { ReportsPage } from './reports/ReportsPage.js';
 import { SettingsPage } from './settings/SettingsPage.js';
 import { WeekPage } from './week/WeekPage.js';
 
@@ -31,7 +31,7 @@ export const routes = [
       { path: 'history', Component: HistoryPage },
       { path: 'settings', Component: SettingsPage },
       { path: 'visits/:id', Component: ProofPage },
-      { path: 'reports', Component: ExportPage },
+      { path: 'reports', Component: ReportsPage },
       { path: 'refill', Component: RefillPage },
       { path: '*', Component: NotFound },
     ],

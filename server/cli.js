@@ -52,13 +52,23 @@ program
 addImportCommand(program);
 addUserCommands(program);
 
-program
-  .command('export')
+/** @param {string} name */
+const report = (name) =>
+  program
+    .command(name)
+    .addOption(data().makeOptionMandatory())
+    .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
+    .requiredOption('--to <date>', 'the last day');
+
+report('export')
   .description('print the visits of a range of days as CSV')
-  .addOption(data().makeOptionMandatory())
-  .requiredOption('--from <date>', 'the first day, as YYYY-MM-DD')
-  .requiredOption('--to <date>', 'the last day')
+  .option('--completed', 'only the completed visits')
+  .option('--totals', "each customer's total, in place of the visits")
   .action(async (options) => (await import('./commands/export.js')).exportVisits(options));
+
+report('hours')
+  .description("print each person's days and hours as CSV")
+  .action(async (options) => (await import('./commands/export.js')).exportHours(options));
 
 program
   .command('backup <dest>')

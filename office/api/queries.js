@@ -5,6 +5,8 @@ import { isOutage, request } from './request.js';
 const RETRY_MS = 3_000;
 // A net under the stream of changes, in case the tab that holds it is frozen.
 const POLL_MS = 30_000;
+// A year's report is read a day at a time, between the crews' requests.
+const LONG_READ_MS = 120_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -45,13 +47,13 @@ export async function readAgain() {
 /**
  * @template Data
  * @param {string} path Under /api/office, with its query.
- * @param {{ enabled?: boolean, keepPrevious?: boolean, follows?: 'office' }} [options]
+ * @param {{ enabled?: boolean, keepPrevious?: boolean, follows?: 'office', isLong?: boolean }} [options]
  * @returns {import('@tanstack/react-query').UseQueryResult<Data>}
  */
-export function useRead(path, { enabled = true, keepPrevious = false, follows } = {}) {
+export function useRead(path, { enabled = true, keepPrevious = false, follows, isLong } = {}) {
   return useQuery({
     queryKey: [path],
-    queryFn: () => request('GET', path),
+    queryFn: () => request('GET', path, undefined, isLong ? { timeoutMs: LONG_READ_MS } : {}),
     enabled,
     meta: { follows },
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -242,9 +242,10 @@ export const undoForm = z.object({ changeId: z.int('Choose a change from the his
  * @property {string} addressLine
  * @property {boolean} positionFound
  * @property {Record<string, string>} otherColumns
+ * @property {Record<string, number | null>} extraPrices The prices of its extra work, by that work's id.
  * @property {string[]} thisVisitOnly The fields in which it differs from its plan and property.
  *
- * @typedef {Partial<Customer & Job & Pick<StopParts, 'otherColumns'>>} OwnFields
+ * @typedef {Partial<Customer & Job & Pick<StopParts, 'otherColumns' | 'extraPrices'>>} OwnFields
  */
 
 /**

@@ -11,6 +11,8 @@ export const WORK_COLUMNS = [
   'Before photos',
   'After photos',
   'Done after cancellation',
+  'Extra work',
+  'Extra price',
 ];
 
 /** The export adds this to a column of the owner's that is named like one of its own. */

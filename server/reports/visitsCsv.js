@@ -1,59 +1,56 @@
 /** The export: one row for each visit of a range of days. */
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { decidingChange } from '../../src/utils/rules/stops.js';
-import { english } from '../forms/english.js';
 import { authorOf, skipLine } from '../../src/utils/words/stops.js';
-import { datesBetween } from '../schedule/calendar.js';
-import { stopsOnDays } from '../schedule/stops.js';
-import { holdsWork, officeStops } from './days.js';
-import { Refusal } from '../Refusal.js';
-import { BYTE_ORDER_MARK, csvLines, SHEET_COLUMNS, sheetCells } from '../import/download.js';
+import { settingsOf } from '../db/settings.js';
+import { english } from '../forms/english.js';
 import { CLASH_MARK, WORK_COLUMNS } from '../forms/sheet.js';
-import { keptPhotos } from './property.js';
+import { SHEET_COLUMNS, sheetCells } from '../import/download.js';
+import { stopsOnDays } from '../schedule/stops.js';
+import { namesIn } from '../schedule/wording.js';
+import { withWork } from '../work/stops.js';
+import { dayByDay, snapshotOf } from './byDay.js';
+import { moneyCell, reportFile, reportLines } from './csv.js';
+import { holdsWork } from './days.js';
+import { keptPhotos } from './proof.js';
+import { wallClockIn } from './wallClock.js';
 
 /**
  * @import { Stop } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../db/business.js'
- * @typedef {{ from: string, to: string }} Range
+ * @import { Range } from '../forms/reports.js'
+ * @import { ScheduledStop } from '../forms/schedule.js'
  */
-
-// A few milliseconds of work, which is all that a crew's request may have to wait for.
-const VISITS_PER_TURN = 100;
-const AMONG = 'stops.id IN (SELECT value FROM json_each(?))';
 
 /**
- * Writes "2027-01-05 14:30", which spreadsheets read as a time.
- * @param {string} [timeZone] This computer's own, unless given.
+ * The file goes to a bookkeeper, who needs no gate codes.
+ * @template Item
+ * @param {Item[]} cells
  */
-function clockIn(timeZone) {
-  try {
-    return new Intl.DateTimeFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short', timeZone });
-  } catch {
-    throw new Refusal('invalid', 'timeZone must name a time zone, such as America/Chicago.');
-  }
-}
+const withoutGateNotes = (cells) => cells.filter((_, n) => SHEET_COLUMNS[n] !== 'Access notes');
 
 /**
- * In the order of WORK_COLUMNS.
- * @param {Stop} stop
- * @param {Intl.DateTimeFormat} clock
- * @param {string} timeZone
+ * In the order of WORK_COLUMNS. The office's click says nothing of when the work was done.
+ * @param {Stop & ScheduledStop} stop
+ * @param {ReturnType<typeof wallClockIn>} clock
  */
-function workCells(stop, clock, timeZone) {
+function workCells(stop, clock) {
   const isCompleted = stop.status === 'completed';
   const change = stop.status === 'scheduled' ? undefined : decidingChange(stop);
+  const tapped = change?.byOffice ? undefined : change;
   /** @param {string} wanted */
   const photoCount = (wanted) => keptPhotos(stop).filter(({ phase }) => phase === wanted).length;
   return [
     stop.cancelled && !isCompleted ? 'Cancelled' : english(`status.${stop.status}`),
-    change ? clock.format(new Date(change.at)) : '',
-    change ? timeZone : '',
-    change ? authorOf(english, change) : '',
+    tapped ? clock.shows(tapped.at) : '',
+    tapped ? clock.timeZone : '',
+    change ? authorOf(english, change) + (tapped ? '' : ' (entered by the office)') : '',
     stop.skip ? skipLine(english, stop.skip) : '',
     stop.notes.map(({ text }) => text).join('\n'),
     photoCount('before'),
     photoCount('after'),
     stop.cancelled && isCompleted ? 'Yes' : '',
+    stop.extraWork.map(({ service }) => service).join('\n'),
+    moneyCell(stop.extraWork.reduce((sum, { id }) => sum + (stop.extraPrices[id] ?? 0), 0) || null),
   ];
 }
 
@@ -61,53 +58,70 @@ function workCells(stop, clock, timeZone) {
  * A credit stays a number that can be summed. As text, its minus would be guarded like a formula.
  * @param {string} text
  */
-const extraCell = (text) => (/^-\d{1,9}(\.\d{1,4})?$/.test(text) ? Number(text) : text);
+const otherCell = (text) => (/^-\d{1,9}(\.\d{1,4})?$/.test(text) ? Number(text) : text);
 
 /**
  * A sheet's own Status column must not pass for ours.
- * @param {string[]} extras
+ * @param {string[]} otherColumns
  */
-function headerWith(extras) {
-  const header = [...SHEET_COLUMNS, ...WORK_COLUMNS];
+function headerWith(otherColumns) {
+  const header = [...withoutGateNotes(SHEET_COLUMNS), ...WORK_COLUMNS, 'Price'];
   /** @type {(name: string) => string} */
   const unused = (name) =>
     header.some((taken) => taken.toLowerCase() === name.toLowerCase())
       ? unused(name + CLASH_MARK)
       : name;
-  for (const name of extras) header.push(unused(name));
+  for (const name of otherColumns) header.push(unused(name));
   return header;
 }
 
 /**
  * @param {Business} business
- * @param {Range} range
- * @param {Intl.DateTimeFormat} clock
+ * @param {Range & { completedOnly?: boolean }} asked
+ * @param {ReturnType<typeof wallClockIn>} clock
  */
-async function* pieces(business, range, clock) {
-  const { timeZone } = clock.resolvedOptions();
-  const extras = [
-    ...new Set(stopsOnDays(business, range).flatMap((stop) => Object.keys(stop.otherColumns))),
-  ];
-  yield BYTE_ORDER_MARK + csvLines([headerWith(extras)]);
-  for (const date of datesBetween(range.from, range.to)) {
-    const visits = officeStops(business, stopsOnDays(business, { from: date, to: date }));
-    yield csvLines(
-      visits
+async function* pieces(business, { completedOnly, ...range }, clock) {
+  const snapshot = snapshotOf(business);
+  try {
+    const names = namesIn(snapshot);
+    /** @param {string} date */
+    const stopsOn = (date) =>
+      stopsOnDays(snapshot, { from: date, to: date }).filter(
+        ({ status }) => !completedOnly || status === 'completed',
+      );
+    /** @type {Set<string>} */
+    const found = new Set();
+    for await (const date of dayByDay(range)) {
+      for (const stop of stopsOn(date))
+        for (const name of Object.keys(stop.otherColumns)) found.add(name);
+    }
+    const otherColumns = [...found];
+    yield reportFile([headerWith(otherColumns)]);
+
+    for await (const date of dayByDay(range)) {
+      const visits = withWork(snapshot, stopsOn(date))
         .filter((stop) => !stop.cancelled || holdsWork(stop))
-        .map((stop) => [
-          ...sheetCells(stop, stop.crewName),
-          ...workCells(stop, clock, timeZone),
-          ...extras.map((name) => extraCell(stop.otherColumns[name] ?? '')),
+        .sort((a, b) => names.slot(a).crew.localeCompare(names.slot(b).crew));
+      yield reportLines(
+        visits.map((stop) => [
+          ...withoutGateNotes(sheetCells(stop, names.slot(stop).crew)),
+          ...workCells(stop, clock),
+          moneyCell(stop.priceCents),
+          ...otherColumns.map((name) =>
+            Object.hasOwn(stop.otherColumns, name) ? otherCell(stop.otherColumns[name]) : '',
+          ),
         ]),
-    );
-    await letOthersRun();
+      );
+    }
+  } finally {
+    snapshot.close();
   }
 }
 
 /**
  * The file's text, piece by piece. A wrong time zone is refused before the first.
  * @param {Business} business
- * @param {Range} range
- * @param {string} [timeZone]
+ * @param {Range & { completedOnly?: boolean, timeZone?: string }} asked
  */
-export const visitsCsv = (business, range, timeZone) => pieces(business, range, clockIn(timeZone));
+export const visitsCsv = (business, { timeZone = settingsOf(business).timeZone, ...asked }) =>
+  pieces(business, asked, wallClockIn(timeZone));

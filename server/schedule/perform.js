@@ -30,9 +30,10 @@ import { logRoutes, NO_ROUTE } from './log.js';
 
 /**
  * An outcome whose summary is still in parts: the verb, as in "will move" and in "Moved", and the
- * rest. Without them nothing was changed.
+ * rest. Without them nothing was changed. What `isWork` is taken back by an action of its own, such
+ * as Reopen, and not by Undo.
  * @typedef {Partial<Omit<Outcome, 'summary' | 'changed' | 'undo' | 'version'>> &
- *   { did?: [string, string, string], undoes?: number, final?: boolean }} Result
+ *   { did?: [string, string, string], undoes?: number, final?: boolean, isWork?: boolean }} Result
  */
 
 /** Thrown to roll a preview back. */
@@ -72,9 +73,10 @@ export function perform(business, { authorId = null, today, preview, once, versi
   };
 
   function act() {
-    const { did, undoes, final, ...rest } = action(office);
+    const { did, undoes, final, isWork, ...rest } = action(office);
     if (version !== undefined) refuseIfChangedSince(office, version);
     refuseOverfullRoutes(office);
+    if (isWork) office.edits.clear();
     const nothing = preview ? 'This will change nothing.' : 'Nothing was changed.';
     const summary = did ? `${preview ? `This will ${did[0]}` : did[1]} ${did[2]}.` : nothing;
     let undo = null;

@@ -5,6 +5,8 @@ import {
   addressOf,
   BLANK_JOB,
   CUSTOMER_FIELD_NAMES,
+  CUSTOMER_FIELDS,
+  FIELDS,
   JOB_FIELD_NAMES,
   pick,
 } from '../forms/fields.js';
@@ -101,10 +103,13 @@ export function asStops(business, records) {
       moved,
       removed,
       cancelled: record.cancelled || removed,
+      extraPrices: own.extraPrices ?? {},
       sequence: 0,
       addressLine: addressOf(fields),
       positionFound: property.positionSource === 'mapbox' && fields.lat === property.lat,
-      thisVisitOnly: Object.keys(own).filter((name) => plan || !Object.hasOwn(BLANK_JOB, name)),
+      thisVisitOnly: Object.keys(own).filter((name) =>
+        Object.hasOwn(plan ? FIELDS : CUSTOMER_FIELDS, name),
+      ),
     });
   });
 }

@@ -13,14 +13,6 @@ import { settle } from './stops.js';
  * @import { Result } from '../schedule/perform.js'
  */
 
-/**
- * @param {Office} office
- * @param {'complete' | 'reopen'} type
- * @param {string} stopId
- */
-const record = ({ business, authorId }, type, stopId) =>
-  recordForOffice(business, /** @type {any} */ ({ id: authorId }), { type, stopId });
-
 /** @type {(office: Office, form: unknown, stopId: string) => Result} */
 export function completeStop(office, _form, stopId) {
   const { business, today } = office;
@@ -34,7 +26,7 @@ export function completeStop(office, _form, stopId) {
       'This stop is on a later day. If it is done, move it to today first.',
     );
   }
-  record(office, 'complete', stopId);
+  recordForOffice(business, { id: office.authorId ?? '' }, { type: 'complete', stopId });
   return {
     did: ['mark', 'Marked', `${stop.customerName} complete for ${slotInWords(stop)}`],
     stops: [stop],
@@ -51,14 +43,14 @@ export function reopenStop(office, _form, stopId) {
     return { unchanged: [{ ...stop, reason: 'It is not completed or skipped.' }] };
   // Only its completion kept a cancelled stop on the route, and reopening must not hide it.
   save(office, 'stop', [{ id: stopId, cancelled: false, removed: false }]);
-  office.edits.clear();
-  record(office, 'reopen', stopId);
+  recordForOffice(business, { id: office.authorId ?? '' }, { type: 'reopen', stopId });
 
   // A stop that was completed on an earlier placement goes back to its latest.
   const to = names.slot(chosenStops(business, [stopId])[0]);
   const passed = 'Its day has passed, so it waits under Not done to be moved or marked complete.';
   return {
     did: ['reopen', 'Reopened', `${stop.customerName} for ${slotInWords(to)}`],
+    isWork: true,
     stops: [{ ...stop, to }],
     warnings: to.date < today ? [passed] : [],
   };
@@ -70,10 +62,9 @@ export function addOrRecordStop(office, form) {
   if (!form.done) return added;
   const [stop] = added.stops;
   completeStop(office, null, stop.id);
-  // Work is taken back by Reopen, and not by Undo.
-  office.edits.clear();
   return {
     ...added,
+    isWork: true,
     did: ['record', 'Recorded', `a visit to ${stop.customerName} by ${slotInWords(stop)}`],
   };
 }

@@ -134,7 +134,7 @@ export function recordBatch(business, inputs, sender) {
  * The office's own work on a stop, on the placement in force. Asking for the status that a stop
  * already has changes nothing.
  * @param {Business} business
- * @param {User} admin
+ * @param {Pick<User, 'id'>} admin
  * @param {{ stopId: string } & ({ type: 'reopen' | 'complete' } | { type: 'removePhoto', photoId: string } |
  *   { type: 'unpin', noteId: string } | { type: 'extra', service: string } |
  *   { type: 'removeExtra', extraId: string })} action

@@ -3,7 +3,7 @@ import { downloadRoutes } from './download.js';
 import { liveRoutes } from './live.js';
 import { peopleRoutes } from './people.js';
 import { positionRoutes } from './positions.js';
-import { recordRoutes } from './reports.js';
+import { reportRoutes } from './reports.js';
 import { routeRoutes } from './routes.js';
 import { scheduleRoutes } from './schedule.js';
 import { sheetRoutes } from './sheet.js';
@@ -16,7 +16,7 @@ const OFFICE_ROUTES = [
   sheetRoutes,
   downloadRoutes,
   peopleRoutes,
-  recordRoutes,
+  reportRoutes,
   positionRoutes,
   workRoutes,
 ];

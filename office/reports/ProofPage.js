@@ -1,14 +1,17 @@
-import moment from 'moment';
+import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api/queries.js';
-import { dateAndTime, fullDate } from '../dates.js';
+import { dateAndTime } from '../dates.js';
+import { tellFailure } from '../parts/Message.js';
 import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { photoUrl } from '../stops/photos.js';
-import { propertyPath } from './paths.js';
-import './records.css';
+import { propertyPath } from '../records/paths.js';
+import { factsOf, proofPicture, statusOf, zoneOn } from './proofPicture.js';
+import { saveFile } from './saveFile.js';
+import './reports.css';
 
-/** @import { Proof, ProofPhoto } from '../../server/forms/records.js' */
+/** @import { Proof, ProofPhoto } from '../../server/forms/reports.js' */
 
 /** A page for the customer's eyes. The server sends it no gate code, crew note or price. */
 export function ProofPage() {
@@ -20,9 +23,8 @@ export function ProofPage() {
       <Link className="button" to={propertyPath(read.data.propertyId)}>
         All visits
       </Link>
-      <button className="next" onClick={printWithPhotos}>
-        Print
-      </button>
+      <button onClick={printWithPhotos}>Print</button>
+      <SendButtons proof={read.data} />
     </>
   );
   return (
@@ -37,21 +39,44 @@ async function printWithPhotos() {
   window.print();
 }
 
-/** @param {string} date */
-const zoneOn = (date) =>
-  new Intl.DateTimeFormat('en-US', { timeZoneName: 'long' })
-    .formatToParts(moment(date).hour(12).toDate())
-    .find(({ type }) => type === 'timeZoneName')?.value;
+/**
+ * The file is made ahead, since a phone opens its share sheet only right after a tap.
+ * @param {{ proof: Proof }} props
+ */
+function SendButtons({ proof }) {
+  const { data: file, error } = useQuery({
+    queryKey: ['proof picture', proof],
+    queryFn: () => proofPicture(proof),
+    meta: { follows: 'nothing' },
+    staleTime: Infinity,
+  });
+  const canShare = file && navigator.canShare?.({ files: [file] });
+  /** @param {File} ready */
+  const share = (ready) =>
+    navigator
+      .share({ files: [ready] })
+      .catch((failure) => failure.name === 'AbortError' || tellFailure(failure));
+  return (
+    <>
+      <button
+        className={canShare ? undefined : 'next'}
+        disabled={!file && !error}
+        onClick={() => (file ? saveFile(file) : tellFailure(error))}
+      >
+        Save
+      </button>
+      {canShare && (
+        <button className="next" onClick={() => share(file)}>
+          Share
+        </button>
+      )}
+    </>
+  );
+}
 
-/** @param {Proof} props */
-function ProofSheet({ customerName, addressLine, date, services, status, ...proof }) {
-  const { completedAt, crewName, photos } = proof;
-  const facts = [
-    ['Visit', fullDate(date)],
-    ['Services', services.join(', ')],
-    ['Completed', completedAt && dateAndTime(completedAt)],
-    ['Crew', crewName],
-  ].filter(([, value]) => value);
+/** @param {Proof} proof */
+function ProofSheet(proof) {
+  const { businessName, customerName, addressLine, date, photos } = proof;
   const [before, after] = ['before', 'after'].map((wanted) =>
     photos.filter(({ phase }) => phase === wanted),
   );
@@ -59,17 +84,14 @@ function ProofSheet({ customerName, addressLine, date, services, status, ...proo
   const across = Math.ceil(Math.sqrt(Math.max(before.length, after.length, 1) / 2));
   return (
     <>
-      {status !== 'completed' && (
-        <Notice tone="caution">
-          {status === 'skipped' ? 'This visit was skipped.' : 'This visit has not been completed.'}
-        </Notice>
-      )}
+      {statusOf(proof) && <Notice tone="caution">{statusOf(proof)}</Notice>}
       <div>
+        {businessName && <p className="proof-business">{businessName}</p>}
         <h2>{customerName}</h2>
         <p>{addressLine}</p>
       </div>
       <dl className="proof-facts">
-        {facts.map(([name, value]) => (
+        {factsOf(proof).map(([name, value]) => (
           <div key={name}>
             <dt className="quiet">{name}</dt>
             <dd>{value}</dd>
