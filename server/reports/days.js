@@ -37,7 +37,7 @@ export function officeStops(business, stops) {
   }));
 }
 
-/** @param {OfficeStop} stop */
+/** @param {import('../../src/utils/rules/snapshot.js').Stop} stop */
 export const holdsWork = ({ changes, notes, photos, removedPhotos }) =>
   [changes, notes, photos, removedPhotos].some(({ length }) => length > 0);
 

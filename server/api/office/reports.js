@@ -24,7 +24,7 @@ export async function reportRoutes(app, { business }) {
 
   /**
    * For a report that is read a day at a time. It has the version at which it began.
-   * @type {(path: string, read: (range: forms.Range) => Promise<object>) => void}
+   * @type {(path: string, read: (range: forms.Range) => Promise<object>) => unknown}
    */
   const longView = (path, read) =>
     app.get(`/office/${path}`, async ({ query }) => ({
@@ -32,7 +32,7 @@ export async function reportRoutes(app, { business }) {
       ...(await read(valid(forms.reportRange, query))),
     }));
 
-  /** @type {(name: string, read: (range: forms.Range, query: unknown) => Promise<string | Readable>) => void} */
+  /** @type {(name: string, read: (range: forms.Range, query: unknown) => Promise<string | Readable>) => unknown} */
   const file = (name, read) =>
     app.get(`/office/${name}.csv`, async ({ query }, reply) => {
       const range = valid(forms.reportRange, query);
