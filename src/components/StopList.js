@@ -8,6 +8,8 @@ import { StopRow } from './StopRow.js';
 
 /** @import { Stop } from '../utils/rules/snapshot.js' */
 
+// As on phones. A browser would draw twice as far ahead, which slows the opening of Today.
+const DRAW_AHEAD = 250;
 // A reorder should move the rows, not the scroll position.
 const LET_ROWS_MOVE = { disabled: true };
 
@@ -67,6 +69,7 @@ export function StopList({ day, header, whenEmpty, nextStopId, inFront = true, o
       ref={list}
       initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
       data={stops ?? []}
+      drawDistance={DRAW_AHEAD}
       keyExtractor={keyOf}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       ListHeaderComponent={header}
