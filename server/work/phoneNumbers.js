@@ -15,6 +15,7 @@ const LOCAL_NUMBER =
  * @returns {Stop['phones']}
  */
 export function phoneNumbersIn(cell) {
+  if (cell === '') return [];
   let rest = cell.replace(SEPARATORS, '|');
   const whole = findPhoneNumbersInText(rest, { defaultCountry: 'US', extended: true }).map(
     ({ number, startsAt, endsAt }) => {

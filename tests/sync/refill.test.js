@@ -283,6 +283,16 @@ test('on a full phone, copies make way for new work', async (t) => {
   assert.deepEqual([phone.stop('Alder Court').photos.length, phone.copyIds()], [2, [kept]]);
 });
 
+test('a photo that fails for another reason costs no copy', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  const kept = await photo(alder);
+  await world.clock.pass(MINUTE);
+
+  await assert.rejects(act.addPhoto(alder, 'after', undefined), /notSaved/);
+
+  assert.ok(phone.fullPhotos().some((file) => file.includes(kept)));
+});
+
 test('a photo that the office erased stays erased, days later too', async (t) => {
   const { world, phone, act, photo, alder, backup } = await afterBackup(t);
   const id = await photo(alder);

@@ -17,8 +17,10 @@ import { keysUnder } from './storage.js';
  */
 
 export const COPIES_ROOT = 'copy/';
-/** What a write that failed frees before it is tried again: several dozen photos. */
+/** What a full phone frees at a time: several dozen photos. */
 const ROOM_BYTES = 25_000_000;
+/** A phone that cannot store this much is full. */
+const PROBE = { key: 'cache/probe', bytes: 4_000_000 };
 
 const summarySchema = z.object({
   order: z.number(),
@@ -90,6 +92,13 @@ export function createCopies({ storage, photoFilesOf }, clock) {
     }
   }
 
+  /** Each platform words a full disk differently, so it is found out by trying. */
+  const isFull = () =>
+    storage.setMany({ [PROBE.key]: 'x'.repeat(PROBE.bytes) }).then(
+      () => storage.removeMany([PROBE.key]).then(() => false),
+      () => true,
+    );
+
   const keepWithinLimits = () =>
     inTurn(async (copies) => {
       await drop(copies.filter(({ keptAt }) => clock.now() - keptAt > COPIES_KEPT_MS));
@@ -153,13 +162,17 @@ export function createCopies({ storage, photoFilesOf }, clock) {
     },
 
     /**
-     * New work comes before copies. A write that fails gets room made for it, and one more try.
+     * New work comes before copies. A write that fails gets one more try, with room made for it if
+     * the phone is full.
      * @template Result
      * @param {(isLastTry: boolean) => Promise<Result>} write
      */
     withRoom: (write) =>
       write(false).catch(async () => {
-        await inTurn((copies) => free(copies, ROOM_BYTES)).catch(() => {});
+        await inTurn(async (copies) => {
+          const hasFiles = copies.some(({ fileBytes }) => fileBytes > 0);
+          if (hasFiles && (await isFull())) await free(copies, ROOM_BYTES);
+        }).catch(() => {});
         return write(true);
       }),
   };
