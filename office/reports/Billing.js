@@ -21,7 +21,7 @@ function Line({ line, customerName }) {
     <li>
       <span>{shortDate(date)}</span>
       <span className="typed">
-        {extraId && <span className="chip">Extra</span>} {what}
+        {extraId && <span className="chip caution">Extra</span>} {what}
       </span>
       <span className="actions">
         {extraId ? (

@@ -49,7 +49,7 @@ button.bill-sum {
 }
 .bill-lines li {
   display: grid;
-  grid-template-columns: 9rem minmax(0, 1fr) auto;
+  grid-template-columns: 10.5rem minmax(0, 1fr) auto;
   gap: 0 16px;
   align-items: center;
   padding: 4px 0;

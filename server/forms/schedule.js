@@ -83,6 +83,9 @@ export const editStopForm = z
   })
   .superRefine(fieldsAgree);
 
+/** With `date`, the stop was done on that day and not on its own. */
+export const completeForm = z.object({ date: day.optional() }).default({});
+
 export const stopsForm = z.object({ stopIds });
 
 /**

@@ -2,6 +2,8 @@
 import { Refusal } from '../Refusal.js';
 import { addStop } from '../schedule/actions/stops.js';
 import { undoChange } from '../schedule/actions/undo.js';
+import { refuseFarDay } from '../schedule/calendar.js';
+import { moveStops } from '../schedule/changes.js';
 import { save } from '../schedule/edits.js';
 import { chosenStops } from '../schedule/stops.js';
 import { namesIn, slotInWords } from '../schedule/wording.js';
@@ -13,24 +15,25 @@ import { settle } from './stops.js';
  * @import { Result } from '../schedule/perform.js'
  */
 
-/** @type {(office: Office, form: unknown, stopId: string) => Result} */
-export function completeStop(office, _form, stopId) {
+/** @type {(office: Office, form: { date?: string }, stopId: string) => Result} */
+export function completeStop(office, form, stopId) {
   const { business, today } = office;
   const [found] = chosenStops(business, [stopId]);
+  const { date = found.date } = form;
   const stop = namesIn(business).stop(found);
-  if (found.status === 'completed')
+  if (found.status === 'completed') {
     return { unchanged: [{ ...stop, reason: 'It is already completed.' }] };
-  if (found.date > today) {
-    throw new Refusal(
-      'invalid',
-      'This stop is on a later day. If it is done, move it to today first.',
-    );
+  }
+  if (date > today) {
+    throw new Refusal('invalid', 'This stop is on a later day. If it is done, say on which day.');
+  }
+  if (date !== found.date) {
+    refuseFarDay(date, today);
+    moveStops(office, [{ id: stopId, crewId: found.crewId, date }]);
   }
   recordForOffice(business, { id: office.authorId ?? '' }, { type: 'complete', stopId });
-  return {
-    did: ['mark', 'Marked', `${stop.customerName} complete for ${slotInWords(stop)}`],
-    stops: [stop],
-  };
+  const what = `${stop.customerName} complete for ${slotInWords({ ...stop, date })}`;
+  return { did: ['mark', 'Marked', what], isWork: true, stops: [stop] };
 }
 
 /** @type {(office: Office, form: unknown, stopId: string) => Result} */
@@ -61,7 +64,7 @@ export function addOrRecordStop(office, form) {
   const added = addStop(office, form);
   if (!form.done) return added;
   const [stop] = added.stops;
-  completeStop(office, null, stop.id);
+  completeStop(office, {}, stop.id);
   return {
     ...added,
     isWork: true,

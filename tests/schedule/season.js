@@ -25,7 +25,7 @@ const PEOPLE = {
 
 export async function openSeason(t, dir = scratchDir(t)) {
   let [today, ticks] = [0, 0];
-  const now = () => new Date(`${day(today)}T09:00`).getTime() + (ticks += 1);
+  const now = () => new Date(`${day(today)}T20:00`).getTime() + (ticks += 1);
   const business = openBusiness(dir, { ...systemClock, now });
   for (const [who, person] of Object.entries(PEOPLE)) {
     await addUser(business, { ...person, ...credentialsOf(who.toLowerCase()) });
@@ -71,6 +71,7 @@ export async function openSeason(t, dir = scratchDir(t)) {
   return {
     business,
     crews,
+    userOf: (who) => sessions[who].user,
     request,
     answer,
     get,

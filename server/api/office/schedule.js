@@ -51,7 +51,7 @@ export async function scheduleRoutes(app, { business }) {
   view('not-done', noQuery, ({ today }) => notDone(business, today));
   change('stops', forms.addStopForm, addOrRecordStop);
   change('stops/:id', forms.editStopForm, editStop);
-  change('stops/:id/complete', z.unknown(), completeStop);
+  change('stops/:id/complete', forms.completeForm, completeStop);
   change('stops/:id/reopen', z.unknown(), reopenStop);
   change('move', forms.moveForm, moveChosen);
   change('cancel', forms.stopsForm, cancelStops);
