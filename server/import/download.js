@@ -73,11 +73,15 @@ export const csvLines = (rows) => stringify(rows, { ...CSV_STYLE, cast: { string
 const HEADER = [...SHEET_COLUMNS, 'Price', 'Route order', 'Download ID'];
 /** Half of what can be loaded, which leaves room for edits and for a spreadsheet's own bulk. */
 const LIMITS = { rows: SHEET_MAX_ROWS / 2, bytes: SHEET_MAX_BYTES / 2 };
-/** Crews' requests wait while these are read. */
+/** Crews' requests wait while this much is read or written. */
 const DAYS_AT_ONCE = 7;
+const ROWS_AT_ONCE = 1_000;
 
-/** Text that a spreadsheet would turn into another number, a date or a time, such as 0417 or 12-25. */
-const AT_RISK = /^(0\d+|\d{12,}|\d*[.,]\d+|\d{1,4}([-/:]\d{1,2})([-/]\d{1,4})?|\d+e\d+)$/i;
+/** Text that a spreadsheet would turn into a number, a date or a time: 0417, 12-25, $5, Mar 5, TRUE. */
+const AT_RISK =
+  /^(?=.*\d)([\d .,:/$%()-]|[ap]m|e(?=\d)|(jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z]*(?![a-z])){2,30}$|^(true|false)$/i;
+/** Plain numbers and phones come back as they were. */
+const SAFE = /^([1-9]\d{0,10}|\(?\d{3}\)?[-. ]\d{3}[-. ]\d{4}|\d{3}-\d{4})$/;
 const AS_TYPED = [
   'Crew',
   'Customer',
@@ -98,7 +102,9 @@ const guardedCsv = (rows) =>
     ...CSV_STYLE,
     cast: {
       string: (text, { index }) =>
-        AS_TYPED.includes(index) && AT_RISK.test(text) ? `="${text}"` : notAFormula(text),
+        AS_TYPED.includes(index) && AT_RISK.test(text) && !SAFE.test(text)
+          ? `="${text}"`
+          : notAFormula(text),
     },
   });
 
@@ -150,8 +156,12 @@ async function download(business, { from, to }) {
   // The letter keeps a spreadsheet from taking it for a number.
   const id = `D${digestOf(parts).slice(0, 11)}`;
   for (const row of rows) row.push(id);
-  const csv = BYTE_ORDER_MARK + guardedCsv([HEADER, ...rows]);
-  if (rows.length > 0) keepDownload(business, id, csv);
+  let csv = BYTE_ORDER_MARK + csvLines([HEADER]);
+  for (let n = 0; n < rows.length; n += ROWS_AT_ONCE) {
+    csv += guardedCsv(rows.slice(n, n + ROWS_AT_ONCE));
+    await letOthersRun();
+  }
+  if (rows.length > 0) await keepDownload(business, id, csv);
   return { rows, csv, to: reached };
 }
 

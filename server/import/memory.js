@@ -1,5 +1,6 @@
 /** What each row last said, which is the base of the next merge. */
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
 import { byId, readJson, writeEach } from '../db/bulk.js';
 import { undoneChanges } from '../schedule/history.js';
 
@@ -20,8 +21,14 @@ import { undoneChanges } from '../schedule/history.js';
  * @property {boolean} [isPartial] It was loaded by a release that kept only its crew and day.
  */
 
-/** Stops of the owner's sheets, plans, customers, or words for a rhythm. A download's id is one too. */
-export const SOURCES = { stops: 'stops', plans: 'plans', customers: 'customers', words: 'words' };
+/** What is remembered apart. Each download is a further source, under its id. */
+export const SOURCES = {
+  stops: 'stops',
+  exports: 'exports',
+  plans: 'plans',
+  customers: 'customers',
+  words: 'words',
+};
 
 const DOWNLOADS_KEPT = 50;
 
@@ -70,8 +77,8 @@ export const remember = ({ db }, rows, changeId) =>
  * @param {string} id
  * @param {string} csv
  */
-export function keepDownload({ db }, id, csv) {
-  const zipped = gzipSync(csv, { level: 1 });
+export async function keepDownload({ db }, id, csv) {
+  const zipped = await promisify(gzip)(csv);
   const oldest = `SELECT id FROM downloads ORDER BY rowid DESC LIMIT -1 OFFSET ${DOWNLOADS_KEPT}`;
   db.transaction(() => {
     db.run('REPLACE INTO downloads (id, csv) VALUES (?, ?)', id, zipped);

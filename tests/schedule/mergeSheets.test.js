@@ -95,7 +95,7 @@ test('a field that both changed is a question, which a script holds back until i
     office.load(sheet).questions[0].text,
     /Price is "\$45.00" in the sheet and "\$50.00" here/,
   );
-  for (const _ of [1, 2]) assert.equal(office.load(sheet, SCRIPT).held, 1);
+  assert.deepEqual([office.load(sheet, SCRIPT).held, office.load(sheet, SCRIPT).held], [1, 1]);
   assert.deepEqual(await job(), [[5000, 30]]);
 
   office.load(sheet, { conflict: 'office' });
@@ -321,6 +321,24 @@ test('each download is compared with what it said when it left', async (t) => {
   const later = await downloaded(office);
   office.business.db.run('DELETE FROM downloads');
   assert.deepEqual(kindsOf(office.plan(saved([{ ...later[0], Price: 70 }]))), ['conflict']);
+});
+
+test("loading an export does not make the owner's older sheet look edited", async (t) => {
+  const rows = [gated('Ash', '1111', { Services: 'Mow' })];
+  const office = await openSchedule(t, rows);
+  const [{ id }] = await office.route();
+  await office.put(`stops/${id}`, { accessNotes: '2222', services: ['Rake'], laterToo: true });
+  office.load([gated('Ash', '2222', { Services: 'Rake', 'Stop ID': id })]);
+
+  const again = office.load([...rows, gated('Ash', '1111', { day: 7 })]);
+
+  assert.deepEqual(
+    [countsOf(again), await codesOn(office, 0, 7)],
+    [
+      [1, 0, 0, 0],
+      ['2222', '2222'],
+    ],
+  );
 });
 
 test('a new owner on a coming row of the download leaves the past visit as it was', async (t) => {

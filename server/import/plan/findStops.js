@@ -13,6 +13,7 @@ import { stopsOnDays, stopsWithIds } from '../../schedule/stops.js';
 import { placeInWords, slotInWords } from '../../schedule/wording.js';
 import { earlierSheets, optionsOf, pairUp } from './Draft.js';
 import { placeOf, shareNameOrStreet } from './findCustomers.js';
+import { shareAService } from './threeWay.js';
 
 /**
  * @import { ScheduledStop } from '../../forms/schedule.js'
@@ -37,11 +38,8 @@ const servicesOf = ({ services = [] }) => servicesKey({ services });
  * Another hour and other services make another visit, even to one place on one day.
  * @type {(one: Said, other: Said) => boolean}
  */
-function couldBeOneVisit(one, other) {
-  if (!one.windowStart || !other.windowStart || one.windowStart === other.windowStart) return true;
-  const [some, others] = [one, other].map((job) => servicesOf(job).split(';'));
-  return !some[0] || !others[0] || some.some((service) => others.includes(service));
-}
+const couldBeOneVisit = (one, other) =>
+  !one.windowStart || !other.windowStart || shareAService(one, other);
 
 /** @type {((one: Said, other: Said) => boolean)[]} */
 const JOB_LIKENESSES = [

@@ -1,272 +1,36 @@
 /** What a customer list does to the plans. */
 import { isDeepStrictEqual } from 'node:util';
-import { byId, grouped } from '../../db/bulk.js';
-import { JOB_FIELD_NAMES, pick, servicesKey } from '../../forms/fields.js';
+import { byId } from '../../db/bulk.js';
+import { JOB_FIELD_NAMES, pick } from '../../forms/fields.js';
 import { rhythmInWords } from '../../forms/rhythm.js';
 import { Refusal } from '../../Refusal.js';
 import { dayInWords, daysAfter, latest, requireComingDay } from '../../schedule/calendar.js';
-import { anchored, occurrencesBetween, termsOn } from '../../schedule/occurrences.js';
+import { anchored, occurrencesBetween } from '../../schedule/occurrences.js';
 import { allPlans, newPlans } from '../../schedule/plans.js';
-import { propertiesWithIds } from '../../schedule/properties.js';
 import { savePlans } from '../../schedule/savePlans.js';
-import { rhythmChangeFrom, withPause, withTerms } from '../../schedule/terms.js';
+import { rhythmChangeFrom } from '../../schedule/terms.js';
 import { counted, placeInWords } from '../../schedule/wording.js';
 import { recall, SOURCES } from '../memory.js';
-import { earlierSheets, lineOf, optionsOf, pairUp, saidBy } from './Draft.js';
-import { findCustomers, shareNameOrStreet } from './findCustomers.js';
+import { lineOf, optionsOf, saidBy } from './Draft.js';
+import { findCustomers } from './findCustomers.js';
+import { findPlans } from './findPlans.js';
+import { mergePlan } from './mergePlan.js';
+import { withRhythms } from './unclearRhythms.js';
 import { level } from './level.js';
 import { mergeCustomers } from './mergeCustomers.js';
-import {
-  agree,
-  changesOf,
-  JOB_GROUPS,
-  repeats,
-  sidesInWords,
-  valuesOf,
-  verdictOn,
-} from './threeWay.js';
 
 /**
  * @import { MergePlan } from '../../forms/merge.js'
  * @import { Rhythm } from '../../forms/rhythm.js'
  * @import { Plan, Property } from '../../forms/schedule.js'
- * @import { Remembered, Said } from '../memory.js'
+ * @import { Remembered } from '../memory.js'
  * @import { Sheet, SheetRow } from '../read/readSheet.js'
- * @import { Draft, Line } from './Draft.js'
- * @typedef {Line & { plan?: Plan, isUndecided?: boolean }} PlanLine
+ * @import { Draft } from './Draft.js'
+ * @import { PlanLine } from './findPlans.js'
  */
 
-const GROUPS = [['rhythm'], ['crew'], ['lastDay'], ...JOB_GROUPS];
 const DATES_SHOWN = 3;
-const SAME_OR_NEW = optionsOf({ same: 'The same plan', new: 'A new plan' });
 const KEEP_OR_END = optionsOf({ keep: 'Keep it', cancel: 'End it' });
-
-/**
- * Asks once for each wording that gives no rhythm, and remembers the answer.
- * @param {Draft} draft
- * @param {SheetRow[]} rows
- * @returns {SheetRow[]} Without those whose question is open.
- */
-function withRhythms(draft, rows) {
-  const memory = recall(draft.business, SOURCES.words);
-  /** @type {Map<string | undefined, Rhythm | null | undefined>} */
-  const meanings = new Map();
-  for (const [id, [{ row, unclear }, ...others]] of grouped(rows, (one) =>
-    one.unclear?.text.toLowerCase(),
-  )) {
-    if (!id || !unclear) continue;
-    const hasDays = unclear.weekdays.length > 0;
-    /** @type {Rhythm[]} */
-    const rhythms = (hasDays ? [1, 2, 3, 4] : [1, 2]).flatMap((everyWeeks) =>
-      (hasDays ? [unclear.weekdays] : [[1], [2], [3], [4], [5], [6]]).map((weekdays) => ({
-        kind: /** @type {const} */ ('weeks'),
-        everyWeeks,
-        weekdays,
-      })),
-    );
-    /** @type {(rhythm?: Rhythm | null) => string} */
-    const answerOf = (rhythm) => (rhythm ? rhythmInWords(rhythm) : 'no plan');
-    const options = [...rhythms, null]
-      .map(answerOf)
-      .map((answer) => ({ answer, label: answer[0].toUpperCase() + answer.slice(1) }));
-    const where = `Row ${row}${others.length > 0 ? ` and ${others.length} more` : ''}`;
-    const text = `${where}: "${unclear.text}" ${unclear.reason}. How often is it?`;
-    const last = memory.get(id);
-    const answer = draft.ask(
-      { id: `rhythm:${id}`, kind: 'rhythm', text, options },
-      last && answerOf(last.said.rhythm),
-    );
-    if (!answer) continue;
-    const rhythm = rhythms.find((one) => answerOf(one) === answer) ?? null;
-    meanings.set(id, rhythm);
-    draft.remember(SOURCES.words, { id, said: { rhythm } }, last);
-  }
-  return rows
-    .map((row) =>
-      row.unclear ? { ...row, rhythm: meanings.get(row.unclear.text.toLowerCase()) } : row,
-    )
-    .filter(({ rhythm }) => rhythm !== undefined);
-}
-
-/** @type {(one: Said, other: Said) => boolean} */
-function shareAService(one, other) {
-  const [some, others] = [one, other].map(({ services = [] }) =>
-    servicesKey({ services }).split(';'),
-  );
-  return !some[0] || !others[0] || some.some((service) => others.includes(service));
-}
-
-/** @type {((one: Said, other: Said) => boolean)[]} */
-const LIKENESSES = [
-  (a, b) => agree(a, b, ['services', 'rhythm']),
-  (a, b) => agree(a, b, ['services']),
-  shareAService,
-];
-
-/**
- * Gives each line its plan and its base, if it has them.
- * @param {Draft} draft
- * @param {PlanLine[]} lines
- * @param {{ plans: Map<string, Plan>, memory: Map<string, Remembered>, start: string }} known
- */
-function findPlans(draft, lines, { plans, memory, start }) {
-  /** @type {Map<string, PlanLine>} */
-  const pairs = new Map();
-  const running = [...plans.values()].filter(({ lastDay }) => (lastDay ?? start) >= start);
-  /** @type {[(line: PlanLine) => string, (plan: Plan) => string]} */
-  const byCustomer = [({ property }) => property?.id ?? '', ({ propertyId }) => propertyId];
-  const remembered = [...plans.values()].filter(({ id }) => memory.has(id));
-  pairUp(
-    pairs,
-    lines,
-    remembered,
-    byCustomer,
-    LIKENESSES.map(
-      (isLike) =>
-        ({ row }, { id }) =>
-          isLike(row, memory.get(id)?.said ?? {}),
-    ),
-  );
-  pairUp(
-    pairs,
-    lines,
-    running,
-    byCustomer,
-    LIKENESSES.map(
-      (isLike) =>
-        ({ row }, plan) =>
-          isLike(row, termsOn(plan, start)),
-    ),
-  );
-
-  const paired = new Set(pairs.values());
-  const free = running.filter(({ id }) => !pairs.has(id));
-  const properties = propertiesWithIds(
-    draft.business,
-    free.map(({ propertyId }) => propertyId),
-  );
-  /** @param {Plan} plan */
-  function inWords(plan) {
-    const { services, rhythm } = termsOn(plan, start);
-    const customer = placeInWords(/** @type {Property} */ (properties.get(plan.propertyId)));
-    return [customer, services.join(' and '), rhythmInWords(rhythm)].filter(Boolean).join(', ');
-  }
-  const freeAt = grouped(free, ({ propertyId }) => propertyId);
-  const listed = free.filter(({ id }) => memory.has(id));
-  for (const line of lines.filter((one) => !paired.has(one) && one.row.rhythm)) {
-    const { row, key, property } = line;
-    const plan = property
-      ? freeAt.get(property.id)?.find(({ id }) => !pairs.has(id))
-      : listed.find(
-          ({ id }) => !pairs.has(id) && shareNameOrStreet(key, memory.get(id)?.key ?? ''),
-        );
-    if (!plan) continue;
-    const text = `Row ${row.row}, ${[placeInWords(row), ...(row.services ?? [])].join(', ')}, resembles the plan of ${inWords(plan)}. Is it the same plan, or a new one?`;
-    const answer = draft.ask(
-      { id: `similar:${row.row}:${plan.id}`, kind: 'similar', text, options: SAME_OR_NEW },
-      draft.answers.similar,
-    );
-    if (answer === 'new') continue;
-    pairs.set(
-      plan.id,
-      Object.assign(line, {
-        isUndecided: !answer,
-        corrects: !property,
-        property: properties.get(plan.propertyId),
-      }),
-    );
-  }
-  for (const [id, line] of pairs)
-    Object.assign(line, { plan: plans.get(id), base: memory.get(id) });
-
-  const sheets = earlierSheets(
-    running.flatMap(({ id }) => memory.get(id) ?? []),
-    pairs,
-    lines,
-  );
-  const withoutRow = free.filter(
-    ({ id }) => !pairs.has(id) && sheets.edited.has(memory.get(id)?.sheet ?? ''),
-  );
-  return { withoutRow, inWords, properties, ...sheets };
-}
-
-/**
- * A plan that is to begin, or begin again, on another day. The time before it is a pause.
- * @param {Plan} plan
- * @param {string} day
- * @param {string} start
- */
-function beginningOn(plan, day, start) {
-  if (plan.terms[0].from >= start && (plan.lastDay ?? day) >= day) {
-    const terms = [
-      { ...termsOn(plan, day), from: day },
-      ...plan.terms.slice(1).filter(({ from }) => from > day),
-    ];
-    return { ...plan, terms };
-  }
-  const pause = {
-    from: plan.lastDay && plan.lastDay < day ? daysAfter(plan.lastDay, 1) : start,
-    to: daysAfter(day, -1),
-  };
-  return pause.from <= pause.to ? withPause(plan, pause) : plan;
-}
-
-/**
- * @param {Draft} draft
- * @param {PlanLine} line
- * @param {Plan} old
- * @param {{ start: string, withRhythm: ReturnType<typeof rhythmChangeFrom> }} from
- */
-function mergePlan(draft, line, old, { start, withRhythm }) {
-  const { base } = line;
-  const comesBack = base?.gone === 'cancel';
-  const row = comesBack ? { lastDay: null, ...line.row } : line.row;
-  const terms = termsOn(old, start);
-  const present = {
-    ...terms,
-    crew: draft.crewName(terms.crewId),
-    lastDay: old.lastDay,
-    firstDay: old.terms[0].from,
-  };
-  // A plan that no list has named yet is the office's own.
-  const sides = {
-    row,
-    present,
-    base: { ...base?.said, ...(comesBack && { lastDay: old.lastDay }) },
-    isUnsure: !base,
-  };
-  let groups = GROUPS.filter((group) => verdictOn(group, sides));
-  const disputed = groups.filter((group) => verdictOn(group, sides) === 'ask');
-  if (disputed.length > 0) {
-    const text = `Row ${row.row}, ${placeInWords(row)}: ${sidesInWords(changesOf(present, valuesOf(row, disputed)))}`;
-    const answer = draft.askWhich(`${row.row}:${old.id}`, text);
-    if (answer === 'held') line.held = [...(line.held ?? []), ...disputed.flat()];
-    if (answer !== 'sheet') groups = groups.filter((group) => !disputed.includes(group));
-  }
-
-  const values = valuesOf(row, groups);
-  const { rhythm, crew, lastDay = old.lastDay, ...job } = values;
-  const firstDay = base && !repeats(row, base.said, ['firstDay']) ? row.firstDay : null;
-  let plan = old;
-  const isRevived = old.lastDay && old.lastDay < start && lastDay !== old.lastDay;
-  if ((firstDay && firstDay >= start) || isRevived)
-    plan = beginningOn(plan, latest(start, firstDay ?? start), start);
-  // Visits before the start are not the list's to take away.
-  if (lastDay !== old.lastDay)
-    plan = { ...plan, lastDay: lastDay && latest(lastDay, daysAfter(start, -1)) };
-  // Next season's list leaves the rest of this season as it is.
-  const from = firstDay && old.lastDay && firstDay > latest(old.lastDay, start) ? firstDay : start;
-  plan = withTerms(plan, from, () => ({
-    ...job,
-    ...(crew && { crewId: draft.giveWorkTo(draft.crewId(crew)) }),
-  }));
-  if (rhythm || firstDay) {
-    plan = (from === start ? withRhythm : rhythmChangeFrom(from))(plan, (was) =>
-      firstDay ? anchored({ ...(rhythm ?? was), inWeekOf: undefined }, firstDay) : rhythm,
-    );
-  }
-  return { plan, changes: changesOf(present, { ...values, ...(firstDay && { firstDay }) }) };
-}
 
 /**
  * @param {Draft} draft

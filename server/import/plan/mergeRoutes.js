@@ -1,41 +1,35 @@
 /** What a route sheet adds, changes, moves and cancels. */
 import { isDeepStrictEqual } from 'node:util';
 import { grouped } from '../../db/bulk.js';
-import { idFrom, unusedIds } from '../../db/ids.js';
+import { unusedIds } from '../../db/ids.js';
 import { BLANK_JOB, JOB_FIELD_NAMES, pick } from '../../forms/fields.js';
-import { dayInWords } from '../../schedule/calendar.js';
 import { differing, editStops, moveStops, orderDays, stopSeed } from '../../schedule/changes.js';
 import { save } from '../../schedule/edits.js';
 import { readOccurrenceId } from '../../schedule/occurrences.js';
 import { isOnRoute, newRecord, routeKey, sameRoute } from '../../schedule/stopRecords.js';
-import { placeInWords, slotInWords } from '../../schedule/wording.js';
 import { keptDownload, recall, SOURCES } from '../memory.js';
 import { readSheet } from '../read/readSheet.js';
-import { lineOf, optionsOf, saidBy } from './Draft.js';
+import { lineOf, saidBy } from './Draft.js';
 import { findCustomers } from './findCustomers.js';
-import { findStops, named, slotKey, stopInWords } from './findStops.js';
-import { DETAIL_GROUPS, mergeCustomers } from './mergeCustomers.js';
+import { findStops, named } from './findStops.js';
+import { mergeCustomers } from './mergeCustomers.js';
+import { stopsToCancel } from './leftOutStops.js';
+import { mergeStop } from './mergeStop.js';
 import { orderRoute } from './order.js';
-import { changesOf, JOB_GROUPS, sidesInWords, valuesOf, verdictOn } from './threeWay.js';
+import { changesOf } from './threeWay.js';
 
 /**
  * @import { MergeDay } from '../../forms/merge.js'
- * @import { OwnFields, Property, ScheduledStop } from '../../forms/schedule.js'
+ * @import { OwnFields, Property } from '../../forms/schedule.js'
  * @import { Route } from '../../schedule/stopRecords.js'
  * @import { Remembered } from '../memory.js'
  * @import { Sheet } from '../read/readSheet.js'
  * @import { Draft } from './Draft.js'
  * @import { Visit } from './findStops.js'
- * @typedef {{ verb: 'add' } | { verb: 'edit', fields: OwnFields, to: Route | null }} Effect
+ * @import { Effect } from './mergeStop.js'
  */
 
 const STOP_ID = /^[\w-]{1,64}$/;
-const ROUTE_GROUPS = [['date'], ['crew']];
-const KEEP_OR_CANCEL = optionsOf({ keep: 'Keep it', cancel: 'Cancel it' });
-
-/** @param {ScheduledStop} stop */
-const isWaiting = (stop) => stop.status === 'scheduled' && isOnRoute(stop);
-
 /**
  * A download's base is the file as it left, and then whatever its last load said.
  * @param {Draft} draft
@@ -45,7 +39,13 @@ function memoryOf({ business, today }, visits) {
   const downloadId = visits.find(({ row }) => row.downloadId)?.row.downloadId;
   if (!downloadId) {
     const from = visits.reduce((first, { date }) => (date < first ? date : first), today);
-    return { source: SOURCES.stops, memory: recall(business, SOURCES.stops, from) };
+    const memory = recall(business, SOURCES.stops, from);
+    if (!visits.some(({ row }) => row.stopId)) return { source: SOURCES.stops, memory };
+    // An export holds the office's edits, which must not become the base of the owner's own sheet.
+    return {
+      source: SOURCES.exports,
+      memory: new Map([...memory, ...recall(business, SOURCES.exports, from)]),
+    };
   }
   const csv = keptDownload(business, downloadId);
   /** @type {Map<string, Remembered>} */
@@ -61,173 +61,6 @@ function memoryOf({ business, today }, visits) {
       memory.set(row.stopId, { id: row.stopId, key, said: {}, isPartial: true });
   }
   return { source: downloadId, memory: new Map([...memory, ...recall(business, downloadId)]) };
-}
-
-/**
- * What a row's stop is compared with. A row that is new to a stop which has left the row's route
- * does not take it back there.
- * @param {Visit} visit
- * @param {ScheduledStop} stop
- */
-function baseOf(visit, stop) {
-  const { row, base, saidSame } = visit;
-  if (base?.isPartial && stop.id === idFrom(stopSeed(visit, row, row))) {
-    return { ...pick(row, ['services', 'windowStart', 'windowEnd']), ...base.said };
-  }
-  const isPlansDay = stop.planId && !stop.moved && stop.date === visit.date;
-  return (
-    base?.said ??
-    (saidSame || isPlansDay || row.stopId === stop.id ? {} : pick(row, ['date', 'crew']))
-  );
-}
-
-/**
- * @param {Draft} draft
- * @param {Visit} visit
- * @param {ScheduledStop} stop
- * @returns {Effect | null}
- */
-function mergeStop(draft, visit, stop) {
-  const { row, base, saidSame } = visit;
-  const present = { ...stop, crew: draft.crewName(stop.crewId) };
-  const sides = { row, present, base: baseOf(visit, stop) };
-  const ownDetails = DETAIL_GROUPS.filter(([name]) => stop.thisVisitOnly.includes(name));
-  const verdicts = new Map(
-    [...ROUTE_GROUPS, ...JOB_GROUPS, ...ownDetails].flatMap((group) => {
-      const isUnsure = base?.isPartial || stop.thisVisitOnly.includes(group[0]);
-      // That it is the same stop, on another day or crew, has just been answered.
-      const verdict =
-        saidSame && ROUTE_GROUPS.includes(group)
-          ? verdictOn(group, { row, present })
-          : verdictOn(group, { ...sides, isUnsure });
-      return verdict ? [[group, verdict]] : [];
-    }),
-  );
-  let groups = [...verdicts.keys()];
-  const isMove = () => ROUTE_GROUPS.some((group) => groups.includes(group));
-  const slot = slotInWords(present);
-  /** @param {string} reason */
-  function leaveOut(reason) {
-    draft.merge.leftOutRows.push({ row: row.row, reason });
-    return null;
-  }
-  if (groups.includes(ROUTE_GROUPS[0]) && visit.date < draft.today) {
-    return leaveOut(
-      `${dayInWords(visit.date)} has passed, so ${stop.customerName} stays with ${slot}`,
-    );
-  }
-  if (isMove() && saidSame && stop.status === 'completed') {
-    return leaveOut(`${stop.customerName} was completed by ${slot}`);
-  }
-
-  const isOff = !isOnRoute(stop);
-  let comesBack = isOff && base?.gone === 'cancel';
-  const isFinished = stop.status !== 'scheduled' && !(saidSame && isMove());
-  const isOverruled = isFinished || (isOff && !comesBack);
-  const disputed = groups.filter((group) => isOverruled || verdicts.get(group) === 'ask');
-  if (disputed.length > 0 || (isOff && !base)) {
-    const state = isOff
-      ? 'cancelled for'
-      : stop.status === 'scheduled'
-        ? 'scheduled for'
-        : `${stop.status} by`;
-    const isSecondVisit = stop.status === 'completed' && isMove();
-    const sheet = isSecondVisit
-      ? 'Add another visit'
-      : isOff
-        ? 'Bring it back'
-        : "Take the sheet's";
-    const answer = draft.askWhich(
-      `${row.row}:${stop.id}`,
-      `Row ${row.row}, ${placeInWords(stop)}, is ${state} ${slot}. ${sidesInWords(changesOf(present, valuesOf(row, disputed)))}`.trim(),
-      { options: optionsOf({ office: 'Leave it as it is', sheet }), stop: named(draft, stop) },
-    );
-    if (answer === 'held') visit.held = [...(visit.held ?? []), ...disputed.flat()];
-    if (answer !== 'sheet') groups = groups.filter((group) => !disputed.includes(group));
-    else if (isSecondVisit) return { verb: 'add' };
-    else comesBack = isOff;
-  }
-
-  const { date = stop.date, crew = present.crew, ...fields } = valuesOf(row, groups);
-  if (!isOverruled || comesBack) Object.assign(fields, visit.own);
-  const otherColumns = {
-    ...stop.otherColumns,
-    ...differing(row.otherColumns, base?.said.otherColumns ?? {}),
-  };
-  if (!isOff && !isDeepStrictEqual(otherColumns, stop.otherColumns))
-    fields.otherColumns = otherColumns;
-  const to = comesBack || isMove() ? { date, crewId: draft.giveWorkTo(draft.crewId(crew)) } : null;
-  return to || Object.keys(fields).length > 0 || visit.changes
-    ? { verb: 'edit', fields, to }
-    : null;
-}
-
-/**
- * Asks about the stops that have lost their rows, those that the sheet calls off, and any others on
- * a route whose rows are not those of last time.
- * @param {Draft} draft
- * @param {Visit[]} visits
- * @param {ReturnType<typeof findStops>} found
- * @param {ReturnType<typeof memoryOf>} earlier
- */
-function stopsToCancel(draft, visits, { withoutRow, hasLostItsRow, asGone }, { source, memory }) {
-  const { leftOut } = draft.answers;
-  const lostSlots = new Set(
-    withoutRow.filter(isWaiting).flatMap(({ id }) => {
-      const last = memory.get(id);
-      return last && !last.gone ? slotKey(last.said) : [];
-    }),
-  );
-  const redrawn = new Set(
-    visits
-      .filter(
-        ({ row, base, mark }) =>
-          !mark && source === SOURCES.stops && (!base || lostSlots.has(slotKey(row))),
-      )
-      .map(routeKey),
-  );
-  /** @type {{ stop: ScheduledStop, mark?: Visit['mark'] }[]} */
-  const doubtful = [
-    ...visits.flatMap(({ stop, mark }) =>
-      stop && mark?.status === 'calledOff' ? { stop, mark } : [],
-    ),
-    ...withoutRow
-      .filter((stop) => hasLostItsRow(stop.id) || redrawn.has(routeKey(stop)))
-      .map((stop) => ({ stop })),
-  ];
-  return doubtful.flatMap(({ stop, mark }) => {
-    const last = memory.get(stop.id);
-    if (!isWaiting(stop)) return [];
-    // One that the office has brought back since stays.
-    if (last?.gone === 'cancel') return [];
-    const what = `${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}`;
-    // A column that did not count when the stop was loaded cancels it only if that very stop is asked about.
-    const ignored = Object.keys(last?.said.otherColumns ?? {});
-    const isNewMark =
-      mark &&
-      (!last || last.isPartial || ignored.some((label) => mark.reason.startsWith(`${label} is `)));
-    const text = mark
-      ? `Row ${mark.row} calls off ${what}: ${mark.reason}.`
-      : `The sheet leaves out ${what}.`;
-    const question = {
-      id: `leftOut:${stop.id}`,
-      text: `${text} Keep it, or cancel it?`,
-      stop: named(draft, stop),
-    };
-    const isHeld = isNewMark && leftOut === 'cancel' && !draft.answers.each?.[question.id];
-    if (isHeld) draft.hold(`${text} That column did not count when the stop was loaded.`);
-    const gone = /** @type {Remembered['gone']} */ (
-      draft.ask(
-        { ...question, kind: 'leftOut', options: KEEP_OR_CANCEL },
-        isHeld ? 'keep' : (leftOut ?? last?.gone),
-      )
-    );
-    if (!isHeld && (last || mark || gone === 'cancel')) {
-      const unknown = { id: stop.id, said: { date: stop.date }, ...(mark && { isPartial: true }) };
-      draft.remember(source, asGone(last ?? unknown, gone), last);
-    }
-    return gone === 'cancel' ? stop : [];
-  });
 }
 
 /**
@@ -338,7 +171,8 @@ export function mergeRoutes(draft, sheet) {
   const routeOf = new Map();
   for (const [visit, effect] of effects) {
     const { id = '', row, stop } = visit;
-    const one = { id, row: row.row, customerName: row.customerName, streetLine: row.streetLine };
+    const { customerName, streetLine } = visit.property ?? row;
+    const one = { id, row: row.row, customerName, streetLine };
     if (effect?.verb === 'add' || !stop) {
       dayOf(visit).added.push(one);
       routeOf.set(visit, visit);

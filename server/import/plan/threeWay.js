@@ -1,6 +1,6 @@
 /** Compares what a row says with what it last said, and with what the schedule has now. */
 import { nameKey } from '../../accounts/crews.js';
-import { labelOf, moneyInWords } from '../../forms/fields.js';
+import { labelOf, moneyInWords, servicesKey } from '../../forms/fields.js';
 import { rhythmInWords } from '../../forms/rhythm.js';
 import { dayInWords } from '../../schedule/calendar.js';
 
@@ -44,6 +44,17 @@ function isSameField(one, other, name) {
 
 /** @type {(one: Fields, other: Fields, group: Group) => boolean} */
 export const agree = (one, other, group) => group.every((name) => isSameField(one, other, name));
+
+/**
+ * A job that names no service may be any.
+ * @type {(one: Fields, other: Fields) => boolean}
+ */
+export function shareAService(one, other) {
+  const [some, others] = [one, other].map(({ services = [] }) =>
+    servicesKey({ services }).split(';'),
+  );
+  return !some[0] || !others[0] || some.some((service) => others.includes(service));
+}
 
 /** @type {(fields: Fields, group: Group) => boolean} */
 export const isBlank = (fields, group) => group.every((name) => !textOf(fields, name));
