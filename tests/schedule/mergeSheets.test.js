@@ -258,6 +258,11 @@ test('a surname that comes first is the same customer, and another name there is
 
   const { remarks } = office.plan([{ Customer: 'B. Example', Address: '14 Sample St', day: 90 }]);
   assert.match(remarks[0], /share an address: B. Example \(14 Sample St\) and Bo Example/);
+
+  office.load(
+    ['Lot 1-2', 'Lot 2-1', 'Lee Ann', 'Ann Lee'].map((Customer) => ({ Customer, day: 95 })),
+  );
+  assert.equal(allProperties(office.business).length, 6);
 });
 
 test('a download that is sorted, has a row copied and loses a zero loads only the edits', async (t) => {

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { listCrews, nameKey } from '../../accounts/crews.js';
 import { grouped } from '../../db/bulk.js';
 import { digestOf, unusedIds } from '../../db/ids.js';
+import { save } from '../../schedule/edits.js';
 import { spellingKey } from '../../schedule/spelling.js';
 import { packed } from '../memory.js';
 
@@ -28,6 +29,11 @@ import { packed } from '../memory.js';
  * @property {FieldChange[]} [changes] What it changes of its customer.
  * @property {string[]} [held] Fields of a conflict that nobody has settled yet.
  */
+
+/** @type {(office: Office, properties: Property[]) => unknown} */
+export const saveProperties = (office, properties) => save(office, 'property', properties);
+/** @type {(office: Office, stops: Parameters<typeof save<'stop'>>[2]) => unknown} */
+export const saveStops = (office, stops) => save(office, 'stop', stops);
 
 /** @type {(row: SheetRow) => Line} */
 export const lineOf = (row) => ({ row, key: spellingKey(row) });
@@ -107,6 +113,16 @@ export class Draft {
     this.merge.questions.push({ ...question, answer });
     if (!answer) this.merge.openQuestions += 1;
     return answer;
+  }
+
+  /**
+   * Notes a write for when the lock is held. It is no closure, so that all else can be let go by then.
+   * @template Items
+   * @param {(office: Office, items: Items) => unknown} write
+   * @param {Items} items
+   */
+  willWrite(write, items) {
+    this.steps.push((office) => write(office, items));
   }
 
   /** @param {string} text A question that could not be asked. */

@@ -47,7 +47,8 @@ const byPlace = (lines) => [...grouped(lines, ({ key, row }) => `${key} ${row.lo
  * @param {Place} place
  */
 function looseKeys(place) {
-  const name = wordsOf(place.customerName).sort().join(' ') || place.customerName;
+  const firstNameFirst = place.customerName.replace(/^([^,\d]+),([^,\d]+)$/, '$2 $1');
+  const name = wordsOf(firstNameFirst).join(' ') || place.customerName;
   return [place.streetLine, addressOf(place)].map((text) => `${name}|${streetSpelling(text)}`);
 }
 

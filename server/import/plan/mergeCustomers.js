@@ -3,11 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { grouped } from '../../db/bulk.js';
 import { addressOf, pick } from '../../forms/fields.js';
 import { editCustomers } from '../../schedule/changes.js';
-import { save } from '../../schedule/edits.js';
 import { editsAfter } from '../../schedule/history.js';
 import { inOtherTowns, spellingKey, streetSpelling } from '../../schedule/spelling.js';
 import { placeInWords } from '../../schedule/wording.js';
 import { SOURCES } from '../memory.js';
+import { saveProperties } from './Draft.js';
 import { addCustomers } from './findCustomers.js';
 import {
   agree,
@@ -192,8 +192,6 @@ export function mergeCustomers(draft, lines, memory, { isDownload } = {}) {
     if (!isDeepStrictEqual(otherColumns, property.otherColumns)) fields.otherColumns = otherColumns;
     if (Object.keys(fields).length > 0) edited.push({ id: property.id, fields, pastToo });
   }
-  draft.steps.push((office) => {
-    save(office, 'property', fresh);
-    editCustomers(office, edited);
-  });
+  draft.willWrite(saveProperties, fresh);
+  draft.willWrite(editCustomers, edited);
 }

@@ -168,7 +168,7 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
         base,
       );
   }
-  draft.steps.push((office) => savePlans(office, saved));
+  draft.willWrite(savePlans, saved);
 
   const occurrences = occurrencesBetween(start, daysAfter(start, 366));
   merge.plans = results.map(({ verb, place, plan, changes = [] }) => {

@@ -4,12 +4,11 @@ import { grouped } from '../../db/bulk.js';
 import { unusedIds } from '../../db/ids.js';
 import { BLANK_JOB, JOB_FIELD_NAMES, pick } from '../../forms/fields.js';
 import { differing, editStops, moveStops, orderDays, stopSeed } from '../../schedule/changes.js';
-import { save } from '../../schedule/edits.js';
 import { readOccurrenceId } from '../../schedule/occurrences.js';
 import { isOnRoute, newRecord, routeKey, sameRoute } from '../../schedule/stopRecords.js';
 import { keptDownload, recall, SOURCES } from '../memory.js';
 import { readSheet } from '../read/readSheet.js';
-import { lineOf, saidBy } from './Draft.js';
+import { lineOf, saidBy, saveStops } from './Draft.js';
 import { findCustomers } from './findCustomers.js';
 import { findStops, named } from './findStops.js';
 import { mergeCustomers } from './mergeCustomers.js';
@@ -237,12 +236,10 @@ export function mergeRoutes(draft, sheet) {
     return isDeepStrictEqual(stopIds, there) ? [] : { crewId, date, stopIds };
   });
 
-  draft.steps.push((office) => {
-    save(office, 'stop', [...records, ...cancelled.map(({ id }) => ({ id, cancelled: true }))]);
-    moveStops(office, moves);
-    editStops(office, edits);
-    orderDays(office, orders);
-  });
+  draft.willWrite(saveStops, [...records, ...cancelled.map(({ id }) => ({ id, cancelled: true }))]);
+  draft.willWrite(moveStops, moves);
+  draft.willWrite(editStops, edits);
+  draft.willWrite(orderDays, orders);
   merge.days = [...days.values()].sort(
     (a, b) => a.date.localeCompare(b.date) || a.crew.localeCompare(b.crew),
   );
