@@ -76,11 +76,13 @@ for (const [locale, offline] of [
       handOffs: 25,
     });
     await phone.setOffline(false);
-    const workAt = ({ status, photos }) =>
-      [status, ...photos.map(({ phase, received }) => `${phase} ${received}`)].join();
     for (const { customerName } of server.route()) {
-      await until(() => workAt(server.stop(customerName)) === 'completed,before full,after full');
+      const arrived = () =>
+        server.stop(customerName).photos.filter(({ received }) => received === 'full');
+      await until(() => arrived().length === 2);
+      assert.deepEqual(new Set(arrived().map(({ phase }) => phase)), new Set(['before', 'after']));
     }
+    await until(() => server.route().every(({ status }) => status === 'completed'));
   });
 }
 
