@@ -36,7 +36,7 @@ export function AddStopDialog({ date, crewId = '', customer }) {
       title={isDone(values) ? 'Record a visit' : 'Add a stop'}
       action={isDone(values) ? 'Record as done' : 'Add stop'}
       path="/stops"
-      wide
+      long
       checked={checked}
     >
       <WhoFor />

@@ -38,6 +38,7 @@ export function EditStopDialog({ stop }) {
       path={`/stops/${stop.id}`}
       wide={!isFinished}
       checked={checked}
+      news={<ChangedSince names={NAMES} shown={stop} now={now} />}
     >
       {isFinished ? (
         <>
@@ -58,7 +59,6 @@ export function EditStopDialog({ stop }) {
           />
         </>
       )}
-      <ChangedSince names={NAMES} shown={stop} now={now} />
     </ChangeDialog>
   );
 }

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
+import { paramsOf } from '../api/request.js';
 import { usePreview } from '../api/schedule.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog } from '../parts/DialogHost.js';
-import { ErrorNotice, Notice } from '../parts/Notice.js';
+import { Notice } from '../parts/Notice.js';
 import { Consequences } from './Consequences.js';
 import { useScheduleWrite } from './useScheduleWrite.js';
 import './actions.css';
@@ -39,6 +40,7 @@ function useSettled(body) {
  * @property {(outcome: Outcome) => void} [onDone]
  * @property {number} [version] What its author was shown, if that was before the dialog opened.
  * @property {(outcome: Outcome) => import('react').ReactNode} [details] More of the preview.
+ * @property {import('react').ReactNode} [news] What others have done meanwhile.
  * @property {import('react').ReactNode} [children] The form's fields.
  */
 
@@ -47,20 +49,22 @@ function useSettled(body) {
  * @param {PreviewDialogProps} props
  */
 export function PreviewDialog({ path, body, missing, onIncomplete, children, ...rest }) {
-  const { onDone, version, details, ...dialog } = rest;
+  const { onDone, version, details, news, ...dialog } = rest;
   const write = useScheduleWrite(path, onDone, version);
   const { data, error } = usePreview(path, useSettled(body), write.version);
-  const { noteConflict } = write;
-  useEffect(() => noteConflict(error), [noteConflict, error]);
   const outcome = error ? undefined : data;
   const waiting = body ? 'Working out what this will do…' : missing;
+  const summary = (
+    <>
+      {news}
+      {!error && !paramsOf(write.error).changeId && <Notice>{outcome?.summary ?? waiting}</Notice>}
+    </>
+  );
   return (
     <FormDialog
       {...dialog}
-      write={{ ...write, error: write.error === error ? null : write.error }}
-      summary={
-        error ? <ErrorNotice error={error} /> : <Notice>{outcome?.summary ?? waiting}</Notice>
-      }
+      write={{ ...write, error: error ?? write.error }}
+      summary={summary}
       disabled={body ? !outcome?.changed : !onIncomplete}
       onSubmit={() => (body ? write.mutate(body, outcome) : onIncomplete?.())}
       onClose={closeDialog}

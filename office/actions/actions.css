@@ -1,18 +1,22 @@
 /* On a laptop, a long form has its preview beside it. */
 @media (width >= 70rem) {
-  dialog.wide:has(.change-form) {
+  dialog.wide:has(.beside-preview) {
     width: 76rem;
   }
-  dialog.wide form:has(> .change-form) {
+  dialog.wide form:has(> .beside-preview) {
     grid-template-columns: minmax(0, 6fr) minmax(0, 5fr);
     column-gap: 24px;
   }
-  dialog.wide .change-form ~ .consequences {
+  dialog.wide .beside-preview ~ .consequences {
     position: sticky;
     top: 0;
     align-self: start;
   }
-  dialog.wide .change-form ~ .dialog-foot {
+  .beside-preview ~ .consequences:empty::before {
+    content: 'The preview shows here once the form is complete.';
+    color: var(--quiet);
+  }
+  dialog.wide .beside-preview ~ .dialog-foot {
     grid-column: 1 / -1;
   }
 }

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useWrite } from '../api/queries.js';
 import { paramsOf } from '../api/request.js';
 import { changeSchedule, shownVersion } from '../api/schedule.js';
@@ -43,29 +43,20 @@ export function tellOutcome(outcome, preview) {
 
 /**
  * One form's change of the schedule. It has one key, so however often it is sent, it is made once.
- * It is based on what the page showed when the form opened, until its author has been told of a
- * change by someone else.
+ * It is based on what the page showed when the form opened, until its author says that they have
+ * seen someone else's change. A second click alone never overrides one.
  * @param {string} path
  * @param {(outcome: Outcome) => void} [onDone]
- * @param {number} [version]
+ * @param {number} [firstVersion]
  */
-export function useScheduleWrite(path, onDone, version) {
+export function useScheduleWrite(path, onDone, firstVersion) {
   const [key] = useState(nanoid);
-  const [seen, setSeen] = useState(() => ({
-    version: version ?? shownVersion(),
-    conflict: /** @type {unknown} */ (null),
-  }));
-
-  const noteConflict = useCallback((/** @type {unknown} */ error) => {
-    const { changeId } = paramsOf(error);
-    setSeen((was) => (changeId > was.version ? { version: changeId, conflict: error } : was));
-  }, []);
+  const [version, setVersion] = useState(() => firstVersion ?? shownVersion());
 
   const write = useWrite(
     (/** @type {{ body?: object, preview?: Outcome }} */ { body }) =>
-      changeSchedule(path, body, { key, version: seen.version }),
+      changeSchedule(path, body, { key, version }),
     {
-      onError: noteConflict,
       onSuccess(outcome, { preview }) {
         tellOutcome(outcome, preview);
         closeDialog();
@@ -78,8 +69,12 @@ export function useScheduleWrite(path, onDone, version) {
     /** @type {(body?: object, preview?: Outcome) => void} */
     mutate: (body, preview) => write.mutate({ body, preview }),
     isPending: write.isPending,
-    error: paramsOf(write.error).keyUsed ? new Error(SAVED_BEFORE) : (write.error ?? seen.conflict),
-    version: seen.version,
-    noteConflict,
+    error: paramsOf(write.error).keyUsed ? new Error(SAVED_BEFORE) : write.error,
+    version,
+    /** @param {number} changeId */
+    acknowledge(changeId) {
+      setVersion(changeId);
+      write.reset();
+    },
   };
 }

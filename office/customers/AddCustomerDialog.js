@@ -49,7 +49,7 @@ export function AddCustomerDialog({ customer }) {
       title={values.known ? 'Add a plan' : 'Add a customer'}
       action={values.known ? 'Add plan' : 'Add customer'}
       path={hasPlan(values) ? '/plans' : '/properties'}
-      wide
+      long
       checked={checked}
     >
       <WhoFor />

@@ -42,6 +42,7 @@ export function EditCustomerDialog({ customer }) {
       path={`/properties/${customer.id}`}
       wide
       checked={checked}
+      news={<ChangedSince names={TYPED_CUSTOMER_FIELDS} shown={customer} now={now} />}
     >
       <FormField name="customerName" />
       <PlaceFields />
@@ -55,7 +56,6 @@ export function EditCustomerDialog({ customer }) {
           ]}
         />
       )}
-      <ChangedSince names={TYPED_CUSTOMER_FIELDS} shown={customer} now={now} />
     </ChangeDialog>
   );
 }

@@ -72,7 +72,7 @@ export function ChangePlansDialog(props) {
       title={`Change ${nameOf(props)}`}
       action="Change"
       path="/plans/change"
-      wide
+      long
       {...usePlansForm(props, changePlansForm, firstValues, changesIn)}
     >
       {!only && <p>Whatever you leave empty stays as each plan has it.</p>}

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { create } from 'zustand';
 import { useScheduleWrite } from '../actions/useScheduleWrite.js';
 import { shortDate } from '../dates.js';
-import { ErrorNotice } from '../parts/Notice.js';
+import { WriteError } from '../parts/WriteError.js';
 
 /**
  * @typedef {object} NewOrder
@@ -39,7 +39,7 @@ function OrderQuestion({ order }) {
   const save = (everyWeek) => write.isPending || write.mutate({ ...form, everyWeek });
   return (
     <>
-      <ErrorNotice error={write.error} />
+      <WriteError write={write} />
       <section className="action-bar actions" aria-label={`New order of ${crewName}`}>
         <div className="actions">
           <p role="status">{`Save ${crewName}'s new order of ${shortDate(order.date)}?`}</p>

@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, useRef, useState } from 'react';
-import { ErrorNotice } from './Notice.js';
+import { WriteError } from './WriteError.js';
 
 /** @import { ReactNode } from 'react' */
 
@@ -58,7 +58,7 @@ export function DiscardDialog({ onKeep, onDiscard }) {
  * @param {object} props
  * @param {string} props.title
  * @param {string} props.action The main button's label.
- * @param {{ isPending: boolean, error: unknown }} props.write
+ * @param {import('./WriteError.js').Write & { isPending: boolean }} props.write
  * @param {(event: import('react').SyntheticEvent<HTMLFormElement>) => void} props.onSubmit
  * @param {() => void} props.onClose
  * @param {boolean} [props.danger]
@@ -84,7 +84,7 @@ export function FormDialog({ title, action, write, onSubmit, onClose, children, 
       <form className="stack" onSubmit={submit}>
         {children}
         <div className="dialog-foot">
-          <ErrorNotice error={write.error} />
+          <WriteError write={write} />
           {summary}
           <div className="actions end">
             <button type="button" onClick={leave}>

@@ -8,7 +8,7 @@ import { FormField, WeekdaysField } from '../forms/fields.js';
 import { useCheckedForm } from '../forms/useCheckedForm.js';
 import { DiscardDialog } from '../parts/Dialog.js';
 import { Choice } from '../parts/Field.js';
-import { ErrorNotice } from '../parts/Notice.js';
+import { WriteError } from '../parts/WriteError.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { PositionField } from '../positions/PositionField.js';
 import { useSettings } from './useSettings.js';
@@ -62,7 +62,7 @@ function SettingsForm({ settings, onEdit, onSaved }) {
           inputMode="url"
           hint="The address of your privacy policy, which the app links to. The app stores ask for one."
         />
-        <ErrorNotice error={write.error} />
+        <WriteError write={write} />
         <div className="actions">
           <button className="next" disabled={!isDirty} aria-busy={write.isPending}>
             Save

@@ -46,7 +46,7 @@ export function StopRecord({ stop, unfolded, children }) {
   const earlier = stop.changes.filter((change) => change !== deciding && !change.undone);
   return (
     <div className="stop-record">
-      <Fact icon={Pencil} label="This visit only" text={ownChanges(stop)} className="own" />
+      <Fact icon={Pencil} label="This visit only:" text={ownChanges(stop)} className="own" />
       {unfolded && (
         <div className="briefing">
           <Fact icon={KeyRound} label="Access notes" text={stop.accessNotes} />

@@ -134,6 +134,9 @@ input:is([type='checkbox'], [type='radio']) {
 [aria-invalid='true'] {
   border-color: var(--danger);
 }
+::placeholder {
+  color: var(--quiet);
+}
 textarea {
   resize: vertical;
 }

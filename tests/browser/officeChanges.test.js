@@ -77,7 +77,7 @@ test('a form that is edited after a lost reply does not add a second stop', asyn
   assert.deepEqual(dates, [0, 2, 7].map(server.day));
 });
 
-test("the second editor of a gate code is shown the first's, and may then go on", async (t) => {
+test("the second editor of a gate code is shown the first's, and goes on only by saying so", async (t) => {
   const { server, office } = await start(t);
   const { id } = await server.customer('Alder Court');
   const notes = async () => (await server.customer('Alder Court')).accessNotes;
@@ -91,6 +91,9 @@ test("the second editor of a gate code is shown the first's, and may then go on"
 
   await office.sees(/^Test Admin has changed this since: Changed the access notes/);
   await office.dialog().getByText('Access notes: Gate code 1111').waitFor();
+  await mainButton(office, 'Save').click();
+  await office.checkAccess();
+  await office.tap('I have seen that');
   assert.equal(await notes(), 'Gate code 1111');
   await office.confirm('Save');
   assert.equal(await notes(), 'Gate code 2222');

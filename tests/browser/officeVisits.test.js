@@ -23,7 +23,7 @@ test('an edit asks which visits it is for, and a visit shows its own changes', a
   await office.field('This visit only').check();
   await office.checkAccess();
   await office.confirm('Save');
-  await office.entry('Alder Court').getByText('This visit only price').waitFor();
+  await office.entry('Alder Court').getByText('This visit only: price').waitFor();
 
   await office.tap('Edit Alder Court');
   await office.field('Access notes').fill('Gate code 1357');
