@@ -8,11 +8,12 @@ import { RouteLines } from './RouteLines.js';
  * @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js'
  */
 
-const TOUCH_SIZE = 44;
+/** Pins of a thumb's size would tangle the line on a phone, so a list does what a click does. */
+const PIN_ROOM = 24;
 const LOOKS = {
-  scheduled: { tone: '', badge: null },
-  completed: { tone: 'done', badge: <Check /> },
-  skipped: { tone: 'caution', badge: <SkipForward /> },
+  scheduled: { tone: '', icon: null },
+  completed: { tone: 'done', icon: <Check /> },
+  skipped: { tone: 'caution', icon: <SkipForward /> },
 };
 
 /**
@@ -27,20 +28,18 @@ const correct = (stop) => showDialog(<PositionDialog stop={stop} />);
 /** @param {OfficeStop} stop */
 function pinOf(stop) {
   const { id, sequence, customerName, status } = stop;
-  const { tone, badge } = LOOKS[status];
+  const { tone, icon } = LOOKS[status];
   return (
-    <button
+    <span
       key={id}
-      className="plain icon"
+      className={`pin pressable ${tone}`}
+      role="img"
       aria-label={`Stop ${sequence}, ${customerName}, ${status}`}
       title={customerName}
       onClick={() => correct(stop)}
     >
-      <span className={`pin ${tone}`}>
-        {sequence}
-        {badge}
-      </span>
-    </button>
+      {icon ?? sequence}
+    </span>
   );
 }
 
@@ -54,21 +53,33 @@ export function DayMap({ crew }) {
   return (
     <div className="stack day-map">
       {placed.length > 0 && (
-        <div>
+        <div className="stack">
           <RouteLines
             label={`Map of ${crew.name}'s route`}
             stops={placed}
             pinOf={pinOf}
-            pinRoom={TOUCH_SIZE}
+            pinRoom={PIN_ROOM}
           />
-          <p className="quiet">
-            The lines are straight, not roads. Choose a stop to correct its position.
-          </p>
+          <div className="actions">
+            <p className="quiet grow">The lines are straight, not roads.</p>
+            <select
+              aria-label="Correct a position"
+              value=""
+              onChange={({ target }) => correct(placed[Number(target.value)])}
+            >
+              <option value="">Correct a position…</option>
+              {placed.map(({ id, sequence, customerName }, n) => (
+                <option key={id} value={n}>
+                  {sequence}. {customerName}
+                </option>
+              ))}
+            </select>
+          </div>
         </div>
       )}
       {unplaced.length > 0 && (
         <div>
-          <h3>Not on the map</h3>
+          <strong>Not on the map</strong>
           <ul className="unplaced">
             {unplaced.map((stop) => (
               <li key={stop.id}>

@@ -24,12 +24,21 @@ export const useMapSettings = () =>
 export const lngLat = ({ lng, lat }) => [lng, lat];
 
 /** @param {Omit<Parameters<typeof import('./DrawnMap.js').default>[0], 'mapbox'>} props */
-export function OfficeMap(props) {
+export function OfficeMap({ pins, ...props }) {
+  const room = { width: props.pinRoom, height: props.pinRoom };
   const { mapbox } = useMapSettings();
   return (
     <div className="map">
       <Suspense fallback={<div className="map-box" />}>
-        <DrawnMap mapbox={mapbox} {...props} />
+        <DrawnMap
+          mapbox={mapbox}
+          {...props}
+          pins={pins.map((pin) => (
+            <span key={pin.key} className="pin-room" style={room}>
+              {pin}
+            </span>
+          ))}
+        />
       </Suspense>
     </div>
   );

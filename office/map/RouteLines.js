@@ -25,11 +25,7 @@ export function RouteLines({ label, stops, before, pinOf, pinRoom }) {
     <OfficeMap
       label={label}
       positions={[...stops, ...(shop ? [shop] : [])].map(lngLat)}
-      pins={[...stops.map(pinOf), ...(shop ? [shopPin] : [])].map((pin) => (
-        <span key={pin.key} className="pin-room" style={{ width: pinRoom, height: pinRoom }}>
-          {pin}
-        </span>
-      ))}
+      pins={[...stops.map(pinOf), ...(shop ? [shopPin] : [])]}
       pinRoom={pinRoom}
       lines={{ now: line(stops), before: before ? line(before) : [] }}
     />

@@ -7,7 +7,8 @@
   isolation: isolate;
 }
 .day-map {
-  --map-height: clamp(22rem, 62vh, 40rem);
+  --map-height: min(62vh, 110vw);
+  padding-block: 8px 16px;
 }
 
 .pin-room {
@@ -15,16 +16,15 @@
   place-content: center;
 }
 .pin {
-  position: relative;
   display: flex;
   align-items: center;
   justify-content: center;
-  width: 28px;
-  height: 28px;
+  width: 23px;
+  height: 23px;
   border: 2px solid;
   border-radius: 50%;
   font:
-    800 0.8125rem/1 system-ui,
+    800 11px/1 system-ui,
     sans-serif;
   white-space: nowrap;
   color: var(--text);
@@ -46,38 +46,15 @@
   color: var(--caution);
   background: var(--caution-ground);
 }
-button > .pin > svg.lucide {
-  position: absolute;
-  inset: -7px -7px auto auto;
-  padding: 1px;
-  border: 1px solid;
+.pin.pressable {
+  cursor: pointer;
+}
+.dot {
+  width: 11px;
+  height: 11px;
+  border: 2px solid var(--text);
   border-radius: 50%;
-  background: inherit;
-}
-
-/* These hang from their position, which is their top left corner. */
-.spot {
-  position: absolute;
-  translate: -50% -50%;
-  pointer-events: none;
-}
-.neighbour {
-  translate: -5px -50%;
-  display: flex;
-  align-items: center;
-  gap: 4px;
-  font:
-    600 0.75rem/1 system-ui,
-    sans-serif;
-  white-space: nowrap;
-  color: var(--text);
-}
-.neighbour::before {
-  content: '';
-  width: 10px;
-  height: 10px;
-  border-radius: 50%;
-  background: var(--quiet);
+  background: var(--ground);
 }
 
 .unplaced {
@@ -90,6 +67,9 @@ button > .pin > svg.lucide {
   gap: 12px;
   padding-block: 6px;
   border-bottom: 1px solid var(--rule);
+}
+.day-map select {
+  width: 14rem;
 }
 .unplaced button {
   flex: none;

@@ -16,7 +16,10 @@ const PAIR = /^\(?\s*(-?\d+(?:\.\d+)?)\s*[,\s]\s*(-?\d+(?:\.\d+)?)\s*\)?$/;
 const UNREADABLE = 'Enter a latitude and a longitude, such as 30.4515, -91.1871.';
 
 /** @param {Position | null} position */
-const textOf = (position) => (position ? `${position.lat}, ${position.lng}` : '');
+const textOf = (position) =>
+  position
+    ? [position.lat, position.lng].map((degrees) => Number(degrees.toFixed(6))).join(', ')
+    : '';
 
 /** @param {string} text */
 function positionIn(text) {
@@ -79,7 +82,7 @@ export function PositionField({ label, address, value, onChange, withMap = false
       <Field
         label={label}
         autoComplete="off"
-        hint="Latitude and longitude. In Google Maps, right-click the spot to copy them."
+        hint="Latitude and longitude. In Google Maps, right-click or hold the spot to see them."
         error={isUnreadable && typed.isLeft ? UNREADABLE : undefined}
         // The browser then holds the form back, so that a slip does not erase the position.
         ref={(input) => input?.setCustomValidity(isUnreadable ? UNREADABLE : '')}

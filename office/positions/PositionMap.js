@@ -8,7 +8,7 @@ import { lngLat, OfficeMap } from '../map/OfficeMap.js';
  * @import { CustomerRow } from '../../server/forms/schedule.js'
  */
 
-const NEIGHBOURS_SHOWN = 5;
+const NEIGHBOURS_SHOWN = 8;
 
 /**
  * A position among the customers nearest to it, which shows a slip even without streets. Only the
@@ -46,26 +46,32 @@ export function PositionMap({ value, onPick }) {
   }
 
   const chosen = (
-    <span key="chosen" className="pin chosen spot" role="img" aria-label="This position">
+    <span key="chosen" className="pin chosen" role="img" aria-label="This position">
       <MapPin />
     </span>
   );
   return (
-    <OfficeMap
-      label="Map of the position"
-      positions={[...neighbours, ...(value ? [value] : [])].map(lngLat)}
-      pins={[
-        ...neighbours.map(({ id, customerName }) => (
-          <span key={id} className="neighbour spot">
-            {customerName}
-          </span>
-        )),
-        ...(value ? [chosen] : []),
-      ]}
-      frame={frame.map(lngLat)}
-      lines={{ now: [], before: [] }}
-      pinRoom={0}
-      onPick={pick}
-    />
+    <>
+      <OfficeMap
+        label="Map of the position"
+        positions={[...neighbours, ...(value ? [value] : [])].map(lngLat)}
+        pins={[
+          ...neighbours.map(({ id, customerName }) => (
+            <span key={id} className="dot" title={customerName} />
+          )),
+          ...(value ? [chosen] : []),
+        ]}
+        frame={frame.map(lngLat)}
+        lines={{ now: [], before: [] }}
+        pinRoom={0}
+        onPick={pick}
+      />
+      {neighbours.length > 0 && (
+        <p className="quiet">
+          The dots are your other customers, such as {neighbours[0].customerName} (
+          {neighbours[0].addressLine}).
+        </p>
+      )}
+    </>
   );
 }

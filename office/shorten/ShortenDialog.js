@@ -10,24 +10,13 @@ import './shorten.css';
 
 /** @import { Shortened, ShortenedRoute } from '../../server/forms/routes.js' */
 
-/** These pins cannot be pressed, so they may lie closer to their true places. */
-const PIN_ROOM = 28;
-
 /** @param {ShortenedRoute} route */
 const savingOf = ({ metersBefore, meters }) =>
   meters < metersBefore ? `${miles(metersBefore - meters)} less` : 'no shorter';
 
 /** @param {ShortenedRoute['stops'][number]} stop */
 const pinOf = ({ id, number, customerName }) => (
-  <span
-    key={id}
-    className="pin"
-    role="img"
-    aria-label={`Stop ${number}, ${customerName}`}
-    title={customerName}
-  >
-    {number}
-  </span>
+  <span key={id} className="dot" title={`${number}. ${customerName}`} />
 );
 
 /** @param {{ outcome: Shortened }} props */
@@ -66,7 +55,7 @@ function BothLines({ outcome: { routes, shop, changed } }) {
         stops={route.stops}
         before={route.stops.toSorted((a, b) => a.numberBefore - b.numberBefore)}
         pinOf={pinOf}
-        pinRoom={PIN_ROOM}
+        pinRoom={0}
       />
       <p className="quiet">
         Distances are great-circle lines, so the roads are longer.{' '}
@@ -97,27 +86,25 @@ export function ShortenDialog({ date, ...first }) {
       details={(outcome) => <BothLines outcome={/** @type {Shortened} */ (outcome)} />}
       wide
     >
-      <div className="columns">
-        <fieldset>
-          <legend>Days</legend>
-          {Object.entries(scopes).map(([value, label]) => (
-            <Choice
-              key={value}
-              type="radio"
-              name={name}
-              label={label}
-              checked={scope === value}
-              onChange={() => setScope(value)}
-            />
-          ))}
-        </fieldset>
-        <CrewField
-          label="Crew"
-          none="Every crew"
-          value={crewId}
-          onChange={({ target }) => setCrewId(target.value)}
-        />
-      </div>
+      <fieldset className="shorten-days">
+        <legend>Days</legend>
+        {Object.entries(scopes).map(([value, label]) => (
+          <Choice
+            key={value}
+            type="radio"
+            name={name}
+            label={label}
+            checked={scope === value}
+            onChange={() => setScope(value)}
+          />
+        ))}
+      </fieldset>
+      <CrewField
+        label="Crew"
+        none="Every crew"
+        value={crewId}
+        onChange={({ target }) => setCrewId(target.value)}
+      />
     </PreviewDialog>
   );
 }

@@ -1,5 +1,11 @@
+.shorten-days {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 24px;
+}
+
 .both-lines {
-  --map-height: 24rem;
+  --map-height: min(19rem, 70vw);
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;

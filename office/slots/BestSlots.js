@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
+import { WEEKDAY_NAMES } from '../../server/forms/rhythm.js';
 import { miles, slotsForm } from '../../server/forms/routes.js';
 import { request } from '../api/request.js';
 import { shortDate } from '../dates.js';
 import { Choice } from '../parts/Field.js';
 import { hoursOf } from '../week/WeekGrid.js';
-import { WEEKDAY_NAMES } from '../../server/forms/rhythm.js';
+import './slots.css';
 
 /** @import { OfferedSlot } from '../../server/forms/routes.js' */
 
@@ -20,7 +21,7 @@ function SlotInWords({ slot, isPlan }) {
         {place}:
       </strong>{' '}
       {addedMeters !== null && `${miles(addedMeters)} more, `}
-      {hoursOf(load)} in all {isPlan && <span className="quiet">from {shortDate(date)} </span>}
+      {hoursOf(load)} in all {isPlan && <span className="quiet">from {shortDate(date)}</span>}{' '}
       {load.overloaded && <span className="chip danger">Overloaded</span>}
       {late && <span className="chip caution">Misses a time window</span>}
     </>
@@ -48,7 +49,7 @@ export function BestSlots({ asked, chosen, onChoose }) {
   if (!data || data.slots.length === 0) return null;
   const isMeasured = data.slots.some(({ addedMeters }) => addedMeters !== null);
   return (
-    <fieldset>
+    <fieldset className="slots">
       <legend>{isMeasured ? 'Fits best' : 'Lightest days'}</legend>
       {!isMeasured && (
         <p className="quiet">With a position, these would be the routes that pass nearest.</p>

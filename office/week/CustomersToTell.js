@@ -41,9 +41,7 @@ export function CustomersToTell({ outcome: { summary, stops } }) {
         value={text}
       />
       <div className="actions end">
-        <p role="status" className="grow">
-          {said}
-        </p>
+        <p role="status">{said}</p>
         <button onClick={closeDialog}>Close</button>
         <button className="next" onClick={copy}>
           Copy the list

@@ -27,7 +27,9 @@ function Cell({ was, is }) {
       </strong>
       {is.stops > 0 && <span>{counted(is.stops, 'stop')}</span>}
       {isChanged && (
-        <span className="was">was {was.stops > 0 ? duration(was.minutes) : 'free'}</span>
+        <span className="was">
+          was <span>{was.stops > 0 ? duration(was.minutes) : 'free'}</span>
+        </span>
       )}
     </span>
   );

@@ -29,32 +29,34 @@ export function WeekGrid({ label, week, before = week, today, children }) {
       [...week.crews, ...before.crews].some((crew) => crew.days[n].stops > 0),
   );
   return (
-    <table className="week" aria-label={label}>
-      <thead>
-        <tr>
-          <th scope="col">Crew</th>
-          {days.map((n) => (
-            <th
-              key={n}
-              scope="col"
-              abbr={fullDate(week.dates[n])}
-              aria-current={week.dates[n] === today ? 'date' : undefined}
-            >
-              {moment(week.dates[n]).format('ddd D')}
-            </th>
-          ))}
-        </tr>
-      </thead>
-      <tbody>
-        {week.crews.map((crew) => (
-          <tr key={crew.id}>
-            <th scope="row">{crew.name}</th>
+    <div className="week-box">
+      <table className="week" aria-label={label}>
+        <thead>
+          <tr>
+            <th scope="col">Crew</th>
             {days.map((n) => (
-              <td key={n}>{children(crew, n)}</td>
+              <th
+                key={n}
+                scope="col"
+                abbr={fullDate(week.dates[n])}
+                aria-current={week.dates[n] === today ? 'date' : undefined}
+              >
+                {moment(week.dates[n]).format('ddd D')}
+              </th>
             ))}
           </tr>
-        ))}
-      </tbody>
-    </table>
+        </thead>
+        <tbody>
+          {week.crews.map((crew) => (
+            <tr key={crew.id}>
+              <th scope="row">{crew.name}</th>
+              {days.map((n) => (
+                <td key={n}>{children(crew, n)}</td>
+              ))}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
   );
 }

@@ -2,6 +2,9 @@
   display: flex;
 }
 
+.week-box {
+  container-type: inline-size;
+}
 .week {
   table-layout: fixed;
   font-variant-numeric: tabular-nums;
@@ -71,6 +74,9 @@ a.load:hover,
   background: var(--danger);
 }
 
+.was > span {
+  white-space: nowrap;
+}
 .week-change .week {
   font-size: 0.875rem;
 }
@@ -95,8 +101,8 @@ a.load:hover,
   font-weight: 400;
 }
 
-/* On a phone each crew's name takes a line of its own, which leaves the width to the days. */
-@media (max-width: 40rem) {
+/* In a narrow space each crew's name takes a line of its own, which leaves the width to the days. */
+@container (max-width: 36rem) {
   .week tr {
     display: flex;
     flex-wrap: wrap;

@@ -6,9 +6,12 @@ import { hasPosition } from '../routing/distance.js';
 import { bestSlot } from '../routing/order.js';
 import { datesBetween, daysAfter, latest, refuseFarDay, weekdayOf } from './calendar.js';
 import { orderDays } from './changes.js';
+import { occurrencesBetween } from './occurrences.js';
+import { inRouteOrder } from './orders.js';
+import { allPlans } from './plans.js';
 import { propertyById } from './properties.js';
-import { routeKey, sameRoute } from './stopRecords.js';
-import { stopsOnRoutes, stopsWithIds } from './stops.js';
+import { recordOf, routeKey, sameRoute } from './stopRecords.js';
+import { asStops, stopsOnRoutes, stopsWithIds } from './stops.js';
 import { loadOf, minutesAt } from './week.js';
 
 /**
@@ -45,6 +48,19 @@ export const forSearch = (stop) => ({
 export const slotIn = (route, stop, day) => bestSlot(route.map(forSearch), forSearch(stop), day);
 
 /**
+ * The visits that the plans ask for. A new plan stays, so one week's rain must not choose its day.
+ * @param {Business} business
+ * @param {{ from: string, to: string }} range
+ */
+function stopsAsPlanned(business, { from, to }) {
+  const occurrences = occurrencesBetween(from, to);
+  const records = allPlans(business).flatMap((plan) =>
+    occurrences(plan).map((occurrence) => recordOf(plan, occurrence)),
+  );
+  return asStops(business, inRouteOrder(business, records));
+}
+
+/**
  * The three best crews and days for a new visit or plan. Today's routes are left alone, since they
  * may be under way.
  * @param {Business} business
@@ -60,15 +76,17 @@ export function offerSlots(business, today, { propertyId, everyWeeks, ...form })
   refuseFarDay(from, today);
   // A plan that comes every other week may take either week.
   const to = daysAfter(from, 7 * Math.min(everyWeeks ?? 1, 4) - 1);
-  const routes = grouped(stopsOnRoutes(business, { from, to }), routeKey);
+  const routes = grouped(
+    (everyWeeks ? stopsAsPlanned : stopsOnRoutes)(business, { from, to }),
+    routeKey,
+  );
   const dates = datesBetween(from, to).filter((date) =>
     settings.workingDays.includes(weekdayOf(date)),
   );
 
   const slots = listCrews(business).flatMap(({ id: crewId, name: crew }) =>
     dates.map((date) => {
-      const day = routes.get(routeKey({ crewId, date })) ?? [];
-      const route = everyWeeks ? day.filter(({ planId, moved }) => planId && !moved) : day;
+      const route = routes.get(routeKey({ crewId, date })) ?? [];
       const { index, addedMeters, addedLate } = slotIn(route, stop, { shop: settings.shop });
       const follows = route[index - 1];
       const isMeasured = hasPosition(stop) && [settings.shop, ...route].some(hasPosition);
@@ -81,7 +99,7 @@ export function offerSlots(business, today, { propertyId, everyWeeks, ...form })
         afterName: follows?.customerName ?? null,
         addedMeters: isMeasured ? addedMeters : null,
         late: addedLate > 0,
-        load: loadOf(/** @type {Stop[]} */ (day).toSpliced(index, 0, stop), settings),
+        load: loadOf(/** @type {Stop[]} */ (route).toSpliced(index, 0, stop), settings),
       };
     }),
   );

@@ -110,8 +110,11 @@ test('the map is fetched only when asked for, and a position is set by hand', as
   await office.sees(/^Enter a latitude and a longitude/);
   await office.field('Position').fill('30.03, -91');
   await office.confirm('Save position');
-  await office.button('Stop 3, Unplaced, scheduled').waitFor();
+  await office.page.getByRole('img', { name: 'Stop 3, Unplaced, scheduled' }).waitFor();
   assert.equal((await server.customer('Unplaced')).lat, 30.03);
+
+  await office.choose('Correct a position', '2. Y2');
+  assert.equal(await office.field('Position').inputValue(), '30.02, -91');
 });
 
 test('with Mapbox, the shop is found from its address and corrected on the streets', async (t) => {

@@ -12,6 +12,8 @@ test('a new plan is offered the three nearest routes, and takes its place for ev
   await office.addPlans([20, 21], { weekdays: [5], crewId: office.elm });
   await office.addPlans([40], { weekdays: [1] });
 
+  // One week's rain says nothing about where a plan belongs.
+  await office.put('push-week', { from: day(1) });
   const { slots } = await office.put('slots', { ...at(3), estMinutes: 40, everyWeeks: 1 });
   assert.deepEqual(
     slots.map(({ crew, weekday, afterName, load }) => [crew, weekday, afterName, load.minutes]),

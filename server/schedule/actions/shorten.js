@@ -82,9 +82,8 @@ function warningsAbout(routes) {
   const naming = (words, pick) => {
     const names = [...new Set(routes.flatMap(pick))];
     const more = names.length > NAMED_AT_MOST ? `; and ${names.length - NAMED_AT_MOST} more` : '';
-    return names.length > 0
-      ? [`${words}: ${names.slice(0, NAMED_AT_MOST).join('; ')}${more}.`]
-      : [];
+    const list = names.slice(0, NAMED_AT_MOST).join('; ') + more;
+    return list ? [`${words}: ${list.replace(/\.?$/, '.')}`] : [];
   };
   /** @param {Member} member */
   const nameOf = ({ customerName }) => customerName;

@@ -12,7 +12,7 @@ import { useTheme } from '../theme.js';
 export function Sketch({ positions, pins, size, lines, frame = positions, pinRoom = PIN_ROOM }) {
   const { tones } = useTheme();
   const points = useMemo(() => {
-    const view = viewOf(frame, size);
+    const view = viewOf(frame, size, pinRoom);
     return spread(
       positions.map((position) => pointAt(position, view)),
       size,

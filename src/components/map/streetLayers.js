@@ -61,7 +61,7 @@ export const useStyleName = () => (useColorScheme() === 'dark' ? 'dark-v11' : 's
  */
 export function useStreetLayers({ positions, drive, size, pinRoom, lines, frame = positions }) {
   const { text: color } = useTheme().tones.plain;
-  const wholeRoute = useMemo(() => viewOf(frame, size), [frame, size]);
+  const wholeRoute = useMemo(() => viewOf(frame, size, pinRoom), [frame, size, pinRoom]);
   const [zoom, onZoom] = useState(wholeRoute.zoom);
 
   return useMemo(() => {

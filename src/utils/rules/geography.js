@@ -78,13 +78,13 @@ export function positionAt({ x, y }, { center, zoom }) {
  * @param {Size} size
  * @returns {View}
  */
-export function viewOf(positions, { width, height }) {
+export function viewOf(positions, { width, height }, pinRoom = PIN_ROOM) {
   const points = positions.map(flatten);
   const [across, down] = [points.map(({ x }) => x), points.map(({ y }) => y)].map((values) => {
     const [low, high] = [Math.min(...values), Math.max(...values)];
     return { middle: (low + high) / 2, span: high - low };
   });
-  const margins = PIN_ROOM * 2;
+  const margins = pinRoom + PIN_ROOM;
   const scale = Math.min((width - margins) / across.span, (height - margins) / down.span);
   return {
     center: unflatten({ x: across.middle, y: down.middle }),

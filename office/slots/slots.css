@@ -1,0 +1,6 @@
+.slots .choice {
+  padding-block: 6px;
+}
+.slots .choice .quiet {
+  white-space: nowrap;
+}
