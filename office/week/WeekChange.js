@@ -49,7 +49,7 @@ const overloadsIn = (week) =>
   );
 
 /**
- * The weeks that a previewed change alters, with each day as it will be and as it was.
+ * The weeks and crews that a previewed change alters, with each day as it will be and as it was.
  * @param {{ weeks?: ChangedWeek[] }} props
  */
 export function WeekChange({ weeks = [] }) {
@@ -62,10 +62,17 @@ export function WeekChange({ weeks = [] }) {
       )}
       {weeks.map((week) => {
         const title = `Week of ${moment(week.after.dates[0]).format('MMM D')}`;
+        const crews = week.after.crews.filter(({ id, days }) =>
+          days.some((load, n) => differs(daysBefore(week, id)[n], load)),
+        );
         return (
           <div key={title}>
             <h3>{title}</h3>
-            <WeekGrid label={`${title}, before and after`} week={week.after} before={week.before}>
+            <WeekGrid
+              label={`${title}, before and after`}
+              week={{ ...week.after, crews }}
+              before={week.before}
+            >
               {({ id, days }, n) => <Cell was={daysBefore(week, id)[n]} is={days[n]} />}
             </WeekGrid>
           </div>

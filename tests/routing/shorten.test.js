@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { routeSearcher } from '../../server/routing/inWorker.js';
+import { shorten } from '../../server/schedule/actions/shorten.js';
+import { stopInHand } from '../../server/work/progress.js';
 import { day, idsOf, tap, yard } from '../schedule/office.js';
 import { openTown, SHOP, stopAt } from './town.js';
 
@@ -50,6 +53,49 @@ test('finished stops and the one in hand stay, and the rest is driven from there
   await tap(office.lead, 'complete', (await office.route())[0])();
   await office.put('shorten', { date: day(0) });
   assert.deepEqual(await office.steps(), [1, 9, 7, 4, 2]);
+});
+
+test('a yard with a photo is in hand, wherever it is in the route', async (t) => {
+  const office = await openTown(
+    t,
+    [2, 7, 9, 4].map((steps) => stopAt(steps)),
+  );
+  const [, , nine] = await office.route();
+  assert.equal(
+    await office.lead.send('photo', nine, { phase: 'before', size: 1, width: 1, height: 1 }),
+    null,
+  );
+  await office.put('shorten', { date: day(0) });
+  assert.equal((await office.steps())[2], 9);
+});
+
+test('a crew that finishes a stop during the search is not reordered behind its back', async (t) => {
+  const office = await openTown(
+    t,
+    [5, 9, 2, 7, 4].map((steps) => stopAt(steps)),
+  );
+  const taps = [tap(office.lead, 'complete', (await office.route())[0])];
+  const real = routeSearcher();
+  const search = (...asked) => Promise.all([real.search(...asked), taps.pop()?.()]);
+  const helpers = { searcher: { ...real, search }, stopInHand };
+  await shorten(office.business, {}, { date: day(0), scope: 'day' }, helpers);
+  assert.deepEqual(await office.steps(), [5, 9, 7, 4, 2]);
+});
+
+test('a second press after a lost reply gets the first reply, with its Undo', async (t) => {
+  const office = await openTown(
+    t,
+    [3, 1, 4, 2].map((steps) => stopAt(steps)),
+  );
+  const headers = {
+    'idempotency-key': 'one press',
+    'if-match': `"${(await office.get('week')).version}"`,
+  };
+  const press = async () =>
+    (await office.admin.request('PUT', '/office/shorten', { date: day(0) }, headers)).body;
+  const first = await press();
+  assert.ok(first.undo);
+  assert.deepEqual(await press(), first);
 });
 
 test('it names missed windows, missing positions and far ones', async (t) => {
