@@ -8,7 +8,7 @@ import { shortDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { Tick, Ticks } from '../parts/Ticks.js';
-import { propertyPath } from '../records/paths.js';
+import { propertyPath } from './paths.js';
 import { AddCustomerDialog } from './AddCustomerDialog.js';
 import { PlanActions } from './PlanActions.js';
 import { datesOf, dayNames, howOften, priceOf } from './planWords.js';

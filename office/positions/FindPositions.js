@@ -6,7 +6,7 @@ import { useRead, useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { tell } from '../parts/Message.js';
-import { propertyPath } from '../records/paths.js';
+import { propertyPath } from '../customers/paths.js';
 import { MAPBOX_TIMEOUT_MS } from './PositionField.js';
 
 /** @param {number} count */

@@ -6,7 +6,7 @@ import { tellFailure } from '../parts/Message.js';
 import { Notice } from '../parts/Notice.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { photoUrl } from '../stops/photos.js';
-import { propertyPath } from '../records/paths.js';
+import { propertyPath } from '../customers/paths.js';
 import { factsOf, proofPicture, statusOf, zoneOn } from './proofPicture.js';
 import { saveFile } from './saveFile.js';
 import './reports.css';

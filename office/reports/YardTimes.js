@@ -6,7 +6,7 @@ import { useRead } from '../api/queries.js';
 import { duration } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Loaded } from '../parts/Page.js';
-import { propertyPath } from '../records/paths.js';
+import { propertyPath } from '../customers/paths.js';
 
 /** @import { YardTime } from '../../server/forms/reports.js' */
 

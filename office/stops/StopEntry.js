@@ -10,7 +10,7 @@ import { StatusDialog } from '../actions/StatusDialog.js';
 import { duration, shortDate, useToday } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { PhoneLinks } from '../parts/PhoneLinks.js';
-import { propertyPath } from '../records/paths.js';
+import { propertyPath } from '../customers/paths.js';
 import { Tick } from '../parts/Ticks.js';
 import { isOffRoute, statusLine } from './lines.js';
 import { StopPhotos } from './StopPhotos.js';

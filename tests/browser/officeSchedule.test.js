@@ -269,6 +269,7 @@ test("Not done holds past days' stops, to move or to mark complete", async (t) =
   await office.entry('Birch Library').getByText(moment().format('MMM D,')).waitFor();
   await office.checkAccess();
   await office.tap('Complete Cedar Dental');
+  await office.field('Done on').fill(addDays(server.today, -1));
   await office.confirm('Yes, mark complete');
   await office.tick('Birch Library');
   await office.tap('Move');
@@ -277,5 +278,6 @@ test("Not done holds past days' stops, to move or to mark complete", async (t) =
   await office.sees('Nothing is left over from earlier days.');
   assert.deepEqual(routeOf(server), ['Today Yard', 'Birch Library']);
   assert.equal(server.stop('Birch Library').status, 'scheduled');
-  assert.equal(visitsOf(server, 'Cedar Dental')[0].status, 'completed');
+  const [{ status, date }] = visitsOf(server, 'Cedar Dental');
+  assert.deepEqual([status, date], ['completed', addDays(server.today, -1)]);
 });
