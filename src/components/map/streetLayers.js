@@ -76,7 +76,7 @@ export function useStreetLayers({ positions, drive, size, pinRoom, lines, frame 
     /** @param {number[]} [indexes] */
     const through = (indexes) => (indexes?.length ? [indexes.map((n) => positions[n])] : []);
     const layers = [
-      { id: 'before', shape: shapeOf(through(lines?.before)), color, width: 1 },
+      ...(lines ? [{ id: 'before', shape: shapeOf(through(lines.before)), color, width: 1 }] : []),
       { id: 'drive', shape: shapeOf(drive ? [drive.line] : through(lines?.now)), color, width: 5 },
       { id: 'ties', shape: shapeOf(ties), color, width: 2 },
     ];
