@@ -1,10 +1,51 @@
-/** The office after a restore: which phones have reported, and work whose stop is gone. */
+/** A restore, as the crew and the office see it. */
 import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { actionsOf, createWorld, MINUTE } from '../simulation/world.js';
-import { jpeg } from '../support/apiClient.js';
-import { ROWS, seedBusiness } from '../support/business.js';
+import { jpeg, signedInAs } from '../support/apiClient.js';
+import { ROWS, scratchDir, seedBusiness } from '../support/business.js';
+import { runCommand, startCommand } from '../support/commandLine.js';
+import { until } from '../support/until.js';
 import { openOffice } from './support/office.js';
+import { openPhone } from './support/phone.js';
+
+test('the data folder is lost at three, and the phone brings the day back', async (t) => {
+  const { business, today } = await seedBusiness(t);
+  business.db.close();
+  const [data, backup] = [['--data', business.dir], scratchDir(t)];
+  assert.equal(runCommand(['backup', backup, ...data]).status, 0);
+  const server = await startCommand(t, ['serve', ...data]);
+  async function mownYard() {
+    const lead = await signedInAs(server, 'lead');
+    const firstStop = async () =>
+      (await lead.request('GET', `/days?from=${today}`)).body.days[0].stops[0];
+    await until(async () => {
+      const { status, photos } = await firstStop();
+      return status === 'completed' && photos[0]?.received === 'full';
+    });
+    const { changes, photos } = await firstStop();
+    const picture = (await lead.request('GET', `/photos/${photos[0].id}/photo.json`)).body;
+    return { changes, photos, picture };
+  }
+  const phone = await openPhone(t, server, 'member');
+  await phone.openStop('Alder Court');
+  await phone.takePhotos('after');
+  await phone.tap('Complete');
+  const before = await mownYard();
+  await phone.page.reload();
+  await phone.sees('1 of 3 done');
+
+  await server.stop('SIGKILL');
+  rmSync(business.dir, { recursive: true });
+  assert.equal(runCommand(['restore', backup, ...data]).status, 0);
+  await startCommand(t, ['serve', ...data], { port: server.port });
+  await phone.page.reload();
+  await phone.signIn('member');
+
+  await phone.sees('1 of 3 done');
+  assert.deepEqual(await mownYard(), before);
+});
 
 test('the office sees who has reported, and places work whose stop is gone', async (t) => {
   const { business } = await seedBusiness(t);
