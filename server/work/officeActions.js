@@ -1,4 +1,5 @@
 /** The office's actions that touch a stop's work. */
+import { readEach } from '../db/bulk.js';
 import { Refusal } from '../Refusal.js';
 import { addStop } from '../schedule/actions/stops.js';
 import { undoChange } from '../schedule/actions/undo.js';
@@ -78,6 +79,8 @@ export function addOrRecordStop(office, form) {
  */
 export function undoWithWork(office, form) {
   const { placedIds = [], ...result } = undoChange(office, form);
-  for (const id of placedIds) settle(office.business, id);
+  const sql = `SELECT DISTINCT json_quote(stop_id) AS json FROM operations
+    WHERE type = 'skip' AND stop_id IN (SELECT value FROM json_each(?))`;
+  for (const id of readEach(office.business.db, sql, placedIds)) settle(office.business, id);
   return result;
 }
