@@ -1,4 +1,5 @@
 /** A load is a merge, worked out without the write lock, and then one change of the schedule. */
+import { isDeepStrictEqual } from 'node:util';
 import { crewIdFor } from '../accounts/crews.js';
 import { digestOf } from '../db/ids.js';
 import { Refusal } from '../Refusal.js';
@@ -34,6 +35,15 @@ const OVERTAKEN = new Refusal(
 );
 
 /**
+ * What a merge rests on: the office's changes, and the crews' work on the stops that it changes.
+ * @param {Draft} draft
+ */
+const footingOf = ({ business, changedStopIds }) => ({
+  version: scheduleVersion(business),
+  finished: rowsAmong(business, 'id', changedStopIds, "status <> 'scheduled'"),
+});
+
+/**
  * @param {Business} business
  * @param {Sheet} sheet
  * @param {Options} options
@@ -47,7 +57,7 @@ function draftOf(business, sheet, { answers = {}, today, ...options }) {
     const { merge } = draft;
     merge.leftOutRows.sort((a, b) => a.row - b.row);
     merge.id = digestOf(Object.values(merge).flat());
-    return { draft, version: scheduleVersion(business) };
+    return { draft, footing: footingOf(draft) };
   });
 }
 
@@ -67,22 +77,17 @@ export const planSheet = (business, sheet, options = {}) =>
  * @returns {Load}
  */
 function tryToLoad(business, sheet, options) {
-  const { draft, version } = draftOf(business, sheet, options);
-  const { merge, statuses } = draft;
+  const { draft, footing } = draftOf(business, sheet, options);
+  const { merge } = draft;
   const stale = options.planId !== undefined && options.planId !== merge.id;
   if (stale || merge.openQuestions > 0) return { ...merge, loaded: false, stale, undo: null };
 
   const { load, undo } = perform(business, { ...options, preview: false }, (office) => {
-    const isOvertaken =
-      scheduleVersion(business) !== version ||
-      rowsAmong(business, 'id', statuses.keys()).some(
-        ({ id, status }) => status !== statuses.get(id),
-      );
-    if (isOvertaken) throw OVERTAKEN;
+    if (!isDeepStrictEqual(footingOf(draft), footing)) throw OVERTAKEN;
     for (const name of merge.newCrews) crewIdFor(business, name);
     for (const step of draft.steps) step(office);
     const hasChanged = office.edits.size > 0;
-    remember(business, draft.memories, hasChanged ? version + 1 : 0);
+    remember(business, draft.memories, hasChanged ? footing.version + 1 : 0);
     /** @type {[string, string, string]} */
     const did = [
       'load',

@@ -49,8 +49,8 @@ export class Draft {
   steps = [];
   /** @type {string[][]} */
   memories = [];
-  /** @type {Map<string, string>} The stops that it changes, each with the status that it was read in. */
-  statuses = new Map();
+  /** @type {string[]} */
+  changedStopIds = [];
 
   /**
    * @param {Business} business

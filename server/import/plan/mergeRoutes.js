@@ -186,7 +186,7 @@ export function mergeRoutes(draft, sheet) {
       ...changesOf(stop, shown),
       ...changesOf(stop.otherColumns, otherColumns),
     ];
-    draft.statuses.set(id, stop.status);
+    draft.changedStopIds.push(id);
     if (Object.keys(fields).length > 0) edits.push({ id, fields });
     if (to) moves.push({ id, ...to });
     if (to && !isOnRoute(stop)) dayOf(to).added.push(one);
@@ -195,7 +195,7 @@ export function mergeRoutes(draft, sheet) {
     else if (changes.length > 0) dayOf(stop).changed.push({ ...one, changes });
   }
   for (const stop of cancelled) {
-    draft.statuses.set(stop.id, stop.status);
+    draft.changedStopIds.push(stop.id);
     dayOf(stop).cancelled.push(pick(stop, ['id', 'customerName', 'streetLine']));
   }
 
