@@ -5,12 +5,13 @@ import Fastify from 'fastify';
 import { aboutRoutes } from './api/about.js';
 import { authRoutes } from './api/auth.js';
 import { businessAccountRoutes } from './api/businessAccount.js';
+import { copyRoutes } from './api/copies.js';
 import { crewRoutes } from './api/crew.js';
 import { sendError } from './api/errors.js';
 import { addFaultSwitch } from './api/faults.js';
+import { linkRoutes } from './api/links.js';
 import { mapRoutes } from './api/map.js';
 import { officeRoutes } from './api/office/index.js';
-import { serverRoutes } from './api/office/server.js';
 import { photoRoutes } from './api/photos.js';
 import { pushRoutes } from './api/push.js';
 import { uploadRoutes } from './api/uploads.js';
@@ -31,13 +32,15 @@ const OLDEST_WIRE_VERSION = 1;
 const ROUTES = [
   aboutRoutes,
   authRoutes,
+  linkRoutes,
   businessAccountRoutes,
   crewRoutes,
+  copyRoutes,
   uploadRoutes,
   photoRoutes,
   mapRoutes,
   pushRoutes,
-  serverRoutes,
+  officeRoutes,
 ];
 
 /**
@@ -85,7 +88,7 @@ export async function buildApp(business, { tls, faultSwitch = false, env = {} } 
         }
       });
       api.get('/health', async () => ({ service: 'lawn-care-crew' }));
-      for (const routes of [...ROUTES, officeRoutes]) await api.register(routes, context);
+      for (const routes of ROUTES) await api.register(routes, context);
     },
     { prefix: '/api' },
   );

@@ -55,6 +55,26 @@ export function accountsWhere({ db }, condition, ...parameters) {
 }
 
 /**
+ * For an id that the database itself gave. No account's row is ever deleted, so it is there.
+ * @param {Business} business
+ * @param {string} id
+ */
+export const storedAccount = (business, id) => accountsWhere(business, 'users.id = ?', id)[0];
+
+/** @type {(business: Business, id: string) => StoredAccount | undefined} */
+export const findAccount = storedAccount;
+
+/**
+ * Those of these ids whose accounts were erased.
+ * @param {Business} business
+ * @param {string[]} ids
+ */
+export function erasedAmong(business, ids) {
+  const isErased = 'erased_at IS NOT NULL AND users.id IN (SELECT value FROM json_each(?))';
+  return accountsWhere(business, isErased, JSON.stringify(ids)).map(({ user }) => user.id);
+}
+
+/**
  * @param {Business} business
  * @param {string} id
  * @returns {User | undefined}
@@ -159,7 +179,7 @@ function newUserId(business, email) {
   if (!first) return randomUUID();
   for (let attempt = 0; ; attempt++) {
     const id = idFrom(`${first.id} ${email}`, attempt);
-    if (accountsWhere(business, 'users.id = ?', id).length === 0) return id;
+    if (!findAccount(business, id)) return id;
   }
 }
 
@@ -222,7 +242,7 @@ export async function changeUser(business, email, { password, ...changes }) {
 
     if (login !== user.email) claimLogin(business, login, wanted);
     if (!admin || active === false) refuseIfLastAdministrator(business, user);
-    const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', user.id);
+    const { deactivatedAt } = storedAccount(business, user.id);
     const isLeaving = active === false && deactivatedAt === null;
     if (isLeaving || crewId !== user.crewId || role !== user.role)
       keepFormerRole(business, user.id);
@@ -265,7 +285,7 @@ export function eraseUser(business, id) {
     keepFormerRole(business, id);
     shutOut(business, id);
     // A phone that was signed out may send too: its owner can never sign in on it again.
-    const [{ deactivatedAt }] = accountsWhere(business, 'users.id = ?', id);
+    const { deactivatedAt } = storedAccount(business, id);
     letEndedSessionsSend(business, id, (deactivatedAt ?? now()) + LATE_WORK_MS);
     db.run('DELETE FROM identities WHERE user_id = ?', id);
     db.run(

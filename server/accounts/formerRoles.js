@@ -7,7 +7,7 @@
  * @property {string} crewId
  * @property {User['role']} role
  * @property {number} endedAt
- * @property {Record<string, number>} lastReads When each session had last read, at that time.
+ * @property {Record<string, number>} lastReads By session, when its phone last read before the role ended.
  * @property {number | null} toldAt When one of the person's phones first read after it.
  */
 

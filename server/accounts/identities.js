@@ -39,7 +39,7 @@ const linkedUserId = ({ db }, { issuer, subject }) =>
  * @param {Business} business
  * @param {Identity} identity
  */
-export function userWithIdentity(business, identity) {
+function userWithIdentity(business, identity) {
   const user = userById(
     business,
     linkedUserId(business, identity) ?? linkByEmail(business, identity),

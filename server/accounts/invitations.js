@@ -1,8 +1,8 @@
 /** The ways in for someone who has no password yet, or has forgotten it. */
 import { Refusal, refuse } from '../Refusal.js';
-import { accountsWhere, administratorIds, existingUser, insertUser } from './accounts.js';
+import { administratorIds, existingUser, insertUser, storedAccount } from './accounts.js';
 import { checkLink, issueLink, spendLink } from './links.js';
-import { hashNewPassword, storePassword } from './passwords.js';
+import { hashNewPassword, setPasswordHash, storePassword } from './passwords.js';
 import { endSessions } from './tokens.js';
 
 /**
@@ -29,10 +29,10 @@ export const inviteUser = (business, account) =>
 export const resetPassword = (business, id, sparedSession) =>
   business.db.transaction(() => {
     const user = existingUser(business, id);
-    if (accountsWhere(business, 'users.id = ? AND deactivated_at IS NULL', id).length === 0) {
+    if (storedAccount(business, id).deactivatedAt !== null) {
       throw new Refusal('conflict', `${user.displayName} is deactivated. Reactivate them first.`);
     }
-    business.db.run('UPDATE users SET password_hash = NULL WHERE id = ?', id);
+    setPasswordHash(business, id, null);
     endSessions(business, id, { maySend: true, spared: sparedSession });
     return { user, link: issueLink(business, 'invitation', id) };
   });

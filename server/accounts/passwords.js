@@ -14,6 +14,16 @@ export async function hashNewPassword(password) {
 }
 
 /**
+ * It signs nobody out. Null leaves the account without a password.
+ * @param {Business} business
+ * @param {string} userId
+ * @param {string | null} passwordHash
+ */
+export function setPasswordHash({ db }, userId, passwordHash) {
+  db.run('UPDATE users SET password_hash = ? WHERE id = ?', passwordHash, userId);
+}
+
+/**
  * A new password ends the account's sessions and its open link.
  * @param {Business} business
  * @param {string} userId
@@ -22,7 +32,7 @@ export async function hashNewPassword(password) {
  */
 export function storePassword(business, userId, passwordHash, sparedSession) {
   business.db.transaction(() => {
-    business.db.run('UPDATE users SET password_hash = ? WHERE id = ?', passwordHash, userId);
+    setPasswordHash(business, userId, passwordHash);
     endSessions(business, userId, { maySend: false, spared: sparedSession });
     endLinks(business, userId);
   });
@@ -40,7 +50,7 @@ export function storedPassword({ db }, login) {
 }
 
 /**
- * The id of the account that these open, if any.
+ * The id of the account that this login and password open, if any.
  * @param {Business} business
  * @param {{ email: string, password: string }} credentials
  */

@@ -29,7 +29,7 @@ export const randomToken = () => randomBytes(32).toString('base64url');
 export const hashOf = (token) => createHash('sha256').update(token).digest('hex');
 
 /**
- * An end that lies too far ahead was set while the server's clock was wrong, and does not hold.
+ * An expiry that lies too far ahead was set while the server's clock was wrong, and counts as past.
  * @param {Business} business
  * @param {number} expiresAt
  * @param {number} lifetimeMs

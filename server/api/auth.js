@@ -7,20 +7,18 @@ import {
   callerHolding,
   callerOf,
   endOfficeSession,
-  sessionOf,
+  sessionIdOf,
   signedIn,
   startOfficeSession,
 } from './callers.js';
 import { createPasswordCheck } from './guessing.js';
-import { linkRoutes } from './links.js';
 
 const refreshBody = z.object({ refreshToken: z.string() });
 const passwordBody = z.object({ currentPassword: signInForm.shape.password, password: z.string() });
 
 /** @type {import('../app.js').Routes} */
-export async function authRoutes(app, { business, changes, env }) {
+export async function authRoutes(app, { business }) {
   const userWithPassword = createPasswordCheck(business);
-  await app.register(linkRoutes, { business, changes, env });
 
   /** @param {import('fastify').FastifyRequest} request */
   async function userSigningIn({ body, ip }) {
@@ -58,7 +56,7 @@ export async function authRoutes(app, { business, changes, env }) {
       const passwordHash = await hashNewPassword(password);
       // The office may have shut this phone out, or erased the account, during the hashing.
       await stillSignedIn(request);
-      storePassword(business, id, passwordHash, sessionOf(request));
+      storePassword(business, id, passwordHash, sessionIdOf(request));
       return {};
     },
   });

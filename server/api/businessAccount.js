@@ -10,8 +10,6 @@ import {
   linkWithReply,
   RETURN_TO,
 } from '../../src/utils/rules/businessSignIn.js';
-import en from '../../src/utils/words/en/install.js';
-import es from '../../src/utils/words/es/install.js';
 import { signInByIdentity } from '../accounts/identities.js';
 import { randomToken, startSession } from '../accounts/tokens.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
@@ -32,6 +30,12 @@ const ATTEMPT_LIFETIME_MS = 15 * 60_000;
 const CODE_LIFETIME_MS = 2 * 60_000;
 // High, because a whole company signs in from the yard's one address.
 const STARTS_PER_ADDRESS = { points: 300, duration: 15 * 60 };
+
+// With the attempt gone, nothing says which app to go back to, or in which language.
+const LAPSED = `This sign-in has expired or was already used. Go back to the app and start again.
+
+Este inicio de sesión venció o ya se usó. Regresa a la app y empieza de nuevo.
+`;
 
 const startBody = z.object({
   returnTo: z.enum(RETURN_TO),
@@ -85,8 +89,7 @@ export async function businessAccountRoutes(app, { business, env }) {
   app.get(CALLBACK, { exposeHeadRoute: false }, async (request, reply) => {
     const { search, searchParams } = new URL(request.url, 'http://unused');
     const attempt = attempts.take(searchParams.get('state') ?? '');
-    // Nothing says which app this was, or which language.
-    if (!attempt) return reply.code(400).send(`${en.signInLapsed}\n\n${es.signInLapsed}\n`);
+    if (!attempt) return reply.code(400).send(LAPSED);
 
     const { checks, codeChallenge, returnTo, state } = attempt;
     const outcome = await provider

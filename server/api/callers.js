@@ -1,5 +1,5 @@
 /** Who is asking. Crew and role always come from the account as it is now, never from the request. */
-import { accountsWhere } from '../accounts/accounts.js';
+import { storedAccount } from '../accounts/accounts.js';
 import {
   issueToken,
   LIFETIME_S,
@@ -39,11 +39,7 @@ const callers = new WeakMap();
 export function callerHolding(business, request, kind, token, takesWork = false) {
   const session = sessionHolding(business, kind, token);
   if (!session) throw refuse('sessionEnded');
-  const [{ user, deactivatedAt, erasedAt }] = accountsWhere(
-    business,
-    'users.id = ?',
-    session.userId,
-  );
+  const { user, deactivatedAt, erasedAt } = storedAccount(business, session.userId);
   if (kind !== 'office') notePhoneClock(business, request, user.id);
 
   const isOpen = session.endedAt === null && deactivatedAt === null && erasedAt === null;
@@ -53,7 +49,7 @@ export function callerHolding(business, request, kind, token, takesWork = false)
     const crew = deactivatedAt === null ? {} : { crewId: null, crewName: null };
     return { user: { ...user, ...crew, isAdmin: false }, session };
   }
-  // A phone's word grants nothing, but while the server's clock is in doubt, the phone only waits.
+  // The server's clock may be ahead. A phone that says so gets no access, but stays signed in.
   if (goodUntil > 0 && isDisputed(business, request, goodUntil)) throw refuse('serverBusy');
   if (erasedAt !== null) throw refuse('accountErased');
   throw refuse(deactivatedAt === null ? 'sessionEnded' : 'accountDeactivated');
@@ -113,14 +109,18 @@ function identified(request) {
 /** @param {FastifyRequest} request */
 export const callerOf = (request) => identified(request).user;
 
-/** @param {FastifyRequest} request */
-export const callerSession = (request) => identified(request).session;
+/**
+ * Who sent a piece of work, and when it left the phone and reached the server.
+ * @param {FastifyRequest} request
+ * @param {{ sentAt: string | undefined, receivedAt: number }} times
+ */
+export const senderOf = (request, times) => ({ ...identified(request), ...times });
 
 /**
  * The hash of the phone's refresh token, or of the office's cookie.
  * @param {FastifyRequest} request
  */
-export const sessionOf = (request) => callerSession(request).id;
+export const sessionIdOf = (request) => identified(request).session.id;
 
 /**
  * Signs a browser in to the office page, and gives the reply.

@@ -1,12 +1,12 @@
 /** What a phone asks about the copies that it keeps. */
 import { z } from 'zod';
 import { idSchema } from '../../src/utils/rules/forms.js';
-import { accountsWhere } from '../accounts/accounts.js';
+import { erasedAmong } from '../accounts/accounts.js';
 import { valid } from '../Refusal.js';
 import { placeReturnedWork } from '../work/missingStops.js';
 import { checkCopies, noteReport } from '../work/refill.js';
 import { BATCH_MAX_BYTES } from './batch.js';
-import { callerOf, sessionOf, signedIn } from './callers.js';
+import { callerOf, sessionIdOf, signedIn } from './callers.js';
 
 const ACCOUNTS_PER_REQUEST = 200;
 
@@ -21,7 +21,7 @@ export async function copyRoutes(app, { business, changes }) {
     const [user, copies] = [callerOf(request), valid(copiesBody, request.body)];
     const { missing, released } = checkCopies(business, user, copies);
     const waiting = missing.length + copies.unsent;
-    const report = { userId: user.id, sessionId: sessionOf(request), missing: missing.length };
+    const report = { userId: user.id, sessionId: sessionIdOf(request), missing: missing.length };
     return {
       missing,
       released,
@@ -31,11 +31,9 @@ export async function copyRoutes(app, { business, changes }) {
 
   // It needs no sign-in, because a phone that is signed out must wipe an erased person's copies too.
   // A stranger cannot guess an account's id, and the reply says nothing else about it.
-  app.post('/erased-accounts', async (request) => {
-    const asked = JSON.stringify(valid(accountsBody, request.body).ids);
-    const isErased = 'erased_at IS NOT NULL AND users.id IN (SELECT value FROM json_each(?))';
-    return { ids: accountsWhere(business, isErased, asked).map(({ user }) => user.id) };
-  });
+  app.post('/erased-accounts', async ({ body }) => ({
+    ids: erasedAmong(business, valid(accountsBody, body).ids),
+  }));
 
   function placeWhatReturned() {
     try {

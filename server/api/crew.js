@@ -7,8 +7,7 @@ import { recordBatch } from '../work/operations.js';
 import { copiesMark } from '../work/refill.js';
 import { valid } from '../Refusal.js';
 import { batchSchema, BATCH_MAX_BYTES } from './batch.js';
-import { callerOf, callerSession, sessionOf, signedIn } from './callers.js';
-import { copyRoutes } from './copies.js';
+import { callerOf, senderOf, sessionIdOf, signedIn } from './callers.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
@@ -20,10 +19,9 @@ const changesQuery = z.object({
 });
 
 /** @type {import('../app.js').Routes} */
-export async function crewRoutes(app, { business, changes, env }) {
+export async function crewRoutes(app, { business, changes }) {
   const { db, clock } = business;
   const requireSession = signedIn(business);
-  await app.register(copyRoutes, { business, changes, env });
 
   /** @param {FastifyRequest} request */
   async function identify(request) {
@@ -107,13 +105,8 @@ export async function crewRoutes(app, { business, changes, env }) {
   };
   app.post('/operations', takesWork, async (request) => {
     const { operations, sentAt } = valid(batchSchema, request.body);
-    const sender = {
-      user: callerOf(request),
-      session: callerSession(request),
-      sentAt,
-      receivedAt: clock.now(),
-    };
+    const sender = senderOf(request, { sentAt, receivedAt: clock.now() });
     const record = () => recordBatch(business, operations, sender);
-    return { results: changes.madeBy(sessionOf(request), record) };
+    return { results: changes.madeBy(sessionIdOf(request), record) };
   });
 }

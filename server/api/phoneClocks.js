@@ -1,4 +1,4 @@
-/** What the phones say the time is. Their networks set their clocks, so together they are right. */
+/** What the phones say the time is. Their networks set their clocks, so most of them are right. */
 
 /**
  * @import { FastifyRequest } from 'fastify'

@@ -1,13 +1,12 @@
 import { createReadStream } from 'node:fs';
-import { z } from 'zod';
 import { erasePhoto, maySeePhoto, photoById, thumbnailOf } from '../work/photos.js';
 import { largestFileOf } from '../work/pruning.js';
-import { refuse, valid } from '../Refusal.js';
+import { refuse } from '../Refusal.js';
 import { callerOf, signedIn } from './callers.js';
+import { idOf } from './params.js';
 
 /** @import { FastifyReply, FastifyRequest } from 'fastify' */
 
-const photoParams = z.object({ id: z.string() });
 // A photo never changes, and a day bounds how long a browser shows one that has been erased.
 const KEEP_PRIVATELY = 'private, max-age=86400, immutable';
 
@@ -18,7 +17,7 @@ export async function photoRoutes(app, { business }) {
 
   /** @param {FastifyRequest} request */
   function photoFor(request) {
-    const photo = photoById(business, valid(photoParams, request.params).id);
+    const photo = photoById(business, idOf(request));
     if (!maySeePhoto(business, callerOf(request), photo)) throw refuse('otherCrewsPhoto');
     return photo;
   }

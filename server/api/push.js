@@ -3,7 +3,7 @@ import { setPushToken } from '../accounts/pushTokens.js';
 import { valid } from '../Refusal.js';
 import { openFirebase } from '../services/firebase.js';
 import { createFirebaseSender } from '../services/firebaseSender.js';
-import { sessionOf, signedIn } from './callers.js';
+import { sessionIdOf, signedIn } from './callers.js';
 
 const registrationSchema = z.object({
   token: z.string().regex(/^[!-~]{1,4096}$/, 'must be a Firebase registration token'),
@@ -15,7 +15,7 @@ export async function pushRoutes(app, { business, changes, env }) {
 
   // Kept without Firebase too, so that phones need not sign in again once it is set up.
   app.put('/push-token', { onRequest: signedIn(business) }, async (request) => {
-    setPushToken(business, sessionOf(request), valid(registrationSchema, request.body).token);
+    setPushToken(business, sessionIdOf(request), valid(registrationSchema, request.body).token);
     return { enabled: firebase !== null };
   });
 

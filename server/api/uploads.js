@@ -10,7 +10,7 @@ import { dropUnusedFiles, findPhoto, keepFull, keepPreview } from '../work/photo
 import { admit, record, recordBatch } from '../work/operations.js';
 import { refuse, valid } from '../Refusal.js';
 import { batchSchema } from './batch.js';
-import { callerOf, callerSession, sessionOf, signedIn } from './callers.js';
+import { senderOf, sessionIdOf, signedIn } from './callers.js';
 
 /** @import { FastifyRequest } from 'fastify' */
 
@@ -86,7 +86,7 @@ export async function uploadRoutes(app, { business, changes }) {
    * @param {() => Result} write
    */
   const commit = (request, write) =>
-    changes.madeBy(sessionOf(request), () => business.db.transaction(write));
+    changes.madeBy(sessionIdOf(request), () => business.db.transaction(write));
 
   // The records lead the previews, and are committed while those are still on their way.
   app.post('/previews', takesWork, async (request) => {
@@ -97,12 +97,7 @@ export async function uploadRoutes(app, { business, changes }) {
     function recordPhotos(fields) {
       const { operations, sentAt } = valid(previewFields, fields).batch;
       const photos = operations.filter(({ type }) => type === 'photo');
-      const sender = {
-        user: callerOf(request),
-        session: callerSession(request),
-        sentAt,
-        receivedAt,
-      };
+      const sender = senderOf(request, { sentAt, receivedAt });
       return commit(request, () => recordBatch(business, photos, sender));
     }
 
@@ -132,12 +127,7 @@ export async function uploadRoutes(app, { business, changes }) {
       const { takenAt, sentAt, ...fields } = await receivePhoto(request, incoming);
       const { remoteHandle, ...file } = await incoming.inspect();
       const photo = { type: 'photo', ...fields, tappedAt: takenAt, ...file };
-      const sender = {
-        user: callerOf(request),
-        session: callerSession(request),
-        sentAt,
-        receivedAt,
-      };
+      const sender = senderOf(request, { sentAt, receivedAt });
       const isWanted = () => {
         admit(business, photo, sender);
         const known = findPhoto(business, photo.id);

@@ -3,7 +3,8 @@
  * same business can still be read, a restore does these things again.
  */
 import { existsSync } from 'node:fs';
-import { changeUser, eraseUser, accountsWhere } from '../accounts/accounts.js';
+import { accountsWhere, changeUser, eraseUser, findAccount } from '../accounts/accounts.js';
+import { setPasswordHash, storedPassword } from '../accounts/passwords.js';
 import { readStored } from '../db/stored.js';
 import { Refusal } from '../Refusal.js';
 import { erasePhoto, findPhoto } from '../work/photos.js';
@@ -43,23 +44,22 @@ export function readNewerData(database, businessId) {
  * @returns {[AccountChange, (() => unknown)?][]}
  */
 function changesTo(business, newer) {
-  const [restored] = business.db.all('SELECT * FROM users WHERE id = ?', newer.id);
+  const restored = findAccount(business, newer.id);
   if (!restored) return newer.email === null ? [] : [['added']];
-  const { id, email } = restored;
-  if (email === null) return [];
+  if (restored.erasedAt !== null) return [];
+  const { id, email, isAdmin } = restored.user;
   if (newer.email === null) return [['erased', () => eraseUser(business, id)]];
 
   /** @type {[AccountChange, () => unknown][]} */
   const changes = [];
-  if (newer.deactivated_at && !restored.deactivated_at) {
+  if (newer.deactivated_at && !restored.deactivatedAt) {
     changes.push(['deactivated', () => changeUser(business, email, { active: false })]);
   }
-  if (restored.is_admin && !newer.is_admin) {
+  if (isAdmin && !newer.is_admin) {
     changes.push(['administrator', () => changeUser(business, email, { admin: false })]);
   }
-  if (restored.password_hash !== newer.password_hash) {
-    const sql = 'UPDATE users SET password_hash = ? WHERE id = ?';
-    changes.push(['password', () => business.db.run(sql, newer.password_hash, id)]);
+  if ((storedPassword(business, email)?.hash ?? null) !== newer.password_hash) {
+    changes.push(['password', () => setPasswordHash(business, id, newer.password_hash)]);
   }
   return changes;
 }
@@ -72,7 +72,7 @@ export async function repeatLaterChanges(business, { accounts, erasedPhotoIds })
   /** @type {LaterChange[]} */
   const changes = [];
   for (const account of accounts) {
-    const [known] = accountsWhere(business, 'users.id = ?', account.id);
+    const known = findAccount(business, account.id);
     for (const [change, repeat] of changesTo(business, account)) {
       const one = { login: known?.user.email ?? account.email, change, isRepeated: false };
       try {
@@ -86,6 +86,7 @@ export async function repeatLaterChanges(business, { accounts, erasedPhotoIds })
     }
   }
 
+  // An erasure needs an author: an administrator, or anyone where the business has none.
   const [eraser] = accountsWhere(
     business,
     'is_admin OR NOT EXISTS (SELECT 1 FROM users WHERE is_admin)',

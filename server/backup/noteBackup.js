@@ -5,7 +5,7 @@ import { isDiskFull } from '../db/diskFull.js';
 import { writeWhole } from './files.js';
 
 /**
- * Leaves word in the data folder of its last backup, for the office and the phones.
+ * Notes in the data folder when it was last backed up, for the office and the phones.
  * @param {string} dataDir
  * @param {string} backupDir
  * @param {{ madeAt: number, missingPhotos: number, isOffSite?: boolean }} backup

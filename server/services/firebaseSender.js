@@ -1,4 +1,4 @@
-/** Turns the schedule's changes into messages: few, late rather than in a write's way. */
+/** Turns the schedule's changes into Firebase messages. It groups them, and never holds up a write. */
 import pLimit from 'p-limit';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
 import { dropPushToken, phonesOfCrew } from '../accounts/pushTokens.js';

@@ -6,6 +6,7 @@ import { positionRoutes } from './positions.js';
 import { reportRoutes } from './reports.js';
 import { routeRoutes } from './routes.js';
 import { scheduleRoutes } from './schedule.js';
+import { serverRoutes } from './server.js';
 import { sheetRoutes } from './sheet.js';
 import { workRoutes } from './work.js';
 
@@ -19,6 +20,7 @@ const OFFICE_ROUTES = [
   reportRoutes,
   positionRoutes,
   workRoutes,
+  serverRoutes,
 ];
 
 /** @type {import('../../app.js').Routes} */

@@ -1,11 +1,10 @@
-import { z } from 'zod';
 import {
   accountSchema,
-  accountsWhere,
   changesSchema,
   changeUser,
   eraseUser,
   existingUser,
+  findAccount,
   refuseIfLastAdministrator,
 } from '../../accounts/accounts.js';
 import { listCrews } from '../../accounts/crews.js';
@@ -14,7 +13,8 @@ import { listPeople } from '../../accounts/people.js';
 import { revokeAllTokens } from '../../accounts/tokens.js';
 import { declineDeletionRequest, listDeletionRequests } from '../../work/deletionRequests.js';
 import { Refusal, valid } from '../../Refusal.js';
-import { callerOf, sessionOf } from '../callers.js';
+import { callerOf, sessionIdOf } from '../callers.js';
+import { idOf } from '../params.js';
 
 /**
  * @import { FastifyRequest } from 'fastify'
@@ -29,10 +29,6 @@ import { callerOf, sessionOf } from '../callers.js';
 // A crew is picked by its id, so that a typo cannot start one.
 const newPersonBody = accountSchema.omit({ crew: true }).strict();
 const changesBody = changesSchema.omit({ crew: true }).strict();
-const idParams = z.object({ id: z.string() });
-
-/** @param {FastifyRequest} request */
-const idOf = ({ params }) => valid(idParams, params).id;
 
 const unknownRequest = () =>
   new Refusal('notFound', 'The server does not know this deletion request.');
@@ -48,7 +44,7 @@ export async function peopleRoutes(app, { business, changes }) {
   const personOf = (request) => existingUser(business, idOf(request));
 
   app.get('/office/people', async (request) => ({
-    people: listPeople(business, sessionOf(request)),
+    people: listPeople(business, sessionIdOf(request)),
     crews: listCrews(business),
     deletionRequests: listDeletionRequests(business),
     callerId: callerOf(request).id,
@@ -61,7 +57,7 @@ export async function peopleRoutes(app, { business, changes }) {
   }));
 
   app.delete('/office/people/:id', async (request) => {
-    const [account] = accountsWhere(business, 'users.id = ?', idOf(request));
+    const account = findAccount(business, idOf(request));
     if (account?.erasedAt === null && account.deactivatedAt === null) {
       throw new Refusal('conflict', `Deactivate ${account.user.displayName} first.`);
     }
@@ -72,11 +68,11 @@ export async function peopleRoutes(app, { business, changes }) {
     const person = personOf(request);
     // The command line may do this: it is how the last administrator gets back in.
     refuseIfLastAdministrator(business, person);
-    return resetPassword(business, person.id, sessionOf(request));
+    return resetPassword(business, person.id, sessionIdOf(request));
   });
 
   app.delete('/office/people/:id/sessions', async (request) => {
-    revokeAllTokens(business, personOf(request).id, sessionOf(request));
+    revokeAllTokens(business, personOf(request).id, sessionIdOf(request));
     return {};
   });
 

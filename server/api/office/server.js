@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import { utcTimestamp } from '../../../src/utils/rules/dates.js';
 import { lastBackup, lastRestore } from '../../db/backups.js';
-import { signedIn } from '../callers.js';
 import { serverClockAheadMs } from '../phoneClocks.js';
 
 const HOUR_MS = 3_600_000;
@@ -32,6 +31,5 @@ async function serverState(business) {
 
 /** @type {import('../../app.js').Routes} */
 export async function serverRoutes(app, { business }) {
-  const onRequest = signedIn(business, { office: true });
-  app.get('/office/server', { onRequest }, () => serverState(business));
+  app.get('/office/server', () => serverState(business));
 }

@@ -6,8 +6,8 @@ import { recordForOffice } from '../../work/operations.js';
 import { recentRestore, reportsSince } from '../../work/refill.js';
 import { pinnedNotes } from '../../work/yards.js';
 import { callerOf } from '../callers.js';
+import { idOf } from '../params.js';
 
-const idParams = z.object({ id: z.string() });
 const placeBody = z.object({ stopId: z.string() });
 
 /** @param {import('../../db/business.js').Business} business */
@@ -25,17 +25,17 @@ export async function workRoutes(app, { business }) {
   app.get('/office/refill', async () => refillState(business));
 
   app.put('/office/missing-stops/:id', async (request) => {
-    placeWork(business, valid(idParams, request.params).id, valid(placeBody, request.body).stopId);
+    placeWork(business, idOf(request), valid(placeBody, request.body).stopId);
     return {};
   });
 
   app.get('/office/properties/:id/pinned-notes', async (request) => {
-    const { id } = valid(idParams, request.params);
+    const id = idOf(request);
     return { notes: pinnedNotes(business).filter(({ propertyId }) => propertyId === id) };
   });
 
   app.delete('/office/pinned-notes/:id', async (request) => {
-    const { id } = valid(idParams, request.params);
+    const id = idOf(request);
     const { stopId } = pinnedNotes(business).find((note) => note.id === id) ?? {};
     if (stopId) recordForOffice(business, callerOf(request), { type: 'unpin', stopId, noteId: id });
     return {};

@@ -8,5 +8,4 @@ export default {
   stay: 'Continue in the browser',
   otherTab: 'Lawn Care Crew is open in another tab. Close that one to use it here.',
   businessAccount: 'Sign in with your business account',
-  signInLapsed: 'This sign-in has expired or was already used. Go back to the app and start again.',
 };

@@ -8,5 +8,4 @@ export default {
   stay: 'Seguir en el navegador',
   otherTab: 'Lawn Care Crew está abierta en otra pestaña. Ciérrala para usar la app aquí.',
   businessAccount: 'Entrar con tu cuenta de la empresa',
-  signInLapsed: 'Este inicio de sesión venció o ya se usó. Regresa a la app y empieza de nuevo.',
 };
