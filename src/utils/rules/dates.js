@@ -2,25 +2,22 @@ import moment from 'moment';
 import { WEEK_DAYS } from './limits.js';
 
 const DATE = 'YYYY-MM-DD';
-
-// Some locales print other digits, and dates are compared as strings.
-/**
- * @param {moment.Moment} time
- * @param {string} pattern
- */
-const format = (time, pattern) => time.locale('en').format(pattern);
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 
 /**
  * The device's own date.
  * @param {number} now
  */
-export const localDate = (now) => format(moment(now), DATE);
+export const localDate = (now) =>
+  dateOf(utcTimestamp(now - new Date(now).getTimezoneOffset() * MINUTE_MS));
 
 /**
- * A moment with the device's UTC offset, so that it also tells the local date.
+ * A moment with the device's UTC offset, so that it also tells the local date. It is written
+ * in English, because some locales print other digits.
  * @param {number} now
  */
-export const localTimestamp = (now) => format(moment(now), 'YYYY-MM-DDTHH:mm:ss.SSSZ');
+export const localTimestamp = (now) => moment(now).locale('en').format(`${DATE}THH:mm:ss.SSSZ`);
 
 /** @param {string} timestamp */
 export const dateOf = (timestamp) => timestamp.slice(0, DATE.length);
@@ -42,7 +39,7 @@ export const utcTimestamp = (time) => new Date(time).toISOString();
  * @param {string} date
  * @param {number} days
  */
-export const addDays = (date, days) => format(moment.utc(date).add(days, 'days'), DATE);
+export const addDays = (date, days) => dateOf(utcTimestamp(Date.parse(date) + days * DAY_MS));
 
 /** @param {string} first */
 export const weekFrom = (first) => Array.from({ length: WEEK_DAYS }, (_, n) => addDays(first, n));
@@ -63,4 +60,4 @@ export const msUntilMidnight = (now) => moment(now).endOf('day').valueOf() + 1 -
  * @param {number} errorMs
  */
 export const correctedTime = (tappedAt, errorMs) =>
-  Date.parse(tappedAt) - (Math.abs(errorMs) <= WEEK_DAYS * 86_400_000 ? errorMs : 0);
+  Date.parse(tappedAt) - (Math.abs(errorMs) <= WEEK_DAYS * DAY_MS ? errorMs : 0);
