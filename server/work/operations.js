@@ -75,14 +75,21 @@ function store(business, operation, { userId, at, stopId, placement = 0, service
 }
 
 /**
- * A completion keeps the services that its crew saw, unless it finds the stop completed already.
+ * A completion keeps its time and the services that its crew saw. One that finds the stop completed
+ * already changes no services, and can be the earlier one only if its author had not seen the other.
  * @param {Business} business
  * @param {string} stopId
- * @param {string[]} [seen]
+ * @param {number} at
+ * @param {import('../../src/utils/rules/operationTable.js').TapContext} context
  */
-function servicesDone(business, stopId, seen) {
+function completionFacts(business, stopId, at, { services, readAt }) {
   const stop = stopById(business, stopId);
-  return stop.status === 'completed' ? stop.services : seen;
+  const first = stop.status === 'completed' && decidingChange(stop);
+  if (!first) return { at, services };
+  const sql = 'SELECT received_at AS arrivedAt FROM operations WHERE id = ?';
+  const [{ arrivedAt }] = business.db.all(sql, first.id);
+  const wasUnseen = readAt !== undefined && Date.parse(readAt) <= arrivedAt;
+  return { at: wasUnseen ? at : Math.max(at, Date.parse(first.at)), services: stop.services };
 }
 
 /**
@@ -105,8 +112,8 @@ export function record(business, input, sender) {
     const { stopId, type } = operation;
     const placement =
       where.place.number ?? placementAt(business, scheduledStop(business, stopId), where.place);
-    const services = type === 'complete' ? servicesDone(business, stopId, seen) : undefined;
-    store(business, operation, { ...row, stopId, placement, services });
+    const facts = type === 'complete' ? completionFacts(business, stopId, at, context) : {};
+    store(business, operation, { ...row, stopId, placement, ...facts });
   });
 }
 

@@ -101,5 +101,8 @@ test('completing a finished stop again changes neither its proof nor its service
   await send('complete', alder, { context: { services: ['Regrade'] } });
   assert.deepEqual(proof(world.stop('Alder Court')), before);
   await send('complete', alder, { context: { services: ['Regrade'], clockErrorMs: DAY } });
-  assert.deepEqual(world.stop('Alder Court').services, ['Mow', 'Edge']);
+  assert.deepEqual(proof(world.stop('Alder Court')), before);
+  const readAt = new Date(world.clock.now()).toISOString();
+  await send('complete', alder, { context: { readAt, clockErrorMs: DAY } });
+  assert.deepEqual(proof(world.stop('Alder Court')), before);
 });

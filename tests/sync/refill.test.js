@@ -340,3 +340,37 @@ test('Sign out phone and then Erase: the waiting work arrives, and the phone wip
 
   assert.deepEqual([world.operationCount(), phone.tracesOf(id), phone.secret], [2, [], null]);
 });
+
+test('making room for a photo that is to be sent again does not take its own file', async (t) => {
+  const { world, phone, photo, alder, backup } = await afterBackup(t);
+  await photo(alder);
+  await world.clock.pass(MINUTE);
+  phone.onReply = ({ url }) => {
+    if (!url.endsWith('/copies')) return;
+    phone.onReply = null;
+    phone.diskFull = true;
+    world.clock.after(1_000, () => (phone.diskFull = false));
+  };
+
+  await restore(world, backup, { lead: phone });
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(
+    [world.stop('Alder Court').photos[0].received, phone.shown.unsent],
+    ['full', []],
+  );
+});
+
+test('a phone wipes an erased person whose session the restored server never knew', async (t) => {
+  const { world, backup } = await afterBackup(t);
+  const phone = await world.phoneOf('member');
+  const { id } = world.user('member');
+  await world.restore(backup);
+  await actionsOf(world, phone).complete(world.route()[0].id);
+  await world.clock.pass(MINUTE);
+
+  await eraseUser(world.business, id);
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual(phone.tracesOf(id), []);
+});

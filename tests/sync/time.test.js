@@ -143,3 +143,22 @@ test("a server whose clock is a year ahead does not move a tap's time", () => {
   const unmeasured = { clockErrorMs: 0, clockSteady: true };
   assert.equal(trueTapTime(tappedAt, unmeasured, { receivedAt, sentAt: tappedAt }), at);
 });
+
+test('a fast clock is put right during a short sleep; work offline; restart', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  phone.clockErrorMs = HOUR;
+  await act.refetch();
+  phone.setSignal(false);
+  phone.suspend();
+  await world.clock.pass(20 * MINUTE);
+  phone.clockErrorMs = 0;
+  phone.foreground();
+  const tappedAt = world.clock.now();
+  await act.complete(alder);
+
+  phone.radio.heal();
+  await world.clock.finish(phone.launch());
+  await world.clock.pass(MINUTE);
+
+  assert.equal(completedAt(world), tappedAt);
+});

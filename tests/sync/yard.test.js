@@ -168,3 +168,22 @@ test("a completion says whether it was the office's", async (t) => {
     [false, true],
   );
 });
+
+test("a stop that was moved to tomorrow is done as tomorrow's, also without signal", async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  const tomorrow = addDays(world.today, 1);
+  await world.office('PUT', '/move', { stopIds: [alder], date: tomorrow });
+  await world.clock.pass(MINUTE);
+  phone.setSignal(false);
+  phone.suspend();
+  await world.clock.pass(DAY);
+  phone.foreground();
+
+  assert.equal(phone.shown.goneStops.has(alder), false);
+  await act.complete(alder);
+  phone.setSignal(true);
+  await world.clock.pass(MINUTE);
+
+  const { status, date } = world.stop('Alder Court');
+  assert.deepEqual([status, date], ['completed', tomorrow]);
+});

@@ -61,6 +61,7 @@ export function createSession({ device, clock, adapter }) {
   const running = /** @type {(() => unknown)[]} */ ([]);
   const finishing = /** @type {(() => unknown)[]} */ ([]);
   let ended = /** @type {EndedSession[]} */ ([]);
+  const erasedIds = /** @type {Set<string>} */ (new Set());
   let isCounting = false;
 
   /** @param {SessionState} state */
@@ -123,11 +124,12 @@ export function createSession({ device, clock, adapter }) {
     for (const [n, login] of vault.departed.entries()) {
       const newer = [vault.present, ...vault.departed.slice(n + 1)];
       // A refusal takes a round trip, so it cannot come before `session` is set.
-      const tools = toolsFor(login, () => session.shutOut());
+      const tools = toolsFor(login, (problem) => session.shutOut(problem));
       /** @type {EndedSession} */
       const session = await finishEndedSession(tools, {
         userId: newer.some((other) => other?.userId === login.userId) ? null : login.userId,
         authorizer: tools.authorizer,
+        isKnownErased: erasedIds.has(login.userId),
         onProgress: recount,
         onDone: () => forget(login),
       });
@@ -159,6 +161,7 @@ export function createSession({ device, clock, adapter }) {
     if (userIds.length === 0) return;
     await copies.keepWithinLimits();
     for (const id of await fetchErased(transport, userIds)) {
+      erasedIds.add(id);
       await inTurn(async () => {
         // A session that was shut out may now send its work, and wipes the rest itself.
         if (ended.some(({ userId }) => userId === id)) return resumeEnded();

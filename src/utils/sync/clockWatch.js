@@ -30,6 +30,7 @@ export function createClockWatch({ clock, storage, newId }) {
   let errorMs = 0;
   /** Whether the clock may have been set since, by an amount that went unseen. */
   let isGuess = true;
+  let inFront = true;
   /** The error of each stretch that was measured. */
   let measured = /** @type {Map<string, number>} */ (new Map());
 
@@ -45,9 +46,10 @@ export function createClockWatch({ clock, storage, newId }) {
     startedAt += jumpMs;
     if (Math.abs(jumpMs) >= SMALLEST_JUMP_MS) {
       jumps += 1;
-      // Uptime may stand still in sleep, so only a jump back is sure to be the clock being set.
-      if (jumpMs > 0) isGuess = true;
-      else {
+      // Uptime may stand still in sleep, so only a jump back is sure to be the clock being set,
+      // and only in front is it sure to be the whole of that.
+      if (jumpMs > 0 || !inFront) isGuess = true;
+      if (jumpMs < 0) {
         errorMs += jumpMs;
         save();
       }
@@ -58,6 +60,12 @@ export function createClockWatch({ clock, storage, newId }) {
 
   return {
     look,
+
+    /** @param {boolean} value */
+    setInFront(value) {
+      look();
+      inFront = value;
+    },
 
     async load() {
       const stored = await storage.getMany([ERROR_KEY, STRETCHES_KEY]);

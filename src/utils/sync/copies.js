@@ -6,14 +6,14 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { parseJson } from '../rules/json.js';
 import { COPIES_KEPT_MS, COPIES_MAX_BYTES } from '../rules/limits.js';
-import { storedEntrySchema } from './outbox.js';
+import { OUTBOX_ROOT, storedEntrySchema } from './outbox.js';
 import { fileNamesOf } from './photoStore.js';
 import { keysUnder } from './storage.js';
 
 /**
  * @import { Entry } from './outbox.js'
  * @typedef {{ userId: string, id: string, order: number, keptAt: number, fileBytes: number }} Copy
- *   `fileBytes` is 0 unless a photo's file is kept too.
+ *   `fileBytes` is 0 unless a photo's file is kept too. A file that the outbox needs is not a copy's.
  */
 
 export const COPIES_ROOT = 'copy/';
@@ -50,8 +50,11 @@ export function createCopies({ storage, photoFilesOf }, clock) {
     });
     for (const userId of new Set(copies.map((copy) => copy.userId))) {
       const names = new Set(await photoFilesOf(userId).list());
-      for (const copy of copies) {
-        if (copy.userId === userId && !names.has(fileNamesOf(copy.id).photo)) copy.fileBytes = 0;
+      const prefix = `${OUTBOX_ROOT}${userId}/`;
+      const inOutbox = new Set(await keysUnder(storage, prefix));
+      for (const copy of copies.filter((one) => one.userId === userId)) {
+        const hasFile = names.has(fileNamesOf(copy.id).photo) && !inOutbox.has(prefix + copy.id);
+        if (!hasFile) copy.fileBytes = 0;
       }
     }
     return new Map(copies.sort((a, b) => a.order - b.order).map((copy) => [keyOf(copy), copy]));
@@ -150,14 +153,23 @@ export function createCopies({ storage, photoFilesOf }, clock) {
     async takeOut(userId, ids, requeue) {
       const taken = await inTurn(async (copies) => chosen(copies, userId, ids));
       const stored = await storage.getMany(taken.map(keyOf));
-      const entries = taken.flatMap((copy) => {
-        const entry = parseJson(copySchema, stored[keyOf(copy)])?.entry;
-        const resending = /** @type {Entry['resending']} */ (copy.fileBytes ? 'whole' : 'record');
-        return entry ? { ...entry, resending } : [];
-      });
+      const entries = await inTurn(async () =>
+        taken.flatMap((copy) => {
+          const entry = parseJson(copySchema, stored[keyOf(copy)])?.entry;
+          const resending = /** @type {Entry['resending']} */ (copy.fileBytes ? 'whole' : 'record');
+          // Saving the entry may have to make room, which must not take this very file.
+          copy.fileBytes = 0;
+          return entry ? { ...entry, resending } : [];
+        }),
+      );
       // A photo is confirmed only with its file, and so after the work that amends it.
       const isPhoto = (/** @type {Entry} */ { operation }) => operation.type === 'photo';
-      await requeue([...entries.filter(isPhoto), ...entries.filter((one) => !isPhoto(one))]);
+      await requeue([...entries.filter(isPhoto), ...entries.filter((one) => !isPhoto(one))]).catch(
+        async (error) => {
+          await inTurn(async () => (known = undefined));
+          throw error;
+        },
+      );
       await inTurn(() => dropRecords(taken));
     },
 

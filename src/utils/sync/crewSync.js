@@ -153,6 +153,7 @@ export async function openCrewSync(tools, snapshot) {
 
     /** @param {boolean} inFront */
     setInFront(inFront) {
+      clockWatch.setInFront(inFront);
       sender.setInFront(inFront);
       reader.setInFront(inFront);
     },

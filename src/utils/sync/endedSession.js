@@ -13,10 +13,13 @@ const RETRY_MS = 15_000;
  * @param {object} options
  * @param {string | null} options.userId Null when another session has this user's outbox.
  * @param {import('../api/auth.js').Authorizer} options.authorizer
+ * @param {boolean} options.isKnownErased So this is the last try that the work can get.
  * @param {() => void} options.onProgress
  * @param {() => Promise<void>} options.onDone
  */
-export async function finishEndedSession(tools, { userId, authorizer, onProgress, onDone }) {
+export async function finishEndedSession(tools, options) {
+  const { userId, authorizer, onProgress, onDone } = options;
+  let { isKnownErased } = options;
   const { clock, log } = tools;
   const delivery = userId && (await openDelivery(tools, { userId, attended: false, onOutbox }));
   let isShutOut = false;
@@ -44,7 +47,8 @@ export async function finishEndedSession(tools, { userId, authorizer, onProgress
   async function finish() {
     if (delivery) {
       const { inTurn, outbox, settle } = delivery;
-      const mustWipe = await isErased();
+      // A refusal may be from before the erasure, so waiting work is wiped only after another try.
+      const mustWipe = isKnownErased || (!isWaiting() && (await isErased()));
       await inTurn(() =>
         mustWipe ? wipeUser(tools, userId) : settle(outbox.all().filter((one) => !isUnsent(one))),
       );
@@ -80,8 +84,9 @@ export async function finishEndedSession(tools, { userId, authorizer, onProgress
       if (connected) finishIfDone();
     },
 
-    /** For when the server has refused this session's token. */
-    shutOut() {
+    /** @param {import('../rules/problems.js').Problem} problem Why the server refused the token. */
+    shutOut({ code }) {
+      isKnownErased ||= code === 'accountErased';
       isShutOut = true;
       onOutbox();
     },

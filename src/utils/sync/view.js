@@ -80,10 +80,13 @@ export function stopsView({ user, days, goneStops }, entries, today) {
   // A date that is missing here has not been fetched.
   const stopsByDate = new Map(days.map(({ date, stops }) => [date, stops.map(shown)]));
   const yesterdays = stopsByDate.get(addDays(today, -1)) ?? [];
+  // A stop that was moved to tomorrow is back at midnight, also on a phone without signal.
+  const todaysIds = new Set(stopsByDate.get(today)?.map(({ id }) => id));
+  const gone = goneStops.filter(({ id }) => !todaysIds.has(id));
   return {
     stopsByDate,
     stopsById: new Map([...stopsByDate.values()].flat().map((stop) => [stop.id, stop])),
-    goneStops: new Map(goneStops.map((stop) => [stop.id, shown(stop)])),
+    goneStops: new Map(gone.map((stop) => [stop.id, shown(stop)])),
     unfinished: yesterdays.filter(({ status }) => status === 'scheduled'),
   };
 }
