@@ -1,5 +1,4 @@
 /** The app's real session, API client and outbox, on a device that can fill up and be killed. */
-import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import { createSession } from '../../src/utils/state/session.js';
 import { credentialsOf } from '../support/business.js';
@@ -58,7 +57,7 @@ export function createPhone(world) {
       serverUrl: '',
       appVersion: 'test',
       isInFront: () => inFront,
-      newId: () => (phone.lastId = randomUUID()),
+      newId: world.newId,
       watchNetwork: watch(process.networkWatchers),
       watchForeground: watch(process.foregroundWatchers),
       storage: {
@@ -66,7 +65,12 @@ export function createPhone(world) {
         getMany: (keys) =>
           read(() => Object.fromEntries(keys.map((key) => [key, phone.storage.get(key) ?? null]))),
         setMany: (entries) =>
-          write(() => Object.entries(entries).forEach((entry) => phone.storage.set(...entry))),
+          write(() => {
+            for (const [key, value] of Object.entries(entries)) {
+              phone.storage.set(key, value);
+              phone.onSave?.(key, value);
+            }
+          }),
         removeMany: (keys) => free(() => keys.forEach((key) => phone.storage.delete(key))),
       },
       secrets: {

@@ -45,6 +45,8 @@ export function createRadio(world) {
     rules: [],
     /** Every request that left the phone. */
     log: [],
+    /** When the last of the requests so far will have reached the server. */
+    allArrivedAt: 0,
     sent: (path) => radio.log.filter((request) => request.url.startsWith(`/api${path}`)),
 
     /** Gives the next `times` requests to a path this fate. */
@@ -69,10 +71,12 @@ export function createRadio(world) {
       } = rule?.fate ?? radio.fate;
       const logged = { ...request, at: clock.now() };
       radio.log.push(logged);
+      radio.allArrivedAt = Math.max(radio.allArrivedAt, clock.now() + ONE_WAY_MS + lateMs);
       for (let ms = progressEveryMs; ms <= lateMs; ms += progressEveryMs) {
         clock.after(ms, () => onProgress?.(ms / lateMs));
       }
       return new Promise((resolve, reject) => {
+        if (signal.aborted) return reject(new Error('Cancelled'));
         signal.addEventListener('abort', () => reject(new Error('Cancelled')));
         async function deliver() {
           let reply;

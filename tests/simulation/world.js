@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
-import { hash } from '@node-rs/argon2';
+import { hashSync } from '@node-rs/argon2';
 import { buildApp } from '../../server/app.js';
 import { makeBackup } from '../../server/backup/makeBackup.js';
 import { restoreBackup } from '../../server/backup/restoreBackup.js';
@@ -28,13 +28,13 @@ export const DAY = 24 * HOUR;
 /** By the local clock, on a day when no time zone changes its offset. */
 export const MORNING = new Date(2027, 5, 1, 8).getTime();
 
-/** A data folder to copy for each world. Its passwords are cheap to check, as thousands are. */
+/** Thousands of sign-ins check it, so it is made with the least work that Argon2 allows. */
+export const CHEAP_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
+
+/** A data folder to copy for each world. */
 export async function seedWorld(t, rows) {
   const { business } = await seedBusiness(t, { rows, now: () => MORNING });
-  business.db.run(
-    'UPDATE users SET password_hash = ?',
-    await hash(PASSWORD, { memoryCost: 8, timeCost: 1 }),
-  );
+  business.db.run('UPDATE users SET password_hash = ?', CHEAP_HASH);
   business.db.close();
   return business.dir;
 }
@@ -51,7 +51,7 @@ function holdingClock(clock) {
   return { now: clock.now, after };
 }
 
-export async function createWorld(t, { seedDir, start = MORNING } = {}) {
+export async function createWorld(t, { seedDir, start = MORNING, newId = randomUUID } = {}) {
   const clock = createVirtualClock(start);
 
   async function startServer(dir) {
@@ -67,6 +67,7 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
 
   const world = {
     clock,
+    newId,
     user: (who) => userByEmail(world.business, emailOf(who)),
 
     /** Null if the server was replaced before it answered. */
@@ -116,8 +117,8 @@ export async function createWorld(t, { seedDir, start = MORNING } = {}) {
     },
     apiOf: async (who) => world.apiWith((await world.signIn(who)).refreshToken),
 
-    async phoneOf(who) {
-      const phone = createPhone(world);
+    async phoneOf(who, { clockErrorMs = 0 } = {}) {
+      const phone = Object.assign(createPhone(world), { clockErrorMs });
       await clock.finish(phone.launch());
       await phone.signIn(who);
       return phone;

@@ -1,96 +1,108 @@
-/** What the office does to the schedule, the accounts and the server. */
-import { changeUser, eraseUser } from '../../server/accounts/accounts.js';
+/** What the office does to the schedule and to the crews' work. */
+import assert from 'node:assert/strict';
 import { crewIdFor } from '../../server/accounts/crews.js';
-import { revokeAllTokens } from '../../server/accounts/tokens.js';
+import { stopsOnRoutes } from '../../server/schedule/stops.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
-import { emailOf, yards } from '../support/business.js';
-import { STOPS_A_DAY, USERS } from './schedules.js';
+import { ROWS } from './morning.js';
 
-/** From yesterday on, since a wrong clock can show either neighbour of today. */
-export const DAYS = [-1, 0, 1, 2];
-export const ROWS = DAYS.flatMap((day) => yards(STOPS_A_DAY, { day }));
-
-export function officeSteps(world, story, lastNight) {
+export function officeSteps(world, story, { planIds }) {
   const { clock } = world;
-  const userIds = Object.fromEntries(USERS.map((who) => [who, world.user(who).id]));
   const today = () => localDate(clock.now());
-  let backup = lastNight;
+  const crewId = (name) => crewIdFor(world.business, name);
 
   /** The office may be refused, as when it moves a stop that is already done. */
-  const put = (path, body) =>
-    world.office('PUT', `${path}?today=${today()}`, body, { mayRefuse: true });
-
-  const onRoute = (step) => async (fields) => {
-    const { crews } = (await world.office('GET', `/day?date=${today()}`)).json();
-    const crew = crews.find(({ stops }) => stops.length > 0);
-    if (crew)
-      await step({ ...fields, crew, stopId: crew.stops[fields.stop % crew.stops.length].id });
-  };
+  async function put(path, body) {
+    const reply = await world.office('PUT', path, body, { mayRefuse: true });
+    const isServerFull = reply.statusCode === 507 && clock.now() < story.serverFullUntil;
+    assert.ok(reply.statusCode < 500 || isServerFull, `${path} failed: ${reply.body}`);
+    return reply.json();
+  }
 
   async function rearrange(path, body, undo) {
-    story.wasRearranged = true;
-    const outcome = (await put(path, body)).json();
+    const outcome = await put(path, body);
     if (!undo || !outcome.undo) return;
     await clock.pass(3_000);
     await put('/undo', outcome.undo);
   }
 
-  async function changeAccount(who, changes) {
-    story.wasRearranged = true;
-    if (userIds[who] !== story.erasedId) await changeUser(world.business, emailOf(who), changes);
+  const onRoute =
+    (step, isFit = () => true) =>
+    (fields) => {
+      const route = stopsOnRoutes(world.business, { from: today(), to: today() });
+      const stops = route.filter(isFit);
+      const stop = stops[fields.stop % stops.length];
+      return stop && step({ ...fields, stop, route });
+    };
+
+  /** The server gives the office's own work its id, so that much of the ledger is the server's. */
+  async function changeStatus(type, { id: stopId, placement, date, crewId }) {
+    if (!(await put(`/stops/${stopId}/${type}`)).changed) return;
+    const [{ id }] = world.business.db.all('SELECT id FROM operations ORDER BY position DESC');
+    story.ledger.set(id, {
+      ...{ id, type, stopId, seen: { placement, date, crewId }, byOffice: true, isSaved: true },
+      ...{
+        userId: world.user('admin').id,
+        tappedAt: clock.now(),
+        timing: { toleranceMs: () => 0 },
+      },
+    });
   }
 
-  function endSessions(id) {
-    story.endedIds.add(id);
-    story.tokenlessIds.add(id);
-  }
+  const newStop = (date) => ({
+    customerName: `Added ${++story.stopsAdded}`,
+    streetLine: `${story.stopsAdded} Demo Ln`,
+    date,
+    crewId: crewId('Oak'),
+  });
+  const planFrom = ({ stop, fromDay = 0 }) => ({
+    planIds: [planIds[stop % planIds.length]],
+    from: addDays(today(), fromDay),
+  });
 
   return {
-    expireAccessTokens: () => world.business.db.run("DELETE FROM tokens WHERE kind = 'access'"),
-    revokeSessions({ who }) {
-      endSessions(userIds[who]);
-      revokeAllTokens(world.business, userIds[who]);
-    },
-    setCrew: ({ who, crew }) => changeAccount(who, { crew }),
-    setRole: ({ who, role }) => changeAccount(who, { role }),
-    setActive({ who, active }) {
-      story.endedIds.add(userIds[who]);
-      return changeAccount(who, { active });
-    },
-    async erase({ really }) {
-      if (!really) return;
-      story.erasedId = userIds.member;
-      story.endedIds.add(userIds.member);
-      await eraseUser(world.business, userIds.member);
-    },
-
-    backUp: async () => (backup = await world.backUp()),
-    async restore({ really, loadAfterMs }) {
-      if (!really || story.erasedId) return;
-      const arrived = world.business.db.all('SELECT id FROM operations');
-      await world.restore(backup);
-      for (const { id } of arrived)
-        if (story.ledger.has(id)) story.ledger.get(id).isLostByServer = true;
-      story.wasRestored = true;
-      Object.values(userIds).forEach(endSessions);
-      clock.after(loadAfterMs, () => world.load(ROWS));
-    },
-
-    reorder: onRoute(({ crew, stop }) => {
-      const ids = crew.stops.map(({ id }) => id);
-      const stopIds = [...ids.slice(stop), ...ids.slice(0, stop)];
-      return world.office('PUT', '/order', { crewId: crew.id, date: today(), stopIds });
+    move: onRoute(({ stop, days, toElm, undo }) => {
+      const to = { date: addDays(today(), days), crewId: crewId(toElm ? 'Elm' : 'Oak') };
+      return rearrange('/move', { stopIds: [stop.id], ...to }, undo);
     }),
-    reopen: onRoute(({ crew, stop }) => {
-      const finished = crew.stops.filter(({ status }) => status !== 'scheduled');
-      return finished.length > 0 && put(`/stops/${finished[stop % finished.length].id}/reopen`);
+    cancel: onRoute(({ stop, undo }) => rearrange('/cancel', { stopIds: [stop.id] }, undo)),
+    addStop: ({ undo }) => rearrange('/stops', newStop(today()), undo),
+    pushWeek: ({ undo }) => rearrange('/push-week', { from: today() }, undo),
+    reorder: onRoute(({ stop, route }) => {
+      const others = route.filter((one) => one !== stop && one.crewId === stop.crewId);
+      const stopIds = [stop, ...others].map(({ id }) => id);
+      return world.office('PUT', '/order', { crewId: stop.crewId, date: today(), stopIds });
     }),
-    move: onRoute(({ stopId, days, toElm, undo }) => {
-      const crewId = crewIdFor(world.business, toElm ? 'Elm' : 'Oak');
-      return rearrange('/move', { stopIds: [stopId], date: addDays(today(), days), crewId }, undo);
-    }),
-    cancel: onRoute(({ stopId, undo }) => rearrange('/cancel', { stopIds: [stopId] }, undo)),
+    reopen: onRoute(
+      ({ stop }) => changeStatus('reopen', stop),
+      ({ status }) => status !== 'scheduled',
+    ),
+    markComplete: onRoute(({ stop }) => changeStatus('complete', stop)),
+    changeGateCode: onRoute(({ stop }) =>
+      put(`/properties/${stop.propertyId}`, { accessNotes: `Gate code ${clock.now()}` }),
+    ),
     loadSheetWithout: ({ stop }) =>
       world.load(ROWS.filter(({ Customer }) => Customer !== `Yard ${stop + 1}`)),
+
+    changePlan({ change, undo, ...step }) {
+      const changes = {
+        services: { services: ['Mow', `Service ${clock.now()}`] },
+        crew: { crewId: crewId('Elm') },
+        weekday: { weekdays: [3] },
+      };
+      return rearrange('/plans/change', { ...planFrom(step), ...changes[change] }, undo);
+    },
+    pausePlan: ({ undo, ...step }) =>
+      rearrange('/plans/pause', { ...planFrom(step), to: addDays(today(), 2) }, undo),
+    resumePlan: (step) => put('/plans/resume', planFrom(step)),
+
+    /** Puts work whose stop a restore has lost on a visit that is added for it. */
+    async placeWork({ stop }) {
+      const { missingStops } = (await world.office('GET', '/refill')).json();
+      const missing = missingStops[stop % missingStops.length];
+      if (!missing) return;
+      const [{ id: stopId }] = (await put('/stops', newStop(today()))).stops;
+      await world.office('PUT', `/missing-stops/${missing.id}`, { stopId });
+      story.placedOn.set(missing.id, stopId);
+    },
   };
 }

@@ -2,36 +2,37 @@
 import { FATES } from '../simulation/radio.js';
 import { credentialsOf } from '../support/business.js';
 import { officeSteps } from './officeSteps.js';
+import { hasAccount, serverSteps } from './serverSteps.js';
 import { tapSteps } from './tapSteps.js';
 
-export function createSteps(world, picture, lastNight) {
+export const newStory = () => ({
+  /** Every tap, by its operation's id. */
+  ledger: new Map(),
+  /** Every id that a phone has asked for. */
+  issuedIds: [],
+  /** The users whose sessions the office has ended. */
+  endedIds: new Set(),
+  /** The user whom the office erased, and the operations that the server held at that time. */
+  erased: null,
+  wasRestored: false,
+  restoredAt: -Infinity,
+  /** The users whom a restore has lost, and the office has had to add again. */
+  lostUserIds: new Set(),
+  /** What the office has yet to do again after a restore. */
+  redo: null,
+  /** For each stop that a restore lost, the visit that the office has put its work on. */
+  placedOn: new Map(),
+  stopsAdded: 0,
+  serverFullUntil: 0,
+});
+
+export function createSteps(world, story, morning, phones) {
   const { clock } = world;
-  const story = {
-    /** Every tap, by the id that the phone gave it. */
-    ledger: new Map(),
-    /** The users whose sessions the office ended, and those whose phones may have lost the token. */
-    endedIds: new Set(),
-    tokenlessIds: new Set(),
-    erasedId: null,
-    wasRestored: false,
-    wasRearranged: false,
-    serverFullUntil: 0,
-  };
 
-  world.onServerStart = () => {
-    const { db } = world.business;
-    const { run } = db;
-    db.run = (sql, ...parameters) => {
-      if (clock.now() >= story.serverFullUntil || !sql.startsWith('INSERT INTO operations'))
-        return run(sql, ...parameters);
-      throw Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
-    };
-  };
-  world.onServerStart();
-
-  function signIn(phone, who) {
-    const { session } = phone;
+  function signIn(phone) {
+    const { session, who } = phone;
     if (phone.phase !== 'signedOut' || phone.signingIn === session) return;
+    if (!hasAccount(world, who)) return;
     phone.signingIn = session;
     // A failed sign-in is shown to the user, who tries again at a later step.
     session
@@ -40,21 +41,29 @@ export function createSteps(world, picture, lastNight) {
       .then(() => (phone.signingIn = null));
   }
 
+  function suspend({ phone }) {
+    phone.trueClock.sleep();
+    phone.suspend();
+  }
+
   const steps = {
-    ...tapSteps(world, story, picture),
-    ...officeSteps(world, story, lastNight),
+    ...tapSteps(world, story, morning),
+    ...officeSteps(world, story, morning),
+    ...serverSteps(world, story, morning),
 
     foreground: ({ phone }) => phone.foreground(),
-    suspend({ phone }) {
-      phone.trueClock.sleep();
-      phone.suspend();
+    suspend,
+    wait: ({ forMs }) => clock.pass(forMs),
+    pocketPhones({ forMs }) {
+      for (const phone of phones) suspend({ phone });
+      return clock.pass(forMs);
     },
     async changeUser({ phone, to }) {
       phone.who = to;
       phone.signedOutOnPurpose = true;
       if (phone.phase === 'signedIn') phone.session.signOut();
       await clock.pass(200);
-      signIn(phone, to);
+      signIn(phone);
     },
     kill: ({ phone }) => phone.kill(),
     killAfterWrites: ({ phone, writes }) => (phone.writesUntilKilled = writes),
@@ -72,7 +81,11 @@ export function createSteps(world, picture, lastNight) {
       clock.after(forMs, () => (phone.diskFull = false));
     },
     setClock: ({ phone, errorMs }) => phone.trueClock.set(errorMs),
-    fillServer: ({ forMs }) => (story.serverFullUntil = clock.now() + forMs),
+    setClockWhileClosed({ phone, errorMs, isKilled }) {
+      if (isKilled) phone.kill();
+      else suspend({ phone });
+      phone.trueClock.set(errorMs);
+    },
   };
 
   /** Whoever picks up a phone opens the app, and signs in if it asks. */
@@ -87,16 +100,16 @@ export function createSteps(world, picture, lastNight) {
     }
     if (!wasOpen) await clock.pass(150);
     if (phone.phase !== 'signedOut') return;
-    signIn(phone, phone.who);
+    signIn(phone);
     await clock.pass(400);
   }
 
-  async function take(step, phones) {
+  async function take(step) {
     const phone = phones[step.phone];
     if (phone) await pickUp(phone);
     await steps[step.name]({ ...step, phone });
     await clock.pass(step.pause);
   }
 
-  return { take, pickUp, story };
+  return { take, pickUp };
 }

@@ -1,43 +1,58 @@
 /** A crew's taps. None is awaited, so they overlap with each other and with every fault. */
 
-export function tapSteps({ clock }, { ledger }, picture) {
+export function tapSteps({ clock }, { ledger, issuedIds }, { picture }) {
+  /** `expected` describes the tap, or each of the operations that one tap may make. */
   function tap(phone, stop, expected, action) {
-    const { user } = phone.shown;
-    phone.lastId = null;
-    const saving = action(phone.crew);
-    const id = phone.lastId;
-    const entry = {
-      ...expected,
-      id,
+    const common = {
       phone,
-      userId: user.id,
+      userId: phone.shown.user.id,
       stopId: stop?.id,
-      seen: stop && { placement: stop.placement, date: stop.date, crewId: user.crewId },
+      // The proof names the crew on whose route the phone was shown the stop.
+      seen: stop && { ...stop, crewId: stop.proof.split('.')[1] },
       tappedAt: clock.now(),
-      isTimeKnown: phone.trueClock.knowsTap(),
+      timing: phone.trueClock.noteTap(),
     };
-    if (id) ledger.set(id, entry);
+    const issuedBefore = issuedIds.length;
+    const saving = action(phone.crew);
+    const entries = issuedIds
+      .slice(issuedBefore)
+      .map((id, n) => ({ ...common, ...[expected].flat()[n], id }));
+    for (const entry of entries) ledger.set(entry.id, entry);
     saving.then(
-      () => (entry.confirmed = true),
-      () => (entry.rejected = true),
+      (id) => {
+        // Hours pass over anyone for whom they change nothing.
+        for (const one of entries) one.confirmed = one.id === id || one.isSaved;
+      },
+      () => entries.forEach((one) => (one.rejected = true)),
     );
-    return entry;
+    return entries[0];
   }
 
-  /** `isFit` picks among today's stops. */
+  const todaysStops = (shown) => shown.stopsByDate.get(shown.today) ?? [];
   const onStop =
-    (step, isFit = () => true) =>
+    (step, isFit = () => true, stopsOf = todaysStops) =>
     (fields) => {
       const { shown } = fields.phone;
-      const stops = shown?.stopsByDate.get(shown.today)?.filter(isFit) ?? [];
+      const stops = shown ? stopsOf(shown).filter(isFit) : [];
       if (stops.length > 0) return step({ ...fields, stop: stops[fields.stop % stops.length] });
     };
-  const hasPhoto = ({ photos }) => photos.length > 0;
+  const has = (list) => (stop) => stop[list].length > 0;
   const complete = ({ phone, stop }) =>
     tap(phone, stop, { type: 'complete' }, (crew) => crew.complete(stop.id));
 
+  /** A tap that amends the last item of one of a stop's lists. */
+  const amend = (list, type, action) =>
+    onStop(({ phone, stop, phase }) => {
+      const target = stop[list].at(-1).id;
+      tap(phone, stop, { type, target, phase }, (crew) => crew[action](stop.id, target, phase));
+    }, has(list));
+
   return {
     complete: onStop(complete),
+    completeGone: onStop(complete, undefined, (shown) => [
+      ...shown.goneStops.values(),
+      ...shown.unfinished,
+    ]),
     completeThenUndo: onStop(async ({ phone, stop, afterMs }) => {
       const { crew } = phone;
       const completion = complete({ phone, stop });
@@ -54,28 +69,57 @@ export function tapSteps({ clock }, { ledger }, picture) {
       ({ phone, stop }) => tap(phone, stop, { type: 'unskip' }, (crew) => crew.unskip(stop.id)),
       ({ status }) => status === 'skipped',
     ),
-    note: onStop(({ phone, stop }) => {
+    note: onStop(({ phone, stop, pinned }) => {
       const text = `Note ${ledger.size} <b>é🌱</b>`;
-      tap(phone, stop, { type: 'note', text }, (crew) => crew.addNote(stop.id, text));
+      const note = { type: 'note', text, pinned };
+      tap(phone, stop, note, (crew) => crew.addNote(stop.id, text, { pinned }));
     }),
+    unpin: amend('pinnedNotes', 'unpin', 'unpinNote'),
+    extra: onStop(({ phone, stop }) => {
+      const service = `Extra ${ledger.size}`;
+      tap(phone, stop, { type: 'extra', service }, (crew) => crew.addExtra(stop.id, { service }));
+    }),
+    removeExtra: amend('extraWork', 'removeExtra', 'removeExtra'),
     photo: onStop(({ phone, stop, phase }) => {
       // Bytes after a JPEG's end leave it valid, and make each photo its own.
       const bytes = Buffer.concat([picture, Buffer.from(`${ledger.size}`)]);
       const photo = { type: 'photo', phase, bytes };
       tap(phone, stop, photo, (crew) => crew.addPhoto(stop.id, phase, bytes));
     }),
-    removePhoto: onStop(({ phone, stop }) => {
-      const target = stop.photos.at(-1).id;
-      tap(phone, stop, { type: 'removePhoto', target }, (crew) =>
-        crew.removePhoto(stop.id, target),
-      );
-    }, hasPhoto),
-    setPhase: onStop(({ phone, stop, phase }) => {
-      const target = stop.photos.at(-1).id;
-      const switched = { type: 'setPhase', target, phase };
-      tap(phone, stop, switched, (crew) => crew.setPhotoPhase(stop.id, target, phase));
-    }, hasPhoto),
+    removePhoto: amend('photos', 'removePhoto', 'removePhoto'),
+    setPhase: amend('photos', 'setPhase', 'setPhotoPhase'),
+    hours({ phone, event, forCrew }) {
+      if (!phone.shown) return;
+      const { user, people } = phone.shown;
+      const personIds = forCrew ? people.map(({ id }) => id) : [user.id];
+      const taps = personIds.map((personId) => ({ type: 'hours', personId, event }));
+      tap(phone, null, taps, (crew) => crew.recordHours(event, personIds));
+    },
     requestDeletion: ({ phone }) =>
       phone.crew && tap(phone, null, { type: 'deletionRequest' }, (crew) => crew.requestDeletion()),
+  };
+}
+
+/**
+ * Notes which taps have reached the phone's disk. Those must arrive, also where the app was killed
+ * before it could confirm them.
+ */
+export function followSaves(phone, { ledger }) {
+  phone.onSave = (key, value) => {
+    if (!key.startsWith('outbox/')) return;
+    const { operation, unmeasured } = JSON.parse(value);
+    const { id, type, skipId, stopId } = operation;
+    if (type === 'unskip' && !ledger.has(id)) {
+      // One tap takes back every skip that stands, each with an operation of its own.
+      const first = [...ledger.values()].findLast(
+        (tap) => tap.type === type && tap.phone === phone && tap.stopId === stopId && tap.isSaved,
+      );
+      ledger.set(id, { ...first, id, target: skipId });
+    }
+    const tap = ledger.get(id);
+    if (!tap) return;
+    tap.isSaved = true;
+    tap.target ??= skipId;
+    if (unmeasured === null) tap.timing.settle();
   };
 }

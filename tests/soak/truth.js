@@ -1,57 +1,72 @@
 /** Holds recorded times and statuses against what really happened. */
 import assert from 'node:assert/strict';
-import { SLOWEST_MS } from '../simulation/radio.js';
+import { placementsOf } from '../../server/schedule/placements.js';
 
-/** A quick round trip measures a clock to within this. */
-const MEASURED_MS = 100;
+const STATUS_TYPES = ['complete', 'skip', 'reopen'];
+export const ITEM_TYPES = [...STATUS_TYPES, 'note', 'photo', 'extra'];
 
-/** A change counts as no older than the one before it, so one unknown time can taint the rest. */
-const isTimeKnown = (ledger, stop) =>
-  stop.changes.every(({ id }) => ledger.get(id)?.isTimeKnown() ?? true);
+export const itemsOf = (stop) =>
+  ['changes', 'notes', 'photos', 'removedPhotos', 'extraWork'].flatMap((list) => stop[list]);
 
-export function checkTime(world, ledger, work, stop) {
-  const tap = ledger.get(work.id);
-  const { trueClock } = tap.phone;
-  const offMs = Math.abs(Date.parse(work.at) - tap.tappedAt);
-  assert.ok(Date.parse(work.at) <= world.clock.now(), 'A time lies in the future');
-  if (stop.changes.includes(work) && !isTimeKnown(ledger, stop)) return;
+/** Whether a tap of one of these types, which the phone saved, takes this one back. */
+export const isAmended = (ledger, { id }, ...types) =>
+  [...ledger.values()].some(
+    (tap) => tap.target === id && types.includes(tap.type) && tap.isSaved && !tap.isAbsent,
+  );
 
-  if (tap.isTimeKnown()) assert.ok(offMs <= MEASURED_MS, `A time is ${offMs} ms off`);
-  // A clock of unknown error that has run steadily since the tap is measured by the sending.
-  else if (trueClock.isSteadySince(tap.tappedAt)) {
-    assert.ok(offMs <= SLOWEST_MS + 1_000, `A time is ${offMs} ms off, on a steady clock`);
-  }
+export function checkTime({ clock }, tap, at) {
+  const offMs = Math.abs(Date.parse(at) - tap.tappedAt);
+  assert.ok(Date.parse(at) <= clock.now(), 'A time lies in the future');
+  assert.ok(offMs <= tap.timing.toleranceMs(), `A ${tap.type}'s time is ${offMs} ms off`);
 }
 
-export function checkStatus({ ledger, wasRestored }, stop, operations) {
-  const undone = operations.flatMap((one) => one.completionId ?? one.skipId ?? []);
-  const isKnown = isTimeKnown(ledger, stop);
-  const changes = stop.changes
-    .filter(({ id }) => !undone.includes(id))
-    .map((change) => {
-      const tap = ledger.get(change.id);
-      const time = tap && isKnown ? tap.tappedAt : Date.parse(change.at);
-      // A restore may have taken back the move that the crew saw.
-      const seen = wasRestored ? undefined : tap?.seen;
-      return { status: change.status, time, seen, placement: (seen ?? change).placement };
-    })
-    .sort((a, b) => a.time - b.time);
-  const isTooClose = changes.some(
-    (one, n) => n > 0 && one.time - changes[n - 1].time <= 2 * MEASURED_MS,
+/**
+ * The number of the placement on which a change was made. After a restore the numbers that the
+ * phone saw may mean something else, so the server's number is held against the crew and day.
+ */
+function placementOf({ business }, { wasRestored }, stop, tap) {
+  if (stop.isMissing) return stop.placement;
+  const { placement } = stop.changes.find(({ id }) => id === tap.id);
+  const { date, crewId } = placementsOf(business, stop.id)[placement - 1];
+  assert.deepEqual(
+    [date, crewId],
+    [tap.seen.date, tap.seen.crewId],
+    `A ${tap.type} is on the wrong day or crew`,
   );
-  if (isKnown && isTooClose) return;
+  return wasRestored || tap.byOffice ? placement : tap.seen.placement;
+}
 
-  const since = changes.slice(changes.findLastIndex(({ status }) => status === 'scheduled') + 1);
-  const done = since.find(({ status }) => status === 'completed');
-  const isSkipped = since.some(({ placement }) => placement === stop.placement);
+/** `taps` are those that were made on this stop, and each has had its time checked. */
+export function checkStatus(world, story, stop, taps) {
+  const changes = stop.changes.map(({ id, at, undone }) => {
+    const tap = story.ledger.get(id);
+    assert.equal(undone, isAmended(story.ledger, tap, 'undo', 'unskip'), 'An Undo did not hold');
+    // A change is no older than the one that its author was looking at.
+    const times = taps.filter((one) => one.tappedAt <= tap.tappedAt).map((one) => one.recordedAt);
+    const time = Date.parse(at);
+    assert.ok(time >= tap.recordedAt && time <= Math.max(...times), 'A change has the wrong time');
+    return { ...tap, undone, time };
+  });
+  assert.ok(changes.every((one, n) => n === 0 || one.time >= changes[n - 1].time));
 
+  const standing = changes.filter(({ undone }) => !undone);
+  const since = standing.slice(standing.findLastIndex(({ type }) => type === 'reopen') + 1);
+  const placements = since.map((tap) => placementOf(world, story, stop, tap));
+  const done = since.find(({ type }) => type === 'complete');
+  const isSkipped = placements.includes(stop.placement);
   assert.equal(
     stop.status,
     done ? 'completed' : isSkipped ? 'skipped' : 'scheduled',
     'The wrong action won',
   );
-  if (done?.seen) {
-    const where = [done.seen.date, done.seen.crewId];
-    assert.deepEqual([stop.date, stop.crewId], where, 'A completion is on the wrong day or crew');
+  if (!done) return;
+  assert.deepEqual(
+    [stop.date, stop.crewId, stop.completedBy],
+    [done.seen.date, done.seen.crewId, done.userId],
+    'A completion is on the wrong day, crew or person',
+  );
+  const isOnlyOne = changes.filter(({ type }) => type === 'complete').length === 1;
+  if (isOnlyOne && !done.byOffice) {
+    assert.deepEqual(stop.services, done.seen.services, 'A completion has other services');
   }
 }

@@ -1,0 +1,28 @@
+/** All the work that need not be on the server in the end, and why the product cannot bring it. */
+
+/**
+ * A restore ends every session, and an erased person can never sign in again. So their phone wipes
+ * the copies that it had not yet sent again, and whatever it has no session left to send.
+ */
+export const isStranded = ({ erased, restoredAt }, { userId, phone, isLostByServer }) =>
+  userId === erased?.userId && (isLostByServer || phone.signedInAt[userId] <= restoredAt);
+
+export const isExcused = (story, tap) =>
+  isStranded(story, tap) && !story.erased.heldIds.has(tap.id);
+
+/** The work that must be on the server. */
+export const isOwed = (story, tap) => (tap.confirmed || tap.isSaved) && !isExcused(story, tap);
+
+/** A full phone gives up the files of its copies, to make room for new work. */
+export const isFileExcused = (story, tap) =>
+  (tap.isLostByServer && tap.isFileGivenUp) || isStranded(story, tap);
+
+/**
+ * A tap has nothing to amend if that work is excused, or if it reached the work by way of another
+ * visit, which a restore has parted from it. It stays in the phone's queue, with the reason.
+ */
+export function amendsLostWork(story, tap) {
+  const target = story.ledger.get(tap?.target);
+  if (!target) return false;
+  return isExcused(story, target) || (target.isLostByServer && target.stopId !== tap.stopId);
+}

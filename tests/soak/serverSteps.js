@@ -1,0 +1,81 @@
+/** What happens to the accounts, and to the server and its disk. */
+import { changeUser, eraseUser, findUser } from '../../server/accounts/accounts.js';
+import { revokeAllTokens } from '../../server/accounts/tokens.js';
+import { emailOf } from '../support/business.js';
+import { addHire, ROWS } from './morning.js';
+
+export const hasAccount = ({ business }, who) => findUser(business, emailOf(who)) !== undefined;
+
+export const recordedIds = ({ business }) =>
+  new Set(business.db.all('SELECT id FROM operations').map(({ id }) => id));
+
+export function serverSteps(world, story, { lastNight, userIds }) {
+  const { clock } = world;
+  const { ledger } = story;
+  let backup = { dir: lastNight, ids: new Set(), placedOn: new Map() };
+
+  world.onServerStart = () => {
+    const { db } = world.business;
+    const { run } = db;
+    db.run = (sql, ...parameters) => {
+      if (clock.now() >= story.serverFullUntil || !sql.startsWith('INSERT INTO operations'))
+        return run(sql, ...parameters);
+      throw Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
+    };
+  };
+  world.onServerStart();
+
+  const changeAccount = (who, changes) =>
+    hasAccount(world, who) && changeUser(world.business, emailOf(who), changes);
+
+  return {
+    fillServer: ({ forMs }) => (story.serverFullUntil = clock.now() + forMs),
+    expireAccessTokens: () => world.business.db.run("DELETE FROM tokens WHERE kind = 'access'"),
+    revokeSessions({ who }) {
+      if (!hasAccount(world, who)) return;
+      story.endedIds.add(userIds[who]);
+      revokeAllTokens(world.business, userIds[who]);
+    },
+    setCrew: ({ who, crew }) => changeAccount(who, { crew }),
+    setRole: ({ who, role }) => changeAccount(who, { role }),
+    setActive({ who, active }) {
+      if (!active) story.endedIds.add(userIds[who]);
+      return changeAccount(who, { active });
+    },
+    async erase({ who }) {
+      if (!who || story.erased || !hasAccount(world, who)) return;
+      story.erased = { userId: userIds[who], heldIds: recordedIds(world) };
+      story.endedIds.add(userIds[who]);
+      await eraseUser(world.business, userIds[who]);
+    },
+
+    async backUp() {
+      const [ids, placedOn] = [recordedIds(world), new Map(story.placedOn)];
+      backup = { dir: await world.backUp(), ids, placedOn };
+    },
+
+    /** The disk is lost. The office later does again some of what it did since the backup. */
+    async restore({ redoAfterMs, loadsSheet }) {
+      if (story.erased) return;
+      const lostIds = [...recordedIds(world)].filter((id) => !backup.ids.has(id));
+      await world.restore(backup.dir);
+      for (const tap of lostIds.map((id) => ledger.get(id))) {
+        // No phone holds a copy of the office's own work.
+        if (tap.byOffice) ledger.delete(tap.id);
+        else tap.isLostByServer = true;
+      }
+      Object.assign(story, { wasRestored: true, restoredAt: clock.now() });
+      if (!hasAccount(world, 'hire')) story.lostUserIds.add(userIds.hire);
+      story.placedOn = new Map(backup.placedOn);
+      for (const id of Object.values(userIds)) story.endedIds.add(id);
+
+      story.redo = () => {
+        story.redo = null;
+        const isErased = story.erased?.userId === userIds.hire;
+        if (!isErased && !hasAccount(world, 'hire')) addHire(world);
+        if (loadsSheet) world.load(ROWS);
+      };
+      clock.after(redoAfterMs, () => story.redo?.());
+    },
+  };
+}
