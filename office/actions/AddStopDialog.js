@@ -12,16 +12,17 @@ import { Choice } from '../parts/Field.js';
 
 /**
  * One extra visit. On an earlier day, it is recorded as done.
- * @param {{ date: string, crewId?: string, customer?: import('../forms/CustomerFields.js').Known }} props
+ * @param {{ date: string, crewId?: string, customer?: import('../forms/CustomerFields.js').Known,
+ *   texts?: Record<string, string> }} props `texts` fills in fields, by their names.
  */
-export function AddStopDialog({ date, crewId = '', customer }) {
+export function AddStopDialog({ date, crewId = '', customer, texts }) {
   const today = useToday();
   /** @param {import('react-hook-form').FieldValues} values */
   const isDone = (values) =>
     isWholeDate(values.date) && (values.date === today ? values.done : values.date < today);
   const checked = useCheckedForm(
     addStopForm,
-    { ...whoForTexts(customer), date, crewId, done: false },
+    { ...whoForTexts(customer), ...texts, date, crewId, done: false },
     (values) => ({
       ...whoForIn(values),
       ...fieldsIn(pick(values, JOB_FIELD_NAMES)),
