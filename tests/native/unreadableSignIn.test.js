@@ -27,7 +27,10 @@ async function launch() {
 const recoveries = {
   async android() {
     keychain.loseKey();
-    expect(await launch()).toMatchObject({ phase: 'signedOut', waiting: 2 });
+    expect(await launch()).toMatchObject({
+      phase: 'signedOut',
+      waiting: [{ count: 2, needsSignIn: true }],
+    });
     network.setConnected(true);
     await signIn(session);
   },
