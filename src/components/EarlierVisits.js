@@ -33,7 +33,7 @@ export function EarlierVisits({ stop: { lastVisit, lastMown }, loadThumbnail, of
                 id={photoId}
                 label={t('stop.lastMownPhoto')}
                 load={loadThumbnail}
-                chance={offline}
+                retryKey={offline}
               />
             </Tap>
           )}

@@ -12,12 +12,12 @@ import { usePicture } from './Picture.js';
  * @param {string} props.label
  * @param {import('./Picture.js').LoadPicture} props.loadThumbnail
  * @param {import('./Picture.js').LoadPicture} props.loadPhoto
- * @param {unknown} props.chance As for `usePicture`.
+ * @param {unknown} props.retryKey As for `usePicture`.
  */
-export function FullPhoto({ id, label, loadThumbnail, loadPhoto, chance }) {
+export function FullPhoto({ id, label, loadThumbnail, loadPhoto, retryKey }) {
   const { t } = useTranslation();
-  const preview = usePicture(id, loadThumbnail, chance);
-  const full = usePicture(id, loadPhoto, chance);
+  const preview = usePicture(id, loadThumbnail, retryKey);
+  const full = usePicture(id, loadPhoto, retryKey);
   const uri = full.uri || preview.uri;
   if (!uri) {
     return (

@@ -39,7 +39,7 @@ export function PhotoRow({ phase, photos, stateOf, loadThumbnail, offline, onOpe
                 id={photo.id}
                 label={t(`photo.name.${phase}`, { number: n + 1 })}
                 load={loadThumbnail}
-                chance={`${offline} ${photo.received}`}
+                retryKey={`${offline} ${photo.received}`}
               />
               <UploadChip state={stateOf(photo)} />
             </Tap>

@@ -12,9 +12,9 @@ const LONGEST_RETRY_MS = 60_000;
  * A picture's address, once it has loaded. Until then it is tried again and again, ever more slowly.
  * @param {string} id
  * @param {LoadPicture} load
- * @param {unknown} chance When this changes, as when signal returns, the next try is at once.
+ * @param {unknown} retryKey When this changes, as when signal returns, the next try is at once.
  */
-export function usePicture(id, load, chance) {
+export function usePicture(id, load, retryKey) {
   const [result, setResult] = useState({ id: '', uri: '' });
   const uri = result.id === id ? result.uri : '';
 
@@ -35,7 +35,7 @@ export function usePicture(id, load, chance) {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [id, load, chance, uri]);
+  }, [id, load, retryKey, uri]);
 
   return { uri, failed: result.id === id && !uri };
 }
@@ -46,11 +46,11 @@ export function usePicture(id, load, chance) {
  * @param {string} props.id
  * @param {string} props.label
  * @param {LoadPicture} props.load
- * @param {unknown} [props.chance] As for `usePicture`.
+ * @param {unknown} [props.retryKey] As for `usePicture`.
  * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
  */
-export function Thumbnail({ id, label, load, chance, style }) {
-  const { uri } = usePicture(id, load, chance);
+export function Thumbnail({ id, label, load, retryKey, style }) {
+  const { uri } = usePicture(id, load, retryKey);
   const { ground } = useTheme().tones.raised;
   return (
     <View

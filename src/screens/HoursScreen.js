@@ -32,7 +32,7 @@ export function HoursScreen() {
 }
 
 /**
- * Today's buttons follow the lead's own day, so someone who comes late or stays on is tapped here.
+ * Today's buttons follow the lead's own day, so a latecomer's day is started from here.
  * @param {{ hours: import('../utils/state/useHours.js').Hours }} props
  */
 function Crewmates({ hours: { crewmates, today, ask } }) {

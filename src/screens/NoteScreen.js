@@ -10,7 +10,7 @@ import { useStopForm } from '../utils/state/useStopForm.js';
 import { useStopFrame } from '../utils/state/useStopFrame.js';
 import { useStopWork } from '../utils/state/useStopWork.js';
 
-// A draft is text, and so is the tick.
+// Drafts hold only text, so the tick is stored as text too.
 const schema = noteForm.extend({ pin: z.enum(['', 'on']) });
 
 /** @param {import('../utils/state/routes.js').ScreenProps<'Note'>} props */

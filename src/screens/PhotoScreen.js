@@ -19,7 +19,7 @@ import { longDate } from '../utils/words/times.js';
 /** @import { Photo, Stop } from '../utils/rules/snapshot.js' */
 
 /**
- * Each move has a place of its own, so that a second tap cannot move the photo back.
+ * Before and After each have a button of their own, so that a second tap cannot move the photo back.
  * @param {{ stop: Stop, photo: Photo, onRemoved: () => void }} props
  */
 function PhotoButtons({ stop, photo, onRemoved }) {
@@ -108,7 +108,7 @@ export function PhotoScreen({ navigation, route }) {
         label={caption.title}
         loadThumbnail={crew.thumbnailUri}
         loadPhoto={crew.photoUri}
-        chance={`${frame.offline} ${photo?.received}`}
+        retryKey={`${frame.offline} ${photo?.received}`}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { whileSignedIn } from './whileSignedIn.js';
 
 /** @typedef {'idle' | 'sending' | 'stalled'} Activity */
 
-// Time that is given up behind Navigate cannot be had again, so a gap in the signal is waited out.
+// An app in the background cannot ask for time again, so it keeps its time through a gap in signal.
 const GAP_MS = 120_000;
 
 /**

@@ -1,67 +1,42 @@
-/** Who is signed in. Opens that user's sync, and finishes each session that has ended. */
+/** Who is signed in. It opens that user's sync, and closes it when they leave. */
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { createAuthorizer, signedInSchema } from '../api/auth.js';
-import { createCrewApi, fetchErased } from '../api/crewApi.js';
-import { createTransport } from '../api/transport.js';
+import { signedInSchema } from '../api/auth.js';
 import { Failure, notSaved, problemOf } from '../rules/failure.js';
-import { createClockWatch } from '../sync/clockWatch.js';
-import { createCopies } from '../sync/copies.js';
 import { openCrewSync } from '../sync/crewSync.js';
-import { finishEndedSession } from '../sync/endedSession.js';
-import { rememberName, usersOnPhone, waitingWork, wipeUser } from '../sync/leftBehind.js';
-import { createLog } from '../sync/log.js';
+import { rememberName, waitingWork } from '../sync/leftBehind.js';
 import { CACHE_PREFIX, readCache, writeCache } from '../sync/routeCache.js';
 import { emptySnapshot } from '../sync/snapshots.js';
 import { removeUnder } from '../sync/storage.js';
+import { createEndedSessions } from './endedSessions.js';
+import { createSessionTools } from './sessionTools.js';
 import { openVault } from './vault.js';
 
 /**
  * @import { Problem } from '../rules/problems.js'
  * @import { Snapshot } from '../rules/snapshot.js'
  * @import { CrewSync } from '../sync/crewSync.js'
- * @import { EndedSession } from '../sync/endedSession.js'
  * @import { WaitingWork } from '../sync/leftBehind.js'
+ * @import { Access } from './sessionTools.js'
  * @import { Login } from './vault.js'
- * @typedef {Parameters<typeof createAuthorizer>[0]['access']} Access
  * @typedef {{ phase: 'opening' }
  *   | { phase: 'unopenable', problem: Problem }
  *   | { phase: 'signedOut', problem: Problem | null, waiting: WaitingWork[] }
  *   | { phase: 'signedIn', crew: CrewSync }} SessionState
  */
 
-/** How often a signed-out phone asks whether someone whose work it holds has been erased. */
-const LOOK_AGAIN_MS = 60_000;
-
-/**
- * @param {object} options
- * @param {import('../device/contracts.js').Device} options.device
- * @param {import('../rules/clock.js').Clock} options.clock
- * @param {import('axios').AxiosAdapter} [options.adapter]
- */
-export function createSession({ device, clock, adapter }) {
-  const { newId, serverUrl, appVersion } = device;
-  const copies = createCopies(device, clock);
-  /** @type {typeof device.storage} */
-  const storage = {
-    getAllKeys: () => device.storage.getAllKeys(),
-    getMany: (keys) => device.storage.getMany(keys),
-    removeMany: (keys) => device.storage.removeMany(keys),
-    setMany: (entries) => copies.withRoom(() => device.storage.setMany(entries)),
-  };
-  const transport = createTransport({ serverUrl, appVersion, clock, adapter });
-  const clockWatch = createClockWatch({ clock, storage, newId });
-  const log = createLog(clock);
+/** @param {Parameters<typeof createSessionTools>[0]} options */
+export function createSession(options) {
+  const tools = createSessionTools(options);
+  const { device, storage, transport, clockWatch, log } = tools;
   const store = createStore(() => /** @type {SessionState} */ ({ phase: 'opening' }));
   /** Sessions begin and end one at a time, so that an outbox never has two owners. */
   const inTurn = pLimit(1);
   /** @type {import('./vault.js').Vault} */
   let vault;
-  /** What stops each thing that is running: the sync, the ended sessions and their watchers. */
-  const running = /** @type {(() => unknown)[]} */ ([]);
-  const finishing = /** @type {(() => unknown)[]} */ ([]);
-  let ended = /** @type {EndedSession[]} */ ([]);
-  const erasedIds = /** @type {Set<string>} */ (new Set());
+  const ended = createEndedSessions(tools, { vault: () => vault, inTurn, onProgress: recount });
+  /** What stops the present user's sync and its watchers. */
+  const stoppers = /** @type {(() => unknown)[]} */ ([]);
   let isCounting = false;
 
   /** @param {SessionState} state */
@@ -70,20 +45,7 @@ export function createSession({ device, clock, adapter }) {
     store.setState(state, true);
   }
 
-  /** @param {(() => unknown)[]} stops */
-  const stopAll = (stops) => Promise.all(stops.splice(0).map((stop) => stop()));
-
-  /**
-   * @param {Login} login
-   * @param {(problem: Problem) => unknown} onEnded
-   * @param {Access} [access]
-   */
-  function toolsFor({ userId, refreshToken }, onEnded, access) {
-    const files = device.photoFilesOf(userId);
-    const authorizer = createAuthorizer({ transport, clock, refreshToken, access, onEnded });
-    const api = createCrewApi({ transport, authorizer, uploader: files.upload });
-    return { authorizer, api, storage, files, copies, clock, clockWatch, log, newId };
-  }
+  const stopSync = () => Promise.all(stoppers.splice(0).map((stop) => stop()));
 
   /**
    * @param {Login} login
@@ -92,10 +54,10 @@ export function createSession({ device, clock, adapter }) {
    */
   async function begin(login, snapshot, access) {
     const crew = await openCrewSync(
-      toolsFor(login, (problem) => end(login, problem), access),
+      tools.forLogin(login, (problem) => end(login, problem), access),
       snapshot,
     );
-    running.push(
+    stoppers.push(
       device.watchNetwork(crew.networkChanged),
       device.watchForeground((inFront) => {
         crew.setInFront(inFront);
@@ -108,80 +70,14 @@ export function createSession({ device, clock, adapter }) {
     show({ phase: 'signedIn', crew });
   }
 
-  /** @param {Login} login */
-  const forget = (login) =>
-    inTurn(async () => {
-      if (!vault.departed.includes(login)) return;
-      const others = vault.departed.filter((other) => other !== login);
-      await vault.save(vault.present, others);
-      await resumeEnded();
-    });
-
-  /** A user's outbox goes with their newest session, present or departed. */
-  async function resumeEnded() {
-    await stopAll(finishing);
-    ended = [];
-    for (const [n, login] of vault.departed.entries()) {
-      const newer = [vault.present, ...vault.departed.slice(n + 1)];
-      // A refusal takes a round trip, so it cannot come before `session` is set.
-      const tools = toolsFor(login, (problem) => session.shutOut(problem));
-      /** @type {EndedSession} */
-      const session = await finishEndedSession(tools, {
-        userId: newer.some((other) => other?.userId === login.userId) ? null : login.userId,
-        authorizer: tools.authorizer,
-        isKnownErased: erasedIds.has(login.userId),
-        onProgress: recount,
-        onDone: () => forget(login),
-      });
-      ended.push(session);
-      finishing.push(device.watchNetwork(session.networkChanged), session.close);
-    }
-    recount();
-    finishing.push(watchLeftBehind());
-  }
-
-  /** Looks once, and goes on looking while nobody is signed in. Gives a way to stop. */
-  function watchLeftBehind() {
-    let cancelTimer = () => {};
-    function look() {
-      cancelTimer();
-      if (!vault.present) cancelTimer = clock.after(LOOK_AGAIN_MS, look);
-      wipeErased().catch((error) => log.note('erased accounts not checked', problemOf(error)));
-    }
-    look();
-    const unwatch = device.watchForeground((inFront) => inFront && look());
-    return () => [cancelTimer(), unwatch()];
-  }
-
-  /** The office may have erased someone whose work is still on this phone. */
-  async function wipeErased() {
-    const userIds = (await usersOnPhone(storage)).filter(
-      (id) => id !== vault.present?.userId && !isBeingSent(id),
-    );
-    if (userIds.length === 0) return;
-    await copies.keepWithinLimits();
-    for (const id of await fetchErased(transport, userIds)) {
-      erasedIds.add(id);
-      await inTurn(async () => {
-        // A session that was shut out may now send its work, and wipes the rest itself.
-        if (ended.some(({ userId }) => userId === id)) return resumeEnded();
-        await wipeUser({ storage, copies, files: device.photoFilesOf(id) }, id);
-        recount();
-      });
-    }
-  }
-
-  /** @param {string} id */
-  const isBeingSent = (id) => ended.some((one) => one.userId === id && !one.isShutOut());
-
-  /** A burst of progress costs one count. */
+  /** Counts the work that waits, for Sign-in. Many calls in a row cost one count. */
   function recount() {
     if (isCounting) return;
     isCounting = true;
     inTurn(async () => {
       isCounting = false;
       if (store.getState().phase !== 'signedOut') return;
-      store.setState({ waiting: await waitingWork(storage, isBeingSent) });
+      store.setState({ waiting: await waitingWork(storage, ended.isBeingSent) });
     }).catch((error) => log.note('work not counted', problemOf(error)));
   }
 
@@ -193,7 +89,7 @@ export function createSession({ device, clock, adapter }) {
     const { present, departed } = vault;
     const state = store.getState();
     // Giving up the token is what ends the session; after a crash, the next start does the rest.
-    await Promise.all([present && vault.save(null, [...departed, present]), stopAll(running)]);
+    await Promise.all([present && vault.save(null, [...departed, present]), stopSync()]);
     await removeUnder(storage, CACHE_PREFIX);
     if (state.phase === 'signedIn') await rememberName(storage, state.crew.store.getState().user);
     const hasToken = (/** @type {string} */ id) =>
@@ -205,7 +101,7 @@ export function createSession({ device, clock, adapter }) {
   const changeSession = (change) =>
     inTurn(() =>
       change()
-        .then(resumeEnded)
+        .then(ended.restart)
         .catch((error) => show({ phase: 'unopenable', problem: problemOf(error) })),
     );
 
@@ -229,7 +125,7 @@ export function createSession({ device, clock, adapter }) {
     const { user, refreshToken, ...access } = reply;
     const login = { userId: user.id, refreshToken };
     await inTurn(async () => {
-      await stopAll(finishing);
+      await ended.stop();
       try {
         if (vault.present) await leave(null);
         if (!user.crewId) throw new Failure('refused', { code: 'noCrew' });
@@ -242,7 +138,7 @@ export function createSession({ device, clock, adapter }) {
         await vault.save(null, [...vault.departed, login]);
         throw error;
       } finally {
-        await resumeEnded();
+        await ended.restart();
       }
     });
   }
@@ -256,7 +152,7 @@ export function createSession({ device, clock, adapter }) {
     /** @param {{ email: string, password: string }} credentials */
     signIn: (credentials) => signInWith('/auth/sign-in', credentials),
     signOut: () => end(vault.present, null),
-    close: () => inTurn(() => Promise.all([stopAll(running), stopAll(finishing)])),
+    close: () => inTurn(() => Promise.all([stopSync(), ended.stop()])),
 
     /** Resumes the stored session, with or without signal. */
     open: () =>
@@ -266,8 +162,8 @@ export function createSession({ device, clock, adapter }) {
           readCache(storage),
           openVault(device.secrets),
           clockWatch.load(),
-          stopAll(running),
-          stopAll(finishing),
+          stopSync(),
+          ended.stop(),
         ]);
         vault = opened;
         const { present } = vault;

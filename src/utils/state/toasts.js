@@ -25,9 +25,9 @@ const ERROR_MS = 10_000;
  * @param {string} [stopId]
  */
 export function toastsToShow(toasts, stopId) {
-  const offers = toasts.filter(({ undo }) => undo);
-  const offer = offers.find((one) => one.stopId === stopId) ?? offers[offers.length - 1];
-  return toasts.filter((toast) => !toast.undo || toast === offer);
+  const undoable = toasts.filter(({ undo }) => undo);
+  const shown = undoable.find((one) => one.stopId === stopId) ?? undoable[undoable.length - 1];
+  return toasts.filter((toast) => !toast.undo || toast === shown);
 }
 
 /** @param {import('../rules/clock.js').Clock} clock */
@@ -36,7 +36,7 @@ export function createToasts(clock) {
   let lastId = 0;
 
   /**
-   * Replaces the plain message before it. An offer of Undo always runs its time.
+   * Replaces the plain message before it. A message with Undo stays for its whole time.
    * @param {Content} content
    * @returns {() => void} Dismisses it early.
    */

@@ -6,7 +6,7 @@ import { useFailedWork } from './useStop.js';
 
 /**
  * The stop that a screen is about, and that screen's frame, with the stop's news in it. A stop that
- * leaves the route stays in hand, so that its work can be finished.
+ * leaves the route stays on screen, so that its work can be finished.
  * @param {string} stopId
  * @param {{ readOnly?: boolean, offersUndo?: boolean }} [options]
  *   A stop that is opened to be read shows as it is planned now, even if it was today's before.

@@ -68,11 +68,11 @@ export function useStopWork(stopId) {
    */
   function tellUndone(operationId, reopened) {
     const stop = stopNow();
-    const standing = stop && stop.status !== 'scheduled' && decidingChange(stop);
-    if (!standing) return tell({ operationId, message: reopened, status: 'scheduled' });
-    const change = changeLine(t, standing, stop.date);
+    const deciding = stop && stop.status !== 'scheduled' && decidingChange(stop);
+    if (!deciding) return tell({ operationId, message: reopened, status: 'scheduled' });
+    const change = changeLine(t, deciding, stop.date);
     const message = t('stop.undoneButStands', { ...named(), change });
-    return tell({ operationId, message, status: standing.status });
+    return tell({ operationId, message, status: deciding.status });
   }
 
   return {

@@ -6,7 +6,7 @@ import { routeNewsText } from '../words/routeNews.js';
 import { useCrewSync, useSync } from './hooks.js';
 import { useRetry } from './useRetry.js';
 
-/** A second try would end in the same way. */
+/** The problems that a second try would meet again. */
 const HOPELESS = [
   'fileMissing',
   'proxyTooLarge',

@@ -1,4 +1,7 @@
-/** The keychain's tokens: the present session's, and those of sessions that have ended but are not finished. */
+/**
+ * The tokens in the keychain. `present` is the signed-in user's, and `departed` holds those of ended
+ * sessions that still have work to send or a token to revoke.
+ */
 import { z } from 'zod';
 import { parseJson } from '../rules/json.js';
 

@@ -7,7 +7,7 @@ const STEPS = /** @type {const} */ (['navigate', 'before', 'after', 'complete'])
 
 /** @typedef {(typeof STEPS)[number]} Step */
 
-/** One yard without a before photo is a slip. This many in a row are the crew's way. */
+/** After this many yards in a row without a before photo, the app stops suggesting one. */
 const YARDS_TO_A_HABIT = 2;
 
 /**
@@ -40,7 +40,7 @@ function nextStep(stop, { hasNavigated, skipsBefore }) {
 }
 
 /**
- * The main action, and the three steps beside it. With no work to lead through, it leads onward.
+ * The main action, and the three steps beside it. At a closed stop, it goes to the next one.
  * @param {Stop} stop
  * @param {Parameters<typeof nextStep>[1] & { wasOpen: boolean, userId: string }} crew
  *   `wasOpen` says that the stop was open when this user came to it.
