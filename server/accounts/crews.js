@@ -64,7 +64,7 @@ export const peopleOnCrew = ({ db }, id) =>
  */
 export function mergeCrews({ db }, fromId, toId) {
   db.transaction(() => {
-    for (const table of ['users', 'former_standings']) {
+    for (const table of ['users', 'former_roles']) {
       db.run(`UPDATE ${table} SET crew_id = ? WHERE crew_id = ?`, toId, fromId);
     }
     db.run('DELETE FROM crews WHERE id = ?', fromId);

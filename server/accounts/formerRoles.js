@@ -18,7 +18,7 @@
  */
 export function keepFormerRole({ db, now }, userId) {
   db.run(
-    `INSERT INTO former_standings (user_id, crew_id, role, ended_at, last_reads)
+    `INSERT INTO former_roles (user_id, crew_id, role, ended_at, last_reads)
     SELECT id, crew_id, role, ?, (SELECT json_group_object(hash, seen_at) FROM tokens
       WHERE user_id = users.id AND kind = 'refresh' AND seen_at IS NOT NULL)
     FROM users WHERE id = ? AND crew_id IS NOT NULL AND deactivated_at IS NULL`,
@@ -35,7 +35,7 @@ export const formerRolesOf = ({ db }, userId) =>
   db
     .all(
       `SELECT crew_id AS crewId, role, ended_at AS endedAt, last_reads AS lastReads, told_at AS toldAt
-      FROM former_standings WHERE user_id = ?`,
+      FROM former_roles WHERE user_id = ?`,
       userId,
     )
     .map((row) => ({ ...row, lastReads: JSON.parse(row.lastReads) }));
@@ -48,6 +48,6 @@ export const formerRolesOf = ({ db }, userId) =>
 export function noteToldOfRole(business, userId) {
   const { db, now } = business;
   if (formerRolesOf(business, userId).every(({ toldAt }) => toldAt !== null)) return;
-  const sql = 'UPDATE former_standings SET told_at = ? WHERE user_id = ? AND told_at IS NULL';
+  const sql = 'UPDATE former_roles SET told_at = ? WHERE user_id = ? AND told_at IS NULL';
   db.unlessLocked(() => db.run(sql, now(), userId));
 }

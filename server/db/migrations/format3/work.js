@@ -47,10 +47,14 @@ const REFILL = `
 `;
 
 const FORMER_ROLES = `
+  ALTER TABLE former_standings RENAME TO former_roles;
+  DROP INDEX former_standings_by_user;
+  CREATE INDEX former_roles_by_user ON former_roles (user_id);
+
   -- When each of the person's sessions had last read, and when one of them first read afterwards.
-  ALTER TABLE former_standings ADD COLUMN last_reads TEXT NOT NULL DEFAULT '{}';
-  ALTER TABLE former_standings ADD COLUMN told_at INTEGER;
-  UPDATE former_standings AS former SET last_reads = (
+  ALTER TABLE former_roles ADD COLUMN last_reads TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE former_roles ADD COLUMN told_at INTEGER;
+  UPDATE former_roles AS former SET last_reads = (
     SELECT json_group_object(hash, min(seen_at, former.ended_at)) FROM tokens
     WHERE user_id = former.user_id AND kind = 'refresh' AND seen_at IS NOT NULL);
 `;
