@@ -6,12 +6,13 @@ import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { Field } from '../parts/Field.js';
 import { tell } from '../parts/Message.js';
+import { useDayForStop } from './useRefill.js';
 
 /** @import { Stop } from '../../src/utils/rules/snapshot.js' */
 
 /** @param {{ missing: import('./useRefill.js').MissingStop }} props */
 export function PlaceDialog({ missing }) {
-  const [date, setDate] = useState(missing.date);
+  const [date, setDate] = useState(useDayForStop(missing));
   const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
   /** @type {import('@tanstack/react-query').UseQueryResult<{ crews: { id: string, name: string, stops: Stop[] }[] }>} */
   const day = useRead(`/day?date=${date}`, { enabled: isWholeDate(date) });

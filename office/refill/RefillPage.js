@@ -3,11 +3,11 @@ import { Link } from 'react-router';
 import { counted } from '../../server/forms/english.js';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { dotted } from '../../src/utils/words/stops.js';
-import { AddStopDialog } from '../actions/AddStopDialog.js';
 import { dateAndTime, shortDate, timeOn } from '../dates.js';
 import { showDialog } from '../parts/DialogHost.js';
 import { Loaded, Page } from '../parts/Page.js';
 import { StopPhotos } from '../stops/StopPhotos.js';
+import { AddMissingStopDialog } from './AddMissingStopDialog.js';
 import { PlaceDialog } from './PlaceDialog.js';
 import { hasReported, useRefill } from './useRefill.js';
 import './refill.css';
@@ -19,7 +19,7 @@ const when = (time) => dateAndTime(utcTimestamp(time));
 
 /** @param {{ stop: MissingStop }} props */
 function UnplacedWork({ stop }) {
-  const { customerName, addressLine, date, crewId, crewName, completedAt, skipReason } = stop;
+  const { customerName, addressLine, date, crewName, completedAt, skipReason } = stop;
   return (
     <li className="unplaced">
       <div>
@@ -39,7 +39,7 @@ function UnplacedWork({ stop }) {
         <button className="next" onClick={() => showDialog(<PlaceDialog missing={stop} />)}>
           Place on a visit
         </button>
-        <button onClick={() => showDialog(<AddStopDialog date={date} crewId={crewId} />)}>
+        <button onClick={() => showDialog(<AddMissingStopDialog missing={stop} />)}>
           Add the stop
         </button>
       </div>
@@ -109,8 +109,7 @@ function WhatIsLeft({ restore, people, missingStops }) {
           <h2>Phones</h2>
           <p>
             Have everyone sign in again, on each phone that they have used. If someone is missing
-            here, add them in <Link to="/office/people">People</Link> with the sign-in name that
-            they had.
+            here, add them in <Link to="/office/people">People</Link> with the login that they had.
           </p>
           <ul className="refill-list">
             {people

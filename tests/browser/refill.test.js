@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { test } from 'node:test';
-import { actionsOf, createWorld, MINUTE } from '../simulation/world.js';
+import { localDate } from '../../src/utils/rules/dates.js';
+import { actionsOf, createWorld, DAY, MINUTE } from '../simulation/world.js';
 import { jpeg, signedInAs } from '../support/apiClient.js';
 import { ROWS, scratchDir, seedBusiness } from '../support/business.js';
 import { runCommand, startCommand } from '../support/commandLine.js';
@@ -86,4 +87,41 @@ test('the office sees who has reported, and places work whose stop is gone', asy
   const { status, notes, photos } = world.stop('Birch Library');
   assert.deepEqual([status, notes.length, photos.length], ['completed', 1, 1]);
   assert.equal(await page.getByText('Work to place').count(), 0);
+});
+
+test('"Add the stop" names the customer, and does not bill a visit that was skipped', async (t) => {
+  const start = Date.now() - DAY;
+  const { business } = await seedBusiness(t, { now: () => start });
+  business.db.close();
+  const world = await createWorld(t, { seedDir: business.dir, start });
+  const backup = await world.backUp();
+  world.load([...ROWS, { Customer: 'Fir Bakery', Address: '7 Example Ave', City: 'Anytown' }]);
+  const phone = await world.phoneOf('lead');
+  const [act, { id }] = [actionsOf(world, phone), world.stop('Fir Bakery')];
+  await act.addNote(id, 'Back gate sticks');
+  await act.skip(id, { reason: 'weather', detail: '' });
+  await world.clock.pass(1_000);
+  await world.restore(backup);
+  await world.clock.pass(MINUTE);
+  await phone.signIn('lead');
+  await world.clock.pass(MINUTE);
+  phone.kill();
+  await world.clock.pass(DAY);
+  const office = await openOffice(t, {
+    origin: await world.app.listen({ host: '127.0.0.1', port: 0 }),
+  });
+  await office.link('See what is left').click();
+
+  await office.tap('Add the stop');
+  await office.confirm('Add stop');
+  await office.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await office.tap('Place on a visit');
+  await office.confirm('Place work');
+
+  await office.page.getByText('The work is on the visit to Fir Bakery.').waitFor();
+  const { crews } = (await world.office('GET', `/day?date=${localDate(Date.now())}`)).json();
+  const [{ addressLine, status, notes }] = crews.flatMap(({ stops }) =>
+    stops.filter(({ customerName }) => customerName === 'Fir Bakery'),
+  );
+  assert.deepEqual([addressLine, status, notes.length], ['7 Example Ave, Anytown', 'scheduled', 1]);
 });
