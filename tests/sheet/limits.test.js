@@ -25,6 +25,10 @@ for (const [name, [sheet, stops]] of Object.entries(ACCEPTED)) {
 const REFUSED = {
   'too many bytes': [Buffer.alloc(SHEET_MAX_BYTES + 1), /larger than 10 MB/],
   'too many rows': [manyCrews(SHEET_MAX_ROWS + 1), /more than 50,000 rows/],
+  'too many empty rows of another width': [
+    manyCrews(1) + '\n,'.repeat(1e6),
+    /more than 50,000 empty rows/,
+  ],
   'too many cells': [
     manyCrews(10_000).replace('\n', `${',Extra'.repeat(250)}\n`),
     /more than 2,000,000 cells/,

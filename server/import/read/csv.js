@@ -2,9 +2,9 @@ import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import { isDate } from './cells/dates.js';
 import { tidy } from './cells/text.js';
-import { HEADER_WITHIN_ROWS, MAX_ROW_BYTES } from './limits.js';
+import { HEADER_WITHIN_ROWS, MAX_ROW_BYTES, SHEET_MAX_ROWS } from './limits.js';
 import { SheetError } from './SheetError.js';
-import { columnLetter, place } from './wording.js';
+import { columnLetter, count, place } from './wording.js';
 
 /** @import { Row, Table } from './openSheet.js' */
 
@@ -20,6 +20,7 @@ const FEWEST_CELLS = 4;
  * @param {(row: Row) => void} onRow
  */
 function eachRow(csv, options, onRow) {
+  let raggedEmptyRows = 0;
   parse(csv, {
     ...options,
     record_delimiter: '\n',
@@ -29,7 +30,13 @@ function eachRow(csv, options, onRow) {
     // Together these allow the inch mark in 3.5" and still refuse text after a closing quote.
     relax_quotes: true,
     trim: true,
-    on_record(cells, { records, empty_lines: emptyLines }) {
+    on_record(cells, { records, empty_lines: emptyLines, error }) {
+      // The parser builds an error for each row that is not as wide as the first, which is slow.
+      if (error && !cells.some(Boolean) && ++raggedEmptyRows > SHEET_MAX_ROWS) {
+        throw new SheetError(
+          `The sheet has more than ${count(SHEET_MAX_ROWS)} empty rows. Delete them.`,
+        );
+      }
       onRow({ number: records + emptyLines, cells: cells.map(tidy) });
       return null;
     },
