@@ -127,7 +127,7 @@ test('the mended date of a stop that was alone on its day is a question, however
 });
 
 test("deleting a crew's whole Friday is asked about, and its rows bring it back", async (t) => {
-  const rest = [yard('Ash'), yard('Bay'), yard('Cove')];
+  const rest = [yard('Ash'), yard('Bay'), yard('Cove', { day: 1 })];
   const rows = [...rest, yard('Dell', { day: 3 }), yard('Elm', { day: 3 })];
   const office = await openSchedule(t, rows);
   const ids = idsOf(await office.route(3));
@@ -140,6 +140,29 @@ test("deleting a crew's whole Friday is asked about, and its rows bring it back"
   assert.equal(office.load(rows).added, 2);
   assert.deepEqual(idsOf(await office.route(3)), ids);
 });
+
+const weeks = (...days) =>
+  days.flatMap((n) => ['Ash', 'Bay'].map((name) => yard(name, { day: n })));
+const PARTS = {
+  "one crew's sheet": [[...weeks(0, 7), yard('Cove', { Crew: 'Elm' })], weeks(0, 7), 0],
+  "one day's sheet": [[...weeks(0), yard('Cove', { day: 1 })], weeks(0), 0],
+  'a sheet that has moved on a week': [weeks(0, 7, 14), weeks(7, 14, 21), 2],
+  'a sheet that begins a week earlier': [weeks(7, 14, 21), weeks(0, 7, 14), 2],
+  'a sheet with fewer weeks': [weeks(0, 7, 14), weeks(0, 7), 0],
+};
+
+for (const [name, [whole, part, added]] of Object.entries(PARTS)) {
+  test(`under a script's options, ${name} takes no other stop away`, async (t) => {
+    const office = await openSchedule(t, whole);
+    const answers = { leftOut: 'cancel', similar: 'same' };
+
+    const result = office.load(part, answers);
+
+    assert.deepEqual(countsOf(result), [added, 0, 0, 0]);
+    assert.match(result.remarks[0], /^Held back: The sheet leaves out .* other crews or days/);
+    assert.deepEqual(countsOf(office.load(part, answers)), NOTHING);
+  });
+}
 
 test("a row that is a plan's visit is that visit, near or far, moved or with another crew", async (t) => {
   const office = await openSchedule(t, [yard('Bay', { day: 1 })]);
@@ -299,7 +322,7 @@ test('each download is compared with what it said when it left', async (t) => {
     yard('Cove'),
     yard('Dell', { day: 3 }),
   ]);
-  const [ash, bay, cove] = await downloaded(office);
+  const [ash, bay, cove, dell] = await downloaded(office);
   await office.put(`stops/${ash['Stop ID']}`, {
     accessNotes: '2222',
     services: ['Rake'],
@@ -318,7 +341,8 @@ test('each download is compared with what it said when it left', async (t) => {
     office.plan(file).questions.map(({ stop }) => stop.customerName),
     ['Dell'],
   );
-  assert.deepEqual(countsOf(office.load(file, { leftOut: 'cancel' })), [0, 1, 0, 1]);
+  const each = { [`leftOut:${dell['Stop ID']}`]: 'cancel' };
+  assert.deepEqual(countsOf(office.load(file, { each })), [0, 1, 0, 1]);
 
   assert.deepEqual(await office.names(), ['Bay', 'Cove', 'Ash', 'Elm']);
   assert.deepEqual(await codesOn(office, 0), ['', '', '2222', '']);

@@ -42,6 +42,8 @@ export const lineOf = (row) => ({ row, key: spellingKey(row) });
 export const optionsOf = (labels) =>
   Object.entries(labels).map(([answer, label]) => ({ answer, label }));
 
+const KEEP_OR_CANCEL = optionsOf({ keep: 'Keep it', cancel: 'Cancel it' });
+const KEEP_OR_END = optionsOf({ keep: 'Keep it', cancel: 'End it' });
 const SIDES = optionsOf({ office: 'Leave it as it is', sheet: "Take the sheet's" });
 
 export class Draft {
@@ -145,6 +147,28 @@ export class Draft {
     const question = { id: `conflict:${id}`, text, options: SIDES, ...more };
     const answer = this.ask({ ...question, kind: 'conflict' }, isHeld ? 'office' : conflict);
     return isHeld ? 'held' : answer;
+  }
+
+  /**
+   * Asks whether to keep a stop or plan that has no row. Where there is a `doubt` that the sheet means
+   * to cancel it, only an answer to this very question does so, and one for all is held back.
+   * @param {{ id: string, last?: Remembered, text: string, doubt?: string | false }} thing
+   * @param {import('../../forms/schedule.js').NamedStop} [stop] Without it, the thing is a plan.
+   */
+  askToKeep({ id, last, text, doubt }, stop) {
+    // One that the office has brought back since stays.
+    if (last?.gone === 'cancel') return null;
+    const { leftOut, each } = this.answers;
+    const isHeld = doubt && leftOut === 'cancel' && !each?.[`leftOut:${id}`];
+    if (isHeld) this.hold(`${text} ${doubt}`);
+    const question = stop
+      ? { text: `${text} Keep it, or cancel it?`, options: KEEP_OR_CANCEL, stop }
+      : { text: `${text} Keep the plan, or end it?`, options: KEEP_OR_END };
+    const answer = this.ask(
+      { id: `leftOut:${id}`, kind: 'leftOut', ...question },
+      isHeld ? 'keep' : (leftOut ?? last?.gone),
+    );
+    return isHeld ? null : /** @type {Remembered['gone']} */ (answer);
   }
 
   /**

@@ -3,7 +3,7 @@ import { nameKey } from '../../accounts/crews.js';
 import { byId, grouped } from '../../db/bulk.js';
 import { idFrom } from '../../db/ids.js';
 import { pick, servicesKey } from '../../forms/fields.js';
-import { dayNumber, daysAfter } from '../../schedule/calendar.js';
+import { dayNumber, daysAfter, mondayOf } from '../../schedule/calendar.js';
 import { stopSeed } from '../../schedule/changes.js';
 import { stopsThatLeft } from '../../schedule/placements.js';
 import { propertiesWithIds } from '../../schedule/properties.js';
@@ -61,6 +61,22 @@ export const named = (draft, stop) => ({
 /** @param {ScheduledStop} stop */
 export const stopInWords = (stop) =>
   [placeInWords(stop), stop.services.join(' and ')].filter(Boolean).join(', ');
+
+/**
+ * Gives a function that says whether the sheet speaks for a row's crew and day. One crew's sheet, one
+ * day's, or the next few weeks' can have most of an earlier sheet's rows without taking back the rest.
+ * @param {Visit[]} visits
+ * @returns {(said?: Said) => boolean}
+ */
+function coverageOf(visits) {
+  const crews = new Set(visits.map(({ row }) => nameKey(row.crew ?? '')));
+  const dates = [...new Set(visits.map(({ date }) => date))].sort();
+  const [first, last] = [dates[0], dates[dates.length - 1]];
+  // A week's sheet ends on Thursday once its Friday is deleted.
+  const end = first === last ? last : daysAfter(mondayOf(last), 6);
+  return ({ crew = '', date = '' } = {}) =>
+    crews.has(nameKey(crew)) && date >= first && date <= end;
+}
 
 /**
  * The stops on and around the sheet's days, in order, and those that have left its routes.
@@ -187,9 +203,9 @@ function pairCertain(pairs, visits, { memory, stops, left }) {
  * @param {Map<string, Visit>} pairs
  * @param {Visit[]} visits
  * @param {ScheduledStop[]} stops
- * @param {(id: string) => boolean} hasLostItsRow
+ * @param {(stop: ScheduledStop) => boolean} mayHaveMovedFar
  */
-function pairSimilar(draft, pairs, visits, stops, hasLostItsRow) {
+function pairSimilar(draft, pairs, visits, stops, mayHaveMovedFar) {
   const paired = new Set(pairs.values());
   const free = stops.filter((stop) => isOnRoute(stop) && !pairs.has(stop.id));
   const [byProperty, byRoute] = [grouped(free, (stop) => stop.propertyId), grouped(free, routeKey)];
@@ -209,7 +225,7 @@ function pairSimilar(draft, pairs, visits, stops, hasLostItsRow) {
       daysApart(stop) <= (stop.status === 'scheduled' || stop.date >= yesterday ? NEAR_DAYS : 0);
     const candidates = property
       ? (byProperty.get(property.id) ?? []).filter(
-          (stop) => !sameRoute(stop, visit) && (isNear(stop) || hasLostItsRow(stop.id)),
+          (stop) => !sameRoute(stop, visit) && (isNear(stop) || mayHaveMovedFar(stop)),
         )
       : (byRoute.get(routeKey(visit)) ?? []).filter(({ id }) =>
           shareNameOrStreet(key, keys.get(id) ?? ''),
@@ -271,7 +287,20 @@ export function findStops(draft, visits, memory) {
       (slots.has(slotKey(said)) || (sheets.edited.has(sheet) && (said.date ?? '') >= today)),
     );
   }
-  pairSimilar(draft, pairs, visits, [...stops.values()], hasLostItsRow);
+  const covers = coverageOf(visits);
+  const rowsOn = grouped(coming, ({ said }) => slotKey(said));
+  const recurring = new Set([...pairs.values()].map(({ property }) => property?.id));
+  /**
+   * Beyond what the sheet covers, only a stray row looks like a mended date. Otherwise the week that
+   * a sheet drops would be taken for the week that it adds.
+   * @param {ScheduledStop} stop
+   */
+  function mayHaveMovedFar({ id, propertyId }) {
+    const { said = {} } = memory.get(id) ?? {};
+    const isStray = rowsOn.get(slotKey(said))?.length === 1 && !recurring.has(propertyId);
+    return hasLostItsRow(id) && (covers(said) || isStray);
+  }
+  pairSimilar(draft, pairs, visits, [...stops.values()], mayHaveMovedFar);
   sheets = earlierSheets(coming, pairs, visits);
 
   const properties = propertiesWithIds(
@@ -286,5 +315,5 @@ export function findStops(draft, visits, memory) {
     Object.assign(visit, { id, stop, base, property, corrects: property !== visit.property });
   }
   const withoutRow = [...stops.values()].filter((stop) => !pairs.has(stop.id));
-  return { stops, withoutRow, hasLostItsRow, ...sheets };
+  return { stops, withoutRow, hasLostItsRow, covers, ...sheets };
 }

@@ -2,7 +2,6 @@
 import { isOnRoute, routeKey } from '../../schedule/stopRecords.js';
 import { slotInWords } from '../../schedule/wording.js';
 import { SOURCES } from '../memory.js';
-import { optionsOf } from './Draft.js';
 import { named, slotKey, stopInWords } from './findStops.js';
 
 /**
@@ -11,8 +10,6 @@ import { named, slotKey, stopInWords } from './findStops.js';
  * @import { Draft } from './Draft.js'
  * @import { Visit } from './findStops.js'
  */
-
-const KEEP_OR_CANCEL = optionsOf({ keep: 'Keep it', cancel: 'Cancel it' });
 
 /** @param {ScheduledStop} stop */
 const isWaiting = (stop) => stop.status === 'scheduled' && isOnRoute(stop);
@@ -28,10 +25,9 @@ const isWaiting = (stop) => stop.status === 'scheduled' && isOnRoute(stop);
 export function stopsToCancel(
   draft,
   visits,
-  { withoutRow, hasLostItsRow, asGone },
+  { withoutRow, hasLostItsRow, covers, asGone },
   { source, memory },
 ) {
-  const { leftOut } = draft.answers;
   const lostSlots = new Set(
     withoutRow.filter(isWaiting).flatMap(({ id }) => {
       const last = memory.get(id);
@@ -58,8 +54,6 @@ export function stopsToCancel(
   return doubtful.flatMap(({ stop, mark }) => {
     const last = memory.get(stop.id);
     if (!isWaiting(stop)) return [];
-    // One that the office has brought back since stays.
-    if (last?.gone === 'cancel') return [];
     const what = `${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}`;
     // A column that did not count when the stop was loaded cancels it only if that very stop is asked about.
     const ignored = Object.keys(last?.said.otherColumns ?? {});
@@ -69,20 +63,13 @@ export function stopsToCancel(
     const text = mark
       ? `Row ${mark.row} calls off ${what}: ${mark.reason}.`
       : `The sheet leaves out ${what}.`;
-    const question = {
-      id: `leftOut:${stop.id}`,
-      text: `${text} Keep it, or cancel it?`,
-      stop: named(draft, stop),
-    };
-    const isHeld = isNewMark && leftOut === 'cancel' && !draft.answers.each?.[question.id];
-    if (isHeld) draft.hold(`${text} That column did not count when the stop was loaded.`);
-    const gone = /** @type {Remembered['gone']} */ (
-      draft.ask(
-        { ...question, kind: 'leftOut', options: KEEP_OR_CANCEL },
-        isHeld ? 'keep' : (leftOut ?? last?.gone),
-      )
-    );
-    if (!isHeld && (last || mark || gone === 'cancel')) {
+    const doubt = mark
+      ? isNewMark && 'That column did not count when the stop was loaded.'
+      : !redrawn.has(routeKey(stop)) &&
+        !covers(last?.said) &&
+        'The sheet may be meant for other crews or days.';
+    const gone = draft.askToKeep({ id: stop.id, last, text, doubt }, named(draft, stop));
+    if (gone && (last || mark || gone === 'cancel')) {
       const unknown = { id: stop.id, said: { date: stop.date }, ...(mark && { isPartial: true }) };
       draft.remember(source, asGone(last ?? unknown, gone), last);
     }

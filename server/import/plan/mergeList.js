@@ -1,17 +1,17 @@
 /** What a customer list does to the plans. */
 import { isDeepStrictEqual } from 'node:util';
-import { byId } from '../../db/bulk.js';
+import { byId, known } from '../../db/bulk.js';
 import { JOB_FIELD_NAMES, pick } from '../../forms/fields.js';
 import { rhythmInWords } from '../../forms/rhythm.js';
 import { Refusal } from '../../Refusal.js';
 import { dayInWords, daysAfter, latest, requireComingDay } from '../../schedule/calendar.js';
-import { anchored, occurrencesBetween } from '../../schedule/occurrences.js';
+import { anchored, occurrencesBetween, termsOn } from '../../schedule/occurrences.js';
 import { allPlans, newPlans } from '../../schedule/plans.js';
 import { savePlans } from '../../schedule/savePlans.js';
 import { rhythmChangeFrom } from '../../schedule/terms.js';
 import { counted, placeInWords } from '../../schedule/wording.js';
 import { recall, SOURCES } from '../memory.js';
-import { lineOf, optionsOf, saidBy } from './Draft.js';
+import { lineOf, saidBy } from './Draft.js';
 import { findCustomers } from './findCustomers.js';
 import { findPlans } from './findPlans.js';
 import { mergePlan } from './mergePlan.js';
@@ -27,10 +27,11 @@ import { mergeCustomers } from './mergeCustomers.js';
  * @import { Sheet, SheetRow } from '../read/readSheet.js'
  * @import { Draft } from './Draft.js'
  * @import { PlanLine } from './findPlans.js'
+ * @typedef {{ verb: MergePlan['verb'], place: Pick<Property, 'customerName' | 'streetLine'>,
+ *   plan?: Plan, changes?: MergePlan['changes'] }} Result
  */
 
 const DATES_SHOWN = 3;
-const KEEP_OR_END = optionsOf({ keep: 'Keep it', cancel: 'End it' });
 
 /**
  * @param {Draft} draft
@@ -44,6 +45,42 @@ function crewIdOf(draft, row, crew) {
     'invalid',
     `Choose a crew for the rows that name none, such as row ${row.row}.`,
   );
+}
+
+/**
+ * Asks about the plans that have lost their rows, and those whose rows now give no plan.
+ * @param {Draft} draft
+ * @param {PlanLine[]} lines
+ * @param {{ sheet: Sheet, found: ReturnType<typeof findPlans>, memory: Map<string, Remembered>,
+ *   start: string }} known
+ * @returns {Result[]}
+ */
+function plansToEnd(draft, lines, { sheet, found, memory, start }) {
+  const reasons = new Map(sheet.leftOutRows.map(({ row, reason }) => [row, reason]));
+  const crews = new Set(lines.flatMap(({ plan }) => (plan ? termsOn(plan, start).crewId : [])));
+  const unwanted = [
+    ...found.withoutRow.map((plan) => ({
+      plan,
+      place: known(found.properties, plan.propertyId),
+      text: `The list leaves out ${found.inWords(plan)}.`,
+      doubt: !crews.has(termsOn(plan, start).crewId) && 'It has no plan of that crew.',
+    })),
+    ...lines.flatMap(({ row, plan }) => {
+      const reason = row.rhythm === null ? 'it has no rhythm' : reasons.get(row.row);
+      if (!plan || !reason || (plan.lastDay ?? start) < start) return [];
+      const text = `Row ${row.row} gives ${placeInWords(row)} no plan: ${reason}.`;
+      const doubt = !memory.get(plan.id)?.key && 'No list made that plan.';
+      return { plan, place: row, text, doubt };
+    }),
+  ];
+  return unwanted.flatMap(({ plan, place, text, doubt }) => {
+    const { id } = plan;
+    const last = memory.get(id);
+    const gone = draft.askToKeep({ id, last, text, doubt });
+    if (gone) draft.remember(SOURCES.plans, found.asGone(last ?? { id, said: {} }, gone), last);
+    if (gone !== 'cancel') return [];
+    return { verb: 'end', place, plan: { ...plan, lastDay: daysAfter(start, -1) } };
+  });
 }
 
 /**
@@ -68,60 +105,16 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
   findCustomers(draft, [...rows, ...aside], customers);
   const found = findPlans(draft, [...rows, ...aside], { plans, memory, start });
   const lines = rows.filter(({ isUndecided }) => !isUndecided);
-  const known = new Set(lines.flatMap(({ property }) => property?.id ?? []));
+  const knownIds = new Set(lines.flatMap(({ property }) => property?.id ?? []));
   mergeCustomers(draft, lines, customers);
 
-  /** @type {{ verb: MergePlan['verb'], place: Pick<Property, 'customerName' | 'streetLine'>, plan?: Plan, changes?: MergePlan['changes'] }[]} */
-  const results = [];
-  const marks = new Map(sheet.leftOutRows.map((mark) => [mark.row, mark]));
-  const unwanted = [
-    ...found.withoutRow.map((plan) => ({
-      plan,
-      place: /** @type {Property} */ (found.properties.get(plan.propertyId)),
-      text: `The list leaves out ${found.inWords(plan)}.`,
-      isMark: false,
-    })),
-    ...[...lines, ...aside].flatMap(({ row, plan }) => {
-      const reason = row.rhythm === null ? 'it has no rhythm' : marks.get(row.row)?.reason;
-      if (!plan || !reason || (plan.lastDay ?? start) < start) return [];
-      return {
-        plan,
-        place: row,
-        text: `Row ${row.row} gives ${placeInWords(row)} no plan: ${reason}.`,
-        isMark: true,
-      };
-    }),
-  ];
-  for (const { plan, place, text, isMark } of unwanted) {
-    const last = memory.get(plan.id);
-    if (last?.gone === 'cancel') continue;
-    const { leftOut } = draft.answers;
-    // A plan that no list has made ends only if that very plan is asked about.
-    const isHeld =
-      leftOut === 'cancel' && isMark && !last?.key && !draft.answers.each?.[`leftOut:${plan.id}`];
-    if (isHeld) draft.hold(`${text} No list made that plan.`);
-    const forAll = isHeld ? 'keep' : (leftOut ?? last?.gone);
-    const gone = /** @type {Remembered['gone']} */ (
-      draft.ask(
-        {
-          id: `leftOut:${plan.id}`,
-          kind: 'leftOut',
-          text: `${text} Keep the plan, or end it?`,
-          options: KEEP_OR_END,
-        },
-        forAll,
-      )
-    );
-    if (!isHeld)
-      draft.remember(SOURCES.plans, found.asGone(last ?? { id: plan.id, said: {} }, gone), last);
-    if (gone === 'cancel')
-      results.push({ verb: 'end', place, plan: { ...plan, lastDay: daysAfter(start, -1) } });
-  }
+  /** @type {Result[]} */
+  const results = plansToEnd(draft, [...lines, ...aside], { sheet, found, memory, start });
 
   const withRhythm = rhythmChangeFrom(start);
   const adding = lines.filter((line) => {
     const { row, plan: old, property } = line;
-    if (!row.rhythm && property && !known.has(property.id))
+    if (!row.rhythm && property && !knownIds.has(property.id))
       results.push({ verb: 'add', place: row });
     if (!row.rhythm) return false;
     if (old) {
