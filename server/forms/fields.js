@@ -37,7 +37,7 @@ const number = (schema, [min, max], message) =>
     );
 
 /** A list, or one text with semicolons between the services. */
-const services = z
+const serviceList = z
   .union([z.string(), z.array(z.string()).transform((list) => list.join(';'))], 'Enter some text.')
   .pipe(note)
   .transform((typed) => [...new Set(typed.split(/\s*[;|\n]\s*/).filter(Boolean))]);
@@ -65,7 +65,7 @@ export const CUSTOMER_FIELDS = {
 
 /** What is done at a visit. A plan holds these for all of its visits. */
 export const JOB_FIELDS = {
-  services: { label: 'Services', schema: services, blank: [] },
+  services: { label: 'Services', schema: serviceList, blank: [] },
   estMinutes: {
     label: 'Minutes',
     schema: number(
@@ -150,6 +150,15 @@ export const servicesKey = ({ services }) =>
     .map((service) => service.toLowerCase())
     .sort()
     .join(';');
+
+/**
+ * A job that names no services may be any.
+ * @type {(one: { services: string[] }, other: { services: string[] }) => boolean}
+ */
+export const isSameJob = (one, other) =>
+  one.services.length === 0 ||
+  other.services.length === 0 ||
+  servicesKey(one) === servicesKey(other);
 
 const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 

@@ -1,6 +1,7 @@
 /** What each customer owes for a range of days. */
 import { grouped } from '../db/bulk.js';
 import { pick } from '../forms/fields.js';
+import { spellingKey } from '../schedule/spelling.js';
 import { stopsOnDays } from '../schedule/stops.js';
 import { extrasBetween } from '../work/extras.js';
 import { withWork } from '../work/stops.js';
@@ -10,9 +11,10 @@ import { moneyCell, reportFile } from './csv.js';
 /**
  * @import { Business } from '../db/business.js'
  * @import { Bill, BillLine, Range } from '../forms/reports.js'
+ * @import { ScheduledStop } from '../forms/schedule.js'
  */
 
-const CUSTOMER = /** @type {const} */ (['propertyId', 'customerName', 'addressLine']);
+const CUSTOMER = /** @type {const} */ (['propertyId', 'customerName', 'streetLine', 'addressLine']);
 
 /**
  * A completed stop never changes its day, so these can be read a day at a time.
@@ -31,13 +33,13 @@ export const completedOn = (business, date) =>
 
 /**
  * Those that lack a price come first, and then they go by name. A house that was sold has a bill
- * for each owner.
+ * for each owner, under the spelling of that owner's latest visit.
  * @param {Business} business
  * @param {Range} range
  * @returns {Promise<Bill[]>}
  */
 export async function billsBetween(business, range) {
-  /** @type {{ customer: Pick<Bill, (typeof CUSTOMER)[number]>, line: BillLine }[]} */
+  /** @type {{ customer: Pick<ScheduledStop, (typeof CUSTOMER)[number]>, line: BillLine }[]} */
   const billed = [];
   for await (const date of dayByDay(range)) {
     for (const stop of completedOn(business, date)) {
@@ -57,20 +59,18 @@ export async function billsBetween(business, range) {
     });
   }
 
-  const bills = [...grouped(billed, ({ customer }) => JSON.stringify(customer)).values()].map(
-    (own) => {
-      const lines = own
-        .map(({ line }) => line)
-        .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
-      return {
-        ...own[0].customer,
-        visits: lines.filter(({ extraId }) => !extraId).length,
-        totalCents: lines.reduce((sum, { priceCents }) => sum + (priceCents ?? 0), 0),
-        unpriced: lines.filter(({ priceCents }) => priceCents === null).length,
-        lines,
-      };
-    },
-  );
+  billed.sort((a, b) => Date.parse(a.line.date) - Date.parse(b.line.date));
+  const owners = grouped(billed, ({ customer }) => customer.propertyId + spellingKey(customer));
+  const bills = [...owners.values()].map((own) => {
+    const lines = own.map(({ line }) => line);
+    return {
+      ...pick(own[own.length - 1].customer, ['propertyId', 'customerName', 'addressLine']),
+      visits: lines.filter(({ extraId }) => !extraId).length,
+      totalCents: lines.reduce((sum, { priceCents }) => sum + (priceCents ?? 0), 0),
+      unpriced: lines.filter(({ priceCents }) => priceCents === null).length,
+      lines,
+    };
+  });
   const { compare } = new Intl.Collator('en-US', { numeric: true });
   return bills.sort(
     (a, b) =>

@@ -43,7 +43,8 @@ function median(values) {
 }
 
 /**
- * One row for each plan, or for a customer's one-offs of the same services. The worst paid is first.
+ * One row for each plan and its services, or for a customer's one-offs of the same services. The
+ * worst paid is first.
  * @param {Business} business
  * @param {Range & { today: string }} range
  * @returns {Promise<YardTime[]>}
@@ -65,7 +66,7 @@ export async function yardTimes(business, { today, ...range }) {
             'estMinutes',
             'priceCents',
           ]),
-          id: stop.planId ?? `${stop.propertyId} ${servicesKey(stop)}`,
+          id: `${stop.planId ?? stop.propertyId} ${servicesKey(stop)}`,
           minutes: stop.extraWork.length > 0 ? null : times[n],
         })),
       );
@@ -80,11 +81,10 @@ export async function yardTimes(business, { today, ...range }) {
     .map((own) => {
       const { minutes: _, ...latest } = own[own.length - 1];
       const plan = plans.get(latest.planId ?? '');
-      const job = pick(plan ? termsOn(plan, today) : latest, [
-        'services',
-        'estMinutes',
-        'priceCents',
-      ]);
+      const terms = plan && termsOn(plan, today);
+      // The time of another job says nothing of the plan's estimate or its price.
+      const isPlansJob = terms && servicesKey(terms) === servicesKey(latest);
+      const job = pick(isPlansJob ? terms : latest, ['services', 'estMinutes', 'priceCents']);
       const times = own.flatMap(({ minutes }) => minutes ?? []);
       const usualMinutes = times.length > 0 ? Math.round(median(times)) : null;
       const centsPerHour =
@@ -94,6 +94,7 @@ export async function yardTimes(business, { today, ...range }) {
       return {
         ...latest,
         ...job,
+        planId: isPlansJob ? latest.planId : null,
         usualMinutes,
         centsPerHour,
         timed: times.length,

@@ -19,7 +19,13 @@ import { formerPlaceOf, sourcesOf, stopsOnRoutes, usualFields } from './stops.js
  * @import { Route, StopRecord } from './stopRecords.js'
  */
 
-const PLACE = /** @type {const} */ (['customerName', 'streetLine', 'locality', 'lat', 'lng']);
+export const PLACE = /** @type {const} */ ([
+  'customerName',
+  'streetLine',
+  'locality',
+  'lat',
+  'lng',
+]);
 
 /**
  * The fields that differ from the usual ones.

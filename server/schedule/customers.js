@@ -7,7 +7,7 @@ import {
   JOB_FIELD_NAMES,
   pick,
 } from '../forms/fields.js';
-import { termsOn } from './occurrences.js';
+import { hasEndedBy, termsOn } from './occurrences.js';
 import { plansOfProperties } from './plans.js';
 import { searchProperties } from './properties.js';
 import { ON_ROUTE, rowsWhere } from './stopRecords.js';
@@ -79,7 +79,7 @@ export function searchCustomers(business, query, today) {
     )[0];
   const properties = found.slice(0, MATCHES_SHOWN).map((property) => {
     const own = plans.filter(({ propertyId }) => propertyId === property.id);
-    const plan = own.find(({ lastDay }) => (lastDay ?? today) >= today) ?? own.at(-1);
+    const plan = own.find((one) => !hasEndedBy(one, today)) ?? own.at(-1);
     const job = plan
       ? termsOn(plan, today)
       : { ...BLANK_JOB, ...latestVisit(property.id, '9999')?.own };

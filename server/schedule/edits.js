@@ -9,7 +9,7 @@ import { routesVisiting } from './log.js';
 import { ordersWithIds, readOrderId, writeOrders } from './orders.js';
 import { plansWithIds, writePlans } from './plans.js';
 import { propertiesWithIds, writeProperties } from './properties.js';
-import { laidOutUntil, recordsWithIds, writeRecords } from './stopRecords.js';
+import { laidOutUntil, moveToPlansProperty, recordsWithIds, writeRecords } from './stopRecords.js';
 
 /**
  * @import { Business } from '../db/business.js'
@@ -73,11 +73,25 @@ const KINDS = {
     read: ({ business }, ids) => plansWithIds(business, ids),
     write({ business, today }, plans, former) {
       writePlans(business, plans);
-      const changes = plans
-        .map((plan) => ({ plan, before: former.get(plan.id) ?? { ...plan, removed: true } }))
-        .filter(({ plan, before }) => calendarOf(plan) !== calendarOf(before));
+      const changes = plans.map((plan) => ({
+        plan,
+        before: former.get(plan.id) ?? { ...plan, removed: true },
+      }));
+      const withOtherDays = changes.filter(
+        ({ plan, before }) => calendarOf(plan) !== calendarOf(before),
+      );
+      const handedOver = changes.filter(
+        ({ plan, before }) => plan.propertyId !== before.propertyId,
+      );
+      moveToPlansProperty(
+        business,
+        handedOver.map(({ plan }) => plan),
+      );
       const propertyIds = plans.map(({ propertyId }) => propertyId);
-      return [...routesVisiting(business, propertyIds), ...followPlans(business, today, changes)];
+      return [
+        ...routesVisiting(business, propertyIds),
+        ...followPlans(business, today, withOtherDays),
+      ];
     },
   },
   stop: {

@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { grouped } from '../db/bulk.js';
 import { businessDate } from '../db/settings.js';
-import { daysAfter, latest, mondayOf } from './calendar.js';
+import { dayNumber, daysAfter, latest, mondayOf } from './calendar.js';
 import { occurrencesBetween, periodStart, runsOn } from './occurrences.js';
 import { allPlans } from './plans.js';
 import {
@@ -56,9 +56,13 @@ const inItsPeriod = (row, { period, due }) =>
   row.period === period ||
   (row.period?.length !== period.length && mondayOf(row.due ?? '') === mondayOf(due));
 
+/** @type {(row: StopRecord, occurrence: Occurrence) => number} */
+const daysApart = (row, { due }) => Math.abs(dayNumber(row.due ?? due) - dayNumber(due));
+
 /**
  * Gives each occurrence the row that already serves its period, if one does. A visit that was moved,
- * cancelled, edited or finished goes first, so that it is never made again.
+ * cancelled, edited or finished goes first, so that it is never made again. Where a period has
+ * several occurrences, a row takes the nearest.
  * @param {StopRecord[]} rows
  * @param {Occurrence[]} occurrences
  */
@@ -73,7 +77,9 @@ export function pairUp(rows, occurrences) {
     );
     for (const fits of [onItsDay, inItsPeriod]) {
       for (const row of some.filter((one) => !pairs.has(one))) {
-        const occurrence = occurrences.find((one) => open.has(one) && fits(row, one));
+        const [occurrence] = occurrences
+          .filter((one) => open.has(one) && fits(row, one))
+          .sort((a, b) => daysApart(row, a) - daysApart(row, b));
         if (occurrence && open.delete(occurrence)) pairs.set(row, occurrence);
       }
     }
@@ -93,8 +99,10 @@ function inStep(row, occurrence, { plan, before, today }) {
   if (row.status !== 'scheduled' || row.date < today) return next;
   if (row.moved || (!occurrence && !row.cancelled && hasOwnChanges(row))) {
     // The office asked for this very visit, so only a pause or an end over its day takes it away.
-    const runs = runsOn(plan, row.date);
-    return runs === runsOn(before, row.date) ? next : { ...next, removed: !runs };
+    // If it was moved to a day on which its plan does not run, the day that it came from decides.
+    const day = runsOn(plan, row.date) || runsOn(before, row.date) ? row.date : (row.due ?? '');
+    const runs = runsOn(plan, day);
+    return runs === runsOn(before, day) ? next : { ...next, removed: !runs };
   }
   if (!occurrence) return { ...next, removed: true };
   const route = { crewId: occurrence.crewId, date: occurrence.due };

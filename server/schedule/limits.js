@@ -3,6 +3,7 @@ import { readEach } from '../db/bulk.js';
 import { WEEKDAY_NAMES } from '../forms/rhythm.js';
 import { Refusal } from '../Refusal.js';
 import { dayInWords } from './calendar.js';
+import { hasEndedBy } from './occurrences.js';
 import { allPlans } from './plans.js';
 import { ON_ROUTE, routeKey } from './stopRecords.js';
 import { stopsOnRoutes } from './stops.js';
@@ -26,15 +27,15 @@ const tooMuch = ({ business }, crewId, when) =>
   );
 
 /**
- * Far visits are no rows yet, so their plans are counted.
+ * Visits that are weeks away are not stored yet, so this counts their plans.
  * @param {Office} office
  */
 function refuseOverfullWeekdays(office) {
   /** @type {Map<string, number>} */
   const counts = new Map();
-  for (const { terms, lastDay } of allPlans(office.business)) {
-    const { rhythm, crewId } = terms[terms.length - 1];
-    if (rhythm.kind !== 'weeks' || (lastDay && lastDay < office.today)) continue;
+  for (const plan of allPlans(office.business)) {
+    const { rhythm, crewId } = plan.terms[plan.terms.length - 1];
+    if (rhythm.kind !== 'weeks' || hasEndedBy(plan, office.today)) continue;
     for (const weekday of rhythm.weekdays) {
       const count = (counts.get(weekday + crewId) ?? 0) + 1 / rhythm.everyWeeks;
       if (count > ROUTE_MAX_STOPS) throw tooMuch(office, crewId, `${WEEKDAY_NAMES[weekday - 1]}s`);

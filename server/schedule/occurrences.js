@@ -25,18 +25,21 @@ const OCCURRENCE_ID = /^(.+)_(\d{4})(\d\d)(\d\d)?_\d+$/;
  */
 export const termsOn = ({ terms }, date) => terms.findLast(({ from }) => from <= date) ?? terms[0];
 
+/** @type {(plan: Plan, date: string) => boolean} */
+export const hasEndedBy = ({ lastDay }, date) => lastDay !== null && lastDay < date;
+
+/** @type {(plan: Plan, date: string) => boolean} */
+export const isPausedOn = ({ pauses }, date) =>
+  pauses.some(({ from, to }) => from <= date && date <= to);
+
+/** @type {(plan: Plan, date: string) => boolean} */
+export const runsOn = (plan, date) =>
+  !plan.removed && plan.terms[0].from <= date && !hasEndedBy(plan, date) && !isPausedOn(plan, date);
+
 /**
- * Whether the plan has begun, and is neither paused nor over.
- * @param {Plan} plan
+ * Weeks since Monday, January 5, 1970.
  * @param {string} date
  */
-export const runsOn = ({ removed, terms, lastDay, pauses }, date) =>
-  !removed &&
-  terms[0].from <= date &&
-  date <= (lastDay ?? date) &&
-  !pauses.some(({ from, to }) => from <= date && date <= to);
-
-/** Day 4 was a Monday. @param {string} date */
 const weekNumber = (date) => Math.floor((dayNumber(date) - 4) / 7);
 
 /** @param {string} date */
@@ -87,7 +90,7 @@ export function occurrencesBetween(from, to) {
   const days = datesBetween(mondayOf(periodStart(from, true)), to).map(describeDay);
   /** @type {(plan: Plan, limit?: number) => Occurrence[]} */
   return (plan, limit = Infinity) => {
-    if (plan.removed || (plan.lastDay ?? from) < from) return [];
+    if (plan.removed || hasEndedBy(plan, from)) return [];
     const found = [];
     /** @type {Map<string, number>} */
     const counts = new Map();

@@ -93,6 +93,27 @@ export function standingFrom({ db }, { crewId, date }, planIds) {
 }
 
 /**
+ * Gives one crew's orders to another. Wherever both have one, the first crew's follows the other's.
+ * @param {Business} business
+ * @param {string} from
+ * @param {string} to
+ */
+export function mergeOrders(business, from, to) {
+  const sql =
+    'SELECT DISTINCT weekday, date FROM orders WHERE crew_id = ? OR crew_id = ? AND weekday > 0';
+  const merged = business.db.all(sql, from, to).map(({ weekday, date }) => {
+    const ids = [to, from].flatMap((crewId) =>
+      weekday > 0
+        ? standingOrder(business, { crewId, date })
+        : (ordersWithIds(business, [orderId({ crewId, date }, false)])[0].ids ?? []),
+    );
+    return { id: orderId({ crewId: to, date }, weekday > 0), ids: [...new Set(ids)] };
+  });
+  business.db.run('DELETE FROM orders WHERE crew_id = ?', from);
+  writeOrders(business, merged);
+}
+
+/**
  * The chosen order, with each of the others after the one that it followed before.
  * @param {string[]} chosen
  * @param {string[]} before

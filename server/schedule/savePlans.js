@@ -1,7 +1,7 @@
 /** Saves plans, and makes each take over the one-off stops that were already its visits. */
 import { byId, grouped, readEach } from '../db/bulk.js';
 import { idFrom } from '../db/ids.js';
-import { BLANK_JOB, JOB_FIELD_NAMES, pick, servicesKey } from '../forms/fields.js';
+import { BLANK_JOB, JOB_FIELD_NAMES, isSameJob, pick } from '../forms/fields.js';
 import { latest } from './calendar.js';
 import { differing, stopSeed } from './changes.js';
 import { calendarOf, save } from './edits.js';
@@ -12,6 +12,7 @@ import { isOnRoute, rowsAmong, sameRoute } from './stopRecords.js';
 import { sourcesOf } from './stops.js';
 
 /**
+ * @import { Job } from '../forms/fields.js'
  * @import { Plan } from '../forms/schedule.js'
  * @import { Office } from './edits.js'
  * @import { Occurrence } from './occurrences.js'
@@ -24,14 +25,19 @@ import { sourcesOf } from './stops.js';
  * @param {Plan} plan
  * @param {Pick<Occurrence, 'period' | 'due' | 'crewId'>} occurrence
  * @param {string} today
+ * @param {Partial<Job>} [usual] What most of the copies that the plan takes over say.
  */
-export function adopted(row, plan, { period, due, crewId }, today) {
+export function adopted(row, plan, { period, due, crewId }, today, usual = {}) {
   const fields = { ...BLANK_JOB, ...row.own };
   const isComing = row.status === 'scheduled' && row.date >= today;
-  // What a copy left empty, such as its price, is the plan's to say.
-  const own = isComing
-    ? differing(differing(fields, BLANK_JOB), pick(termsOn(plan, row.date), JOB_FIELD_NAMES))
-    : fields;
+  const job = pick(termsOn(plan, row.date), JOB_FIELD_NAMES);
+  // The plan says what a copy left empty, and replaces what was only repeated on every copy.
+  const stated = differing(job, BLANK_JOB);
+  const replaced = pick(
+    usual,
+    JOB_FIELD_NAMES.filter((name) => name in stated),
+  );
+  const own = isComing ? differing(differing(differing(fields, BLANK_JOB), replaced), job) : fields;
   return {
     id: row.id,
     planId: plan.id,
@@ -43,12 +49,26 @@ export function adopted(row, plan, { period, due, crewId }, today) {
 }
 
 /**
+ * The values of the job's fields that more than half of these stops share, where there are several.
+ * @param {StopRecord[]} rows
+ * @returns {Partial<Job>}
+ */
+function usualValues(rows) {
+  const entries = JOB_FIELD_NAMES.flatMap((name) => {
+    const alike = grouped(rows, ({ own }) => JSON.stringify(own[name]));
+    const most = [...alike.values()].find(({ length }) => length > Math.max(1, rows.length / 2));
+    return most ? [[name, most[0].own[name]]] : [];
+  });
+  return Object.fromEntries(entries);
+}
+
+/**
  * The one-offs that were first put on a day of one of these plans, for the same job. They may have
  * been moved, cancelled or edited since.
- * @param {Office} office
+ * @param {Pick<Office, 'business' | 'today'>} office
  * @param {Plan[]} plans
  */
-function adoptions({ business, today }, plans) {
+export function adoptions({ business, today }, plans) {
   const propertyIds = plans.map(({ propertyId }) => propertyId);
   const oneOffs = rowsAmong(
     business,
@@ -90,22 +110,23 @@ function adoptions({ business, today }, plans) {
     const rows = candidates.get(plan.propertyId) ?? [];
     if (rows.length === 0) return [];
     const { open } = pairUp(servedByPlan.get(plan.id) ?? [], occurrences(plan));
-    return [...open].flatMap((occurrence) => {
+    const copies = [...open].flatMap((occurrence) => {
       const { due } = occurrence;
       const terms = termsOn(plan, due);
       const at = rows.findIndex((row) => {
         const first = firstRoutes.get(row.id) ?? row;
         if (first.date !== due && row.date !== due) return false;
         const services = row.own.services ?? [];
-        const isSameJob =
-          servicesKey({ services }) === servicesKey(terms) ||
-          services.length === 0 ||
-          terms.services.length === 0;
         // A copy's id tells which services it was made with, whatever they are now.
-        return isSameJob || row.id === idFrom(stopSeed(first, sources(row)[0], terms));
+        return (
+          isSameJob({ services }, terms) ||
+          row.id === idFrom(stopSeed(first, sources(row)[0], terms))
+        );
       });
-      return at < 0 ? [] : adopted(rows.splice(at, 1)[0], plan, occurrence, today);
+      return at < 0 ? [] : { row: rows.splice(at, 1)[0], occurrence };
     });
+    const usual = usualValues(copies.map(({ row }) => row));
+    return copies.map(({ row, occurrence }) => adopted(row, plan, occurrence, today, usual));
   });
 }
 

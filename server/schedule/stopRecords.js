@@ -188,6 +188,16 @@ export function recordsWithIds(business, ids, today) {
 }
 
 /**
+ * Gives all of these plans' visits to the customer that has the plan now.
+ * @param {Business} business
+ * @param {Plan[]} plans
+ */
+export function moveToPlansProperty({ db }, plans) {
+  for (const { id, propertyId } of plans)
+    db.run('UPDATE stops SET property_id = ? WHERE plan_id = ?', propertyId, id);
+}
+
+/**
  * Writes these stops. One whose placement is 0 gets a new one, for its crew and day.
  * @param {Business} business
  * @param {StopRecord[]} records

@@ -42,7 +42,7 @@ const isShown = ({ removed, status }) => !removed || status === 'completed';
 
 /**
  * The name and address that a property had before a later change, if this visit was before it.
- * @param {StopRecord} record
+ * @param {Pick<StopRecord, 'date' | 'status' | 'finishedAt'>} record
  * @param {Property} property
  */
 export const formerPlaceOf = ({ date, status, finishedAt }, { former }) =>

@@ -60,8 +60,8 @@ export function withTerms(plan, day, change) {
 export function rhythmChangeFrom(from) {
   const [week, month] = [false, true].map((isMonthly) => {
     const start = periodStart(from, isMonthly);
-    const next = periodStart(daysAfter(start, isMonthly ? 31 : 7), isMonthly);
-    return { start, next, earlier: occurrencesBetween(start, daysAfter(from, -1)) };
+    const following = periodStart(daysAfter(start, isMonthly ? 31 : 7), isMonthly);
+    return { start, following, earlier: occurrencesBetween(start, daysAfter(from, -1)) };
   });
 
   /** @type {(plan: Plan, change: (rhythm: Rhythm) => Rhythm) => Plan} */
@@ -69,14 +69,20 @@ export function rhythmChangeFrom(from) {
     const terms = termsOn(plan, from);
     /** @param {Rhythm} old */
     const changed = (old) => anchored(change(old), latest(from, plan.terms[0].from), old);
-    const rhythms = [terms.rhythm, changed(terms.rhythm)];
-    const { start, next, earlier } = rhythms.some(({ kind }) => kind === 'weeks') ? week : month;
-    const hasPassed = rhythms.some(
-      (rhythm) =>
-        earlier({ ...plan, lastDay: null, pauses: [], terms: [{ ...terms, from: '', rhythm }] })
-          .length > 0,
-    );
-    return withTerms(plan, hasPassed ? next : start, ({ rhythm }) => ({ rhythm: changed(rhythm) }));
+    const next = changed(terms.rhythm);
+    const period = terms.rhythm.kind === 'weeks' || next.kind === 'weeks' ? week : month;
+    /** @type {(rhythm: Rhythm, since: string) => boolean} */
+    const fellEarlier = (rhythm, since) =>
+      period.earlier({
+        ...plan,
+        lastDay: null,
+        pauses: [],
+        terms: [{ ...terms, from: since, rhythm }],
+      }).length > 0;
+    const hasPassed = fellEarlier(terms.rhythm, plan.terms[0].from) || fellEarlier(next, '');
+    return withTerms(plan, hasPassed ? period.following : period.start, ({ rhythm }) => ({
+      rhythm: changed(rhythm),
+    }));
   };
 }
 

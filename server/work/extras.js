@@ -1,5 +1,5 @@
 /** Extra work: what a lead added to a stop, which the office prices. */
-import { byId } from '../db/bulk.js';
+import { byId, readEach } from '../db/bulk.js';
 import { moneyInWords } from '../forms/fields.js';
 import { Refusal } from '../Refusal.js';
 import { dayInWords, daysAfter } from '../schedule/calendar.js';
@@ -11,6 +11,7 @@ import { stopById, withWork } from './stops.js';
 
 /**
  * @import { Business } from '../db/business.js'
+ * @import { ScheduledStop } from '../forms/schedule.js'
  * @import { Office } from '../schedule/edits.js'
  * @import { Result } from '../schedule/perform.js'
  */
@@ -64,13 +65,15 @@ function chosenExtra(business, stopId, extraId) {
   };
 }
 
+/** @type {(office: Office, stop: ScheduledStop, extraId: string, priceCents: number | null) => unknown} */
+const savePrice = (office, { id, extraPrices }, extraId, priceCents) =>
+  editStops(office, [{ id, fields: { extraPrices: { ...extraPrices, [extraId]: priceCents } } }]);
+
 /** @type {(office: Office, form: { extraId: string, priceCents: number | null }, stopId: string) => Result} */
 export function priceExtra(office, { extraId, priceCents }, stopId) {
   const { stop, inWords } = chosenExtra(office.business, stopId, extraId);
   if ((stop.extraPrices[extraId] ?? null) === priceCents) return {};
-  editStops(office, [
-    { id: stopId, fields: { extraPrices: { ...stop.extraPrices, [extraId]: priceCents } } },
-  ]);
+  savePrice(office, stop, extraId, priceCents);
   return {
     did:
       priceCents === null
@@ -87,8 +90,25 @@ export function addExtra(office, { service, priceCents }, stopId) {
   const extraId =
     recordForOffice(business, { id: office.authorId ?? '' }, { type: 'extra', stopId, service }) ??
     '';
-  priceExtra(office, { extraId, priceCents }, stopId);
-  return { did: ['add', 'Added', chosenExtra(business, stopId, extraId).inWords], isWork: true };
+  const { stop, inWords } = chosenExtra(business, stopId, extraId);
+  savePrice(office, stop, extraId, priceCents);
+  return { did: ['add', 'Added', inWords] };
+}
+
+/**
+ * The office's own extra work always has an entry among its stop's prices, if only an empty one. An
+ * Undo that takes the entry away has undone the adding, so the work goes too.
+ * @param {Office} office
+ * @param {string[]} stopIds
+ */
+export function removeUndoneExtras(office, stopIds) {
+  const sql = `SELECT json_array(id, stop_id) AS json FROM operations
+    WHERE stop_id IN (SELECT value FROM json_each(?)) AND type = 'extra' AND by_office`;
+  for (const [extraId, stopId] of readEach(office.business.db, sql, stopIds)) {
+    const { extraWork, extraPrices } = stopById(office.business, stopId);
+    if (extraWork.some(({ id }) => id === extraId) && !(extraId in extraPrices))
+      removeExtra(office, { extraId }, stopId);
+  }
 }
 
 /** @type {(office: Office, form: { extraId: string }, stopId: string) => Result} */

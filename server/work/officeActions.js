@@ -8,6 +8,7 @@ import { moveStops } from '../schedule/changes.js';
 import { save } from '../schedule/edits.js';
 import { chosenStops } from '../schedule/stops.js';
 import { namesIn, slotInWords } from '../schedule/wording.js';
+import { removeUndoneExtras } from './extras.js';
 import { recordForOffice } from './operations.js';
 import { settle } from './stops.js';
 
@@ -74,7 +75,8 @@ export function addOrRecordStop(office, form) {
 }
 
 /**
- * A skip counts again once its stop is back on the placement where it was made.
+ * Undoes a change, and brings the work into line. A skip counts again once its stop is back on the
+ * crew and day where it was made.
  * @type {(...asked: Parameters<typeof undoChange>) => Result}
  */
 export function undoWithWork(office, form) {
@@ -82,5 +84,9 @@ export function undoWithWork(office, form) {
   const sql = `SELECT DISTINCT json_quote(stop_id) AS json FROM operations
     WHERE type = 'skip' AND stop_id IN (SELECT value FROM json_each(?))`;
   for (const id of readEach(office.business.db, sql, placedIds)) settle(office.business, id);
+  removeUndoneExtras(
+    office,
+    (result.stops ?? []).map(({ id }) => id),
+  );
   return result;
 }

@@ -40,7 +40,7 @@ export class SeasonModel {
       const visit = customer.visits[week];
       if (!visit) {
         if (due >= this.today)
-          customer.visits[week] = { day: due, crew: lines[due].crew, note: '' };
+          customer.visits[week] = { due, day: due, crew: lines[due].crew, note: '' };
       } else if (!visit.done && visit.day >= this.today && !visit.moved) {
         if (due === undefined && (!visit.note || visit.cancelled)) visit.gone = true;
         else if (due >= this.today)
@@ -50,8 +50,11 @@ export class SeasonModel {
     for (const [week, visit] of Object.entries(customer.visits)) {
       const isAskedFor =
         visit.moved || (visit.note && !visit.cancelled && this.dueIn(lines, week) === undefined);
+      // One that was moved to a day off goes and comes with the day that it was due.
+      const day = isOff(lines[visit.day]) && isOff(old[visit.day]) ? visit.due : visit.day;
+      visit.due = this.dueIn(lines, week) ?? visit.due;
       if (!isAskedFor || visit.done || visit.day < this.today) continue;
-      if (isOff(lines[visit.day]) !== isOff(old[visit.day])) visit.gone = isOff(lines[visit.day]);
+      if (isOff(lines[day]) !== isOff(old[day])) visit.gone = isOff(lines[day]);
     }
   }
 
@@ -59,8 +62,11 @@ export class SeasonModel {
   changeRhythm(name, from, change) {
     const { lines } = this.customers[name];
     const week = weekOf(from);
-    const hasPassed = [lines[from], { ...lines[from], ...change }].some((line) =>
-      daysOfWeek(week).some((day) => day < from && falls(line, day)),
+    const hasPassed = daysOfWeek(week).some(
+      (day) =>
+        day < from &&
+        ((falls(lines[from], day) && !lines[day].unborn) ||
+          falls({ ...lines[from], ...change }, day)),
     );
     this.write(name, (hasPassed ? week + 1 : week) * 7, () => change);
   }

@@ -6,6 +6,8 @@ import { Refusal } from '../../Refusal.js';
 import { dayInWords, earliest, latest } from '../calendar.js';
 import { differing, editCustomers } from '../changes.js';
 import { save } from '../edits.js';
+import { hasEndedBy, isPausedOn } from '../occurrences.js';
+import { plansWithIds } from '../plans.js';
 import { newProperties, propertiesAt, propertyById } from '../properties.js';
 import { isOnRoute } from '../stopRecords.js';
 import { stopsOfProperties } from '../stops.js';
@@ -84,26 +86,34 @@ export function sortOut(business, stops, reasonToLeave) {
 }
 
 /**
- * Names each customer who has two visits on one of these days.
+ * Names each customer who has two visits on one of these days, or a visit that its plan excludes.
  * @param {Business} business
  * @param {{ propertyId: string, date: string }[]} visits
  */
-export function doubleVisitWarnings(business, visits) {
+export function visitWarnings(business, visits) {
   if (visits.length === 0) return [];
   /** @type {(visit: { propertyId: string, date: string }) => string} */
   const keyOf = ({ propertyId, date }) => propertyId + date;
   const dates = [...new Set(visits.map(({ date }) => date))];
   const range = { from: earliest(...dates), to: latest(...dates) };
+  const wanted = new Set(visits.map(keyOf));
   const stops = stopsOfProperties(
     business,
     visits.map(({ propertyId }) => propertyId),
     range,
+  ).filter((stop) => isOnRoute(stop) && wanted.has(keyOf(stop)));
+  const plans = plansWithIds(
+    business,
+    stops.flatMap(({ planId }) => planId ?? []),
   );
-  const wanted = new Set(visits.map(keyOf));
-  return [...grouped(stops.filter(isOnRoute), keyOf)]
-    .filter(([key, alike]) => alike.length > 1 && wanted.has(key))
-    .map(
-      ([, [{ customerName, date }]]) =>
-        `${customerName} has more than one visit on ${dayInWords(date)}.`,
-    );
+
+  return [...grouped(stops, keyOf).values()].flatMap((alike) => {
+    const [{ customerName, date, planId }] = alike;
+    const day = dayInWords(date);
+    if (alike.length > 1) return `${customerName} has more than one visit on ${day}.`;
+    const plan = plans.get(planId ?? '');
+    if (!plan) return [];
+    if (isPausedOn(plan, date)) return `${customerName}'s plan is paused on ${day}.`;
+    return hasEndedBy(plan, date) ? `${customerName}'s plan has ended by ${day}.` : [];
+  });
 }

@@ -2,6 +2,7 @@
 import { crewIdFor, crewNamed, mergeCrews, peopleOnCrew } from '../../accounts/crews.js';
 import { Refusal } from '../../Refusal.js';
 import { save } from '../edits.js';
+import { mergeOrders } from '../orders.js';
 import { plansWithIds, writePlans } from '../plans.js';
 import { ON_ROUTE } from '../stopRecords.js';
 import { counted } from '../wording.js';
@@ -28,7 +29,7 @@ export function addCrew({ business }, { name }) {
 }
 
 /**
- * Where both crews have an order for a day, the merged crew's stops follow the other's.
+ * Gives everything of one crew to another.
  * @param {Office} office
  * @param {string} from
  * @param {string} to
@@ -44,13 +45,7 @@ function handOver(office, from, to) {
       terms: plan.terms.map((terms) => (terms.crewId === from ? { ...terms, crewId: to } : terms)),
     })),
   );
-  db.run(
-    `INSERT INTO orders SELECT ?1, weekday, date, ids FROM orders WHERE crew_id = ?2
-    ON CONFLICT DO UPDATE SET ids = (SELECT json_group_array(value) FROM (
-      SELECT value FROM json_each(orders.ids) UNION ALL SELECT value FROM json_each(excluded.ids)))`,
-    ...[to, from],
-  );
-  db.run('DELETE FROM orders WHERE crew_id = ?', from);
+  mergeOrders(business, from, to);
   for (const table of ['stops', 'placements'])
     db.run(`UPDATE ${table} SET crew_id = ? WHERE crew_id = ?`, to, from);
   mergeCrews(business, from, to);

@@ -1,16 +1,18 @@
 /** Adding a customer, changing one, and joining two. */
 import { CUSTOMER_FIELD_NAMES, labelOf, pick } from '../../forms/fields.js';
-import { differing, editCustomers } from '../changes.js';
+import { differing, editCustomers, PLACE, without } from '../changes.js';
 import { save } from '../edits.js';
+import { hasEndedBy } from '../occurrences.js';
 import { plansOfProperties } from '../plans.js';
 import { propertiesAt, propertyById } from '../properties.js';
 import { rowsAmong } from '../stopRecords.js';
-import { asStops } from '../stops.js';
+import { asStops, formerPlaceOf } from '../stops.js';
 import { counted, namesIn, placeInWords } from '../wording.js';
 import { customerFor } from './choices.js';
 
 /**
  * @import { Customer } from '../../forms/fields.js'
+ * @import { ScheduledStop } from '../../forms/schedule.js'
  * @import { Office } from '../edits.js'
  * @import { Result } from '../perform.js'
  */
@@ -88,6 +90,35 @@ export function editCustomer(office, { pastToo, ...form }, id, shown) {
 }
 
 /**
+ * Corrects the name or address that a visit has from before its house was sold, on every visit that
+ * shares it. The present customer stays as it is.
+ * @param {Office} office
+ * @param {Partial<Customer>} form
+ * @param {ScheduledStop} stop
+ * @returns {Result | null} Null for a visit of the present customer.
+ */
+export function correctFormerPlace(office, form, stop) {
+  const property = propertyById(office.business, stop.propertyId);
+  const [row] = rowsAmong(office.business, 'id', [stop.id]);
+  const place = row && formerPlaceOf(row, property);
+  if (!place) return null;
+  const fields = differing(pick(form, PLACE), stop);
+  if (Object.keys(fields).length === 0) return {};
+  const former = property.former.map((one) =>
+    one.place === place ? { ...one, place: { ...place, ...fields } } : one,
+  );
+  save(office, 'property', [{ id: property.id, former }]);
+  save(office, 'stop', [{ id: row.id, own: without(row.own, Object.keys(fields)) }]);
+  return {
+    did: [
+      'change',
+      'Changed',
+      `${fieldsInWords(fields)} of ${placeInWords(stop)}, on past visits only`,
+    ],
+  };
+}
+
+/**
  * The customer that stays takes the other's plans and visits, and whatever it lacks of its details.
  * @param {Office} office
  * @param {{ propertyId: string, intoId: string }} form
@@ -98,7 +129,7 @@ export function joinCustomers(office, { propertyId, intoId }) {
   const [leaving, staying] = [propertyId, intoId].map((id) => propertyById(business, id));
   const plans = plansOfProperties(business, [propertyId]);
   const areBothServed = [plans, plansOfProperties(business, [intoId])].every((some) =>
-    some.some(({ lastDay }) => (lastDay ?? today) >= today),
+    some.some((plan) => !hasEndedBy(plan, today)),
   );
   const stops = rowsAmong(business, 'property_id', [propertyId]);
   const lacking = CUSTOMER_FIELD_NAMES.filter((name) => !staying[name]);
@@ -110,15 +141,21 @@ export function joinCustomers(office, { propertyId, intoId }) {
       otherColumns: { ...leaving.otherColumns, ...staying.otherColumns },
     },
   ]);
+  const joined = propertyById(business, intoId);
+  save(
+    office,
+    'stop',
+    stops.map((stop) => {
+      // If either house has changed hands, a visit keeps the owner for whom it was made.
+      const place = formerPlaceOf(stop, leaving) ?? pick(joined, PLACE);
+      const own = { ...differing(place, formerPlaceOf(stop, joined) ?? joined), ...stop.own };
+      return { id: stop.id, propertyId: intoId, own };
+    }),
+  );
   save(
     office,
     'plan',
     plans.map(({ id }) => ({ id, propertyId: intoId })),
-  );
-  save(
-    office,
-    'stop',
-    stops.map(({ id }) => ({ id, propertyId: intoId })),
   );
 
   const lost = /** @type {const} */ (['phone', 'accessNotes']).filter(

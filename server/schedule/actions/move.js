@@ -6,7 +6,7 @@ import { fitMovedStops } from '../slots.js';
 import { sameRoute } from '../stopRecords.js';
 import { chosenStops } from '../stops.js';
 import { nameOrCount, namesIn, slotInWords } from '../wording.js';
-import { crewById, doubleVisitWarnings, sortOut } from './choices.js';
+import { crewById, visitWarnings, sortOut } from './choices.js';
 
 /**
  * @import { ScheduledStop } from '../../forms/schedule.js'
@@ -57,7 +57,7 @@ export function moveEach(office, chosen, destinationOf, describe) {
       to: names.slot(moves[n]),
     })),
     unchanged,
-    warnings: doubleVisitWarnings(business, moves),
+    warnings: visitWarnings(business, moves),
   };
 }
 
@@ -107,7 +107,7 @@ const settingCancelled =
       did: [...verbs, nameOrCount(taken) + when],
       stops: taken.map(namesIn(business).stop),
       unchanged,
-      warnings: cancelled ? [] : doubleVisitWarnings(business, taken),
+      warnings: cancelled ? [] : visitWarnings(business, taken),
     };
   };
 

@@ -11,7 +11,7 @@ import { rhythmInWords } from '../../forms/rhythm.js';
 import { Refusal } from '../../Refusal.js';
 import { dayInWords, daysAfter, latest, refuseFarDay, requireComingDay } from '../calendar.js';
 import { differing, editCustomers } from '../changes.js';
-import { occurrencesBetween, termsOn } from '../occurrences.js';
+import { hasEndedBy, occurrencesBetween, termsOn } from '../occurrences.js';
 import { chosenPlans, newPlans, plansOfProperties } from '../plans.js';
 import { savePlans } from '../savePlans.js';
 import { rhythmChangeFrom, withPause, withTerms } from '../terms.js';
@@ -52,7 +52,7 @@ export function addPlan(office, form) {
   ]);
   const hasOneAlready = plansOfProperties(business, [property.id]).some(
     (other) =>
-      (other.lastDay ?? firstDay) >= firstDay &&
+      !hasEndedBy(other, firstDay) &&
       servicesKey(termsOn(other, firstDay)) === servicesKey(plan.terms[0]),
   );
   const fit = after === undefined ? null : fittingPlans(office, [plan.id], firstDay);
@@ -196,7 +196,7 @@ export const resumePlans = (office, form) =>
       const rest = pause.from < from ? [{ ...pause, to: daysAfter(from, -1) }] : [];
       return {
         plan: { ...plan, pauses: plan.pauses.flatMap((one) => (one === pause ? rest : one)) },
-        detail: 'Goes on.',
+        detail: `Is no longer paused from ${dayInWords(latest(pause.from, from))} through ${dayInWords(pause.to)}.`,
       };
     },
     (which, from) => ['resume', 'Resumed', `${which} from ${from}`],

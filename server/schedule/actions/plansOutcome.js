@@ -1,8 +1,9 @@
 /** What a change of plans comes to, in dates. */
 import { grouped, known } from '../../db/bulk.js';
-import { labelOf } from '../../forms/fields.js';
+import { isSameJob, labelOf } from '../../forms/fields.js';
 import { yearsAfter } from '../calendar.js';
 import { hasOwnChanges } from '../followPlans.js';
+import { termsOn } from '../occurrences.js';
 import { propertiesWithIds } from '../properties.js';
 import { isOnRoute, recordsToCome, rowsAmong } from '../stopRecords.js';
 import { asStops } from '../stops.js';
@@ -16,7 +17,8 @@ import { namesIn } from '../wording.js';
 const DATES_NAMED = 4;
 
 /** @param {ScheduledStop} stop */
-function whyItDiffers({ status, cancelled, moved, thisVisitOnly }) {
+function whyItDiffers({ planId, status, cancelled, moved, thisVisitOnly }) {
+  if (!planId) return 'It is a one-off for the same job, and stays beside the plan.';
   if (status !== 'scheduled') return `It is ${status}, and stays as it was.`;
   if (cancelled) return 'It was cancelled, and stays so.';
   const own = [
@@ -37,8 +39,17 @@ function whyItDiffers({ status, cancelled, moved, thisVisitOnly }) {
 export function plansOutcome({ business, today }, plans, from, detailOf) {
   const propertyIds = plans.map(({ propertyId }) => propertyId);
   const planIds = new Set(plans.map(({ id }) => id));
-  const rows = rowsAmong(business, 'property_id', propertyIds, 'date >= ?', from).filter(
-    ({ planId }) => planIds.has(planId ?? ''),
+  const plansAt = grouped(plans, ({ propertyId }) => propertyId);
+  const all = rowsAmong(business, 'property_id', propertyIds, 'date >= ?', from);
+  const rows = all.filter(({ planId }) => planIds.has(planId ?? ''));
+  const oneOffs = all.filter(
+    (row) =>
+      !row.planId &&
+      row.status === 'scheduled' &&
+      isOnRoute(row) &&
+      known(plansAt, row.propertyId).some((plan) =>
+        isSameJob({ services: [], ...row.own }, termsOn(plan, row.date)),
+      ),
   );
   const toCome = recordsToCome(
     business,
@@ -68,7 +79,7 @@ export function plansOutcome({ business, today }, plans, from, detailOf) {
         dates,
       };
     }),
-    unchanged: asStops(business, single).map((stop) => ({
+    unchanged: asStops(business, [...single, ...oneOffs]).map((stop) => ({
       ...names.stop(stop),
       reason: whyItDiffers(stop),
     })),

@@ -13,7 +13,7 @@ import {
   yearsAfter,
 } from '../calendar.js';
 import { save } from '../edits.js';
-import { termsOn } from '../occurrences.js';
+import { hasEndedBy, termsOn } from '../occurrences.js';
 import { newPlans, plansOfProperties } from '../plans.js';
 import { adopted, savePlans } from '../savePlans.js';
 import { rowsAmong } from '../stopRecords.js';
@@ -54,11 +54,11 @@ export function repeatStops(office, { stopIds, everyWeeks, until }) {
   const { taken, unchanged } = sortOut(
     business,
     chosenStops(business, stopIds),
-    ({ date, planId }) =>
-      !planId &&
-      until !== null &&
-      daysAfter(date, everyWeeks * 7) > until &&
-      'Its next visit would be after the last day.',
+    ({ date, planId, removed }) => {
+      if (removed) return 'It is no longer on the schedule.';
+      const isTooLate = !planId && until !== null && daysAfter(date, everyWeeks * 7) > until;
+      return isTooLate && 'Its next visit would be after the last day.';
+    },
   );
 
   const existing = plansOfProperties(
@@ -76,7 +76,11 @@ export function repeatStops(office, { stopIds, everyWeeks, until }) {
   /** @param {ScheduledStop} stop */
   const keyOf = (stop) => jobKey(stop, weekdayOf(stop.date));
   /** @param {ScheduledStop} stop */
-  const planOf = (stop) => plansById.get(stop.planId ?? '') ?? plansByJob.get(keyOf(stop));
+  function planOf(stop) {
+    if (stop.planId) return plansById.get(stop.planId);
+    const plan = plansByJob.get(keyOf(stop));
+    return plan && !hasEndedBy(plan, stop.date) ? plan : undefined;
+  }
   const firsts = [...grouped(taken, (stop) => planOf(stop)?.id ?? keyOf(stop)).values()].map(
     ([first]) => first,
   );
@@ -138,21 +142,21 @@ export function repeatStops(office, { stopIds, everyWeeks, until }) {
     .filter((stop) => !isChanged(stop))
     .map((stop) => ({
       ...names.stop(stop),
-      reason: 'It is already on the schedule on each of those days.',
+      reason: 'It is already on the schedule, with a plan for that weekday.',
     }));
   if (repeated.length === 0) return { unchanged: [...unchanged, ...already] };
-  const outcome = plansOutcome(
-    office,
-    [...changed.values()],
-    today,
-    (plan) => `Comes ${rhythmInWords(termsOn(plan, yearsAfter(today)).rhythm)}.`,
-  );
+  const outcome = plansOutcome(office, [...changed.values()], today, (plan) => {
+    const end = plan.lastDay ? `until ${dayInWords(plan.lastDay)}` : 'with no last day';
+    return `Comes ${rhythmInWords(termsOn(plan, yearsAfter(today)).rhythm)}, ${end}.`;
+  });
+  // A repeat never shortens a plan, so some may go on beyond `until`.
+  const allEndThen = until && [...changed.values()].every(({ lastDay }) => lastDay === until);
   const howOften = everyWeeks === 1 ? 'every week' : `every ${everyWeeks} weeks`;
   return {
     did: [
       'repeat',
       'Repeated',
-      `${nameOrCount(repeated)} ${howOften}${until ? ` until ${dayInWords(until)}` : ''}`,
+      `${nameOrCount(repeated)} ${howOften}${allEndThen ? ` until ${dayInWords(until)}` : ''}`,
     ],
     stops: repeated.map(names.stop),
     plans: outcome.plans,

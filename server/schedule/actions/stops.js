@@ -10,8 +10,8 @@ import { recordsWithIds, rowsAmong } from '../stopRecords.js';
 import { asStops, chosenStops, stopsOnRoutes } from '../stops.js';
 import { withTerms } from '../terms.js';
 import { namesIn, slotInWords } from '../wording.js';
-import { crewById, customerFor, doubleVisitWarnings } from './choices.js';
-import { editCustomer, fieldsInWords } from './customers.js';
+import { crewById, customerFor, visitWarnings } from './choices.js';
+import { correctFormerPlace, editCustomer, fieldsInWords } from './customers.js';
 import { placedAfter } from './order.js';
 import { plansOutcome } from './plansOutcome.js';
 
@@ -47,7 +47,7 @@ export function addStop(office, form) {
   return {
     did: ['add', 'Added', `${stop.customerName} for ${slotInWords(stop)}`],
     stops: [stop],
-    warnings: doubleVisitWarnings(business, [{ propertyId, date }]),
+    warnings: visitWarnings(business, [{ propertyId, date }]),
   };
 }
 
@@ -89,6 +89,10 @@ function editFromHere(office, stop, fields) {
   return { stops: alike.map(namesIn(business).stop) };
 }
 
+/** @type {(first: Result['did'], second: Result['did']) => Result['did']} */
+const bothDone = (first, second) =>
+  first && second ? [first[0], first[1], `${first[2]}, and ${second[2]}`] : (first ?? second);
+
 /**
  * The name, address and phone are always the customer's. Gate notes and the job are this visit's
  * alone, unless `laterToo` gives the notes to the customer and the job to the plan.
@@ -110,16 +114,18 @@ export function editStop(office, { laterToo, pastToo, ...form }, stopId) {
   const reason = `It is ${stop.status}, so only its price and its customer's details can be corrected.`;
   if (tooLate && !laterToo) throw new Refusal('conflict', reason);
 
-  const customer = editCustomer(
+  const former = correctFormerPlace(office, ofCustomer, stop);
+  const present = editCustomer(
     office,
     {
-      ...ofCustomer,
+      ...(former ? pick(ofCustomer, ['phone']) : ofCustomer),
       ...(laterToo && { accessNotes }),
       pastToo: pastToo ?? (isFinished || stop.date < today),
     },
     stop.propertyId,
     stop,
   );
+  const customer = { ...present, did: bothDone(former?.did, present.did) };
   const fields = Object.keys(ofVisit);
   if (fields.length === 0) return { ...customer, stops: customer.did ? [named] : [] };
 
@@ -130,10 +136,9 @@ export function editStop(office, { laterToo, pastToo, ...form }, stopId) {
   const which = laterToo
     ? `${stop.customerName}'s visits from ${dayInWords(stop.date)} on`
     : `${stop.customerName}'s visit on ${dayInWords(stop.date)}`;
-  const also = customer.did ? `, and ${customer.did[2]}` : '';
   return {
     ...(office.edits.size > 0 && {
-      did: ['change', 'Changed', `${fieldsInWords(ofVisit)} of ${which}${also}`],
+      did: bothDone(['change', 'Changed', `${fieldsInWords(ofVisit)} of ${which}`], customer.did),
     }),
     stops: [named],
     ...later,

@@ -1,13 +1,13 @@
 /** Taking a change back, while nothing has built on it. */
-import { byId, grouped } from '../../db/bulk.js';
+import { byId, grouped, known } from '../../db/bulk.js';
 import { Refusal } from '../../Refusal.js';
 import { save } from '../edits.js';
 import { followPlans } from '../followPlans.js';
 import { conflictWith, editsAfter, historyEntry, mainEdits, undoneChanges } from '../history.js';
 import { plansOfProperties, plansWithIds } from '../plans.js';
-import { rowsAmong } from '../stopRecords.js';
+import { isOnRoute, rowsAmong } from '../stopRecords.js';
 import { asStops } from '../stops.js';
-import { namesIn } from '../wording.js';
+import { nameOrCount, namesIn } from '../wording.js';
 
 /**
  * @import { Edit, Office } from '../edits.js'
@@ -49,7 +49,8 @@ function builtOn({ business }, changeId, edits) {
  * @param {string} at When the change was made.
  */
 function isFinishedSince({ before }, { status, finishedAt }, at) {
-  if (status === 'scheduled') return false;
+  // Whose visit it was is no part of the crew's work.
+  if (status === 'scheduled' || 'propertyId' in before) return false;
   const wouldLeaveRoute = 'placement' in before || 'removed' in before;
   return (
     wouldLeaveRoute || (status === 'completed' && 'cancelled' in before) || (finishedAt ?? '') > at
@@ -155,14 +156,21 @@ export function undoChange(office, { changeId }) {
       restored.map(({ id }) => id),
     ),
   );
+  const stops = asStops(business, restored);
+  const overdue = stops.filter((stop) => {
+    const row = known(now, stop.id);
+    const wasElsewhere = row.date !== stop.date || !isOnRoute(stop);
+    return wasElsewhere && row.date < today && isOnRoute(row);
+  });
   return {
     did: ['undo', 'Undid', `"${summary.slice(0, -1)}"`],
     undoes: changeId,
-    stops: asStops(business, restored).map((stop) => ({
-      ...names.stop(stop),
-      to: names.slot(now.get(stop.id) ?? stop),
-    })),
+    stops: stops.map((stop) => ({ ...names.stop(stop), to: names.slot(known(now, stop.id)) })),
     unchanged,
+    warnings:
+      overdue.length > 0
+        ? [`This puts ${nameOrCount(overdue)} on a day that has passed, and so under Not done.`]
+        : [],
     placedIds: restored.filter(({ id }) => stopEdits.get(id)?.before.placement).map(({ id }) => id),
   };
 }
