@@ -4,6 +4,10 @@
 
 const ITEMS_PER_STATEMENT = 500;
 
+/** Stands for `json_each(?1)` where items have many fields: that parses an item again for each. */
+export const PARSED_ITEMS = `(WITH items AS MATERIALIZED (
+  SELECT jsonb(value) AS value FROM json_each(?1)) SELECT value FROM items)`;
+
 /**
  * @template Item
  * @param {Iterable<Item>} items

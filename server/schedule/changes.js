@@ -110,7 +110,7 @@ export function editStops(office, changes) {
     if (!windowRunsForward({ ...usual, ...own })) throw new Refusal('invalid', BACKWARD_WINDOW);
     return { id, own };
   });
-  return save(office, 'stop', edited);
+  return save(office, 'stop', edited, records);
 }
 
 /**

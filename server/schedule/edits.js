@@ -145,16 +145,19 @@ const KINDS = {
  * @param {Office} office
  * @param {Name} kind
  * @param {({ id: string } & Partial<Things[Name]>)[]} changes
+ * @param {Map<string, Things[Name]>} [present] The things as they are, if the caller has just read them.
  * @returns {Things[Name][]} Those that are now different.
  */
-export function save(office, kind, changes) {
+export function save(office, kind, changes, present) {
   if (changes.length === 0) return [];
   /** @type {Kind<any>} */
   const { read, write } = KINDS[kind];
-  const former = read(
-    office,
-    changes.map(({ id }) => id),
-  );
+  const former =
+    present ??
+    read(
+      office,
+      changes.map(({ id }) => id),
+    );
   const changed = changes.flatMap((change) => {
     const { id } = change;
     const old = former.get(id);

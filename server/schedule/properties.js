@@ -1,5 +1,5 @@
 /** Properties, which the office calls customers. */
-import { byId, readEach, readJson, writeEach } from '../db/bulk.js';
+import { byId, PARSED_ITEMS, readEach, readJson, writeEach } from '../db/bulk.js';
 import { unusedIds } from '../db/ids.js';
 import { addressOf, BLANK_CUSTOMER, CUSTOMER_FIELD_NAMES, pick } from '../forms/fields.js';
 import { Refusal } from '../Refusal.js';
@@ -131,7 +131,7 @@ export const writeProperties = ({ db }, properties) =>
   writeEach(
     db,
     `INSERT INTO properties (id, spelling_key, search_text, body)
-    SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(?) WHERE TRUE
+    SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM ${PARSED_ITEMS} WHERE TRUE
     ON CONFLICT DO UPDATE SET spelling_key = excluded.spelling_key,
       search_text = excluded.search_text, body = excluded.body`,
     properties.map((one) => [

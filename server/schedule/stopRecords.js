@@ -2,7 +2,7 @@
  * Stops as they are stored. A plan's visit is a row once it is near, or once someone has changed
  * it. Any other is worked out from its plan whenever it is read.
  */
-import { grouped, readEach, readJson, writeEach } from '../db/bulk.js';
+import { grouped, PARSED_ITEMS, readEach, readJson, writeEach } from '../db/bulk.js';
 import { daysAfter, earliest, latest, yearsAfter } from './calendar.js';
 import { occurrencesBetween, readOccurrenceId } from './occurrences.js';
 import { plansWithIds } from './plans.js';
@@ -210,7 +210,7 @@ export function writeRecords({ db }, records) {
     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
       coalesce(nullif(value ->> 7, 0), (SELECT max(number) + 1 FROM placements WHERE stop_id = value ->> 0), 1),
       value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13, value ->> 14
-    FROM json_each(?) WHERE TRUE
+    FROM ${PARSED_ITEMS} WHERE TRUE
     ON CONFLICT DO UPDATE SET (property_id, plan_id, period, due, crew_id, date, placement, moved,
       cancelled, removed, own, status, finished_at, kept) = (excluded.property_id, excluded.plan_id,
       excluded.period, excluded.due, excluded.crew_id, excluded.date, excluded.placement, excluded.moved,
