@@ -88,7 +88,7 @@ button.bill-sum {
   padding-right: 0;
   text-align: right;
 }
-@media (width < 640px) {
+@media (width < 40rem) {
   .report-tabs {
     flex: 1 0 100%;
   }
