@@ -26,8 +26,9 @@ import { stopsWithIds } from '../schedule/stops.js';
  */
 function replay({ db }, stops, stopIdSql, condition, ...parameters) {
   if (stops.length === 0) return [];
+  // Node spreads one large object over another ten times more slowly than it assigns.
   /** @type {Map<string, any>} */
-  const byId = new Map(stops.map((stop) => [stop.id, { ...stop, ...NO_WORK }]));
+  const byId = new Map(stops.map((stop) => [stop.id, Object.assign({}, stop, NO_WORK)]));
   const rows = db.all(
     `SELECT ${stopIdSql} AS stopId, operations.id, body, services, at, placement, user_id,
       display_name, by_office,

@@ -35,6 +35,7 @@ export function createVirtualClock(start) {
   return {
     now: () => now,
     after,
+    settle,
 
     /** Time stands still while any real work is under way: +1 begins some, and -1 ends it. */
     work(change) {

@@ -3,10 +3,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { cpSync } from 'node:fs';
 import { hashSync } from '@node-rs/argon2';
-import { buildApp } from '../../server/app.js';
 import { makeBackup } from '../../server/backup/makeBackup.js';
 import { restoreBackup } from '../../server/backup/restoreBackup.js';
-import { openBusiness } from '../../server/db/business.js';
 import { issueToken } from '../../server/accounts/tokens.js';
 import { userByEmail } from '../../server/accounts/accounts.js';
 import { localDate, localTimestamp } from '../../src/utils/rules/dates.js';
@@ -20,6 +18,7 @@ import {
   seedBusiness,
 } from '../support/business.js';
 import { createPhone } from './phone.js';
+import { startServer } from './server.js';
 import { createVirtualClock } from './virtualClock.js';
 
 export const MINUTE = 60_000;
@@ -39,30 +38,16 @@ export async function seedWorld(t, rows) {
   return business.dir;
 }
 
-/** The server waits on its clock only to hold a poll, and that is not work under way. */
-function holdingClock(clock) {
-  function after(ms, action) {
-    let isHeld = true;
-    clock.work(-1);
-    const resume = () => isHeld && ((isHeld = false), clock.work(1));
-    const cancel = clock.after(ms, () => (resume(), action()));
-    return () => (resume(), cancel());
-  }
-  return { now: clock.now, after };
-}
-
-export async function createWorld(t, { seedDir, start = MORNING, newId = randomUUID } = {}) {
+/** It begins with a copy of `seedDir`, or with a server that is `rewindable`. */
+export async function createWorld(t, options = {}) {
+  const { seedDir, server: usedServer, start = MORNING, newId = randomUUID } = options;
   const clock = createVirtualClock(start);
 
-  async function startServer(dir) {
-    const business = openBusiness(dir, holdingClock(clock));
-    // No power cut is simulated, and waiting for the disk would take most of a soak's time.
-    business.db.exec('PRAGMA synchronous = OFF');
-    const app = await buildApp(business);
-    app.log.level = 'silent';
-    t.after(() => app.close().then(business.db.close));
-    Object.assign(world, businessHelpers(business, localDate(start)), { app });
+  function runOn(server) {
+    const { business, app } = server;
+    Object.assign(world, businessHelpers(business, localDate(start)), { app, server });
     world.onServerStart?.();
+    return world;
   }
 
   const world = {
@@ -87,7 +72,7 @@ export async function createWorld(t, { seedDir, start = MORNING, newId = randomU
     async restore(backup) {
       const dir = scratchDir(t);
       await restoreBackup(backup, dir, clock.now());
-      await startServer(dir);
+      runOn(await startServer(t, dir, clock));
     },
 
     /** A refusal fails the test, unless `mayRefuse`. */
@@ -124,10 +109,10 @@ export async function createWorld(t, { seedDir, start = MORNING, newId = randomU
       return phone;
     },
   };
+  if (usedServer) return runOn(await usedServer.rewind(clock));
   const dir = scratchDir(t);
   cpSync(seedDir ?? (await seedWorld(t)), dir, { recursive: true });
-  await startServer(dir);
-  return world;
+  return runOn(await startServer(t, dir, clock));
 }
 
 /** Each of these lets time pass until the phone's action is saved. */

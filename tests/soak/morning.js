@@ -1,10 +1,10 @@
 /** The business that each schedule begins with, and last night's backup of it. */
 import { insertUser } from '../../server/accounts/accounts.js';
 import { crewIdFor } from '../../server/accounts/crews.js';
-import { makeBackup } from '../../server/backup/makeBackup.js';
+import { rewindable } from '../simulation/server.js';
 import { CHEAP_HASH, createWorld, HOUR, MORNING, seedWorld } from '../simulation/world.js';
 import { jpeg } from '../support/apiClient.js';
-import { emailOf, scratchDir, yards } from '../support/business.js';
+import { emailOf, yards } from '../support/business.js';
 
 export const USERS = ['lead', 'member', 'hire'];
 /** From yesterday on, since a wrong clock can show either neighbour of today. */
@@ -42,8 +42,7 @@ export async function prepareMorning(t) {
   morning.load(ROWS);
   addHire(morning);
   const userIds = Object.fromEntries(USERS.map((who) => [who, morning.user(who).id]));
-  const morningDir = scratchDir(t);
-  await makeBackup(morning.business.dir, morningDir, MORNING);
+  const server = rewindable(morning.server);
   // The server scales each photo to a thumbnail's width, which is least work for a strip.
-  return { lastNight, morningDir, planIds, userIds, picture: await jpeg(0, 320, 8) };
+  return { lastNight, server, planIds, userIds, picture: await jpeg(0, 320, 8) };
 }

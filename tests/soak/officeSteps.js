@@ -35,11 +35,12 @@ export function officeSteps(world, story, { planIds }) {
     };
 
   /** The server gives the office's own work its id, so that much of the ledger is the server's. */
-  async function changeStatus(type, { id: stopId, placement, date, crewId }) {
+  async function changeStatus(type, stop) {
+    const stopId = stop.id;
     if (!(await put(`/stops/${stopId}/${type}`)).changed) return;
     const [{ id }] = world.business.db.all('SELECT id FROM operations ORDER BY position DESC');
     story.ledger.set(id, {
-      ...{ id, type, stopId, seen: { placement, date, crewId }, byOffice: true, isSaved: true },
+      ...{ id, type, stopId, seen: stop, byOffice: true, isSaved: true },
       ...{
         userId: world.user('admin').id,
         tappedAt: clock.now(),

@@ -9,11 +9,9 @@ import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
 import { NO_YARD } from '../../src/utils/rules/stops.js';
 import { amendsLostWork, isOwed, isStranded } from './excuses.js';
-import { recordedIds } from './serverSteps.js';
+import { idsWithFile, recordedIds } from './serverSteps.js';
 import { isAmended, itemsOf, ITEM_TYPES } from './truth.js';
 
-const hasFile = ({ business }, id) =>
-  business.db.all('SELECT 1 FROM photos WHERE id = ? AND remote_handle NOTNULL', id).length > 0;
 /** The upload failed for as long as the spec lets it be tried, and was not refused. */
 const isUploadSpent = ({ code }) =>
   ['noAnswer', 'strangeAnswer', 'diskFull', 'notSaved', 'test'].includes(code);
@@ -97,7 +95,8 @@ export function watchPhone(world, phone, story, violations) {
     if (tap?.type !== 'photo' || !tap.isSaved || isStranded(story, tap)) return;
     const isCopy = !phone.outboxKeys().some((key) => key.endsWith(tap.id));
     if (isCopy && phone.wasEverFull) tap.isFileGivenUp = true;
-    else if (!hasFile(world, tap.id)) violations.add('A photo file went before the server had it');
+    else if (!idsWithFile(world).has(tap.id))
+      violations.add('A photo file went before the server had it');
   };
 }
 
@@ -162,22 +161,26 @@ export function checkDrained(world, phone, story) {
 }
 
 /** For the user who is signed in, after their last read. */
-export function checkLeftovers(phone) {
-  const { user, unsent, stopsById, goneStops } = phone.shown;
+export function checkOutboxEmpty(phone) {
+  const { user, unsent } = phone.shown;
   assert.deepEqual(unsent, [], 'Work is left unsent');
   assert.deepEqual(
     phone.outboxKeys().filter((key) => key.includes(user.id)),
     [],
     'Outbox entries are left over',
   );
+}
+
+/** The signed-in user's photo files that nothing on the phone needs. */
+export function leftOverFiles(phone) {
+  const { user, stopsById, goneStops } = phone.shown;
   const thumbnails = [...stopsById.values(), ...goneStops.values()]
     .flatMap(({ photos, removedPhotos }) => [...photos, ...removedPhotos])
     .map(({ id }) => `${user.id}/${id}.thumb.jpg`);
   const kept = phone.copyIds().map((id) => `${user.id}/${id}.jpg`);
-  const leftOver = [...phone.files.keys()].filter(
+  return [...phone.files.keys()].filter(
     (file) => file.startsWith(user.id) && ![...thumbnails, ...kept].includes(file),
   );
-  assert.deepEqual(leftOver, [], 'Photo files are left over');
 }
 
 export function checkWiped(phone, userId) {

@@ -6,7 +6,14 @@ import { createWorld, HOUR, MINUTE, MORNING } from '../simulation/world.js';
 import { emailOf } from '../support/business.js';
 import { amendsLostWork } from './excuses.js';
 import { USERS } from './morning.js';
-import { checkDrained, checkLeftovers, checkRoute, checkWiped, watchPhone } from './phoneChecks.js';
+import {
+  checkDrained,
+  checkOutboxEmpty,
+  checkRoute,
+  checkWiped,
+  leftOverFiles,
+  watchPhone,
+} from './phoneChecks.js';
 import { checkServer } from './serverChecks.js';
 import { hasAccount } from './serverSteps.js';
 import { createSteps, newStory } from './steps.js';
@@ -83,7 +90,12 @@ async function takeTurns(world, phones, story, userIds) {
 
   async function endTurn({ phone }) {
     if (phone.outboxKeys().length > 0) await clock.finish(phone.crew.refetch());
-    checkLeftovers(phone);
+    checkOutboxEmpty(phone);
+    if (leftOverFiles(phone).length === 0) return;
+    // The files of a photo that was not saved may stay until the next start.
+    await clock.finish(phone.launch());
+    await clock.pass(2_000);
+    assert.deepEqual(leftOverFiles(phone), [], 'Photo files are left over');
   }
 
   // One person's tap may amend another's, which is back only after that other's turn.
@@ -107,14 +119,14 @@ export async function play(t, schedule, morning) {
   const story = newStory();
   const { issuedIds } = story;
   const world = await createWorld(t, {
-    seedDir: morning.morningDir,
+    server: morning.server,
     start: MORNING + (schedule.startHour - 8) * HOUR,
     // The same ids each time, so that a schedule plays the same way again.
     newId: () => issuedIds[issuedIds.push(idFrom('tap', issuedIds.length)) - 1],
   });
   const violations = new Set();
   const phones = [];
-  const steps = createSteps(world, story, morning, phones);
+  const steps = createSteps(t, world, story, morning, phones);
   for (const [n, who] of ['lead', schedule.secondUser].entries()) {
     const phone = await world.phoneOf(who, { clockErrorMs: schedule.clockErrors[n] });
     Object.assign(phone, { who, trueClock: followClock(world, phone) });

@@ -9,14 +9,18 @@ export const hasAccount = ({ business }, who) => findUser(business, emailOf(who)
 export const recordedIds = ({ business }) =>
   new Set(business.db.all('SELECT id FROM operations').map(({ id }) => id));
 
-export function serverSteps(world, story, { lastNight, userIds }) {
+export const idsWithFile = ({ business }) =>
+  new Set(business.db.all('SELECT id FROM photos WHERE remote_handle NOTNULL').map(({ id }) => id));
+
+export function serverSteps(t, world, story, { lastNight, userIds }) {
   const { clock } = world;
   const { ledger } = story;
-  let backup = { dir: lastNight, ids: new Set(), placedOn: new Map() };
+  let backup = { dir: lastNight, ids: new Set(), fileIds: new Set(), placedOn: new Map() };
 
   world.onServerStart = () => {
     const { db } = world.business;
     const { run } = db;
+    t.after(() => (db.run = run));
     db.run = (sql, ...parameters) => {
       if (clock.now() >= story.serverFullUntil || !sql.startsWith('INSERT INTO operations'))
         return run(sql, ...parameters);
@@ -51,13 +55,16 @@ export function serverSteps(world, story, { lastNight, userIds }) {
 
     async backUp() {
       const [ids, placedOn] = [recordedIds(world), new Map(story.placedOn)];
-      backup = { dir: await world.backUp(), ids, placedOn };
+      backup = { dir: await world.backUp(), ids, fileIds: idsWithFile(world), placedOn };
     },
 
     /** The disk is lost. The office later does again some of what it did since the backup. */
     async restore({ redoAfterMs, loadsSheet }) {
       if (story.erased) return;
-      const lostIds = [...recordedIds(world)].filter((id) => !backup.ids.has(id));
+      const lostIds = [
+        ...[...recordedIds(world)].filter((id) => !backup.ids.has(id)),
+        ...[...idsWithFile(world)].filter((id) => !backup.fileIds.has(id)),
+      ];
       await world.restore(backup.dir);
       for (const tap of lostIds.map((id) => ledger.get(id))) {
         // No phone holds a copy of the office's own work.

@@ -54,7 +54,7 @@ async function runPlayer() {
   const player = fork(new URL('player.js', import.meta.url), {
     env: { ...process.env, TMPDIR: scratch },
     // Every core has a player, so helper threads would only take turns with them.
-    execArgv: ['--max-semi-space-size=64', '--single-threaded-gc'],
+    execArgv: ['--max-semi-space-size=64', '--single-threaded-gc', '--no-flush-bytecode'],
   });
   const ended = once(player, 'exit');
   for (let n = 0; n < BATCHES_PER_PLAYER && player.connected && hasWork(); n++) {

@@ -26,7 +26,7 @@ export const newStory = () => ({
   serverFullUntil: 0,
 });
 
-export function createSteps(world, story, morning, phones) {
+export function createSteps(t, world, story, morning, phones) {
   const { clock } = world;
 
   function signIn(phone) {
@@ -49,7 +49,7 @@ export function createSteps(world, story, morning, phones) {
   const steps = {
     ...tapSteps(world, story, morning),
     ...officeSteps(world, story, morning),
-    ...serverSteps(world, story, morning),
+    ...serverSteps(t, world, story, morning),
 
     foreground: ({ phone }) => phone.foreground(),
     suspend,
