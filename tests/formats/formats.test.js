@@ -8,7 +8,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { createPhone } from '../simulation/phone.js';
 import { FATES } from '../simulation/radio.js';
-import { createWorld } from '../simulation/world.js';
+import { createWorld, MINUTE } from '../simulation/world.js';
 
 // The samples were made in UTC.
 process.env.TZ = 'UTC';
@@ -43,6 +43,8 @@ for (const sample of ['1-signed-in', '2']) {
     const { world, files } = await openSample(t, sample);
 
     for (const day of readSample(`${sample}/office.json`)) {
+      // A cancelled stop no longer has a place in the route.
+      for (const stop of day.crews.flatMap((crew) => crew.removedStops)) stop.sequence = 0;
       const now = (await world.office('GET', `/day?date=${day.date}`)).json();
       assert.deepEqual(asFormerly(now, day), day);
     }
@@ -110,4 +112,81 @@ test("format 1, with a signed-out phone's work of every kind, opens whole", asyn
     [deletionRequests.length, world.operationCount(), phone.shown.unsent],
     [1, 9, []],
   );
+});
+
+test('3: the plans, history, hours and prices of the data folder read as before', async (t) => {
+  const { world } = await openSample(t, '3');
+
+  for (const [url, former] of Object.entries(readSample('3/office.json'))) {
+    const now = (await world.office('GET', url)).json();
+    assert.deepEqual(asFormerly(now, former), former, url);
+  }
+});
+
+test('3: a change in the stored history can still be undone', async (t) => {
+  const { world } = await openSample(t, '3');
+  const { changes } = (await world.office('GET', '/history')).json();
+  const move = changes.find(({ summary }) => summary.startsWith('Moved Fir House'));
+
+  await world.office('PUT', '/undo', { changeId: move.id });
+
+  assert.equal(world.stop('Fir House').date, '2027-06-03');
+});
+
+test('3: the phone opens without signal, and its hours, pins and extra work then arrive once', async (t) => {
+  const { world, phone } = await openSample(t, '3');
+  const workOn = ({ status, pinnedNotes, extraWork, photos }) => [
+    status,
+    pinnedNotes.map(({ text }) => text),
+    extraWork.map(({ service }) => service),
+    photos.length,
+  ];
+  const work = [
+    ['completed', ['Dog in the back yard'], ['Leaves'], 1],
+    ['scheduled', [], [], 0],
+  ];
+  const recorded = world.operationCount();
+  phone.radio.fate = FATES.requestLost;
+  await world.clock.finish(phone.launch());
+
+  const { stopsByDate, unsent, unreadableCount } = phone.shown;
+  assert.deepEqual(stopsByDate.get('2027-06-01').map(workOn), work);
+  assert.deepEqual(stopsByDate.get('2027-06-04').map(workOn), [
+    ['scheduled', ['New sod by the gate'], [], 0],
+  ]);
+  assert.deepEqual([unsent.length, unreadableCount], [10, 0]);
+
+  phone.setSignal(true);
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(world.route().map(workOn), work);
+  assert.equal(world.stop('Alder Court').photos[0].received, 'full');
+  const { days } = (await world.office('GET', '/hours?from=2027-06-01&to=2027-06-01')).json();
+  assert.deepEqual(
+    days.map(({ name, start }) => [name, start.slice(11, 16)]),
+    [
+      ['Test Lead', '08:02'],
+      ['Test Member', '08:02'],
+    ],
+  );
+  assert.deepEqual([world.operationCount() - recorded, phone.shown.unsent], [10, []]);
+});
+
+test("3: the phone's kept copies give a server back the work that it lost", async (t) => {
+  const { world, phone, files } = await openSample(t, '3');
+  const workOfMonday = async () => {
+    const { crews } = (await world.office('GET', '/day?date=2027-05-31')).json();
+    const [{ changes, notes, photos, extraWork }] = crews[0].stops;
+    return { changes, notes, photos, extraWork };
+  };
+  const before = await workOfMonday();
+  world.business.db.exec('DELETE FROM photos; DELETE FROM operations');
+  assert.deepEqual(Object.values(await workOfMonday()).flat(), []);
+
+  await world.clock.finish(phone.launch());
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual(await workOfMonday(), before);
+  const { rawPayload } = await world.office('GET', `/photos/${before.photos[0].id}`);
+  assert.equal(rawPayload.toString('base64'), Object.values(files)[0]);
 });
