@@ -87,7 +87,7 @@ function tryToLoad(business, sheet, options) {
     for (const name of merge.newCrews) crewIdFor(business, name);
     for (const step of draft.steps) step(office);
     const hasChanged = office.edits.size > 0;
-    remember(business, draft.memories, hasChanged ? footing.version + 1 : 0);
+    remember(business, draft.memories, hasChanged ? footing.version + 1 : null);
     /** @type {[string, string, string]} */
     const did = [
       'load',

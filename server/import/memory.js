@@ -31,6 +31,12 @@ export const SOURCES = {
 };
 
 const DOWNLOADS_KEPT = 50;
+const LAST_LOAD = `(SELECT coalesce(max(change_id), 0) FROM sheet_rows AS last
+  WHERE last.source = item.value ->> 0 AND last.id = item.value ->> 1
+    AND change_id NOT IN (SELECT value FROM json_each(?2)))`;
+
+/** @param {Business} business */
+const undoneLoads = (business) => JSON.stringify([...undoneChanges(business)]);
 
 /**
  * A load that was undone has said nothing.
@@ -47,7 +53,7 @@ export const recall = (business, source, from = '') =>
         SELECT max(rowid) FROM sheet_rows
         WHERE source = ? AND change_id NOT IN (SELECT value FROM json_each(?)) GROUP BY id)
       ORDER BY rowid`,
-      ...[from, source, JSON.stringify([...undoneChanges(business)])],
+      ...[from, source, undoneLoads(business)],
     ),
   );
 
@@ -60,15 +66,17 @@ export const packed = (source, row) => [source, row.id, row.said.date ?? '', JSO
 /**
  * @param {Business} business
  * @param {string[][]} rows Each is `packed`.
- * @param {number} changeId The load's entry in the history, or 0 if it changed nothing.
+ * @param {number | null} changeId The load's entry in the history. One that changed nothing has none,
+ *   and each of its rows is then forgotten with the load that it last came from.
  */
-export const remember = ({ db }, rows, changeId) =>
+export const remember = (business, rows, changeId) =>
   writeEach(
-    db,
+    business.db,
     `INSERT INTO sheet_rows (source, id, date, body, change_id)
-    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, CAST(?2 AS INTEGER) FROM json_each(?1)`,
+    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ${changeId ? 'CAST(?2 AS INTEGER)' : LAST_LOAD}
+    FROM json_each(?1) AS item`,
     rows,
-    changeId,
+    changeId ?? undoneLoads(business),
   );
 
 /**

@@ -210,3 +210,66 @@ test('rows without a crew need one, a start may not have passed, and a list can 
   assert.equal(office.list(list, { crew: 'Pine' }).added, 1);
   assert.equal(office.dates('Ash').length, 4);
 });
+
+test('a new plan keeps the weeks of the single visits that its customer has had or has coming', async (t) => {
+  const mown = (name, days) => days.map((n) => yard(name, { Services: 'Mow', day: n }));
+  const office = await openOffice(t, [...mown('Ash', [7, 21]), ...mown('Bay', [-21, -7])]);
+
+  office.list(['Ash', 'Bay'].map((name) => yard(name, { Frequency: 'Biweekly' })));
+
+  assert.deepEqual([office.dates('Ash'), office.dates('Bay')], Array(2).fill([7, 21].map(day)));
+});
+
+test('single visits that a new plan would double are asked about, and other work stays', async (t) => {
+  const office = await openOffice(t, [
+    ...[1, 8].map((n) => yard('Ash', { Services: 'Mow', day: n })),
+    yard('Ash', { Services: 'Mulch', day: 3 }),
+    yard('Bay', { Services: 'Mowing', day: 7 }),
+  ]);
+  const list = [yard('Ash'), yard('Bay')];
+
+  const { questions } = office.list(list);
+  assert.deepEqual(
+    questions.map(({ stop }) => stop.date),
+    [1, 8, 7].map(day),
+  );
+  const each = Object.fromEntries(questions.map(({ id }) => [id, 'cancel']));
+  const { undo } = office.list(list, { answers: { each } });
+
+  assert.deepEqual(
+    [office.dates('Ash'), office.dates('Bay')],
+    [[0, 3, 7, 14, 21].map(day), [0, 7, 14, 21].map(day)],
+  );
+  await office.put('undo', undo);
+  assert.deepEqual(office.dates('Ash'), [1, 3, 8].map(day));
+});
+
+test("next year's list asks before it starts a plan that has ended, and names one that stays ended", async (t) => {
+  const office = await openOffice(t);
+  office.list([yard('Ash', { Price: 40 }), yard('Bay', { Price: 40 })]);
+  const planIds = (await office.route()).map(({ planId }) => planId);
+  await office.put('plans/end', { planIds, lastDay: day(7) });
+  const next = [yard('Ash', { Price: 45 }), yard('Bay', { Price: 40 })];
+  const load = (answers) => office.list(next, { start: day(70), answers });
+
+  assert.match(load().questions[0].text, /^Row 2, Ash .* its plan ended on /);
+  assert.equal(load({ leftOut: 'keep', similar: 'new' }).held, 1);
+  const { changed, leftOutRows } = load({ conflict: 'sheet' });
+
+  assert.deepEqual([changed, leftOutRows.map(({ row }) => row)], [1, [3]]);
+  assert.deepEqual(
+    office.visits('Ash', day(0), day(77)).map(({ date, priceCents }) => [date, priceCents]),
+    [0, 7, 70, 77].map((n) => [day(n), n < 70 ? 4000 : 4500]),
+  );
+  assert.deepEqual([load().undo, office.dates('Bay', day(8), day(99))], [null, []]);
+});
+
+test('a later first day for a plan that is running says that its visits stop until then', async (t) => {
+  const office = await openOffice(t);
+  office.list([yard('Ash')]);
+
+  const { plans } = office.list([yard('Ash', { 'First day': day(21) })]);
+
+  assert.equal(plans[0].changes.at(-1).field, 'No visits before');
+  assert.deepEqual(office.dates('Ash'), [day(21)]);
+});

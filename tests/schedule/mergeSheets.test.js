@@ -223,6 +223,22 @@ test('a load is one entry in the history, and undoing it forgets what its rows s
   assert.equal(office.load(sheet).undo, null);
 });
 
+test('undoing a load also forgets what later loads repeated of its rows', async (t) => {
+  const office = await openSchedule(t, [yard('Ash', { Price: 40, Services: 'Mow' })]);
+  await office.put(`stops/${(await office.route())[0].id}`, { priceCents: 5000 });
+  const sheet = [yard('Ash', { Price: 45, Services: 'Rake' }), yard('Bay'), yard('Cove')];
+  const { undo } = office.load(sheet, SCRIPT);
+  office.load(sheet, { conflict: 'office' });
+  office.load([...sheet.slice(0, 2), yard('Dell', { day: 1 })], { leftOut: 'keep' });
+
+  await office.put('undo', undo);
+
+  assert.deepEqual(
+    countsOf(office.load(sheet, { conflict: 'office', leftOut: 'keep' })),
+    [2, 1, 0, 0],
+  );
+});
+
 test('a column that newly counts cancels and reorders nothing under the options of a script', async (t) => {
   const rows = [
     yard('Ash', { Status: 'Cancelled', Order: 3 }),

@@ -138,12 +138,17 @@ export class Draft {
    * is "held": it stays and is named, and the row is not remembered, so that it can be settled later.
    * @param {string} id
    * @param {string} text
+   * @param {Line | Line[]} lines
+   * @param {string[][]} groups Their fields that are in question.
    * @param {Partial<Question>} [more]
    */
-  askWhich(id, text, more) {
+  askWhich(id, text, lines, groups, more) {
     const { conflict, leftOut, similar, each } = this.answers;
     const isHeld = !conflict && leftOut && similar && !each?.[`conflict:${id}`];
-    if (isHeld) this.hold(text);
+    if (isHeld) {
+      this.hold(text);
+      for (const line of [lines].flat()) line.held = [...(line.held ?? []), ...groups.flat()];
+    }
     const question = { id: `conflict:${id}`, text, options: SIDES, ...more };
     const answer = this.ask({ ...question, kind: 'conflict' }, isHeld ? 'office' : conflict);
     return isHeld ? 'held' : answer;

@@ -28,7 +28,7 @@ import { shareAService } from './threeWay.js';
  *   own word that it is done or called off.
  */
 
-const NEAR_DAYS = 3;
+export const NEAR_DAYS = 3;
 const SAME_OR_NEW = optionsOf({ same: 'The same stop', new: 'A new stop' });
 
 /** @param {Said} job */
@@ -272,6 +272,11 @@ export function findStops(draft, visits, memory) {
     ids.filter((id) => !stops.has(id)),
   ))
     stops.set(stop.id, stop);
+
+  // A later load may still remember the row of a stop whose adding was undone.
+  for (const stop of visits.some(({ row }) => row.stopId) ? [] : stops.values()) {
+    if (stop.removed && !stop.planId && !isOnRoute(stop)) memory.delete(stop.id);
+  }
 
   /** @type {Map<string, Visit>} */
   const pairs = new Map();

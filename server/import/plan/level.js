@@ -1,12 +1,31 @@
 /** Chooses the weeks of plans that do not come every week, where the list leaves that open. */
-import { dayNumber, daysAfter, weekdayOf } from '../../schedule/calendar.js';
+import { dayNumber, daysAfter, mondayOf, weekdayOf } from '../../schedule/calendar.js';
 import { occurrencesBetween, termsOn } from '../../schedule/occurrences.js';
+import { shareAService } from './threeWay.js';
 
-/** @import { Plan } from '../../forms/schedule.js' */
+/** @import { Plan, ScheduledStop } from '../../forms/schedule.js' */
 
 /** Rhythms of two, three, four and six weeks all come round in this many. */
 const WEEKS = 12;
 const USUAL_MINUTES = 30;
+
+/**
+ * Gives a new plan the weeks in which its customer has been getting that job.
+ * @param {Plan} plan Its rhythm is changed in place.
+ * @param {ScheduledStop[]} visits The customer's single ones, by date.
+ * @param {string} start
+ * @returns {boolean} Whether its weeks are now settled.
+ */
+export function keepWeeks({ terms: [terms] }, visits, start) {
+  const { rhythm } = terms;
+  if (rhythm.kind !== 'weeks' || rhythm.everyWeeks === 1) return true;
+  const alike = visits.filter((visit) => shareAService(visit, terms));
+  const onItsDay = alike.filter(({ date }) => rhythm.weekdays.includes(weekdayOf(date)));
+  const telling = onItsDay.length > 0 ? onItsDay : alike;
+  const nearest = telling.find(({ date }) => date >= start) ?? telling.at(-1);
+  if (nearest) rhythm.inWeekOf = mondayOf(nearest.date);
+  return Boolean(nearest);
+}
 
 /**
  * Gives each open plan the weeks in which its crew has the least to do on its weekday.
@@ -46,7 +65,7 @@ export function level(open, settled, start) {
       );
     });
     const first = daysAfter(start, firstDay + loads.indexOf(Math.min(...loads)) * 7);
-    rhythm.inWeekOf = daysAfter(first, 1 - weekdayOf(first));
+    rhythm.inWeekOf = mondayOf(first);
     count(plan);
   }
 }

@@ -100,12 +100,10 @@ function mergeOne(draft, property, lines, { last, first, isNew }) {
     let answer = null;
     if (verdict === 'ask') {
       const text = `Row ${row.row}, ${placeInWords(property)}: ${sidesInWords(changes)}`;
-      answer = draft.askWhich(`${row.row}:${group[0]}:${property.id}`, text);
+      answer = draft.askWhich(`${row.row}:${group[0]}:${property.id}`, text, speaking, [group]);
       verdict = answer === 'sheet' ? 'take' : null;
     }
     if (!isOutdated && answer !== 'held') Object.assign(result.said, values);
-    if (answer === 'held')
-      for (const line of speaking) line.held = [...(line.held ?? []), ...group];
     if (verdict) {
       Object.assign(result.fields, values);
       if (!isNew) latest.changes = [...(latest.changes ?? []), ...changes];

@@ -16,7 +16,8 @@ import { findCustomers } from './findCustomers.js';
 import { findPlans } from './findPlans.js';
 import { mergePlan } from './mergePlan.js';
 import { withRhythms } from './unclearRhythms.js';
-import { level } from './level.js';
+import { keepWeeks, level } from './level.js';
+import { askAboutDoubles, singleVisitsAt } from './singleVisits.js';
 import { mergeCustomers } from './mergeCustomers.js';
 
 /**
@@ -143,14 +144,15 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
   added.forEach((plan, n) =>
     results.push({ verb: 'add', place: adding[n].row, plan: (adding[n].plan = plan) }),
   );
+  const visitsAt = singleVisitsAt(draft, added, start);
   const open = added.filter(
-    ({ terms: [{ rhythm }] }, n) =>
-      !adding[n].row.firstDay && rhythm.kind === 'weeks' && rhythm.everyWeeks > 1,
+    (plan, n) => !adding[n].row.firstDay && !keepWeeks(plan, visitsAt(plan), start),
   );
   const saved = results.flatMap(({ plan }) => plan ?? []);
   const settled = new Map([...plans, ...byId(saved)]);
   for (const { id } of open) settled.delete(id);
   level(open, [...settled.values()], start);
+  askAboutDoubles(draft, added, visitsAt);
 
   for (const line of lines) {
     const { plan, key, base, row } = line;

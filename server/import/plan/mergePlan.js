@@ -1,17 +1,20 @@
 /** What a row changes of the plan that it is. */
-import { daysAfter, latest } from '../../schedule/calendar.js';
-import { anchored, termsOn } from '../../schedule/occurrences.js';
+import { dayInWords, daysAfter, latest } from '../../schedule/calendar.js';
+import { anchored, runsOn, termsOn } from '../../schedule/occurrences.js';
 import { rhythmChangeFrom, withPause, withTerms } from '../../schedule/terms.js';
 import { placeInWords } from '../../schedule/wording.js';
+import { optionsOf } from './Draft.js';
 import { changesOf, JOB_GROUPS, repeats, sidesInWords, valuesOf, verdictOn } from './threeWay.js';
 
 /**
  * @import { Plan } from '../../forms/schedule.js'
  * @import { Draft } from './Draft.js'
  * @import { PlanLine } from './findPlans.js'
+ * @import { Fields } from './threeWay.js'
  */
 
 const GROUPS = [['rhythm'], ['crew'], ['lastDay'], ...JOB_GROUPS];
+const STAY_OR_START = optionsOf({ office: 'Leave it ended', sheet: 'Start it again' });
 
 /**
  * A plan that is to begin, or begin again, on another day. The time before it is a pause.
@@ -35,15 +38,58 @@ function beginningOn(plan, day, start) {
 }
 
 /**
+ * The fields of a row that the plan takes.
+ * @param {Draft} draft
+ * @param {PlanLine} line
+ * @param {Fields} present The plan's.
+ * @param {string} start
+ * @returns {Fields}
+ */
+function takenFrom(draft, line, present, start) {
+  const { base, plan } = line;
+  const comesBack = base?.gone === 'cancel';
+  const row = comesBack ? { lastDay: null, ...line.row } : line.row;
+  const sides = {
+    row,
+    present,
+    base: { ...base?.said, ...(comesBack && { lastDay: present.lastDay }) },
+    // A plan that no list has named yet is the office's own.
+    isUnsure: !base,
+  };
+  const where = `Row ${row.row}, ${placeInWords(row)}`;
+  let groups = GROUPS.filter((group) => verdictOn(group, sides));
+  const disputed = groups.filter((group) => verdictOn(group, sides) === 'ask');
+  if (disputed.length > 0) {
+    const text = `${where}: ${sidesInWords(changesOf(present, valuesOf(row, disputed)))}`;
+    const answer = draft.askWhich(`${row.row}:${plan?.id}`, text, line, disputed);
+    if (answer !== 'sheet') groups = groups.filter((group) => !disputed.includes(group));
+  }
+  if (base && row.firstDay && !repeats(row, base.said, ['firstDay'])) groups.push(['firstDay']);
+  const taken = valuesOf(row, groups);
+
+  const begins = latest(start, taken.firstDay ?? start);
+  const hasEnded = !('lastDay' in taken) && (present.lastDay ?? begins) < begins;
+  if (!hasEnded || (row.lastDay ?? begins) < begins) return taken;
+  // A row with news for a plan that has ended is most likely next season's.
+  const ended = `plan ended on ${dayInWords(present.lastDay)}`;
+  const answer =
+    groups.length > 0 &&
+    !disputed.flat().includes('lastDay') &&
+    draft.askWhich(`${row.row}:ended:${plan?.id}`, `${where}: its ${ended}.`, line, groups, {
+      options: STAY_OR_START,
+    });
+  if (answer === 'sheet') return { ...taken, lastDay: row.lastDay ?? null };
+  draft.merge.leftOutRows.push({ row: row.row, reason: `Its ${ended}, and stays ended` });
+  return {};
+}
+
+/**
  * @param {Draft} draft
  * @param {PlanLine} line
  * @param {Plan} old
  * @param {{ start: string, withRhythm: ReturnType<typeof rhythmChangeFrom> }} from
  */
 export function mergePlan(draft, line, old, { start, withRhythm }) {
-  const { base } = line;
-  const comesBack = base?.gone === 'cancel';
-  const row = comesBack ? { lastDay: null, ...line.row } : line.row;
   const terms = termsOn(old, start);
   const present = {
     ...terms,
@@ -51,29 +97,16 @@ export function mergePlan(draft, line, old, { start, withRhythm }) {
     lastDay: old.lastDay,
     firstDay: old.terms[0].from,
   };
-  // A plan that no list has named yet is the office's own.
-  const sides = {
-    row,
-    present,
-    base: { ...base?.said, ...(comesBack && { lastDay: old.lastDay }) },
-    isUnsure: !base,
-  };
-  let groups = GROUPS.filter((group) => verdictOn(group, sides));
-  const disputed = groups.filter((group) => verdictOn(group, sides) === 'ask');
-  if (disputed.length > 0) {
-    const text = `Row ${row.row}, ${placeInWords(row)}: ${sidesInWords(changesOf(present, valuesOf(row, disputed)))}`;
-    const answer = draft.askWhich(`${row.row}:${old.id}`, text);
-    if (answer === 'held') line.held = [...(line.held ?? []), ...disputed.flat()];
-    if (answer !== 'sheet') groups = groups.filter((group) => !disputed.includes(group));
-  }
+  const taken = takenFrom(draft, line, present, start);
+  const { rhythm, crew, firstDay, lastDay = old.lastDay, ...job } = taken;
+  const changes = changesOf(present, taken);
 
-  const values = valuesOf(row, groups);
-  const { rhythm, crew, lastDay = old.lastDay, ...job } = values;
-  const firstDay = base && !repeats(row, base.said, ['firstDay']) ? row.firstDay : null;
   let plan = old;
   const isRevived = old.lastDay && old.lastDay < start && lastDay !== old.lastDay;
   if ((firstDay && firstDay >= start) || isRevived)
     plan = beginningOn(plan, latest(start, firstDay ?? start), start);
+  if (runsOn(old, start) && !runsOn(plan, start))
+    changes.push({ field: 'No visits before', from: '', to: dayInWords(firstDay) });
   // Visits before the start are not the list's to take away.
   if (lastDay !== old.lastDay)
     plan = { ...plan, lastDay: lastDay && latest(lastDay, daysAfter(start, -1)) };
@@ -88,5 +121,5 @@ export function mergePlan(draft, line, old, { start, withRhythm }) {
       firstDay ? anchored({ ...(rhythm ?? was), inWeekOf: undefined }, firstDay) : rhythm,
     );
   }
-  return { plan, changes: changesOf(present, { ...values, ...(firstDay && { firstDay }) }) };
+  return { plan, changes };
 }

@@ -217,7 +217,6 @@ export function mergeRoutes(draft, sheet) {
     group.forEach((visit, n) => {
       const { id, key: spelling, base } = visit;
       if (!id) return;
-      if (isHeld) visit.held = [...(visit.held ?? []), 'order'];
       const place = isHeld ? (base?.place ?? stopIds.indexOf(id)) : n;
       const isPartial = base?.isPartial && visit.held && { isPartial: true };
       draft.remember(

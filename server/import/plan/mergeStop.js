@@ -98,9 +98,10 @@ export function mergeStop(draft, visit, stop) {
     const answer = draft.askWhich(
       `${row.row}:${stop.id}`,
       `Row ${row.row}, ${placeInWords(stop)}, is ${state} ${slot}. ${sidesInWords(changesOf(present, valuesOf(row, disputed)))}`.trim(),
+      visit,
+      disputed,
       { options: optionsOf({ office: 'Leave it as it is', sheet }), stop: named(draft, stop) },
     );
-    if (answer === 'held') visit.held = [...(visit.held ?? []), ...disputed.flat()];
     if (answer !== 'sheet') groups = groups.filter((group) => !disputed.includes(group));
     else if (isSecondVisit) return { verb: 'add' };
     else comesBack = isOff;

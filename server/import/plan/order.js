@@ -41,7 +41,9 @@ function verdictOnOrder(draft, rows, present) {
   const why = isNewlyNumbered
     ? "The sheet's numbers give another order"
     : 'The sheet and the office have each changed the order';
-  const answer = draft.askWhich(`order:${crewId}:${date}`, `${why} for ${slot}.`);
+  const answer = draft.askWhich(`order:${crewId}:${date}`, `${why} for ${slot}.`, rows, [
+    ['order'],
+  ]);
   return answer === 'sheet' ? 'replaced' : answer === 'held' ? answer : 'kept';
 }
 
