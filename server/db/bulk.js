@@ -59,6 +59,9 @@ export function writeEach(db, sql, items, ...parameters) {
  */
 export const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
+/** @param {{ id: string }[]} items */
+export const idsOf = (items) => items.map(({ id }) => id);
+
 /**
  * The value of a key that must be there.
  * @template Key, Value

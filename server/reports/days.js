@@ -3,7 +3,7 @@ import { listCrews } from '../accounts/crews.js';
 import { grouped } from '../db/bulk.js';
 import { daysAfter, earliest, yearsAfter } from '../schedule/calendar.js';
 import { customerRows } from '../schedule/customers.js';
-import { propertyById } from '../schedule/properties.js';
+import { propertyById, propertyIdsOf } from '../schedule/properties.js';
 import { isOnRoute } from '../schedule/stopRecords.js';
 import {
   comingRecords,
@@ -74,7 +74,7 @@ export function crewsOnDay(business, date) {
  */
 export function notDone(business, today) {
   const { stops, total } = stopsNotDone(business, today, NOT_DONE_LISTED);
-  const propertyIds = stops.map(({ propertyId }) => propertyId);
+  const propertyIds = propertyIdsOf(stops);
   const since = stopsOfProperties(business, propertyIds, {
     from: stops.at(-1)?.date ?? today,
     to: today,

@@ -3,7 +3,7 @@ import { grouped } from '../db/bulk.js';
 import { pick, servicesKey } from '../forms/fields.js';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { termsOn } from '../schedule/occurrences.js';
-import { plansWithIds } from '../schedule/plans.js';
+import { planIdsOf, plansWithIds } from '../schedule/plans.js';
 import { completedOn } from './billing.js';
 import { dayByDay } from './byDay.js';
 
@@ -73,10 +73,7 @@ export async function yardTimes(business, { today, ...range }) {
     }
   }
 
-  const plans = plansWithIds(
-    business,
-    visits.flatMap(({ planId }) => planId ?? []),
-  );
+  const plans = plansWithIds(business, planIdsOf(visits));
   return [...grouped(visits, ({ id }) => id).values()]
     .map((own) => {
       const { minutes: _, ...latest } = own[own.length - 1];

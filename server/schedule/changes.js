@@ -1,13 +1,13 @@
 /** The changes that the office's actions and a sheet are made of. Each takes many things at once. */
 import { isDeepStrictEqual } from 'node:util';
-import { byId, grouped, known } from '../db/bulk.js';
+import { byId, grouped, idsOf, known } from '../db/bulk.js';
 import { unusedIds } from '../db/ids.js';
 import { addressOf, BACKWARD_WINDOW, pick, windowRunsForward } from '../forms/fields.js';
 import { Refusal } from '../Refusal.js';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { save } from './edits.js';
 import { orderId } from './orders.js';
-import { propertiesWithIds } from './properties.js';
+import { propertiesWithIds, propertyIdsOf } from './properties.js';
 import { spellingKey, streetSpelling } from './spelling.js';
 import { newRecord, recordsWithIds, routeKey, rowsAmong, sameRoute } from './stopRecords.js';
 import { formerPlaceOf, sourcesOf, stopsOnRoutes, usualFields } from './stops.js';
@@ -68,10 +68,7 @@ export const stopSeed = ({ crewId, date }, place, { windowStart = null, services
  * @returns {string[]} Their ids.
  */
 export function addStops(office, stops) {
-  const properties = propertiesWithIds(
-    office.business,
-    stops.map(({ propertyId }) => propertyId),
-  );
+  const properties = propertiesWithIds(office.business, propertyIdsOf(stops));
   const seeds = stops.map((stop) =>
     stopSeed(stop, known(properties, stop.propertyId), stop.fields),
   );
@@ -94,13 +91,7 @@ export function addStops(office, stops) {
  */
 export function editStops(office, changes) {
   const { business, today } = office;
-  const records = byId(
-    recordsWithIds(
-      business,
-      changes.map(({ id }) => id),
-      () => today,
-    ),
-  );
+  const records = byId(recordsWithIds(business, idsOf(changes), today));
   const sources = sourcesOf(business, [...records.values()]);
   const edited = changes.map(({ id, fields }) => {
     const record = known(records, id);
@@ -133,13 +124,7 @@ export const orderDays = (office, routes) =>
  */
 export function moveStops(office, moves) {
   const { business, today } = office;
-  const records = byId(
-    recordsWithIds(
-      business,
-      moves.map(({ id }) => id),
-      () => today,
-    ),
-  );
+  const records = byId(recordsWithIds(business, idsOf(moves), today));
   save(
     office,
     'stop',
@@ -166,7 +151,7 @@ export function moveStops(office, moves) {
   const arriving = moves.filter((move) => !sameRoute(known(records, move.id), move));
   const routes = [...grouped(arriving, routeKey).values()].map((stops) => {
     const [{ crewId, date }] = stops;
-    const ids = new Set(stops.map(({ id }) => id));
+    const ids = new Set(idsOf(stops));
     const there = stopsOnRoutes(business, { crewId, from: date, to: date }).filter(
       ({ id }) => !ids.has(id),
     );
@@ -186,10 +171,7 @@ export function moveStops(office, moves) {
  */
 export function editCustomers(office, changes) {
   const { business, today } = office;
-  const properties = propertiesWithIds(
-    business,
-    changes.map(({ id }) => id),
-  );
+  const properties = propertiesWithIds(business, idsOf(changes));
   const edited = changes.map(({ id, fields, pastToo }) => {
     const old = known(properties, id);
     const next = { ...old, ...differing(fields, old) };

@@ -1,5 +1,5 @@
 /** Customers as the office's lists show them. */
-import { grouped } from '../db/bulk.js';
+import { grouped, idsOf } from '../db/bulk.js';
 import {
   addressOf,
   BLANK_JOB,
@@ -33,7 +33,7 @@ const customerOf = (property) => ({
  * @returns {CustomerRow[]}
  */
 export function customerRows(business, properties, today) {
-  const ids = properties.map(({ id }) => id);
+  const ids = idsOf(properties);
   const plans = grouped(plansOfProperties(business, ids), ({ propertyId }) => propertyId);
   const coming = grouped(comingRecords(business, ids, today, 1), ({ propertyId }) => propertyId);
   return properties.map((property) => {
@@ -65,10 +65,7 @@ export function customerRows(business, properties, today) {
  */
 export function searchCustomers(business, query, today) {
   const found = searchProperties(business, query, MATCHES_SHOWN + 1);
-  const plans = plansOfProperties(
-    business,
-    found.map(({ id }) => id),
-  );
+  const plans = plansOfProperties(business, idsOf(found));
   /** @type {(propertyId: string, until: string) => import('./stopRecords.js').StopRecord | undefined} */
   const latestVisit = (propertyId, until) =>
     rowsWhere(

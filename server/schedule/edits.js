@@ -1,14 +1,15 @@
 /** Every write of the office goes through `save`, which notes how each thing was, for Undo. */
 import { isDeepStrictEqual } from 'node:util';
-import { listCrews, nameCrew } from '../accounts/crews.js';
-import { byId } from '../db/bulk.js';
+import { crewNamed, listCrews, nameCrew } from '../accounts/crews.js';
+import { byId, idsOf } from '../db/bulk.js';
 import { chosenSettings, writeSettings } from '../db/settings.js';
+import { Refusal } from '../Refusal.js';
 import { daysAfter, datesBetween, weekdayOf } from './calendar.js';
 import { followPlans } from './followPlans.js';
 import { routesVisiting } from './log.js';
 import { ordersWithIds, readOrderId, writeOrders } from './orders.js';
 import { plansWithIds, writePlans } from './plans.js';
-import { propertiesWithIds, writeProperties } from './properties.js';
+import { propertiesWithIds, propertyIdsOf, writeProperties } from './properties.js';
 import { laidOutUntil, moveToPlansProperty, recordsWithIds, writeRecords } from './stopRecords.js';
 
 /**
@@ -63,10 +64,7 @@ const KINDS = {
     read: ({ business }, ids) => propertiesWithIds(business, ids),
     write({ business }, properties) {
       writeProperties(business, properties);
-      return routesVisiting(
-        business,
-        properties.map(({ id }) => id),
-      );
+      return routesVisiting(business, idsOf(properties));
     },
   },
   plan: {
@@ -87,7 +85,7 @@ const KINDS = {
         business,
         handedOver.map(({ plan }) => plan),
       );
-      const propertyIds = plans.map(({ propertyId }) => propertyId);
+      const propertyIds = propertyIdsOf(plans);
       return [
         ...routesVisiting(business, propertyIds),
         ...followPlans(business, today, withOtherDays),
@@ -95,9 +93,9 @@ const KINDS = {
     },
   },
   stop: {
-    read: ({ business, today }, ids) => byId(recordsWithIds(business, ids, () => today)),
+    read: ({ business, today }, ids) => byId(recordsWithIds(business, ids, today)),
     write({ business }, records, former) {
-      // A visit that was no row yet gets its first placement where its plan had it.
+      // A visit that is not stored yet is stored as its plan has it first, so that Undo can go back.
       const until = laidOutUntil(business);
       const before = records.flatMap(({ id }) => former.get(id) ?? []);
       writeRecords(
@@ -125,7 +123,14 @@ const KINDS = {
   crew: {
     read: ({ business }) => byId(listCrews(business)),
     write({ business }, crews) {
-      for (const { id, name } of crews) nameCrew(business, id, name);
+      for (const { id, name } of crews) {
+        if ((crewNamed(business, name)?.id ?? id) !== id)
+          throw new Refusal(
+            'conflict',
+            `Another crew is named ${name} now. Rename that one first.`,
+          );
+        nameCrew(business, id, name);
+      }
       return [];
     },
   },
@@ -152,12 +157,7 @@ export function save(office, kind, changes, present) {
   if (changes.length === 0) return [];
   /** @type {Kind<any>} */
   const { read, write } = KINDS[kind];
-  const former =
-    present ??
-    read(
-      office,
-      changes.map(({ id }) => id),
-    );
+  const former = present ?? read(office, idsOf(changes));
   const changed = changes.flatMap((change) => {
     const { id } = change;
     const old = former.get(id);

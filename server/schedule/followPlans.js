@@ -1,11 +1,13 @@
 /** Keeps the rows of a plan's visits in step with the plan. */
 import { isDeepStrictEqual } from 'node:util';
-import { grouped } from '../db/bulk.js';
+import { grouped, idsOf } from '../db/bulk.js';
 import { businessDate } from '../db/settings.js';
+import { FIELDS } from '../forms/fields.js';
 import { dayNumber, daysAfter, latest, mondayOf } from './calendar.js';
 import { occurrencesBetween, periodStart, runsOn } from './occurrences.js';
 import { allPlans } from './plans.js';
 import {
+  isListed,
   laidOutUntil,
   recordOf,
   recordsToCome,
@@ -21,12 +23,12 @@ import {
  * @import { Route, StopRecord } from './stopRecords.js'
  */
 
-/** A phone holds a week, and the rest is room for days on which nothing can be written. */
+/** A phone holds a week. The second week keeps phones supplied while a full disk stops this. */
 const DAYS_LAID_OUT = 14;
 
 /**
- * Makes rows of the visits that have come near. Whatever a phone may hold is then a row, whose
- * placements remember each crew and day on which work for it may arrive.
+ * Stores the visits of the next two weeks as rows. Every stop on a phone then has placements, which
+ * remember each crew and day for which work on it may arrive.
  * @param {Business} business
  */
 export function layOutVisits(business) {
@@ -42,16 +44,25 @@ export function layOutVisits(business) {
   });
 }
 
-/** @param {StopRecord} row */
-export const hasOwnChanges = ({ moved, own }) => moved || Object.keys(own).length > 0;
+/**
+ * A sheet's other columns do not count, since they say nothing about whether a visit is wanted.
+ * @param {StopRecord} row
+ */
+const hasOwnChanges = ({ moved, own }) => moved || Object.keys(own).some((name) => name in FIELDS);
 
-/** @param {StopRecord} row */
-const isTouched = (row) => hasOwnChanges(row) || row.cancelled || row.status !== 'scheduled';
+/**
+ * Whether the office or a crew has done anything with this one visit.
+ * @param {StopRecord} row
+ */
+export const isTouched = (row) => hasOwnChanges(row) || row.cancelled || row.status !== 'scheduled';
 
 /** @type {(row: StopRecord, occurrence: Occurrence) => boolean} */
 const onItsDay = (row, { due }) => row.due === due;
 
-/** @type {(row: StopRecord, occurrence: Occurrence) => boolean} */
+/**
+ * Between a weekly rhythm and a monthly one, whose periods differ in length, the week decides.
+ * @type {(row: StopRecord, occurrence: Occurrence) => boolean}
+ */
 const inItsPeriod = (row, { period, due }) =>
   row.period === period ||
   (row.period?.length !== period.length && mondayOf(row.due ?? '') === mondayOf(due));
@@ -71,10 +82,11 @@ export function pairUp(rows, occurrences) {
   const pairs = new Map();
   const open = new Set(occurrences);
   const touchedFirst = rows.toSorted((a, b) => Number(isTouched(b)) - Number(isTouched(a)));
-  for (const isGone of [false, true]) {
-    const some = touchedFirst.filter(
-      ({ removed, status }) => isGone === (removed && status !== 'completed'),
-    );
+  // A row that the plan had dropped comes back only for an occurrence that no other row serves.
+  for (const some of [
+    touchedFirst.filter(isListed),
+    touchedFirst.filter((row) => !isListed(row)),
+  ]) {
     for (const fits of [onItsDay, inItsPeriod]) {
       for (const row of some.filter((one) => !pairs.has(one))) {
         const [occurrence] = occurrences
@@ -94,7 +106,7 @@ export function pairUp(rows, occurrences) {
  * @param {{ plan: Plan, before: Plan, today: string }} change
  * @returns {StopRecord}
  */
-function inStep(row, occurrence, { plan, before, today }) {
+function rowAfter(row, occurrence, { plan, before, today }) {
   const next = occurrence ? { ...row, period: occurrence.period, due: occurrence.due } : row;
   if (row.status !== 'scheduled' || row.date < today) return next;
   if (row.moved || (!occurrence && !row.cancelled && hasOwnChanges(row))) {
@@ -145,7 +157,7 @@ export function followPlans(business, today, changes) {
   const written = changes.flatMap((change) => {
     const own = rowsByPlan.get(change.plan.id) ?? [];
     const { pairs, open } = pairUp(own, occurrences(change.plan));
-    const ids = new Set(own.map(({ id }) => id));
+    const ids = new Set(idsOf(own));
     // A far visit needs a row too, if its id is that of a row which now serves another day.
     const added = [...open]
       .filter(({ id, due }) => due >= today && (due <= until || ids.has(id)))
@@ -156,7 +168,7 @@ export function followPlans(business, today, changes) {
         return recordOf(change.plan, { ...occurrence, id });
       });
     const changed = own.flatMap((row) => {
-      const next = inStep(row, pairs.get(row), { ...change, today });
+      const next = rowAfter(row, pairs.get(row), { ...change, today });
       if (isDeepStrictEqual(next, row)) return [];
       left.push(row);
       return next;

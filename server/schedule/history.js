@@ -83,7 +83,8 @@ export const editsAfter = ({ db }, after, upTo = Number.MAX_SAFE_INTEGER) =>
   );
 
 /**
- * The edits that are a change's purpose. An order is, only where nothing else was changed.
+ * The edits that were a change's purpose. A route's order counts only where nothing else changed,
+ * since a move reorders its routes in passing.
  * @param {Edit[]} edits
  */
 export function mainEdits(edits) {

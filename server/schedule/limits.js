@@ -11,7 +11,7 @@ import { namesIn } from './wording.js';
 
 /** @import { Office } from './edits.js' */
 
-export const ROUTE_MAX_STOPS = 500;
+const ROUTE_MAX_STOPS = 500;
 const ROUTE_MAX_BYTES = 750_000;
 
 /**

@@ -4,7 +4,7 @@
  */
 import { grouped, readEach } from '../db/bulk.js';
 import { weekdayOf } from './calendar.js';
-import { planNumbers } from './plans.js';
+import { planIdsOf, planNumbers } from './plans.js';
 import { routeKey } from './stopRecords.js';
 
 /**
@@ -118,7 +118,7 @@ export function mergeOrders(business, from, to) {
  * @param {string[]} chosen
  * @param {string[]} before
  */
-export function woven(chosen, before) {
+export function withOthersInPlace(chosen, before) {
   /** @type {Map<string, string[]>} */
   const followers = new Map(chosen.map((id) => [id, []]));
   /** @type {string[]} */
@@ -145,7 +145,7 @@ export function inRouteOrder(business, records) {
     business,
     routes.map(([stop]) => orderId(stop, false)),
   );
-  const numbers = planNumbers(business, new Set(records.flatMap(({ planId }) => planId ?? [])));
+  const numbers = planNumbers(business, new Set(planIdsOf(records)));
 
   return routes.flatMap((stops, n) => {
     const planned = stops.filter(({ planId, due, date }) => planId && due === date);
@@ -156,7 +156,7 @@ export function inRouteOrder(business, records) {
       places.get(planId) ?? standing.length + (numbers.get(planId) ?? 0);
     const usual = planned.sort((a, b) => placeOf(a) - placeOf(b)).map(({ id }) => id);
 
-    const ids = woven(dayOrders[n].ids ?? [], usual);
+    const ids = withOthersInPlace(dayOrders[n].ids ?? [], usual);
     const ranks = new Map(ids.map((id, rank) => [id, rank]));
     return stops.sort((a, b) => (ranks.get(a.id) ?? ids.length) - (ranks.get(b.id) ?? ids.length));
   });

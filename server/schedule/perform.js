@@ -29,9 +29,12 @@ import { logRoutes, NO_ROUTE } from './log.js';
  */
 
 /**
- * An outcome whose summary is still in parts: the verb, as in "will move" and in "Moved", and the
- * rest. Without them nothing was changed. What `isWork` is taken back by an action of its own, such
- * as Reopen, and not by Undo.
+ * What an action gives back: parts of its outcome, and these.
+ * - `did` is its summary in three parts, such as ['move', 'Moved', 'Ada to Friday']. The first is
+ *   for a preview. Without `did`, nothing was changed.
+ * - `undoes` is the change that it takes back.
+ * - `final` means that neither it nor any earlier change can be undone.
+ * - `isWork` means that an action of its own takes it back, such as Reopen, and Undo does not.
  * @typedef {Partial<Omit<Outcome, 'summary' | 'changed' | 'undo' | 'version'>> &
  *   { did?: [string, string, string], undoes?: number, final?: boolean, isWork?: boolean }} Result
  */

@@ -10,6 +10,9 @@ import { newPlan } from './terms.js';
  * @import { Plan } from '../forms/schedule.js'
  */
 
+/** @param {{ planId: string | null }[]} stops */
+export const planIdsOf = (stops) => stops.flatMap(({ planId }) => planId ?? []);
+
 /**
  * In the order in which they were made, ended ones included.
  * @param {Business} business

@@ -1,7 +1,8 @@
 /** Positions for the properties whose sheet gave none. */
+import { idsOf } from '../db/bulk.js';
 import { addressOf } from '../forms/fields.js';
 import { logRoutes, NO_ROUTE, routesVisiting } from './log.js';
-import { allProperties, propertiesWithIds, writeProperties } from './properties.js';
+import { allProperties, propertiesWithIds, propertyIdsOf, writeProperties } from './properties.js';
 import { comingRecords } from './stops.js';
 
 /**
@@ -19,13 +20,8 @@ const wasNeverAsked = ({ lat, positionSource }) => lat === null && positionSourc
  */
 export function missingPositions(business, today) {
   const without = allProperties(business).filter(({ lat }) => lat === null);
-  const coming = comingRecords(
-    business,
-    without.map(({ id }) => id),
-    today,
-    1,
-  );
-  const visited = new Set(coming.map(({ propertyId }) => propertyId));
+  const coming = comingRecords(business, idsOf(without), today, 1);
+  const visited = new Set(propertyIdsOf(coming));
   const missing = without
     .filter(({ id }) => visited.has(id))
     .sort((a, b) => a.customerName.localeCompare(b.customerName));
@@ -58,13 +54,7 @@ export async function findPositions(business, propertyIds, lookUp) {
         return { ...property, ...position, positionSource: position ? 'mapbox' : 'notFound' };
       });
     writeProperties(business, answered);
-    logRoutes(business, [
-      NO_ROUTE,
-      ...routesVisiting(
-        business,
-        answered.map(({ id }) => id),
-      ),
-    ]);
+    logRoutes(business, [NO_ROUTE, ...routesVisiting(business, idsOf(answered))]);
     const found = answered.filter(({ lat }) => lat !== null).length;
     return { found, notFound: answered.length - found };
   });

@@ -14,6 +14,9 @@ import { inOtherTowns, searchText, spellingKey, streetSpelling, wordsOf } from '
 
 const SEARCH_WORDS_MAX = 8;
 
+/** @param {{ propertyId: string }[]} things */
+export const propertyIdsOf = (things) => things.map(({ propertyId }) => propertyId);
+
 /**
  * @param {Business} business
  * @param {Iterable<string>} ids

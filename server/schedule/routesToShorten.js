@@ -4,9 +4,9 @@ import { settingsOf } from '../db/settings.js';
 import { hasPosition } from '../routing/distance.js';
 import { weekdayOf, yearsAfter } from './calendar.js';
 import { occurrencesBetween, termsOn } from './occurrences.js';
-import { standingOrder, woven } from './orders.js';
+import { standingOrder, withOthersInPlace } from './orders.js';
 import { allPlans } from './plans.js';
-import { propertiesWithIds } from './properties.js';
+import { propertiesWithIds, propertyIdsOf } from './properties.js';
 import { forSearch, weekdayKey } from './slots.js';
 import { ON_ROUTE, routeKey } from './stopRecords.js';
 import { stopsOnRoutes } from './stops.js';
@@ -72,10 +72,7 @@ function oneDay(business, stops, inHand) {
 function standingOrders(business, from, isWanted) {
   const occurrences = occurrencesBetween(from, yearsAfter(from));
   const plans = allPlans(business);
-  const properties = propertiesWithIds(
-    business,
-    plans.map(({ propertyId }) => propertyId),
-  );
+  const properties = propertiesWithIds(business, propertyIdsOf(plans));
   const visits = plans.flatMap((plan) =>
     occurrences(plan).map(({ crewId, due }) => ({ crewId, date: due, plan })),
   );
@@ -96,7 +93,10 @@ function standingOrders(business, from, isWanted) {
     });
     const [[first], [last]] = [weighed[0], weighed[weighed.length - 1]];
     // A plan that starts later has its place only in a later order.
-    const ordered = woven(standingOrder(business, first), standingOrder(business, last));
+    const ordered = withOthersInPlace(
+      standingOrder(business, first),
+      standingOrder(business, last),
+    );
     const members = [...new Set([...ordered, ...plans.map(({ id }) => id)])].flatMap(
       (id) => byPlan.get(id) ?? [],
     );

@@ -1,5 +1,5 @@
 /** Saves plans, and makes each take over the one-off stops that were already its visits. */
-import { byId, grouped, readEach } from '../db/bulk.js';
+import { byId, grouped, idsOf, readEach } from '../db/bulk.js';
 import { idFrom } from '../db/ids.js';
 import { BLANK_JOB, JOB_FIELD_NAMES, isSameJob, pick } from '../forms/fields.js';
 import { latest } from './calendar.js';
@@ -8,6 +8,7 @@ import { calendarOf, save } from './edits.js';
 import { pairUp } from './followPlans.js';
 import { occurrencesBetween, termsOn } from './occurrences.js';
 import { plansWithIds, writePlans } from './plans.js';
+import { propertyIdsOf } from './properties.js';
 import { isOnRoute, rowsAmong, sameRoute } from './stopRecords.js';
 import { sourcesOf } from './stops.js';
 
@@ -69,7 +70,7 @@ function usualValues(rows) {
  * @param {Plan[]} plans
  */
 export function adoptions({ business, today }, plans) {
-  const propertyIds = plans.map(({ propertyId }) => propertyId);
+  const propertyIds = propertyIdsOf(plans);
   const oneOffs = rowsAmong(
     business,
     'property_id',
@@ -84,7 +85,7 @@ export function adoptions({ business, today }, plans) {
       business.db,
       `SELECT json_object('id', stop_id, 'crewId', crew_id, 'date', date) AS json FROM placements
       WHERE stop_id IN (SELECT value FROM json_each(?)) AND number = 1`,
-      oneOffs.map(({ id }) => id),
+      idsOf(oneOffs),
     ),
   );
   const lastDate = oneOffs.reduce(
@@ -92,13 +93,7 @@ export function adoptions({ business, today }, plans) {
     today,
   );
   const occurrences = occurrencesBetween(today, lastDate);
-  const served = rowsAmong(
-    business,
-    'plan_id',
-    plans.map(({ id }) => id),
-    'due >= ? AND NOT removed',
-    today,
-  );
+  const served = rowsAmong(business, 'plan_id', idsOf(plans), 'due >= ? AND NOT removed', today);
   const servedByPlan = grouped(served, ({ planId }) => planId);
   const candidates = grouped(
     oneOffs.sort((a, b) => Number(isOnRoute(b)) - Number(isOnRoute(a))),
@@ -136,10 +131,7 @@ export function adoptions({ business, today }, plans) {
  * @returns {Plan[]} Those that are now different.
  */
 export function savePlans(office, plans) {
-  const former = plansWithIds(
-    office.business,
-    plans.map(({ id }) => id),
-  );
+  const former = plansWithIds(office.business, idsOf(plans));
   const withOtherDays = plans.filter((plan) => {
     const old = former.get(plan.id);
     return !old || calendarOf(old) !== calendarOf(plan);

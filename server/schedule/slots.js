@@ -1,6 +1,6 @@
 /** Where in the routes a stop or a plan fits best. */
 import { listCrews } from '../accounts/crews.js';
-import { byId, grouped } from '../db/bulk.js';
+import { byId, grouped, idsOf } from '../db/bulk.js';
 import { settingsOf } from '../db/settings.js';
 import { hasPosition } from '../routing/distance.js';
 import { bestSlot } from '../routing/order.js';
@@ -130,7 +130,7 @@ export function fitMovedStops(office, chosen) {
   const arrived = stopsWithIds(business, [...were.keys()]).filter(
     (stop) => !sameRoute(stop, were.get(stop.id) ?? stop),
   );
-  const arrivedIds = new Set(arrived.map(({ id }) => id));
+  const arrivedIds = new Set(idsOf(arrived));
   const left = chosen.filter(({ id }) => arrivedIds.has(id));
   const wholeRoutes = [...grouped(left, routeKey).values()].filter(
     (stops) =>

@@ -2,7 +2,8 @@
  * Stops as they are stored. A plan's visit is a row once it is near, or once someone has changed
  * it. Any other is worked out from its plan whenever it is read.
  */
-import { grouped, PARSED_ITEMS, readEach, readJson, writeEach } from '../db/bulk.js';
+import { grouped, idsOf, PARSED_ITEMS, readEach, readJson, writeEach } from '../db/bulk.js';
+import { businessDate } from '../db/settings.js';
 import { daysAfter, earliest, latest, yearsAfter } from './calendar.js';
 import { occurrencesBetween, readOccurrenceId } from './occurrences.js';
 import { plansWithIds } from './plans.js';
@@ -42,6 +43,12 @@ export const ON_ROUTE = "(NOT stops.cancelled AND NOT stops.removed OR stops.sta
 /** @param {Pick<StopRecord, 'cancelled' | 'removed' | 'status'>} stop */
 export const isOnRoute = ({ cancelled, removed, status }) =>
   !(cancelled || removed) || status === 'completed';
+
+/**
+ * The office sees cancelled stops, but not removed ones that nobody completed.
+ * @param {Pick<StopRecord, 'removed' | 'status'>} stop
+ */
+export const isListed = ({ removed, status }) => !removed || status === 'completed';
 
 /** @param {Route} route */
 export const routeKey = ({ crewId, date }) => `${date} ${crewId}`;
@@ -84,6 +91,7 @@ export const rowsWhere = ({ db }, condition, ...parameters) =>
   readJson(db, `${ROW} WHERE ${condition} ORDER BY +rowid`, ...parameters).map(fromRow);
 
 /**
+ * The rows whose column holds one of these values. The condition's parameters begin at ?2.
  * @param {Business} business
  * @param {'id' | 'property_id' | 'plan_id'} column
  * @param {Iterable<string>} values
@@ -147,13 +155,7 @@ export function recordsToCome(business, plans, days, limit = Infinity) {
   const all = plans();
   const sql = `SELECT json_array(plan_id, due) AS json FROM stops
     WHERE plan_id IN (SELECT value FROM json_each(?)) AND due BETWEEN ? AND ?`;
-  const rows = readEach(
-    business.db,
-    sql,
-    all.map(({ id }) => id),
-    from,
-    to,
-  );
+  const rows = readEach(business.db, sql, idsOf(all), from, to);
   const taken = grouped(rows, ([planId]) => planId);
   const occurrences = occurrencesBetween(from, to);
   return all.flatMap((plan) => {
@@ -165,10 +167,10 @@ export function recordsToCome(business, plans, days, limit = Infinity) {
 }
 
 /**
- * Rows and visits to come alike. Leaves out ids that no stop has.
+ * Finds stops whether they are rows yet or not. Leaves out ids that no stop has.
  * @param {Business} business
  * @param {string[]} ids
- * @param {() => string} today
+ * @param {string} [today]
  */
 export function recordsWithIds(business, ids, today) {
   const rows = rowsAmong(business, 'id', ids);
@@ -177,7 +179,11 @@ export function recordsWithIds(business, ids, today) {
   const named = [...missing].flatMap((id) => readOccurrenceId(id) ?? []);
   if (named.length === 0) return rows;
   const starts = [...new Set(named.map(({ from }) => from))];
-  const days = { from: earliest(...starts), to: daysAfter(latest(...starts), 31), today: today() };
+  const days = {
+    from: earliest(...starts),
+    to: daysAfter(latest(...starts), 31),
+    today: today ?? businessDate(business),
+  };
   const plans = () => [
     ...plansWithIds(
       business,
@@ -233,6 +239,6 @@ export function writeRecords({ db }, records) {
     db,
     `INSERT OR IGNORE INTO placements (stop_id, number, crew_id, date)
     SELECT id, placement, crew_id, date FROM stops WHERE id IN (SELECT value FROM json_each(?))`,
-    records.map(({ id }) => id),
+    idsOf(records),
   );
 }

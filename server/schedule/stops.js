@@ -14,9 +14,10 @@ import { Refusal } from '../Refusal.js';
 import { yearsAfter } from './calendar.js';
 import { termsOn } from './occurrences.js';
 import { inRouteOrder } from './orders.js';
-import { allPlans, plansOfProperties, plansWithIds } from './plans.js';
-import { propertiesWithIds } from './properties.js';
+import { allPlans, planIdsOf, plansOfProperties, plansWithIds } from './plans.js';
+import { propertiesWithIds, propertyIdsOf } from './properties.js';
 import {
+  isListed,
   isOnRoute,
   ON_ROUTE,
   recordsToCome,
@@ -36,9 +37,6 @@ import {
 
 const USUAL_SERVICES = 12;
 const USUAL_SERVICES_FROM = 500;
-
-/** @param {Pick<StopRecord, 'removed' | 'status'>} record */
-const isShown = ({ removed, status }) => !removed || status === 'completed';
 
 /**
  * The name and address that a property had before a later change, if this visit was before it.
@@ -70,14 +68,8 @@ export const usualFields = (record, property, plan) =>
  * @returns {(record: Pick<StopRecord, 'propertyId' | 'planId'>) => [Property, Plan | undefined]}
  */
 export function sourcesOf(business, records) {
-  const properties = propertiesWithIds(
-    business,
-    records.map(({ propertyId }) => propertyId),
-  );
-  const plans = plansWithIds(
-    business,
-    records.flatMap(({ planId }) => planId ?? []),
-  );
+  const properties = propertiesWithIds(business, propertyIdsOf(records));
+  const plans = plansWithIds(business, planIdsOf(records));
   return ({ propertyId, planId }) => [known(properties, propertyId), plans.get(planId ?? '')];
 }
 
@@ -119,11 +111,7 @@ export function asStops(business, records) {
  * @param {Business} business
  * @param {string[]} ids
  */
-export const stopsWithIds = (business, ids) =>
-  asStops(
-    business,
-    recordsWithIds(business, ids, () => businessDate(business)),
-  );
+export const stopsWithIds = (business, ids) => asStops(business, recordsWithIds(business, ids));
 
 /**
  * By date, crew and place in the route, each route numbered from 1. Cancelled stops are among them,
@@ -159,7 +147,7 @@ export const stopsOnRoutes = (business, range) => stopsOnDays(business, range).f
  * @param {string[]} ids
  */
 export function chosenStops(business, ids) {
-  const records = recordsWithIds(business, ids, () => businessDate(business));
+  const records = recordsWithIds(business, ids);
   if (records.length < new Set(ids).size) {
     throw new Refusal('notFound', 'The server does not know this stop. Its plan may have changed.');
   }
@@ -176,7 +164,7 @@ export function stopsOfProperties(business, propertyIds, { from, to }) {
   const rows = rowsAmong(business, 'property_id', propertyIds, 'date BETWEEN ? AND ?', from, to);
   const days = { from, to, today: businessDate(business) };
   const toCome = recordsToCome(business, () => plansOfProperties(business, propertyIds), days);
-  const records = [...rows.filter(isShown), ...toCome];
+  const records = [...rows.filter(isListed), ...toCome];
   return asStops(
     business,
     records.sort((a, b) => a.date.localeCompare(b.date)),

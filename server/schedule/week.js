@@ -1,7 +1,7 @@
 /** How much work each crew has on each day of a week, and what a change does to that. */
 import { isDeepStrictEqual } from 'node:util';
 import { listCrews } from '../accounts/crews.js';
-import { grouped } from '../db/bulk.js';
+import { grouped, idsOf } from '../db/bulk.js';
 import { settingsOf } from '../db/settings.js';
 import { metersOf } from '../routing/order.js';
 import { datesBetween, daysAfter, mondayOf, yearsAfter } from './calendar.js';
@@ -79,16 +79,9 @@ export function weekOf(business, date) {
 function datesChanged({ business, today, edits }) {
   const byKind = grouped([...edits.values()], ({ kind }) => kind);
   const stopEdits = byKind.get('stop') ?? [];
-  const rows = rowsAmong(
-    business,
-    'id',
-    stopEdits.map(({ id }) => id),
-  );
+  const rows = rowsAmong(business, 'id', idsOf(stopEdits));
   const planEdits = (byKind.get('plan') ?? []).slice(0, PLANS_COMPARED);
-  const plans = plansWithIds(
-    business,
-    planEdits.map(({ id }) => id),
-  );
+  const plans = plansWithIds(business, idsOf(planEdits));
   const occurrences = occurrencesBetween(today, plans.size > 0 ? yearsAfter(today) : today);
   /** @param {Plan} plan */
   const visitsOf = (plan) =>

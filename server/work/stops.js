@@ -3,7 +3,6 @@ import { applyOperation } from '../../src/utils/rules/operationTable.js';
 import { decidingChange, NO_WORK } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
 import { listCrews } from '../accounts/crews.js';
-import { businessDate } from '../db/settings.js';
 import { addPlacement, placementsOf, settleStop } from '../schedule/placements.js';
 import { recordsWithIds, writeRecords } from '../schedule/stopRecords.js';
 import { stopsWithIds } from '../schedule/stops.js';
@@ -122,10 +121,7 @@ export function stopToJudge(business, stop, targetId = '') {
 export function placementAt(business, stop, { crewId, date }) {
   // A plan's visit that lies far ahead is not a row yet.
   if (placementsOf(business, stop.id).length === 0) {
-    writeRecords(
-      business,
-      recordsWithIds(business, [stop.id], () => businessDate(business)),
-    );
+    writeRecords(business, recordsWithIds(business, [stop.id]));
   }
   const isThere = stop.crewId === crewId && stop.date === date && stop.status !== 'completed';
   const isCrewKnown = listCrews(business).some(({ id }) => id === crewId);

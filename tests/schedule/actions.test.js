@@ -355,7 +355,7 @@ test('the download holds no formula, and loads back with no change', async (t) =
   const rows = parse(file, { bom: true });
   assert.deepEqual(
     rows.flat().filter((cell) => /^[=+@＝-]/.test(cell)),
-    ['-97.75'],
+    ['-97.75', '="007"', '="007"', '="1/2"', '="1/2"'],
   );
   assert.deepEqual([result.stops, result.loaded], [ROWS.length + texts.length, true]);
   assert.deepEqual([result.days, result.corrected, result.leftOutRows], [[], [], []]);

@@ -1,7 +1,9 @@
 /** Changes that meet what an earlier change, or a week of work, has left behind. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { day, openSeason, weekly } from './season.js';
+import { editStops } from '../../server/schedule/changes.js';
+import { perform } from '../../server/schedule/perform.js';
+import { day, fortnightly, openSeason, weekly } from './season.js';
 
 const idsOf = (...stops) => stops.map(({ id }) => id);
 
@@ -237,4 +239,38 @@ test("a yard's time rests only on visits for the job that it has now", async (t)
     yards.map(({ planId }) => planId),
     [null, planIds[0]],
   );
+});
+
+test('rounding never lowers a price that is being raised', async (t) => {
+  const season = await openSeason(t);
+  const planIds = [
+    ...(await season.addPlan('Ada', weekly(2), { priceCents: 4600 })),
+    ...(await season.addPlan('Bea', weekly(2), { priceCents: 4700 })),
+  ];
+  const { warnings } = await season.put('plans/raise-prices', {
+    planIds,
+    percent: 2,
+    roundToCents: 500,
+  });
+  assert.deepEqual(
+    season.visits(undefined, 1, 1).map(({ priceCents }) => priceCents),
+    [4600, 5000],
+  );
+  assert.deepEqual(warnings, ['Left unchanged: 1 plan.']);
+});
+
+test("a crew's renaming is not undone once another crew has its old name", async (t) => {
+  const season = await openSeason(t);
+  const { undo } = await season.put(`crews/${season.crews.Oak}`, { name: 'Pine' });
+  await season.put(`crews/${season.crews.Elm}`, { name: 'Oak' });
+  await season.refuses('undo', undo, 409, /Another crew is named Oak/);
+});
+
+test("a sheet's other columns do not keep a visit that its plan has dropped", async (t) => {
+  const season = await openSeason(t);
+  const planIds = await season.addPlan('Ada', weekly(2));
+  const edit = { id: season.on('Ada', 8).id, fields: { otherColumns: { Invoice: '12' } } };
+  perform(season.business, {}, (office) => editStops(office, [edit]));
+  await season.put('plans/change', { planIds, rhythm: fortnightly(2) });
+  assert.deepEqual(season.days('Ada'), [1, 15, 29]);
 });

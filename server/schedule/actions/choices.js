@@ -7,8 +7,8 @@ import { dayInWords, earliest, latest } from '../calendar.js';
 import { differing, editCustomers } from '../changes.js';
 import { save } from '../edits.js';
 import { hasEndedBy, isPausedOn } from '../occurrences.js';
-import { plansWithIds } from '../plans.js';
-import { newProperties, propertiesAt, propertyById } from '../properties.js';
+import { planIdsOf, plansWithIds } from '../plans.js';
+import { newProperties, propertiesAt, propertyById, propertyIdsOf } from '../properties.js';
 import { isOnRoute } from '../stopRecords.js';
 import { stopsOfProperties } from '../stops.js';
 import { namesIn, placeInWords } from '../wording.js';
@@ -97,15 +97,10 @@ export function visitWarnings(business, visits) {
   const dates = [...new Set(visits.map(({ date }) => date))];
   const range = { from: earliest(...dates), to: latest(...dates) };
   const wanted = new Set(visits.map(keyOf));
-  const stops = stopsOfProperties(
-    business,
-    visits.map(({ propertyId }) => propertyId),
-    range,
-  ).filter((stop) => isOnRoute(stop) && wanted.has(keyOf(stop)));
-  const plans = plansWithIds(
-    business,
-    stops.flatMap(({ planId }) => planId ?? []),
+  const stops = stopsOfProperties(business, propertyIdsOf(visits), range).filter(
+    (stop) => isOnRoute(stop) && wanted.has(keyOf(stop)),
   );
+  const plans = plansWithIds(business, planIdsOf(stops));
 
   return [...grouped(stops, keyOf).values()].flatMap((alike) => {
     const [{ customerName, date, planId }] = alike;

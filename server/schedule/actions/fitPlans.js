@@ -1,10 +1,10 @@
 /** Gives a plan that has changed its day or crew a place in its new route. */
-import { byId, grouped, known } from '../../db/bulk.js';
+import { byId, grouped, idsOf, known } from '../../db/bulk.js';
 import { settingsOf } from '../../db/settings.js';
 import { daysAfter, earliest } from '../calendar.js';
 import { occurrencesBetween, termsOn } from '../occurrences.js';
 import { plansWithIds } from '../plans.js';
-import { propertiesWithIds } from '../properties.js';
+import { propertiesWithIds, propertyIdsOf } from '../properties.js';
 import { slotIn, weekdayKey } from '../slots.js';
 import { orderWeekday, plansOnWeekday } from './order.js';
 
@@ -36,11 +36,11 @@ export function fittingPlans(office, planIds, from) {
       const plans = plansOnWeekday(business, route).filter(
         ({ lastDay }) => !lastDay || lastDay >= route.date,
       );
-      return { id: key, route, plans, chosen: new Set(all.map(({ id }) => id)) };
+      return { id: key, route, plans, chosen: new Set(idsOf(all)) };
     });
   }
   const before = weekdays();
-  const formerOrder = before.flatMap(({ plans }) => plans.map(({ id }) => id));
+  const formerOrder = before.flatMap(({ plans }) => idsOf(plans));
   const wholeRoutes = before.filter(
     ({ plans, chosen }) => plans.length > 1 && plans.every(({ id }) => chosen.has(id)),
   );
@@ -53,10 +53,7 @@ export function fittingPlans(office, planIds, from) {
         .filter(({ id }) => chosen.has(id) && !wereHere?.has(id))
         .sort((a, b) => formerOrder.indexOf(a.id) - formerOrder.indexOf(b.id));
       if (arrived.length === 0) continue;
-      const properties = propertiesWithIds(
-        business,
-        plans.map(({ propertyId }) => propertyId),
-      );
+      const properties = propertiesWithIds(business, propertyIdsOf(plans));
       /** @param {Plan} plan */
       const asStop = (plan) => ({
         ...known(properties, plan.propertyId),
@@ -71,11 +68,7 @@ export function fittingPlans(office, planIds, from) {
           : slotIn(order.map(asStop), asStop(plan), { shop }).index;
         order.splice(at, 0, plan);
       }
-      orderWeekday(
-        office,
-        route,
-        order.map(({ id }) => id),
-      );
+      orderWeekday(office, route, idsOf(order));
     }
   };
 }

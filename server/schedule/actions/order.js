@@ -5,7 +5,7 @@ import { dayInWords, weekdayOf } from '../calendar.js';
 import { orderDays } from '../changes.js';
 import { save } from '../edits.js';
 import { termsOn } from '../occurrences.js';
-import { orderId, standingFrom, standingOrder, woven } from '../orders.js';
+import { orderId, standingFrom, standingOrder, withOthersInPlace } from '../orders.js';
 import { allPlans } from '../plans.js';
 import { stopsOnRoutes } from '../stops.js';
 import { namesIn, slotInWords } from '../wording.js';
@@ -67,7 +67,11 @@ export function plansOnWeekday(business, route) {
  */
 export function orderWeekday(office, route, planIds) {
   const before = plansOnWeekday(office.business, route).map(({ id }) => id);
-  return save(office, 'order', standingFrom(office.business, route, woven(planIds, before)));
+  return save(
+    office,
+    'order',
+    standingFrom(office.business, route, withOthersInPlace(planIds, before)),
+  );
 }
 
 /**

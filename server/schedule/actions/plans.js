@@ -220,15 +220,21 @@ export function endPlans(office, { planIds, lastDay }) {
   );
 }
 
+/**
+ * Rounding never turns a rise into a cut, or a cut into a rise. Such a price stays as it is.
+ * @type {(cents: number, percent: number, step: number) => number}
+ */
+function byPercent(cents, percent, step) {
+  const rounded = Math.round((cents * (100 + percent)) / (100 * step)) * step;
+  return Math.sign(rounded - cents) === Math.sign(percent) ? rounded : cents;
+}
+
 /** @type {(office: Office, form: z.output<typeof forms.raisePricesForm>) => Result} */
 export function raisePrices(office, { percent, addCents = 0, roundToCents, ...form }) {
   /** @param {number | null} cents */
   function raised(cents) {
     if (cents === null) return null;
-    const next =
-      percent === undefined
-        ? cents + addCents
-        : Math.round((cents * (100 + percent)) / (100 * roundToCents)) * roundToCents;
+    const next = percent === undefined ? cents + addCents : byPercent(cents, percent, roundToCents);
     if (next >= 0 && next <= PRICE_MAX_CENTS) return next;
     throw new Refusal(
       'invalid',

@@ -1,10 +1,10 @@
 /** What a change of plans comes to, in dates. */
-import { grouped, known } from '../../db/bulk.js';
+import { grouped, idsOf, known } from '../../db/bulk.js';
 import { isSameJob, labelOf } from '../../forms/fields.js';
 import { yearsAfter } from '../calendar.js';
-import { hasOwnChanges } from '../followPlans.js';
+import { isTouched } from '../followPlans.js';
 import { termsOn } from '../occurrences.js';
-import { propertiesWithIds } from '../properties.js';
+import { propertiesWithIds, propertyIdsOf } from '../properties.js';
 import { isOnRoute, recordsToCome, rowsAmong } from '../stopRecords.js';
 import { asStops } from '../stops.js';
 import { namesIn } from '../wording.js';
@@ -37,8 +37,8 @@ function whyItDiffers({ planId, status, cancelled, moved, thisVisitOnly }) {
  * @returns {Pick<Outcome, 'plans' | 'unchanged'>}
  */
 export function plansOutcome({ business, today }, plans, from, detailOf) {
-  const propertyIds = plans.map(({ propertyId }) => propertyId);
-  const planIds = new Set(plans.map(({ id }) => id));
+  const propertyIds = propertyIdsOf(plans);
+  const planIds = new Set(idsOf(plans));
   const plansAt = grouped(plans, ({ propertyId }) => propertyId);
   const all = rowsAmong(business, 'property_id', propertyIds, 'date >= ?', from);
   const rows = all.filter(({ planId }) => planIds.has(planId ?? ''));
@@ -60,9 +60,7 @@ export function plansOutcome({ business, today }, plans, from, detailOf) {
   const visits = grouped([...rows.filter(isOnRoute), ...toCome], ({ planId }) => planId);
   const properties = propertiesWithIds(business, propertyIds);
   const names = namesIn(business);
-  const single = rows.filter(
-    (row) => !row.removed && (row.status !== 'scheduled' || row.cancelled || hasOwnChanges(row)),
-  );
+  const single = rows.filter((row) => !row.removed && isTouched(row));
   return {
     plans: plans.map((plan) => {
       const { customerName, streetLine } = known(properties, plan.propertyId);

@@ -2,7 +2,7 @@
 import { JOB_FIELD_NAMES, pick, servicesKey } from '../../forms/fields.js';
 import { rhythmInWords } from '../../forms/rhythm.js';
 import { Refusal } from '../../Refusal.js';
-import { byId, grouped, known } from '../../db/bulk.js';
+import { byId, grouped, idsOf, known } from '../../db/bulk.js';
 import {
   dayInWords,
   daysAfter,
@@ -15,6 +15,7 @@ import {
 import { save } from '../edits.js';
 import { hasEndedBy, termsOn } from '../occurrences.js';
 import { newPlans, plansOfProperties } from '../plans.js';
+import { propertyIdsOf } from '../properties.js';
 import { adopted, savePlans } from '../savePlans.js';
 import { rowsAmong } from '../stopRecords.js';
 import { chosenStops } from '../stops.js';
@@ -61,10 +62,7 @@ export function repeatStops(office, { stopIds, everyWeeks, until }) {
     },
   );
 
-  const existing = plansOfProperties(
-    business,
-    taken.map(({ propertyId }) => propertyId),
-  );
+  const existing = plansOfProperties(business, propertyIdsOf(taken));
   const plansById = byId(existing);
   const plansByJob = new Map(
     existing.flatMap((plan) => {
@@ -117,13 +115,7 @@ export function repeatStops(office, { stopIds, everyWeeks, until }) {
   const changed = byId(savePlans(office, [...carriedOn, ...added]));
 
   // A visit of an earlier day is the plan's too, so that repeating it again finds the plan.
-  const rows = byId(
-    rowsAmong(
-      business,
-      'id',
-      oneOffs.map(({ id }) => id),
-    ),
-  );
+  const rows = byId(rowsAmong(business, 'id', idsOf(oneOffs)));
   save(
     office,
     'stop',

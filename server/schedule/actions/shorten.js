@@ -8,7 +8,7 @@ import { dayInWords, daysAfter, officeToday, requireComingDay } from '../calenda
 import { orderDays } from '../changes.js';
 import { save } from '../edits.js';
 import { scheduleVersion } from '../history.js';
-import { standingFrom, standingOrder, woven } from '../orders.js';
+import { standingFrom, standingOrder, withOthersInPlace } from '../orders.js';
 import { perform } from '../perform.js';
 import { routesToShorten, WEEKS_WEIGHED } from '../routesToShorten.js';
 import { weekdayKey } from '../slots.js';
@@ -116,7 +116,11 @@ function saveOrders(office, routes) {
     office,
     'order',
     standing.flatMap((route) =>
-      standingFrom(business, route, woven(idsOf(route), standingOrder(business, route))),
+      standingFrom(
+        business,
+        route,
+        withOthersInPlace(idsOf(route), standingOrder(business, route)),
+      ),
     ),
   );
   // A day that was best as it stood must not follow its new standing order.

@@ -65,7 +65,7 @@ function editFromHere(office, stop, fields) {
   const [plan] = plansWithIds(business, [stop.planId ?? '']).values();
   if (plan) {
     const from = latest(today, isWaiting ? stop.date : daysAfter(stop.date, 1));
-    const [record] = recordsWithIds(business, [stop.id], () => today);
+    const [record] = recordsWithIds(business, [stop.id], today);
     if (isWaiting)
       save(office, 'stop', [{ id: stop.id, own: without(record.own, Object.keys(fields)) }]);
     const changed = withTerms(plan, from, () => fields);

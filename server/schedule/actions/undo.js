@@ -1,11 +1,11 @@
 /** Taking a change back, while nothing has built on it. */
-import { byId, grouped, known } from '../../db/bulk.js';
+import { byId, grouped, idsOf, known } from '../../db/bulk.js';
 import { Refusal } from '../../Refusal.js';
 import { save } from '../edits.js';
 import { followPlans } from '../followPlans.js';
 import { conflictWith, editsAfter, historyEntry, mainEdits, undoneChanges } from '../history.js';
-import { plansOfProperties, plansWithIds } from '../plans.js';
-import { isOnRoute, rowsAmong } from '../stopRecords.js';
+import { planIdsOf, plansOfProperties, plansWithIds } from '../plans.js';
+import { isListed, isOnRoute, rowsAmong } from '../stopRecords.js';
 import { asStops } from '../stops.js';
 import { nameOrCount, namesIn } from '../wording.js';
 
@@ -15,8 +15,18 @@ import { nameOrCount, namesIn } from '../wording.js';
  * @import { StopRecord } from '../stopRecords.js'
  */
 
+/** Stops go back before their plans, which then bring all of their visits into line. */
+const KINDS_IN_ORDER = /** @type {const} */ ([
+  'stop',
+  'plan',
+  'property',
+  'order',
+  'crew',
+  'settings',
+]);
+
 /**
- * Of these edits, each that a later change which still stands has built on, with that change.
+ * Finds the edits whose fields a later change has changed again, and gives that change for each.
  * @param {Office} office
  * @param {number} changeId
  * @param {Edit[]} edits
@@ -58,6 +68,7 @@ function isFinishedSince({ before }, { status, finishedAt }, at) {
 }
 
 /**
+ * Refuses to take back a customer or a plan that has had a visit, or been given a job, since.
  * @param {Office} office
  * @param {Edit[]} edits They have been taken back.
  */
@@ -69,10 +80,7 @@ function refuseIfInUse({ business }, edits) {
     ...rowsAmong(business, 'plan_id', added('plan')),
     ...rowsAmong(business, 'property_id', added('property')),
   ];
-  const [inUse] = asStops(
-    business,
-    rows.filter(({ status, removed }) => status === 'completed' || !removed),
-  );
+  const [inUse] = asStops(business, rows.filter(isListed));
   if (!inUse && plansOfProperties(business, added('property')).length === 0) return;
   throw new Refusal(
     'conflict',
@@ -115,14 +123,7 @@ export function undoChange(office, { changeId }) {
     'stop',
     restored.flatMap(({ id }) => stopEdits.get(id) ?? []),
   );
-  for (const kind of /** @type {const} */ ([
-    'stop',
-    'plan',
-    'property',
-    'order',
-    'crew',
-    'settings',
-  ])) {
+  for (const kind of KINDS_IN_ORDER) {
     save(
       office,
       kind,
@@ -130,10 +131,7 @@ export function undoChange(office, { changeId }) {
     );
   }
   // A stop that follows its plan again goes to where the plan has it now.
-  const plans = plansWithIds(
-    business,
-    restored.flatMap(({ planId }) => planId ?? []),
-  );
+  const plans = plansWithIds(business, planIdsOf(restored));
   office.routes = office.routes.concat(
     followPlans(
       business,
@@ -149,13 +147,7 @@ export function undoChange(office, { changeId }) {
     reason: `It has been ${stop.status} since.`,
   }));
   if (office.edits.size === 0) return { unchanged };
-  const now = byId(
-    rowsAmong(
-      business,
-      'id',
-      restored.map(({ id }) => id),
-    ),
-  );
+  const now = byId(rowsAmong(business, 'id', idsOf(restored)));
   const stops = asStops(business, restored);
   const overdue = stops.filter((stop) => {
     const row = known(now, stop.id);
