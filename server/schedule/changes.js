@@ -98,6 +98,9 @@ export function editStops(office, changes) {
     const usual = usualFields(record, ...sources(record));
     const given = differing(fields, { ...usual, ...record.own });
     const own = { ...without(record.own, Object.keys(given)), ...differing(given, usual) };
+    // Half a position would be a wrong one, once the customer's own has changed.
+    if ('lat' in own || 'lng' in own)
+      Object.assign(own, pick({ ...usual, ...own }, ['lat', 'lng']));
     if (!windowRunsForward({ ...usual, ...own })) throw new Refusal('invalid', BACKWARD_WINDOW);
     return { id, own };
   });

@@ -115,7 +115,7 @@ export function occurrencesBetween(from, to) {
 export function readOccurrenceId(id) {
   const [, planId, year, month, day = '01'] = OCCURRENCE_ID.exec(id) ?? [];
   const from = `${year}-${month}-${day}`;
-  return Number.isNaN(dayNumber(from)) ? null : { planId, from };
+  return planId && !Number.isNaN(dayNumber(from)) ? { planId, from } : null;
 }
 
 /**

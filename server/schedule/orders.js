@@ -156,7 +156,10 @@ export function inRouteOrder(business, records) {
       places.get(planId) ?? standing.length + (numbers.get(planId) ?? 0);
     const usual = planned.sort((a, b) => placeOf(a) - placeOf(b)).map(({ id }) => id);
 
-    const ids = withOthersInPlace(dayOrders[n].ids ?? [], usual);
+    // A day's order that names no plan's visit gives a new plan nothing to follow, so it goes last.
+    const chosen = dayOrders[n].ids ?? [];
+    const namesAPlan = usual.some((id) => chosen.includes(id));
+    const ids = namesAPlan ? withOthersInPlace(chosen, usual) : [...chosen, ...usual];
     const ranks = new Map(ids.map((id, rank) => [id, rank]));
     return stops.sort((a, b) => (ranks.get(a.id) ?? ids.length) - (ranks.get(b.id) ?? ids.length));
   });

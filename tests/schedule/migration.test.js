@@ -7,7 +7,7 @@ import { DATABASE_FILE } from '../../server/db/business.js';
 import { idFrom } from '../../server/db/ids.js';
 import { MIGRATIONS } from '../../server/db/migrations/index.js';
 import { scratchDir } from '../support/business.js';
-import { day, openSeason } from './season.js';
+import { day, openSeason, weekly } from './season.js';
 
 const VISIT = {
   customerName: 'Jon Smith',
@@ -157,4 +157,20 @@ test('repeating a visit adopts the copies that 0.2.0 made of it, changed ones to
   );
   await season.put('undo', undo);
   assert.deepEqual(season.visits(undefined, 0, 60), before);
+});
+
+test('the customer gets the gate notes that most coming visits have, even if that is none', async (t) => {
+  const season = await upgraded(
+    t,
+    ['', '', 'Dog is out today'].map((accessNotes) => ({ ...VISIT, accessNotes })),
+    "UPDATE stops SET date = date(date, '+100 years')",
+  );
+  const { customers } = await season.get('customers');
+  assert.equal(customers[0].accessNotes, '');
+});
+
+test('a new plan joins an upgraded route at its end', async (t) => {
+  const season = await upgraded(t, [VISIT]);
+  await season.addPlan('Ada', weekly(1));
+  assert.deepEqual(season.names(0), ['Jon Smith', 'Ada']);
 });

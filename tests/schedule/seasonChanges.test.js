@@ -274,3 +274,11 @@ test("a sheet's other columns do not keep a visit that its plan has dropped", as
   await season.put('plans/change', { planIds, rhythm: fortnightly(2) });
   assert.deepEqual(season.days('Ada'), [1, 15, 29]);
 });
+
+test("a visit's own position is stored whole", async (t) => {
+  const season = await openSeason(t);
+  await season.addPlan('Ada', weekly(2), { lat: 30, lng: -97 });
+  const edit = { id: season.on('Ada', 8).id, fields: { lat: 31, lng: -97 } };
+  perform(season.business, {}, (office) => editStops(office, [edit]));
+  assert.deepEqual(season.on('Ada', 8).thisVisitOnly, ['lat', 'lng']);
+});

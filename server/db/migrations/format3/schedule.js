@@ -118,8 +118,23 @@ function priceAndColumns(columns) {
 }
 
 /**
- * Makes one property of each town that the old property's stops are in. Each takes its latest
- * stop's gate notes and columns, and a stop that differs keeps its own, so that it reads as before.
+ * The gate notes that most coming stops have, so that a later edit of the customer reaches them.
+ * With no coming stop, they are the latest that were written.
+ * @param {{ isComing: number, fields: { accessNotes: string } }[]} stops Latest first.
+ */
+function usualAccessNotes(stops) {
+  /** @type {Map<string, number>} */
+  const counts = new Map();
+  for (const { fields } of stops.filter(({ isComing }) => isComing)) {
+    counts.set(fields.accessNotes, (counts.get(fields.accessNotes) ?? 0) + 1);
+  }
+  const [commonest] = [...counts].sort((a, b) => b[1] - a[1]);
+  return commonest?.[0] ?? stops.find(({ fields }) => fields.accessNotes)?.fields.accessNotes ?? '';
+}
+
+/**
+ * Makes one property of each town that the old property's stops are in. Each takes its usual gate
+ * notes and its latest stop's columns. A stop that differs keeps its own, so that it reads as before.
  * @param {Database} db
  * @param {any} row
  */
@@ -128,11 +143,13 @@ function splitByTown(db, row) {
   const place = { customerName, streetLine, addressLine, lat: row.lat, lng: row.lng };
   const stops = db
     .all(
-      'SELECT id, own, extras FROM stops WHERE property_id = ? ORDER BY cancelled, date DESC',
+      `SELECT id, own, extras, NOT cancelled AND date >= date('now') AS isComing
+      FROM stops WHERE property_id = ? ORDER BY cancelled, date DESC`,
       row.id,
     )
-    .map(({ id, own, extras }) => ({
+    .map(({ id, own, extras, isComing }) => ({
       id,
+      isComing,
       fields: withLocality({
         ...place,
         ...JSON.parse(own),
@@ -155,7 +172,7 @@ function splitByTown(db, row) {
       id: town.place.id,
       positionSource: town.place.positionSource,
       phone: row.phone,
-      accessNotes: town.stops.find(({ fields }) => fields.accessNotes)?.fields.accessNotes ?? '',
+      accessNotes: usualAccessNotes(town.stops),
       otherColumns: town.stops[0]?.fields.otherColumns ?? {},
       former: [],
       removed: false,
