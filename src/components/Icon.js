@@ -1,5 +1,4 @@
 // Each icon comes from its own file: the package's root would bundle all of them.
-import swap from 'lucide-react-native/icons/arrow-up-down';
 import week from 'lucide-react-native/icons/calendar';
 import camera from 'lucide-react-native/icons/camera';
 import check from 'lucide-react-native/icons/check';
@@ -9,7 +8,6 @@ import forward from 'lucide-react-native/icons/chevron-right';
 import up from 'lucide-react-native/icons/chevron-up';
 import clock from 'lucide-react-native/icons/clock';
 import offline from 'lucide-react-native/icons/cloud-off';
-import key from 'lucide-react-native/icons/key-round';
 import list from 'lucide-react-native/icons/list';
 import map from 'lucide-react-native/icons/map';
 import text from 'lucide-react-native/icons/message-square';
@@ -21,7 +19,6 @@ import share from 'lucide-react-native/icons/share';
 import skip from 'lucide-react-native/icons/skip-forward';
 import addToHome from 'lucide-react-native/icons/square-plus';
 import note from 'lucide-react-native/icons/sticky-note';
-import remove from 'lucide-react-native/icons/trash';
 import warning from 'lucide-react-native/icons/triangle-alert';
 import undo from 'lucide-react-native/icons/undo-2';
 import upload from 'lucide-react-native/icons/upload';
@@ -38,18 +35,15 @@ const SHAPES = {
   clock,
   down,
   forward,
-  key,
   list,
   map,
   navigate,
   note,
   offline,
   plus,
-  remove,
   route,
   share,
   skip,
-  swap,
   text,
   undo,
   up,
