@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { SHEET_MAX_BYTES } from '../../server/forms/sheet.js';
 import { useScheduleWrite } from '../actions/useScheduleWrite.js';
 import { ErrorNotice, Notice } from '../parts/Notice.js';
 import { Page } from '../parts/Page.js';

@@ -2,14 +2,13 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { identityForm, loginKey, nameSchema } from '../forms/logins.js';
-import { LATE_WORK_MS } from '../../src/utils/rules/limits.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
 import { idFrom } from '../db/ids.js';
 import { Refusal, valid } from '../Refusal.js';
 import { crewIdFor, listCrews } from './crews.js';
 import { endLinks } from './links.js';
 import { hashNewPassword, storePassword } from './passwords.js';
-import { keepFormerRole } from './formerRoles.js';
+import { keepFormerRole, LATE_WORK_MS } from './formerRoles.js';
 import { endSessions, letEndedSessionsSend } from './tokens.js';
 
 /**

@@ -11,6 +11,9 @@
  * @property {number | null} toldAt When one of the person's phones first read after it.
  */
 
+/** How long a former crew, role or account still admits a phone's work. */
+export const LATE_WORK_MS = 7 * 86_400_000;
+
 /**
  * Call it before a user's crew or role changes, or their account ends.
  * @param {Business} business

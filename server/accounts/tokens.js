@@ -1,7 +1,7 @@
 /** Random tokens, kept only as hashes, so that a copy of the database signs nobody in. */
 import { createHash, randomBytes } from 'node:crypto';
-import { LATE_WORK_MS } from '../../src/utils/rules/limits.js';
 import { refuse } from '../Refusal.js';
+import { LATE_WORK_MS } from './formerRoles.js';
 import { deleteToken, findToken, saveWaitingTokens, storeTokens } from './tokenStore.js';
 
 /**

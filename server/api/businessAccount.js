@@ -5,11 +5,7 @@
 import { calculatePKCECodeChallenge } from 'openid-client';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod';
-import {
-  BUSINESS_SIGN_IN,
-  linkWithReply,
-  RETURN_TO,
-} from '../../src/utils/rules/businessSignIn.js';
+import { BUSINESS_SIGN_IN, RETURN_TO } from '../../src/utils/rules/businessSignIn.js';
 import { signInByIdentity } from '../accounts/identities.js';
 import { randomToken, startSession } from '../accounts/tokens.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
@@ -97,7 +93,7 @@ export async function businessAccountRoutes(app, { business, env }) {
       .catch((failure) => refusalFor(request, failure));
     const code = randomToken();
     results.put(code, { codeChallenge, outcome });
-    return reply.redirect(linkWithReply(returnTo, { code, state }));
+    return reply.redirect(`${returnTo}#code=${code}&state=${state}`);
   });
 
   /** @param {FastifyRequest} request */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { cachedDates, weekFrom } from '../../src/utils/rules/dates.js';
+import { weekFrom } from '../../src/utils/rules/dates.js';
 import { POLL_HOLD_MS } from '../../src/utils/rules/limits.js';
 import { noteToldOfRole } from '../accounts/formerRoles.js';
-import { changesFor, crewDays, everythingFor } from '../work/crewDays.js';
+import { cachedDates, changesFor, crewDays, everythingFor } from '../work/crewDays.js';
 import { recordBatch } from '../work/operations.js';
 import { copiesMark } from '../work/refill.js';
 import { valid } from '../Refusal.js';

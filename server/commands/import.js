@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
-import { SHEET_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { SHEET_MAX_BYTES } from '../forms/sheet.js';
 import { addressOf, BLANK_CUSTOMER, BLANK_JOB, line, pick } from '../forms/fields.js';
 import { valid } from '../Refusal.js';
 import { leftOutLine, mergeLines, questionsText, summaryOf } from '../import/planText.js';

@@ -1,5 +1,8 @@
 /** What the server tells the office about a route sheet or a customer list. */
 
+export const SHEET_MAX_BYTES = 10 * 1024 * 1024;
+export const SHEET_MAX_ROWS = 50_000;
+
 /** What the export of visits says of the crews' work. The reader knows our own export by these. */
 export const WORK_COLUMNS = [
   'Status',

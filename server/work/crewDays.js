@@ -1,6 +1,5 @@
 /** What a crew's phones read: their days, their people and hours, and what changed in them. */
-import { cachedDates } from '../../src/utils/rules/dates.js';
-import { NO_YARD } from '../../src/utils/rules/stops.js';
+import { addDays, weekFrom } from '../../src/utils/rules/dates.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
 import { accountsWhere } from '../accounts/accounts.js';
 import { listCrews } from '../accounts/crews.js';
@@ -12,13 +11,19 @@ import { hoursForPhone } from './hours.js';
 import { phoneNumbersIn } from './phoneNumbers.js';
 import { proofsFor } from './proofs.js';
 import { covers, presentDays } from './roles.js';
-import { withWork } from './stops.js';
+import { NO_YARD, withWork } from './stops.js';
 import { readYards } from './yards.js';
 
 /**
  * @import { Day, Stop, User } from '../../src/utils/rules/snapshot.js'
  * @import { Business } from '../db/business.js'
  */
+
+/**
+ * The days that a phone holds. Yesterday stays, so that a stop in hand at midnight can be finished.
+ * @param {string} today
+ */
+export const cachedDates = (today) => [addDays(today, -1), ...weekFrom(today)];
 
 /** How the change log names a crew's hours, in place of a stop. */
 const HOURS = 'hours';

@@ -4,7 +4,6 @@ import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import {
   contextSchema,
   definitionOf,
-  meaningOf,
   operationSchema,
 } from '../../src/utils/rules/operationTable.js';
 import { decidingChange } from '../../src/utils/rules/stops.js';
@@ -22,6 +21,16 @@ import { trueTapTime } from './tapTime.js';
  * @typedef {import('./tapTime.js').Arrival & { user: User, session: Session }} Sender
  * @typedef {{ type?: unknown, context?: unknown }} Input An operation as it arrived.
  */
+
+/**
+ * Equal for a repeat, whichever release wrote it. A photo's width and height are left out, since
+ * the phone and the server measure them apart.
+ * @param {unknown} operation
+ */
+function meaningOf(operation) {
+  const parsed = operationSchema.parse(operation);
+  return JSON.stringify({ ...parsed, tappedAt: Date.parse(parsed.tappedAt), width: 0, height: 0 });
+}
 
 /**
  * Throws a Refusal unless the operation is allowed. Null for a repeat, which needs no recording.

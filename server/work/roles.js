@@ -1,7 +1,7 @@
 /** The roles in which a phone's work can have been done, and the days that each covers. */
 import { addDays } from '../../src/utils/rules/dates.js';
-import { LATE_WORK_MS, WEEK_DAYS } from '../../src/utils/rules/limits.js';
-import { formerRolesOf } from '../accounts/formerRoles.js';
+import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
+import { formerRolesOf, LATE_WORK_MS } from '../accounts/formerRoles.js';
 import { businessDate } from '../db/settings.js';
 
 /**

@@ -1,6 +1,6 @@
 /** A stop with its work: the schedule's stop, and its operations replayed on it. */
 import { applyOperation } from '../../src/utils/rules/operationTable.js';
-import { decidingChange, NO_WORK } from '../../src/utils/rules/stops.js';
+import { decidingChange, statusFields } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
 import { listCrews } from '../accounts/crews.js';
 import { addPlacement, placementsOf, settleStop } from '../schedule/placements.js';
@@ -12,6 +12,18 @@ import { stopsWithIds } from '../schedule/stops.js';
  * @import { Business } from '../db/business.js'
  * @import { ScheduledStop } from '../schedule/stops.js'
  */
+
+export const NO_YARD = { pinnedNotes: [], recentNotes: [], lastVisit: null, lastMown: null };
+
+const NO_WORK = {
+  ...NO_YARD,
+  phones: [],
+  ...statusFields({ changes: [], placement: 1 }),
+  notes: [],
+  photos: [],
+  removedPhotos: [],
+  extraWork: [],
+};
 
 /**
  * Applies these stops' operations that meet a condition.

@@ -5,12 +5,11 @@ import { RouteMap } from '../../src/components/map/RouteMap.js';
 import { openDirections } from '../../src/utils/device/directions.js';
 import { canDrawStreets } from '../../src/utils/device/streetMaps.js';
 import { MAPBOX_HOST } from '../../src/utils/rules/drive.js';
-import { NO_WORK } from '../../src/utils/rules/stops.js';
 import '../../src/utils/state/language.js';
 import { CAMERA_MODES, linkMapbox, mapbox, mapEvent } from './fakes/mapbox.js';
 
 const stop = (sequence, lat) => ({
-  ...NO_WORK,
+  status: 'scheduled',
   id: `stop-${sequence}`,
   sequence,
   customerName: `Yard ${sequence}`,

@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { errorCodes } from 'fastify';
 import { z } from 'zod';
 import { parseJson } from '../../../src/utils/rules/json.js';
-import { SHEET_MAX_BYTES } from '../../../src/utils/rules/limits.js';
+import { SHEET_MAX_BYTES } from '../../forms/sheet.js';
 import { line } from '../../forms/fields.js';
 import { replyFromWorker } from '../../import/inWorker.js';
 import { valid } from '../../Refusal.js';

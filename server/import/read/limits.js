@@ -1,4 +1,4 @@
-export { SHEET_MAX_BYTES, SHEET_MAX_ROWS } from '../../../src/utils/rules/limits.js';
+export { SHEET_MAX_BYTES, SHEET_MAX_ROWS } from '../../forms/sheet.js';
 
 export const MAX_COLUMNS = 256;
 export const MAX_ROW_BYTES = 64_000;

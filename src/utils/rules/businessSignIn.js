@@ -10,7 +10,7 @@ export const RETURN_TO = /** @type {const} */ ({
 
 export const BUSINESS_SIGN_IN = '/auth/business';
 
-export const offerSchema = z.object({ available: z.boolean() });
+export const availableSchema = z.object({ available: z.boolean() });
 export const startedSchema = z.object({ url: z.string().regex(/^https?:\/\//) });
 
 /** What the app keeps while the user is away at the provider. */
@@ -21,14 +21,9 @@ export const attemptSchema = z.object({
 });
 
 /**
- * The reply travels in the fragment, which no proxy logs.
- * @param {string} returnTo
- * @param {{ code: string, state: string }} reply Both are base64url.
+ * The server puts its reply in the link's fragment, which no proxy logs.
+ * @param {string | null} link
  */
-export const linkWithReply = (returnTo, { code, state }) =>
-  `${returnTo}#code=${code}&state=${state}`;
-
-/** @param {string | null} link */
 export function replyIn(link) {
   const [, code, state] = link?.match(/#code=([\w-]+)&state=([\w-]+)$/) ?? [];
   return code ? { code, state } : null;

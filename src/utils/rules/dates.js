@@ -44,12 +44,6 @@ export const addDays = (date, days) => dateOf(utcTimestamp(Date.parse(date) + da
 /** @param {string} first */
 export const weekFrom = (first) => Array.from({ length: WEEK_DAYS }, (_, n) => addDays(first, n));
 
-/**
- * The days that a phone holds. Yesterday stays, so that a stop in hand at midnight can be finished.
- * @param {string} today
- */
-export const cachedDates = (today) => [addDays(today, -1), ...weekFrom(today)];
-
 /** @param {number} now */
 export const msUntilMidnight = (now) => moment(now).endOf('day').valueOf() + 1 - now;
 

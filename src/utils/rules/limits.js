@@ -11,14 +11,9 @@ export const PHOTO_MAX_BYTES = 10 * 1024 * 1024;
 export const TEXT_MAX_CHARACTERS = 500;
 export const RECORDS_PER_REQUEST = 500;
 
-export const SHEET_MAX_BYTES = 10 * 1024 * 1024;
-export const SHEET_MAX_ROWS = 50_000;
-
 export const PREVIEWS_PER_REQUEST = 50;
 /** Under nginx's 60 s, after which it answers 504. */
 export const POLL_HOLD_MS = 50_000;
-/** How long a former crew, role or account still admits a phone's work. */
-export const LATE_WORK_MS = 7 * 86_400_000;
 /** Rises when a server can no longer serve the phones before it. 0.1.0, which sends none, is 1. */
 export const WIRE_VERSION = 2;
 

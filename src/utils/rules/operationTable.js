@@ -291,13 +291,3 @@ export function refusalOf(stop, operation, author) {
   if (leadsOnly && author.role !== 'lead') return leadsOnly;
   return refusal?.(stop, operation, author) ?? null;
 }
-
-/**
- * Equal for a repeat, whichever release wrote it. A photo's width and height are left out, since
- * the phone and the server measure them apart.
- * @param {unknown} operation
- */
-export function meaningOf(operation) {
-  const parsed = operationSchema.parse(operation);
-  return JSON.stringify({ ...parsed, tappedAt: Date.parse(parsed.tappedAt), width: 0, height: 0 });
-}

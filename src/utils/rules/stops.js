@@ -34,7 +34,7 @@ export function overruledChange(stop, userId) {
  * The status fields only ever change together.
  * @param {Pick<Stop, 'changes' | 'placement'>} stop
  */
-function statusFields({ changes, placement }) {
+export function statusFields({ changes, placement }) {
   const change = decidingChange({ changes, placement });
   const completion = change?.status === 'completed' ? change : undefined;
   return {
@@ -47,18 +47,6 @@ function statusFields({ changes, placement }) {
     updatedAt: change?.at ?? null,
   };
 }
-
-export const NO_YARD = { pinnedNotes: [], recentNotes: [], lastVisit: null, lastMown: null };
-
-export const NO_WORK = {
-  ...NO_YARD,
-  phones: [],
-  ...statusFields({ changes: [], placement: 1 }),
-  notes: [],
-  photos: [],
-  removedPhotos: [],
-  extraWork: [],
-};
 
 /**
  * Adds an item once, in the order of time. Of two at the same time, the one added last is later.

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   attemptSchema,
   BUSINESS_SIGN_IN,
-  offerSchema,
+  availableSchema,
   replyIn,
   startedSchema,
 } from '../rules/businessSignIn.js';
@@ -40,7 +40,7 @@ export function createBusinessSignIn({ session, device }, links) {
   /** Without signal it stays as it was: the password form says what is wrong. */
   const askIfAvailable = () =>
     session
-      .call(offerSchema, { method: 'GET', url: BUSINESS_SIGN_IN })
+      .call(availableSchema, { method: 'GET', url: BUSINESS_SIGN_IN })
       .then(({ available }) => store.setState({ available }))
       .catch(() => {});
 
