@@ -28,8 +28,11 @@ export async function startServer(t, dir, firstClock) {
 
   /** Answers the polls that it holds by the last clock, and goes on with another. */
   async function changeClock(next) {
-    for (const end of [...held]) end();
-    await clock.settle();
+    // A poll that is delivered twice is held again as soon as it is answered.
+    while (held.size > 0) {
+      for (const end of [...held]) end();
+      await clock.settle();
+    }
     clock = next;
   }
   return { business, app, changeClock };

@@ -4,6 +4,8 @@ import { addCounts } from './counts.js';
 import { play } from './play.js';
 import { schedules } from './schedules.js';
 
+const STUCK_MS = 120_000;
+
 /** Leaves out runs of steps, ever shorter ones, for as long as the schedule still fails. */
 async function shrink(attempt, failure) {
   let smallest = failure;
@@ -22,11 +24,19 @@ async function shrink(attempt, failure) {
  * played, and each broken promise with the smallest schedule that was found to break it.
  */
 export async function checkSchedules(morning, { seed, count, until = Infinity }) {
-  const attempt = (schedule) =>
-    withCleanUp((t) => play(t, schedule, morning)).then(
+  async function attempt(schedule) {
+    // It ends the process, since the server would be of no use to the next schedule.
+    const watchdog = setTimeout(() => {
+      throw new Error(`A schedule of seed ${seed} never ended: ${JSON.stringify(schedule)}`);
+    }, STUCK_MS);
+    const outcome = await withCleanUp((t) => play(t, schedule, morning)).then(
       (counts) => ({ counts }),
       (error) => ({ schedule, error }),
     );
+    clearTimeout(watchdog);
+    return outcome;
+  }
+
   const [counts, violations] = [{}, []];
   for (const [n, schedule] of fc.sample(schedules, { seed, numRuns: count }).entries()) {
     if (Date.now() >= until) break;

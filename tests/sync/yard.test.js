@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { changeUser } from '../../server/accounts/accounts.js';
 import { crewIdFor } from '../../server/accounts/crews.js';
 import { addDays } from '../../src/utils/rules/dates.js';
+import { FATES } from '../simulation/radio.js';
 import {
   actionsOf,
   createWorld,
@@ -186,4 +187,16 @@ test("a stop that was moved to tomorrow is done as tomorrow's, also without sign
 
   const { status, date } = world.stop('Alder Court');
   assert.deepEqual([status, date], ['completed', tomorrow]);
+});
+
+test('a photo that is removed from a cancelled stop stays removed while its file is on its way', async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  await world.office('PUT', '/cancel', { stopIds: [alder] });
+  await world.clock.pass(MINUTE);
+  phone.radio.fail('/photos', FATES.serverError);
+
+  await act.removePhoto(alder, await photo(alder));
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual(phone.shown.goneStops.get(alder).photos, []);
 });

@@ -98,7 +98,9 @@ export async function openCrewSync(tools, snapshot) {
     const { today } = getState();
     snapshot = withChanges(snapshot, changes, today);
     // The server tells nothing more of a stop that is gone, so its confirmed work is written in.
-    snapshot.goneStops = snapshot.goneStops.map(overlayOf(included, snapshot.user));
+    // So is a photo whose file is still on its way, since that work may remove or switch it.
+    const onServer = [...outbox.all().filter(({ recorded }) => recorded), ...included];
+    snapshot.goneStops = snapshot.goneStops.map(overlayOf(onServer, snapshot.user));
     show({ ...workView(), ...routeView() });
 
     await save();
