@@ -80,9 +80,15 @@ export function rhythmChangeFrom(from) {
         terms: [{ ...terms, from: since, rhythm }],
       }).length > 0;
     const hasPassed = fellEarlier(terms.rhythm, plan.terms[0].from) || fellEarlier(next, '');
-    return withTerms(plan, hasPassed ? period.following : period.start, ({ rhythm }) => ({
-      rhythm: changed(rhythm),
-    }));
+    const start = hasPassed ? period.following : period.start;
+    const result = withTerms(plan, start, ({ rhythm }) => ({ rhythm: changed(rhythm) }));
+    if (period === week) return result;
+    // A weekly rhythm that was to begin in the rest of this month must not outlive the change.
+    return withTerms(result, from, (one) => {
+      if (one.from >= start || one.rhythm.kind !== 'weeks') return {};
+      const rhythm = changed(one.rhythm);
+      return { rhythm: rhythm.kind === 'weeks' ? rhythm : terms.rhythm };
+    });
   };
 }
 

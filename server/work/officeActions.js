@@ -1,6 +1,7 @@
 /** The office's actions that touch a stop's work. */
 import { readEach } from '../db/bulk.js';
 import { Refusal } from '../Refusal.js';
+import { visitWarnings } from '../schedule/actions/choices.js';
 import { addStop } from '../schedule/actions/stops.js';
 import { undoChange } from '../schedule/actions/undo.js';
 import { refuseFarDay } from '../schedule/calendar.js';
@@ -51,13 +52,14 @@ export function reopenStop(office, _form, stopId) {
   recordForOffice(business, { id: office.authorId ?? '' }, { type: 'reopen', stopId });
 
   // A stop that was completed on an earlier placement goes back to its latest.
-  const to = names.slot(chosenStops(business, [stopId])[0]);
+  const [reopened] = chosenStops(business, [stopId]);
+  const to = names.slot(reopened);
   const passed = 'Its day has passed, so it waits under Not done to be moved or marked complete.';
   return {
     did: ['reopen', 'Reopened', `${stop.customerName} for ${slotInWords(to)}`],
     isWork: true,
     stops: [{ ...stop, to }],
-    warnings: to.date < today ? [passed] : [],
+    warnings: to.date < today ? [passed] : visitWarnings(business, [reopened]),
   };
 }
 

@@ -282,3 +282,37 @@ test("a visit's own position is stored whole", async (t) => {
   perform(season.business, {}, (office) => editStops(office, [edit]));
   assert.deepEqual(season.on('Ada', 8).thisVisitOnly, ['lat', 'lng']);
 });
+
+test('a price set from a past visit on claims no visit that was finished since', async (t) => {
+  const season = await openSeason(t);
+  await season.addPlan('Ada', weekly(2));
+  for (const n of [1, 8]) await complete(season, 'Ada', n);
+  await season.goTo(9);
+  const { summary } = await season.put(`stops/${season.on('Ada', 1).id}`, {
+    priceCents: 5000,
+    laterToo: true,
+  });
+  assert.deepEqual(
+    season.visits('Ada', 0, 15).map(({ priceCents }) => priceCents),
+    [5000, 4500, 5000],
+  );
+  assert.match(summary, /visit on Tuesday, Mar 2, 2027 and of Ada's visits from Wednesday, Mar 10/);
+});
+
+test('reopening a visit says that its plan has been paused since', async (t) => {
+  const season = await openSeason(t);
+  const planIds = await season.addPlan('Ada', weekly(2));
+  await complete(season, 'Ada', 1);
+  await season.put('plans/pause', { planIds, to: day(20) });
+  const { warnings } = await season.put(`stops/${season.on('Ada', 1).id}/reopen`);
+  assert.deepEqual(warnings, ["Ada's plan is paused on Tuesday, Mar 2, 2027."]);
+});
+
+test('a monthly plan that is made weekly, and monthly again, keeps no weekly visit', async (t) => {
+  const season = await openSeason(t);
+  const planIds = await season.addPlan('Ada', { kind: 'monthDay', day: 9 });
+  await season.goTo(10);
+  await season.put('plans/change', { planIds, rhythm: weekly(2) });
+  await season.put('plans/change', { planIds, rhythm: { kind: 'monthDay', day: 20 } });
+  assert.deepEqual(season.days('Ada', 0, 60), [8, 50]);
+});

@@ -133,9 +133,11 @@ export function editStop(office, { laterToo, pastToo, ...form }, stopId) {
     editStops(office, [{ id: stopId, fields: laterToo ? pick(job, ['priceCents']) : ofVisit }]);
   }
   const later = laterToo ? editFromHere(office, stop, job) : {};
-  const which = laterToo
-    ? `${stop.customerName}'s visits from ${dayInWords(stop.date)} on`
-    : `${stop.customerName}'s visit on ${dayInWords(stop.date)}`;
+  const visit = `${stop.customerName}'s visit on ${dayInWords(stop.date)}`;
+  const coming = `${stop.customerName}'s visits from ${dayInWords(latest(today, stop.date))} on`;
+  // The visits between a past one and today stay as they were, so the summary leaves them out.
+  const isPastEdited = stop.date < today && office.edits.has(`stop ${stopId}`);
+  const which = laterToo ? (isPastEdited ? `${visit} and of ${coming}` : coming) : visit;
   return {
     ...(office.edits.size > 0 && {
       did: bothDone(['change', 'Changed', `${fieldsInWords(ofVisit)} of ${which}`], customer.did),
