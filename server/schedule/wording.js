@@ -1,5 +1,6 @@
 /** The words that the schedule's messages share. */
 import { listCrews } from '../accounts/crews.js';
+import { counted } from '../forms/english.js';
 import { dayInWords } from './calendar.js';
 
 /**
@@ -7,14 +8,6 @@ import { dayInWords } from './calendar.js';
  * @import { NamedStop, ScheduledStop, Slot } from '../forms/schedule.js'
  * @import { Route } from './stopRecords.js'
  */
-
-/**
- * Such as "1,200 stops".
- * @param {number} number
- * @param {string} thing
- */
-export const counted = (number, thing) =>
-  `${number.toLocaleString('en-US')} ${thing}${number === 1 ? '' : 's'}`;
 
 /** @param {{ customerName: string }[]} stops */
 export const nameOrCount = (stops) =>

@@ -9,7 +9,8 @@ import { anchored, occurrencesBetween, termsOn } from '../../schedule/occurrence
 import { allPlans, newPlans } from '../../schedule/plans.js';
 import { savePlans } from '../../schedule/savePlans.js';
 import { rhythmChangeFrom } from '../../schedule/terms.js';
-import { counted, placeInWords } from '../../schedule/wording.js';
+import { counted } from '../../forms/english.js';
+import { placeInWords } from '../../schedule/wording.js';
 import { recall, SOURCES } from '../memory.js';
 import { lineOf, saidBy } from './Draft.js';
 import { findCustomers } from './findCustomers.js';

@@ -5,7 +5,7 @@ import { save } from '../edits.js';
 import { mergeOrders } from '../orders.js';
 import { plansWithIds, writePlans } from '../plans.js';
 import { ON_ROUTE } from '../stopRecords.js';
-import { counted } from '../wording.js';
+import { counted } from '../../forms/english.js';
 import { crewById } from './choices.js';
 
 /**

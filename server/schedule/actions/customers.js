@@ -7,7 +7,8 @@ import { plansOfProperties } from '../plans.js';
 import { propertiesAt, propertyById } from '../properties.js';
 import { rowsAmong } from '../stopRecords.js';
 import { asStops, formerPlaceOf } from '../stops.js';
-import { counted, namesIn, placeInWords } from '../wording.js';
+import { counted } from '../../forms/english.js';
+import { namesIn, placeInWords } from '../wording.js';
 import { customerFor } from './choices.js';
 
 /**

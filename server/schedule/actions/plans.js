@@ -15,7 +15,7 @@ import { hasEndedBy, occurrencesBetween, termsOn } from '../occurrences.js';
 import { chosenPlans, newPlans, plansOfProperties } from '../plans.js';
 import { savePlans } from '../savePlans.js';
 import { rhythmChangeFrom, withPause, withTerms } from '../terms.js';
-import { counted } from '../wording.js';
+import { counted } from '../../forms/english.js';
 import { crewById, customerFor } from './choices.js';
 import { fieldsInWords } from './customers.js';
 import { fittingPlans } from './fitPlans.js';

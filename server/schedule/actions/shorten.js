@@ -12,7 +12,8 @@ import { standingFrom, standingOrder, withOthersInPlace } from '../orders.js';
 import { perform } from '../perform.js';
 import { routesToShorten, WEEKS_WEIGHED } from '../routesToShorten.js';
 import { weekdayKey } from '../slots.js';
-import { counted, namesIn, slotInWords } from '../wording.js';
+import { counted } from '../../forms/english.js';
+import { namesIn, slotInWords } from '../wording.js';
 import { crewById } from './choices.js';
 import { weekdaysInWords } from './order.js';
 

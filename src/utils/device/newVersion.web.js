@@ -1,3 +1,5 @@
+import { adoptWaitingVersion } from './offlineCopy.web.js';
+
 /** @type {typeof import('./newVersion.js').newVersion} */
 export const newVersion = {
   watch(onReady) {
@@ -14,6 +16,6 @@ export const newVersion = {
     return () => watching.abort();
   },
 
-  // The next page puts the waiting version in force before it starts: see offlineCopy.web.js.
-  start: () => location.reload(),
+  // A browser puts off the change of version while a page loads, so that is asked for first.
+  start: () => void adoptWaitingVersion().then(() => location.reload()),
 };

@@ -7,7 +7,8 @@ const TAKEOVER_LIMIT_MS = 3_000;
 const workers = /** @type {ServiceWorkerContainer | undefined} */ (navigator.serviceWorker);
 
 /**
- * Puts a version that was fetched earlier in force. Call it only before any work has begun.
+ * Puts a version that was fetched earlier in force. Call it only before any work has begun, or just
+ * before a reload.
  * @returns {Promise<boolean>} True when the page must load again to run that version.
  */
 export async function adoptWaitingVersion() {
