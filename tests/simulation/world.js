@@ -60,7 +60,7 @@ export async function createWorld(t, options = {}) {
       const { app } = world;
       clock.work(1);
       const { statusCode, body } = await app.inject(request).finally(() => clock.work(-1));
-      return app === world.app ? { status: statusCode, body } : null;
+      return app === world.app ? { status: statusCode, body, servedAt: clock.now() } : null;
     },
 
     async backUp() {

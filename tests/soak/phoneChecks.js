@@ -78,13 +78,12 @@ export function watchPhone(world, phone, story, violations) {
       violations.add('A user was signed out, though no refresh was refused');
     }
   }
-  // A reply that was slow may hold a session from before a restore.
   const { onReply } = phone;
-  phone.signedInAt = { [phone.shown.user.id]: -1 };
+  phone.signedInAt = { [phone.shown.user.id]: 0 };
   phone.onReply = (request, reply) => {
     onReply(request, reply);
     if (!request.url.endsWith('/auth/sign-in') || !reply.body.includes('refreshToken')) return;
-    phone.signedInAt[JSON.parse(reply.body).user.id] = request.sentAt;
+    phone.signedInAt[JSON.parse(reply.body).user.id] = reply.servedAt;
   };
   phone.onLaunch = (session) => session.store.subscribe(follow);
   phone.onLaunch(phone.session);
@@ -136,6 +135,7 @@ export function checkRoute({ business }, phone) {
 /** Once the faults have ended, the signed-in user's work arrives without anyone's help. */
 export function checkDrained(world, phone, story) {
   const { user, unsent } = phone.shown;
+  assert.ok(phone.signedInAt[user.id] > story.restoredAt, 'A session outlived a restore');
   const recorded = recordedIds(world);
   const needsHelp = ({ state, operation, problem }) => {
     const tap = story.ledger.get(operation.id);

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { changeUser } from '../../server/accounts/accounts.js';
 import { writeSettings } from '../../server/db/settings.js';
 import { listDeletionRequests } from '../../server/work/deletionRequests.js';
 import { workedDaysBetween } from '../../server/work/hours.js';
 import { utcTimestamp } from '../../src/utils/rules/dates.js';
 import { hoursState, hoursTapOf, workedDays } from '../../src/utils/rules/hours.js';
 import { actionsOf, DAY, HOUR, MINUTE, startDay } from '../simulation/world.js';
+import { emailOf } from '../support/business.js';
 
 /** Each tap is an event and its local time. Gives each day's date, break minutes and hours. */
 const daysOf = (...taps) =>
@@ -92,4 +94,14 @@ test('hours are for oneself, or by a lead for their own crew', async (t) => {
     ],
     ['leadsHours', 'notOnCrew', 'noCrew'],
   );
+});
+
+test('a phone that knows its user has no crew confirms no hours', async (t) => {
+  const { world, phone, act } = await startDay(t);
+  await changeUser(world.business, emailOf('lead'), { crew: null });
+  await world.clock.pass(MINUTE);
+
+  await assert.rejects(act.recordHours('start'), /noCrew/);
+
+  assert.deepEqual(phone.outboxKeys(), []);
 });

@@ -7,6 +7,7 @@ import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { workedDaysBetween } from '../../server/work/hours.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { COPIES_MAX_BYTES } from '../../src/utils/rules/limits.js';
+import { FATES } from '../simulation/radio.js';
 import { actionsOf, DAY, HOUR, MINUTE, startDay } from '../simulation/world.js';
 import { credentialsOf, emailOf, ROWS } from '../support/business.js';
 
@@ -373,4 +374,22 @@ test('a phone wipes an erased person whose session the restored server never kne
   await world.clock.pass(2 * MINUTE);
 
   assert.deepEqual(phone.tracesOf(id), []);
+});
+
+test('an Undo that reaches a restored server before its completion still holds', async (t) => {
+  const { world, phone, act, alder, backup } = await afterBackup(t);
+  const completionId = await act.complete(alder);
+  await act.refetch();
+  await world.clock.pass(1_000);
+  await act.refetch();
+  await world.restore(backup);
+  await act.undo(alder, completionId);
+  await world.clock.pass(MINUTE);
+  phone.radio.fail('/copies', FATES.slowReply, 1);
+
+  await phone.signIn('lead');
+  await act.skip(alder, { reason: 'weather', detail: '' });
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual([world.stop('Alder Court').status, phone.shown.unsent], ['skipped', []]);
 });

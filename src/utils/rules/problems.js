@@ -63,6 +63,7 @@ export const ROUTE_REFUSALS = [
   'unknownNote',
   'unknownExtra',
   'notASkip',
+  'notYourCompletion',
 ];
 
 /** `message` is the server's English, kept only for a code that this release has no words for. */

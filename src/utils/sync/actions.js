@@ -125,6 +125,7 @@ export function createActions(
 
   /**
    * A refused change may yet be retried, so a tap that replaces it or takes it back discards it.
+   * A refused Undo of work that the server once had stays, since a refill brings that work back.
    * @param {string} stopId
    */
   const withoutRefusedChanges = (stopId) =>
@@ -134,6 +135,9 @@ export function createActions(
         ({ state, operation }) => state === 'failed' && definitionOf(operation)?.changesStatus,
       )
       .filter(({ operation }) => 'stopId' in operation && operation.stopId === stopId)
+      .filter(
+        ({ operation }) => outbox.get(targetOf(operation) ?? operation.id)?.state === 'failed',
+      )
       .map(discarded);
 
   /**
@@ -246,6 +250,7 @@ export function createActions(
       const taps = personIds.map((personId) => ({ personId, entryFor: tap() }));
       return enqueue(() => {
         const { user, people, workedDays } = view();
+        if (user.crewId === null) throw refused({ code: 'noCrew' });
         if (!personIds.every((id) => [user, ...people].some((one) => one.id === id))) {
           throw refused({ code: user.role === 'lead' ? 'notOnCrew' : 'leadsHours' });
         }
