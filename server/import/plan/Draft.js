@@ -1,42 +1,24 @@
 /** A merge while it is worked out: its report, its questions, and what it will write. */
 import { isDeepStrictEqual } from 'node:util';
 import { listCrews, nameKey } from '../../accounts/crews.js';
-import { grouped } from '../../db/bulk.js';
-import { digestOf, unusedIds } from '../../db/ids.js';
+import { unusedIds } from '../../db/ids.js';
 import { save } from '../../schedule/edits.js';
-import { spellingKey } from '../../schedule/spelling.js';
 import { packed } from '../memory.js';
 
 /**
  * @import { Business } from '../../db/business.js'
- * @import { Answers, FieldChange, Merge, Question } from '../../forms/merge.js'
- * @import { OwnFields, Property, ScheduledStop } from '../../forms/schedule.js'
+ * @import { Answers, Merge, Question } from '../../forms/merge.js'
+ * @import { NamedStop, Property } from '../../forms/schedule.js'
  * @import { Office } from '../../schedule/edits.js'
+ * @import { Line } from './lines.js'
  * @import { Remembered } from '../memory.js'
- * @import { Sheet, SheetRow } from '../read/readSheet.js'
- */
-
-/**
- * A row, and what is found out about it.
- * @typedef {object} Line
- * @property {SheetRow} row
- * @property {string} key The spelling key of its name and street.
- * @property {Property} [property]
- * @property {ScheduledStop} [stop]
- * @property {Remembered} [base] What it last said.
- * @property {boolean} [corrects] It is known to be its customer's, however it spells the name and street.
- * @property {OwnFields} [own] Details of the customer that hold for this visit only.
- * @property {FieldChange[]} [changes] What it changes of its customer.
- * @property {string[]} [held] Fields of a conflict that nobody has settled yet.
+ * @import { Sheet } from '../read/readSheet.js'
  */
 
 /** @type {(office: Office, properties: Property[]) => unknown} */
 export const saveProperties = (office, properties) => save(office, 'property', properties);
 /** @type {(office: Office, stops: Parameters<typeof save<'stop'>>[2]) => unknown} */
 export const saveStops = (office, stops) => save(office, 'stop', stops);
-
-/** @type {(row: SheetRow) => Line} */
-export const lineOf = (row) => ({ row, key: spellingKey(row) });
 
 /** @type {(labels: Record<string, string>) => Question['options']} */
 export const optionsOf = (labels) =>
@@ -68,9 +50,25 @@ export class Draft {
     this.knownCrewIds = new Set(this.crewNames.keys());
     /** @type {Merge} */
     this.merge = {
-      ...{ id: '', kind, stops: rows.length, routes: 0, firstDate: null, start: null },
-      ...{ added: 0, changed: 0, moved: 0, removed: 0, reordered: 0, held: 0, openQuestions: 0 },
-      ...{ newCrews: [], days: [], plans: [], corrected: [], remarks: [], questions: [] },
+      id: '',
+      kind,
+      stops: rows.length,
+      routes: 0,
+      firstDate: null,
+      start: null,
+      added: 0,
+      changed: 0,
+      moved: 0,
+      removed: 0,
+      reordered: 0,
+      held: 0,
+      openQuestions: 0,
+      newCrews: [],
+      days: [],
+      plans: [],
+      corrected: [],
+      remarks: [],
+      questions: [],
       leftOutRows: leftOutRows.map(({ row, reason }) => ({ row, reason })),
     };
   }
@@ -158,7 +156,7 @@ export class Draft {
    * Asks whether to keep a stop or plan that has no row. Where there is a `doubt` that the sheet means
    * to cancel it, only an answer to this very question does so, and one for all is held back.
    * @param {{ id: string, last?: Remembered, text: string, doubt?: string | false }} thing
-   * @param {import('../../forms/schedule.js').NamedStop} [stop] Without it, the thing is a plan.
+   * @param {NamedStop} [stop] Without it, the thing is a plan.
    */
   askToKeep({ id, last, text, doubt }, stop) {
     // One that the office has brought back since stays.
@@ -184,70 +182,4 @@ export class Draft {
   remember(source, next, last) {
     if (!isDeepStrictEqual(next, last)) this.memories.push(packed(source, next));
   }
-}
-
-/**
- * Finds the earlier sheets of which this one is an edit: it has most of their rows that still count.
- * @param {Remembered[]} rows
- * @param {{ has: (id: string) => boolean }} found The ids of those that it has.
- * @param {Line[]} lines
- */
-export function earlierSheets(rows, found, lines) {
-  const sheets = grouped(rows, ({ sheet }) => sheet);
-  sheets.delete(undefined);
-  const edited = [...sheets]
-    .filter(([, some]) => some.filter(({ id }) => found.has(id)).length * 2 > some.length)
-    .map(([sheet]) => sheet);
-  const fresh = digestOf(lines.map(({ key, row }) => [key, row.date])).slice(0, 12);
-  return {
-    edited: new Set(edited),
-    /**
-     * A row that has left an edited sheet is no longer one of its rows.
-     * @type {(last: Remembered, gone: Remembered['gone']) => Remembered}
-     */
-    asGone: ({ sheet, ...last }, gone) => ({
-      ...last,
-      ...(sheet && !edited.includes(sheet) && { sheet }),
-      gone,
-    }),
-    /** @param {Remembered} [base] */
-    sheetFor: (base) => edited[0] ?? base?.sheet ?? fresh,
-  };
-}
-
-/**
- * Pairs lines with things that have their key, each at most once. Where several have it, `likenesses`
- * tell them apart, the closest first.
- * @template {{ id: string }} Thing
- * @template {Line} Row
- * @param {Map<string, Row>} pairs Each thing's line, by the thing's id. This adds to it.
- * @param {Row[]} lines
- * @param {Thing[]} things
- * @param {[(line: Row) => string, (thing: Thing) => string]} keys
- * @param {((line: Row, thing: Thing) => unknown)[]} likenesses
- */
-export function pairUp(pairs, lines, things, [lineKey, thingKey], likenesses) {
-  const paired = new Set(pairs.values());
-  const loose = lines.filter((line) => !paired.has(line));
-  if (loose.length === 0 || things.length === 0) return;
-  const alike = grouped(things, thingKey);
-  for (const [key, group] of grouped(loose, lineKey)) {
-    for (const isLike of likenesses) {
-      for (const line of group.filter((one) => !paired.has(one))) {
-        const thing = alike.get(key)?.find((one) => !pairs.has(one.id) && isLike(line, one));
-        if (thing && paired.add(line)) pairs.set(thing.id, line);
-      }
-    }
-  }
-}
-
-/**
- * What a line is remembered as saying. A column that it lacks keeps what it said before.
- * @param {Line} line
- * @returns {Remembered['said']}
- */
-export function saidBy({ row, base, held = [] }) {
-  const { row: _, stopId, downloadId, readAs, unclear, ...fields } = row;
-  for (const name of held) Reflect.deleteProperty(fields, name);
-  return { ...base?.said, ...fields };
 }

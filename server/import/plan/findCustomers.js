@@ -16,7 +16,8 @@ import { placeInWords } from '../../schedule/wording.js';
  * @import { Property } from '../../forms/schedule.js'
  * @import { Place } from '../../schedule/properties.js'
  * @import { Remembered, Said } from '../memory.js'
- * @import { Draft, Line } from './Draft.js'
+ * @import { Draft } from './Draft.js'
+ * @import { Line } from './lines.js'
  */
 
 const NAMESAKES_NAMED = 5;

@@ -1,17 +1,19 @@
 /** Which plan each row of a customer list is. */
-import { grouped } from '../../db/bulk.js';
+import { grouped, known } from '../../db/bulk.js';
 import { rhythmInWords } from '../../forms/rhythm.js';
 import { termsOn } from '../../schedule/occurrences.js';
 import { propertiesWithIds } from '../../schedule/properties.js';
 import { placeInWords } from '../../schedule/wording.js';
-import { earlierSheets, optionsOf, pairUp } from './Draft.js';
+import { optionsOf } from './Draft.js';
+import { byJob, earlierSheets, pairUp } from './lines.js';
 import { shareNameOrStreet } from './findCustomers.js';
 import { agree, shareAService } from './threeWay.js';
 
 /**
- * @import { Plan, Property } from '../../forms/schedule.js'
+ * @import { Plan } from '../../forms/schedule.js'
  * @import { Remembered, Said } from '../memory.js'
- * @import { Draft, Line } from './Draft.js'
+ * @import { Draft } from './Draft.js'
+ * @import { Line } from './lines.js'
  * @typedef {Line & { plan?: Plan, isUndecided?: boolean }} PlanLine
  */
 
@@ -28,7 +30,7 @@ const LIKENESSES = [
  * Gives each line its plan and its base, if it has them.
  * @param {Draft} draft
  * @param {PlanLine[]} lines
- * @param {{ plans: Map<string, Plan>, memory: Map<string, Remembered>, start: string }} known
+ * @param {{ plans: Map<string, Plan>, memory: Map<string, Remembered>, start: string }} present
  */
 export function findPlans(draft, lines, { plans, memory, start }) {
   /** @type {Map<string, PlanLine>} */
@@ -37,28 +39,10 @@ export function findPlans(draft, lines, { plans, memory, start }) {
   /** @type {[(line: PlanLine) => string, (plan: Plan) => string]} */
   const byCustomer = [({ property }) => property?.id ?? '', ({ propertyId }) => propertyId];
   const remembered = [...plans.values()].filter(({ id }) => memory.has(id));
-  pairUp(
-    pairs,
-    lines,
-    remembered,
-    byCustomer,
-    LIKENESSES.map(
-      (isLike) =>
-        ({ row }, { id }) =>
-          isLike(row, memory.get(id)?.said ?? {}),
-    ),
-  );
-  pairUp(
-    pairs,
-    lines,
-    running,
-    byCustomer,
-    LIKENESSES.map(
-      (isLike) =>
-        ({ row }, plan) =>
-          isLike(row, termsOn(plan, start)),
-    ),
-  );
+  const asSaid = byJob(LIKENESSES, (/** @type {Plan} */ { id }) => memory.get(id)?.said ?? {});
+  const asItIs = byJob(LIKENESSES, (/** @type {Plan} */ plan) => termsOn(plan, start));
+  pairUp(pairs, lines, remembered, byCustomer, asSaid);
+  pairUp(pairs, lines, running, byCustomer, asItIs);
 
   const paired = new Set(pairs.values());
   const free = running.filter(({ id }) => !pairs.has(id));
@@ -69,7 +53,7 @@ export function findPlans(draft, lines, { plans, memory, start }) {
   /** @param {Plan} plan */
   function inWords(plan) {
     const { services, rhythm } = termsOn(plan, start);
-    const customer = placeInWords(/** @type {Property} */ (properties.get(plan.propertyId)));
+    const customer = placeInWords(known(properties, plan.propertyId));
     return [customer, services.join(' and '), rhythmInWords(rhythm)].filter(Boolean).join(', ');
   }
   const freeAt = grouped(free, ({ propertyId }) => propertyId);

@@ -11,7 +11,8 @@ import { inOtherTowns, spellingKey } from '../../schedule/spelling.js';
 import { isOnRoute, routeKey, sameRoute } from '../../schedule/stopRecords.js';
 import { stopsOnDays, stopsWithIds } from '../../schedule/stops.js';
 import { placeInWords, slotInWords } from '../../schedule/wording.js';
-import { earlierSheets, optionsOf, pairUp } from './Draft.js';
+import { optionsOf } from './Draft.js';
+import { byJob, earlierSheets, pairUp } from './lines.js';
 import { placeOf, shareNameOrStreet } from './findCustomers.js';
 import { shareAService } from './threeWay.js';
 
@@ -19,7 +20,8 @@ import { shareAService } from './threeWay.js';
  * @import { ScheduledStop } from '../../forms/schedule.js'
  * @import { Route } from '../../schedule/stopRecords.js'
  * @import { Remembered, Said } from '../memory.js'
- * @import { Draft, Line } from './Draft.js'
+ * @import { Draft } from './Draft.js'
+ * @import { Line } from './lines.js'
  */
 
 /**
@@ -59,8 +61,12 @@ export const named = (draft, stop) => ({
 });
 
 /** @param {ScheduledStop} stop */
-export const stopInWords = (stop) =>
+const stopInWords = (stop) =>
   [placeInWords(stop), stop.services.join(' and ')].filter(Boolean).join(', ');
+
+/** @type {(draft: Draft, stop: ScheduledStop) => string} */
+export const stopAndSlotInWords = (draft, stop) =>
+  `${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}`;
 
 /**
  * Gives a function that says whether the sheet speaks for a row's crew and day. One crew's sheet, one
@@ -188,11 +194,7 @@ function pairCertain(pairs, visits, { memory, stops, left }) {
         (visit) => `${where(visit)} ${visit.property?.id}`,
         (stop) => `${where(stop)} ${stop.propertyId}`,
       ],
-      JOB_LIKENESSES.map(
-        (isLike) =>
-          ({ row }, stop) =>
-            isLike(row, stop),
-      ),
+      byJob(JOB_LIKENESSES, (stop) => stop),
     );
   }
 }

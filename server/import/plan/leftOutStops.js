@@ -1,8 +1,7 @@
 /** The stops that a route sheet leaves out or calls off. */
 import { isOnRoute, routeKey } from '../../schedule/stopRecords.js';
-import { slotInWords } from '../../schedule/wording.js';
 import { SOURCES } from '../memory.js';
-import { named, slotKey, stopInWords } from './findStops.js';
+import { named, slotKey, stopAndSlotInWords } from './findStops.js';
 
 /**
  * @import { ScheduledStop } from '../../forms/schedule.js'
@@ -54,7 +53,7 @@ export function stopsToCancel(
   return doubtful.flatMap(({ stop, mark }) => {
     const last = memory.get(stop.id);
     if (!isWaiting(stop)) return [];
-    const what = `${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}`;
+    const what = stopAndSlotInWords(draft, stop);
     // A column that did not count when the stop was loaded cancels it only if that very stop is asked about.
     const ignored = Object.keys(last?.said.otherColumns ?? {});
     const isNewMark =

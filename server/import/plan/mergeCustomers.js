@@ -23,7 +23,8 @@ import {
 /**
  * @import { Property } from '../../forms/schedule.js'
  * @import { Remembered } from '../memory.js'
- * @import { Draft, Line } from './Draft.js'
+ * @import { Draft } from './Draft.js'
+ * @import { Line } from './lines.js'
  * @import { Fields, Group } from './threeWay.js'
  */
 
@@ -150,8 +151,10 @@ export function mergeCustomers(draft, lines, memory, { isDownload } = {}) {
   const added = new Set(addCustomers(draft, lines).map(({ id }) => id));
   const lastOf = new Map(Array.from(memory.values(), (one) => [one.id.split(' ')[0], one]));
   const first = firstValues(draft);
-  /** @type {{ fresh: Property[], edited: Parameters<typeof editCustomers>[1] }} */
-  const { fresh, edited } = { fresh: [], edited: [] };
+  /** @type {Property[]} */
+  const fresh = [];
+  /** @type {Parameters<typeof editCustomers>[1]} */
+  const edited = [];
 
   for (const group of grouped(lines, ({ property }) => property?.id).values()) {
     group.sort((a, b) => (a.row.date ?? '').localeCompare(b.row.date ?? ''));

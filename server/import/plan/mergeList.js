@@ -12,7 +12,7 @@ import { rhythmChangeFrom } from '../../schedule/terms.js';
 import { counted } from '../../forms/english.js';
 import { placeInWords } from '../../schedule/wording.js';
 import { recall, SOURCES } from '../memory.js';
-import { lineOf, saidBy } from './Draft.js';
+import { lineOf, saidBy } from './lines.js';
 import { findCustomers } from './findCustomers.js';
 import { findPlans } from './findPlans.js';
 import { mergePlan } from './mergePlan.js';
@@ -87,6 +87,37 @@ function plansToEnd(draft, lines, { sheet, found, memory, start }) {
 
 /**
  * @param {Draft} draft
+ * @param {Result[]} results
+ * @param {string} start
+ */
+function report(draft, results, start) {
+  const { merge } = draft;
+  const occurrences = occurrencesBetween(start, daysAfter(start, 366));
+  merge.plans = results.map(({ verb, place, plan, changes = [] }) => {
+    const terms = plan?.terms.at(-1);
+    return {
+      verb,
+      changes,
+      ...pick(place, ['customerName', 'streetLine']),
+      crew: draft.crewName(terms?.crewId ?? ''),
+      rhythm: terms ? rhythmInWords(terms.rhythm) : 'no plan',
+      dates: plan ? occurrences(plan, DATES_SHOWN).map(({ due }) => due) : [],
+    };
+  });
+  /** @param {MergePlan['verb']} wanted */
+  const count = (wanted) => results.filter(({ verb, plan }) => plan && verb === wanted).length;
+  const [firstDate = null] = merge.plans.flatMap(({ dates }) => dates).sort();
+  Object.assign(merge, {
+    start,
+    firstDate,
+    added: count('add'),
+    changed: count('change'),
+    removed: count('end'),
+  });
+}
+
+/**
+ * @param {Draft} draft
  * @param {Sheet} sheet
  * @param {{ start?: string, crew?: string }} options
  */
@@ -114,24 +145,21 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
   const results = plansToEnd(draft, [...lines, ...aside], { sheet, found, memory, start });
 
   const withRhythm = rhythmChangeFrom(start);
-  const adding = lines.filter((line) => {
+  /** @type {PlanLine[]} */
+  const adding = [];
+  for (const line of lines) {
     const { row, plan: old, property } = line;
-    if (!row.rhythm && property && !knownIds.has(property.id))
-      results.push({ verb: 'add', place: row });
-    if (!row.rhythm) return false;
-    if (old) {
+    if (!row.rhythm) {
+      if (property && !knownIds.has(property.id)) results.push({ verb: 'add', place: row });
+    } else if (old) {
       const { plan, changes } = mergePlan(draft, line, old, { start, withRhythm });
       if (!isDeepStrictEqual(plan, old))
         results.push({ verb: 'change', place: row, plan, changes });
-      return false;
-    }
-    if ((row.lastDay ?? start) >= start) return true;
-    merge.leftOutRows.push({
-      row: row.row,
-      reason: `Its last day, ${dayInWords(row.lastDay ?? '')}, is before the start, so it makes no plan`,
-    });
-    return false;
-  });
+    } else if (row.lastDay && row.lastDay < start) {
+      const reason = `Its last day, ${dayInWords(row.lastDay)}, is before the start, so it makes no plan`;
+      merge.leftOutRows.push({ row: row.row, reason });
+    } else adding.push(line);
+  }
   const added = newPlans(
     business,
     adding.map(({ row, property }) => ({
@@ -166,30 +194,11 @@ export function mergeList(draft, sheet, { start = draft.today, crew }) {
   }
   draft.willWrite(savePlans, saved);
 
-  const occurrences = occurrencesBetween(start, daysAfter(start, 366));
-  merge.plans = results.map(({ verb, place, plan, changes = [] }) => {
-    const terms = plan?.terms.at(-1);
-    return {
-      ...{ verb, changes, ...pick(place, ['customerName', 'streetLine']) },
-      crew: draft.crewName(terms?.crewId ?? ''),
-      rhythm: terms ? rhythmInWords(terms.rhythm) : 'no plan',
-      dates: plan ? occurrences(plan, DATES_SHOWN).map(({ due }) => due) : [],
-    };
-  });
+  report(draft, results, start);
   merge.remarks.push(...new Set(adding.flatMap(({ row }) => row.readAs ?? [])));
   if (open.length > 0) {
     merge.remarks.push(
       `The list does not say in which weeks ${counted(open.length, 'plan')} should fall, so each has the weeks in which its crew has least to do. A First day column settles it.`,
     );
   }
-  /** @param {MergePlan['verb']} wanted */
-  const count = (wanted) => results.filter(({ verb, plan }) => plan && verb === wanted).length;
-  const [firstDate = null] = merge.plans.flatMap(({ dates }) => dates).sort();
-  Object.assign(merge, {
-    start,
-    firstDate,
-    added: count('add'),
-    changed: count('change'),
-    removed: count('end'),
-  });
 }

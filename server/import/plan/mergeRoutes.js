@@ -6,22 +6,20 @@ import { BLANK_JOB, JOB_FIELD_NAMES, pick } from '../../forms/fields.js';
 import { differing, editStops, moveStops, orderDays, stopSeed } from '../../schedule/changes.js';
 import { readOccurrenceId } from '../../schedule/occurrences.js';
 import { isOnRoute, newRecord, routeKey, sameRoute } from '../../schedule/stopRecords.js';
-import { keptDownload, recall, SOURCES } from '../memory.js';
-import { readSheet } from '../read/readSheet.js';
-import { lineOf, saidBy, saveStops } from './Draft.js';
+import { recall, SOURCES } from '../memory.js';
+import { saveStops } from './Draft.js';
+import { lineOf, saidBy } from './lines.js';
 import { findCustomers } from './findCustomers.js';
-import { findStops, named } from './findStops.js';
+import { findStops } from './findStops.js';
 import { mergeCustomers } from './mergeCustomers.js';
 import { stopsToCancel } from './leftOutStops.js';
 import { mergeStop } from './mergeStop.js';
 import { orderRoute } from './order.js';
-import { changesOf } from './threeWay.js';
+import { reportRoutes } from './reportRoutes.js';
+import { memoryOf } from './routeMemory.js';
 
 /**
- * @import { MergeDay } from '../../forms/merge.js'
- * @import { OwnFields, Property } from '../../forms/schedule.js'
- * @import { Route } from '../../schedule/stopRecords.js'
- * @import { Remembered } from '../memory.js'
+ * @import { Property } from '../../forms/schedule.js'
  * @import { Sheet } from '../read/readSheet.js'
  * @import { Draft } from './Draft.js'
  * @import { Visit } from './findStops.js'
@@ -29,38 +27,6 @@ import { changesOf } from './threeWay.js';
  */
 
 const STOP_ID = /^[\w-]{1,64}$/;
-/**
- * A download's base is the file as it left, and then whatever its last load said.
- * @param {Draft} draft
- * @param {Visit[]} visits
- */
-function memoryOf({ business, today }, visits) {
-  const downloadId = visits.find(({ row }) => row.downloadId)?.row.downloadId;
-  if (!downloadId) {
-    const from = visits.reduce((first, { date }) => (date < first ? date : first), today);
-    const memory = recall(business, SOURCES.stops, from);
-    if (!visits.some(({ row }) => row.stopId)) return { source: SOURCES.stops, memory };
-    // An export holds the office's edits, which must not become the base of the owner's own sheet.
-    return {
-      source: SOURCES.exports,
-      memory: new Map([...memory, ...recall(business, SOURCES.exports, from)]),
-    };
-  }
-  const csv = keptDownload(business, downloadId);
-  /** @type {Map<string, Remembered>} */
-  const memory = new Map();
-  for (const line of csv ? readSheet(csv).rows.map(lineOf) : []) {
-    const { stopId: id = '', order = 1 } = line.row;
-    memory.set(id, { id, key: line.key, said: saidBy(line), sheet: downloadId, place: order - 1 });
-  }
-  // For a row of a forgotten download, or one pasted in from another, each difference is a question.
-  for (const { row, key } of visits) {
-    const isUnknown = !csv || (row.downloadId ?? downloadId) !== downloadId;
-    if (row.stopId && isUnknown)
-      memory.set(row.stopId, { id: row.stopId, key, said: {}, isPartial: true });
-  }
-  return { source: downloadId, memory: new Map([...memory, ...recall(business, downloadId)]) };
-}
 
 /**
  * New stops for these rows. A Stop ID that the folder lacks is kept, since work for it may be
@@ -102,11 +68,23 @@ function newStops(draft, visits, stops) {
 }
 
 /**
+ * The office may have moved or cancelled a row's stop, and that stands.
+ * @param {Visit} visit
+ * @param {Effect | null} [effect] Undefined for a row that is not loaded.
+ */
+function willBeOnItsRoute(visit, effect) {
+  const { stop } = visit;
+  if (effect === undefined) return false;
+  if (effect?.verb === 'add' || !stop) return true;
+  return effect?.to ? sameRoute(visit, effect.to) : isOnRoute(stop) && sameRoute(visit, stop);
+}
+
+/**
  * @param {Draft} draft
  * @param {Sheet} sheet
  */
 export function mergeRoutes(draft, sheet) {
-  const { business, today, merge } = draft;
+  const { business } = draft;
   /** @type {(row: Visit['row'], mark?: Visit['mark']) => Visit} */
   const visitOf = (row, mark) =>
     Object.assign(lineOf(row), {
@@ -148,112 +126,38 @@ export function mergeRoutes(draft, sheet) {
     if (stop && base) draft.remember(source, { ...base, gone: 'keep' });
   const records = newStops(draft, adding, found.stops);
 
-  /** @type {Map<string, MergeDay>} */
-  const days = new Map();
-  /** @param {Route} route */
-  function dayOf(route) {
-    const slot = { date: route.date, crew: draft.crewName(route.crewId) };
-    const day = days.get(routeKey(route)) ?? {
-      ...slot,
-      added: [],
-      changed: [],
-      moved: [],
-      cancelled: [],
-      order: /** @type {const} */ ('same'),
-    };
-    days.set(routeKey(route), day);
-    return day;
-  }
-  /** @type {{ edits: { id: string, fields: OwnFields }[], moves: (Route & { id: string })[] }} */
-  const { edits, moves } = { edits: [], moves: [] };
-  /** @type {Map<Visit, Route>} Where each row's stop will be. */
-  const routeOf = new Map();
-  for (const [visit, effect] of effects) {
-    const { id = '', row, stop } = visit;
-    const { customerName, streetLine } = visit.property ?? row;
-    const one = { id, row: row.row, customerName, streetLine };
-    if (effect?.verb === 'add' || !stop) {
-      dayOf(visit).added.push(one);
-      routeOf.set(visit, visit);
-      continue;
-    }
-    if (effect?.to || isOnRoute(stop)) routeOf.set(visit, effect?.to ?? stop);
-    if (!effect) continue;
-    const { fields, to } = effect;
-    const { otherColumns = {}, ...shown } = fields;
-    const changes = [
-      ...(visit.changes ?? []),
-      ...changesOf(stop, shown),
-      ...changesOf(stop.otherColumns, otherColumns),
-    ];
-    draft.changedStopIds.push(id);
-    if (Object.keys(fields).length > 0) edits.push({ id, fields });
-    if (to) moves.push({ id, ...to });
-    if (to && !isOnRoute(stop)) dayOf(to).added.push(one);
-    else if (to)
-      dayOf(to).moved.push({ ...one, changes, from: pick(named(draft, stop), ['date', 'crew']) });
-    else if (changes.length > 0) dayOf(stop).changed.push({ ...one, changes });
-  }
-  for (const stop of cancelled) {
-    draft.changedStopIds.push(stop.id);
-    dayOf(stop).cancelled.push(pick(stop, ['id', 'customerName', 'streetLine']));
-  }
-
+  const edited = [...effects].flatMap(([{ id = '' }, effect]) =>
+    effect?.verb === 'edit' ? { id, ...effect } : [],
+  );
+  const edits = edited.filter(({ fields }) => Object.keys(fields).length > 0);
+  const moves = edited.flatMap(({ id, to }) => (to ? { id, ...to } : []));
   const leaving = new Set([...cancelled, ...moves].map(({ id }) => id));
   const staying = grouped(
     [...found.stops.values()].filter((stop) => isOnRoute(stop) && !leaving.has(stop.id)),
     routeKey,
   );
-  const routes = [...grouped(rows, routeKey)];
-  const orders = routes.flatMap(([key, group]) => {
-    const there = (staying.get(key) ?? []).map(({ id }) => id);
-    const { order, stopIds, isHeld } = orderRoute(
-      draft,
-      group.filter((visit) => routeOf.has(visit) && sameRoute(visit, routeOf.get(visit) ?? visit)),
-      there,
-    );
-    const [{ crewId, date }] = group;
-    if (order === 'replaced' || days.has(key)) dayOf(group[0]).order = order;
+  const routes = [...grouped(rows, routeKey)].map(([key, group]) => {
+    const present = (staying.get(key) ?? []).map(({ id }) => id);
+    const onRoute = group.filter((visit) => willBeOnItsRoute(visit, effects.get(visit)));
+    const { order, stopIds, isHeld } = orderRoute(draft, onRoute, present);
     group.forEach((visit, n) => {
-      const { id, key: spelling, base } = visit;
+      const { id, base, held } = visit;
       if (!id) return;
       const place = isHeld ? (base?.place ?? stopIds.indexOf(id)) : n;
-      const isPartial = base?.isPartial && visit.held && { isPartial: true };
-      draft.remember(
-        source,
-        {
-          id,
-          key: spelling,
-          said: saidBy(visit),
-          sheet: found.sheetFor(base),
-          place,
-          ...isPartial,
-        },
-        base,
-      );
+      const next = { id, key: visit.key, said: saidBy(visit), sheet: found.sheetFor(base), place };
+      draft.remember(source, base?.isPartial && held ? { ...next, isPartial: true } : next, base);
     });
-    return isDeepStrictEqual(stopIds, there) ? [] : { crewId, date, stopIds };
+    const [{ crewId, date }] = group;
+    return { crewId, date, order, stopIds, differs: !isDeepStrictEqual(stopIds, present) };
   });
 
+  draft.changedStopIds = [...edited, ...cancelled].map(({ id }) => id);
   draft.willWrite(saveStops, [...records, ...cancelled.map(({ id }) => ({ id, cancelled: true }))]);
   draft.willWrite(moveStops, moves);
   draft.willWrite(editStops, edits);
-  draft.willWrite(orderDays, orders);
-  merge.days = [...days.values()].sort(
-    (a, b) => a.date.localeCompare(b.date) || a.crew.localeCompare(b.crew),
+  draft.willWrite(
+    orderDays,
+    routes.filter(({ differs }) => differs),
   );
-  /** @param {'added' | 'changed' | 'moved' | 'cancelled'} list */
-  const count = (list) => merge.days.reduce((sum, day) => sum + day[list].length, 0);
-  const dates = routes.map(([, [{ date }]]) => date).sort();
-  Object.assign(merge, {
-    ...{
-      added: count('added'),
-      changed: count('changed'),
-      moved: count('moved'),
-      removed: count('cancelled'),
-    },
-    reordered: merge.days.filter(({ order }) => order === 'replaced').length,
-    routes: routes.length,
-    firstDate: dates.find((date) => date >= today) ?? dates[0] ?? null,
-  });
+  reportRoutes(draft, effects, cancelled, routes);
 }

@@ -6,9 +6,8 @@ import { adoptions } from '../../schedule/savePlans.js';
 import { isOnRoute, rowsAmong } from '../../schedule/stopRecords.js';
 import { stopsWithIds } from '../../schedule/stops.js';
 import { counted } from '../../forms/english.js';
-import { slotInWords } from '../../schedule/wording.js';
 import { saveStops } from './Draft.js';
-import { named, NEAR_DAYS, stopInWords } from './findStops.js';
+import { named, NEAR_DAYS, stopAndSlotInWords } from './findStops.js';
 import { shareAService } from './threeWay.js';
 
 /**
@@ -60,7 +59,7 @@ export function askAboutDoubles(draft, plans, visitsAt) {
       const isAlike = shareAService(stop, plan.terms[0]) || near.some(({ due }) => due === date);
       if (!isAlike || !runsOn(plan, date)) return false;
       settled.add(id);
-      const text = `A new plan may double ${stopInWords(stop)}, for ${slotInWords(named(draft, stop))}.`;
+      const text = `A new plan may double ${stopAndSlotInWords(draft, stop)}.`;
       const doubt =
         !(shareAService(stop, plan.terms[0]) && near.length > 0) && 'It may be other work.';
       return draft.askToKeep({ id, text, doubt }, named(draft, stop)) === 'cancel';
