@@ -407,7 +407,8 @@ test("a year's download makes no rows of far visits, and neither does loading it
   const workbook = await office.get('schedule.xlsx');
   const rows = utils.sheet_to_json(read(workbook).Sheets.Schedule);
 
-  assert.deepEqual([rows.length, rows[1]['Access notes']], [54, '0417']);
+  const bay = rows.find(({ Customer }) => Customer === 'Bay');
+  assert.deepEqual([rows.length, bay['Access notes']], [54, '0417']);
   assert.deepEqual(countsOf(office.load(workbook)), NOTHING);
   assert.deepEqual(office.everything(), before);
 
