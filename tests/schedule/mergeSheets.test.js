@@ -413,7 +413,8 @@ test("a year's download makes no rows of far visits, and neither does loading it
   assert.deepEqual(office.everything(), before);
 
   // The plan's visits are gone, and their rows must not bring them back.
-  await office.put('plans/end', { planIds: [(await office.route())[0].planId], lastDay: day(0) });
+  const { planId } = (await office.route()).find((stop) => stop.planId);
+  await office.put('plans/end', { planIds: [planId], lastDay: day(0) });
   assert.deepEqual(countsOf(office.load(workbook)), NOTHING);
 });
 
