@@ -38,8 +38,8 @@ export function officeStops(business, stops) {
 }
 
 /** @param {import('../../src/utils/rules/snapshot.js').Stop} stop */
-export const holdsWork = ({ changes, notes, photos, removedPhotos }) =>
-  [changes, notes, photos, removedPhotos].some(({ length }) => length > 0);
+export const holdsWork = ({ changes, notes, photos, removedPhotos, extraWork }) =>
+  [changes, notes, photos, removedPhotos, extraWork].some(({ length }) => length > 0);
 
 /**
  * The crews that have anything on this day.
