@@ -21,7 +21,7 @@ import { stopToJudge } from './stops.js';
  * @import { Business } from '../db/business.js'
  * @import { MissingStop } from './missingStops.js'
  * @typedef {Parameters<typeof rolesAt>[1] & { context: TapContext, at: number }} Tap
- * @typedef {{ crewId: string, date: string, role: User['role'], number?: number }} Place
+ * @typedef {{ crewId: string, date: string, role: User['role'], number?: number, isGenuine?: boolean }} Place
  */
 
 // Far beyond any real stop. It bounds the replay that every read does.

@@ -42,6 +42,21 @@ export function listMissingStops(business) {
 }
 
 /**
+ * Each piece has its own crew and day, since the stop may have been moved between them.
+ * @param {Business} business
+ * @param {string} id
+ * @returns {(import('./judge.js').Place & { id: string })[]}
+ */
+const waitingWork = ({ db }, id) =>
+  db
+    .all(
+      `SELECT id, body -> 'waitsAt' AS place FROM operations
+      WHERE stop_id IS NULL AND body ->> 'stopId' = ? ORDER BY position`,
+      id,
+    )
+    .map((row) => ({ ...JSON.parse(row.place), id: row.id }));
+
+/**
  * Puts a missing stop's work on a stop, on the crew and day where it was done.
  * @param {Business} business
  * @param {string} id
@@ -55,13 +70,15 @@ export function placeWork(business, id, stopId) {
     if (![null, stopId].includes(missing.placedOn)) {
       throw new Refusal('conflict', 'This work has already been put on another visit.');
     }
-    const placement = placementAt(business, scheduledStop(business, stopId), missing);
+    const stop = scheduledStop(business, stopId);
     db.run('UPDATE missing_stops SET placed_on = ? WHERE id = ?', stopId, id);
-    db.run(
-      `UPDATE operations SET stop_id = ?, placement = ?
-      WHERE stop_id IS NULL AND body ->> 'stopId' = ?`,
-      ...[stopId, placement, id],
-    );
+    for (const work of waitingWork(business, id)) {
+      db.run(
+        `UPDATE operations SET stop_id = ?, placement = ?, body = json_remove(body, '$.waitsAt')
+        WHERE id = ?`,
+        ...[stopId, placementAt(business, stop, work), work.id],
+      );
+    }
     settle(business, stopId);
   });
 }
@@ -82,15 +99,17 @@ export function noteMissingStop(business, { id, crewId, date, customerName, addr
 }
 
 /**
- * Loading the same sheet again brings a stop back under its old id.
+ * Loading the same sheet again brings a stop back under its old id. Another crew's work goes on it
+ * only with a proof, and otherwise waits for the office.
  * @param {Business} business
  */
 export function placeReturnedWork(business) {
-  const crewIds = new Map(
-    missingWhere(business, 'placed_on IS NULL').map(({ id, crewId }) => [id, crewId]),
-  );
-  if (crewIds.size === 0) return;
-  for (const { id, crewId } of stopsWithIds(business, [...crewIds.keys()])) {
-    if (crewId === crewIds.get(id)) placeWork(business, id, id);
+  const ids = missingWhere(business, 'placed_on IS NULL').map(({ id }) => id);
+  if (ids.length === 0) return;
+  for (const { id, crewId } of stopsWithIds(business, ids)) {
+    const belongs = waitingWork(business, id).every(
+      (one) => one.isGenuine || one.crewId === crewId,
+    );
+    if (belongs) placeWork(business, id, id);
   }
 }

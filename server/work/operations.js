@@ -71,14 +71,17 @@ export function admit(business, input, sender) {
  * @param {number} [row.placement]
  * @param {string[]} [row.services]
  * @param {boolean} [row.byOffice]
+ * @param {import('./judge.js').Place} [row.waitsAt] Where it was done, while its stop is missing.
  */
-function store(business, operation, { userId, at, stopId, placement = 0, services, byOffice }) {
+function store(business, operation, row) {
+  const { userId, at, stopId, placement = 0, services, byOffice, waitsAt } = row;
+  const body = JSON.stringify({ ...operation, waitsAt });
   business.db.run(
     `INSERT INTO operations
       (id, stop_id, user_id, at, received_at, placement, services, by_office, body)
     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     ...[operation.id, stopId ?? null, userId, utcTimestamp(at), business.now(), placement],
-    ...[services ? JSON.stringify(services) : null, byOffice ? 1 : 0, JSON.stringify(operation)],
+    ...[services ? JSON.stringify(services) : null, byOffice ? 1 : 0, body],
   );
   if (stopId && definitionOf(operation)?.changesStatus) settle(business, stopId);
 }
@@ -114,7 +117,7 @@ export function record(business, input, sender) {
     const row = { userId: sender.user.id, at };
     const seen = operation.type === 'complete' ? context.services : undefined;
     if (!where || where.missing || !('stopId' in operation)) {
-      store(business, operation, { ...row, services: seen });
+      store(business, operation, { ...row, services: seen, waitsAt: where?.place });
       if (where?.missing) noteMissingStop(business, where.missing);
       return;
     }

@@ -1,5 +1,6 @@
 /** What must hold on a phone, all along and once things calm down. It trusts the ledger, not the app. */
 import assert from 'node:assert/strict';
+import { userById } from '../../server/accounts/accounts.js';
 import { officeStops } from '../../server/reports/days.js';
 import { stopsOnRoutes } from '../../server/schedule/stops.js';
 import { workedDaysBetween } from '../../server/work/hours.js';
@@ -8,7 +9,7 @@ import { NO_YARD } from '../../server/work/stops.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
-import { amendsLostWork, isOwed, isStranded } from './excuses.js';
+import { amendsLostWork, isFileExcused, isOwed, isStranded } from './excuses.js';
 import { idsWithFile, recordedIds } from './serverSteps.js';
 import { isAmended, itemsOf, ITEM_TYPES } from './truth.js';
 
@@ -50,7 +51,7 @@ export function watchPhone(world, phone, story, violations) {
     for (const tap of ledger.values()) {
       if (tap.phone !== phone || tap.userId !== user.id || !tap.confirmed) continue;
       const stop = stopsById.get(tap.stopId) ?? goneStops.get(tap.stopId);
-      if (!stop || isShown(story, tap, stop)) continue;
+      if (!stop || isShown(story, tap, stop) || amendsLostWork(story, tap)) continue;
       // After a restore it is out of sight until the phone has asked what the server lacks.
       if (tap.isLostByServer && phone.copyIds().includes(tap.id)) continue;
       const isWaiting = unsent.some(({ operation }) => operation.id === tap.id);
@@ -61,10 +62,14 @@ export function watchPhone(world, phone, story, violations) {
   }
 
   let userId;
+  /** A session counts once the app has begun it, and dates from when the server gave it. */
+  const grantedAt = {};
+  phone.signedInAt = {};
   function follow({ phase, crew, problem }) {
     if (phase === 'signedIn') {
       phone.signedOutOnPurpose = false;
       userId = crew.store.getState().user.id;
+      phone.signedInAt[userId] = grantedAt[userId] ?? 0;
       checkScreen(crew.store.getState());
       crew.store.subscribe((state) => phone.crew === crew && checkScreen(state));
     }
@@ -72,18 +77,17 @@ export function watchPhone(world, phone, story, violations) {
       violations.add(`The app could not open: ${JSON.stringify(problem)}`);
     if (
       phase === 'signedOut' &&
-      !story.endedIds.has(userId) &&
+      !story.endedAt.has(userId) &&
       (problem || !phone.signedOutOnPurpose)
     ) {
       violations.add('A user was signed out, though no refresh was refused');
     }
   }
   const { onReply } = phone;
-  phone.signedInAt = { [phone.shown.user.id]: 0 };
   phone.onReply = (request, reply) => {
     onReply(request, reply);
     if (!request.url.endsWith('/auth/sign-in') || !reply.body.includes('refreshToken')) return;
-    phone.signedInAt[JSON.parse(reply.body).user.id] = reply.servedAt;
+    grantedAt[JSON.parse(reply.body).user.id] = reply.servedAt;
   };
   phone.onLaunch = (session) => session.store.subscribe(follow);
   phone.onLaunch(phone.session);
@@ -135,8 +139,11 @@ export function checkRoute({ business }, phone) {
 /** Once the faults have ended, the signed-in user's work arrives without anyone's help. */
 export function checkDrained(world, phone, story) {
   const { user, unsent } = phone.shown;
-  assert.ok(phone.signedInAt[user.id] > story.restoredAt, 'A session outlived a restore');
-  const recorded = recordedIds(world);
+  const isOpen = phone.signedInAt[user.id] > (story.endedAt.get(user.id) ?? -Infinity);
+  assert.ok(isOpen, 'A phone goes on with a session that has ended');
+  const { crewId, role } = userById(world.business, user.id);
+  assert.deepEqual([user.crewId, user.role], [crewId, role], 'A phone has an old crew or role');
+  const [recorded, withFile] = [recordedIds(world), idsWithFile(world)];
   const needsHelp = ({ state, operation, problem }) => {
     const tap = story.ledger.get(operation.id);
     // The spec leaves a spent upload to Retry, and lost work comes back when its author signs in.
@@ -152,8 +159,9 @@ export function checkDrained(world, phone, story) {
   for (const tap of story.ledger.values()) {
     if (tap.phone !== phone || tap.userId !== user.id || !isOwed(story, tap)) continue;
     const isUnsent = unsent.some(({ operation }) => operation.id === tap.id);
+    const lacksFile = tap.type === 'photo' && !withFile.has(tap.id) && !isFileExcused(story, tap);
     assert.ok(
-      isUnsent || recorded.has(tap.id) || amendsLostWork(story, tap),
+      isUnsent || (recorded.has(tap.id) && !lacksFile) || amendsLostWork(story, tap),
       `A confirmed ${tap.type} did not arrive by itself`,
     );
   }

@@ -54,8 +54,10 @@ async function calmDown(world, phones, story, { pickUp }) {
   });
   if (!story.erased) return;
   // A phone on which someone else is signed in asks who was erased each time that it is opened.
-  for (const phone of phones) phone.foreground();
-  await eventually(world, () => phones.forEach((phone) => checkWiped(phone, story.erased.userId)));
+  await eventually(world, () => {
+    for (const phone of phones) phone.foreground();
+    for (const phone of phones) checkWiped(phone, story.erased.userId);
+  });
 }
 
 /** Has each user take their turn on each phone that holds work of theirs, and press Retry. */

@@ -7,6 +7,10 @@ import { checkStatus, checkTime, isAmended, itemsOf, ITEM_TYPES } from './truth.
 
 const TAP_FIELDS = ['type', 'stopId', 'text', 'pinned', 'detail', 'service', 'personId', 'event'];
 
+/** The phones' work on a stop that was missing goes to the visit that the office chose for it. */
+const stopIdOf = ({ placedOn }, { stopId, byOffice }) =>
+  (!byOffice && placedOn.get(stopId)) || stopId;
+
 /** Each operation was tapped, by that person, at that time and with that content. */
 function checkOperations(world, story) {
   const { ledger } = story;
@@ -48,7 +52,7 @@ async function checkPhoto(world, story, photo, stop) {
 
 /** The stops of every day that has work, and those whose work waits to be placed. */
 async function stopsInOffice(world, story, taps) {
-  const stopIds = taps.map(({ stopId }) => story.placedOn.get(stopId) ?? stopId).filter(Boolean);
+  const stopIds = taps.map((tap) => stopIdOf(story, tap)).filter(Boolean);
   const dates = stopsWithIds(world.business, [...new Set(stopIds)]).map(({ date }) => date);
   const stops = story.wasRestored ? (await world.office('GET', '/refill')).json().missingStops : [];
   for (const stop of stops) stop.isMissing = true;
@@ -67,7 +71,7 @@ export async function checkServer(world, story) {
   const pinnedIds = pinnedNotes(world.business).map(({ id }) => id);
 
   for (const stop of stops) {
-    const own = taps.filter(({ stopId }) => (story.placedOn.get(stopId) ?? stopId) === stop.id);
+    const own = taps.filter((tap) => stopIdOf(story, tap) === stop.id);
     for (const work of itemsOf(stop)) {
       const tap = ledger.get(work.id);
       assert.ok(own.includes(tap), `A ${tap.type} is on the wrong stop`);

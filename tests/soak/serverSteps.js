@@ -37,19 +37,19 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
     expireAccessTokens: () => world.business.db.run("DELETE FROM tokens WHERE kind = 'access'"),
     revokeSessions({ who }) {
       if (!hasAccount(world, who)) return;
-      story.endedIds.add(userIds[who]);
+      story.endedAt.set(userIds[who], clock.now());
       revokeAllTokens(world.business, userIds[who]);
     },
     setCrew: ({ who, crew }) => changeAccount(who, { crew }),
     setRole: ({ who, role }) => changeAccount(who, { role }),
     setActive({ who, active }) {
-      if (!active) story.endedIds.add(userIds[who]);
+      if (!active) story.endedAt.set(userIds[who], clock.now());
       return changeAccount(who, { active });
     },
     async erase({ who }) {
       if (!who || story.erased || !hasAccount(world, who)) return;
       story.erased = { userId: userIds[who], heldIds: recordedIds(world) };
-      story.endedIds.add(userIds[who]);
+      story.endedAt.set(userIds[who], clock.now());
       await eraseUser(world.business, userIds[who]);
     },
 
@@ -74,7 +74,7 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
       Object.assign(story, { wasRestored: true, restoredAt: clock.now() });
       if (!hasAccount(world, 'hire')) story.lostUserIds.add(userIds.hire);
       story.placedOn = new Map(backup.placedOn);
-      for (const id of Object.values(userIds)) story.endedIds.add(id);
+      for (const id of Object.values(userIds)) story.endedAt.set(id, clock.now());
 
       story.redo = () => {
         story.redo = null;

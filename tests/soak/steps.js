@@ -10,8 +10,8 @@ export const newStory = () => ({
   ledger: new Map(),
   /** Every id that a phone has asked for. */
   issuedIds: [],
-  /** The users whose sessions the office has ended. */
-  endedIds: new Set(),
+  /** When each user's sessions were last ended, by the office or by a restore. */
+  endedAt: new Map(),
   /** The user whom the office erased, and the operations that the server held at that time. */
   erased: null,
   wasRestored: false,

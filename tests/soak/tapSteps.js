@@ -118,6 +118,11 @@ export function followSaves(phone, { ledger }) {
     }
     const tap = ledger.get(id);
     if (!tap) return;
+    if (!tap.isSaved && type === 'complete') {
+      // A read may come between a tap and its turn to be saved.
+      const { goneStops, stopsById } = phone.shown ?? {};
+      tap.servicesAtSave = (goneStops?.get(stopId) ?? stopsById?.get(stopId))?.services;
+    }
     tap.isSaved = true;
     tap.target ??= skipId;
     if (unmeasured === null) tap.timing.settle();

@@ -393,3 +393,25 @@ test('an Undo that reaches a restored server before its completion still holds',
 
   assert.deepEqual([world.stop('Alder Court').status, phone.shown.unsent], ['skipped', []]);
 });
+
+for (const first of ['lead', 'other']) {
+  test(`two crews' work on a stop that comes back stays each crew's own, the ${first}'s first`, async (t) => {
+    const { world, phone, act, backup } = await afterBackup(t);
+    world.load([...ROWS, NEW_YARD]);
+    await world.clock.pass(MINUTE);
+    const { id } = phone.stop('Fir Bakery');
+    await act.skip(id, { reason: 'weather', detail: '' });
+    await world.clock.pass(MINUTE);
+    await world.office('PUT', '/move', { stopIds: [id], crewId: crewIdFor(world.business, 'Elm') });
+    const phones = { lead: phone, other: await world.phoneOf('other') };
+    await actionsOf(world, phones.other).complete(id);
+    await world.clock.pass(MINUTE);
+
+    await restore(world, backup, { [first]: phones[first], ...phones });
+    world.load([...ROWS, NEW_YARD]);
+    await world.clock.pass(MINUTE);
+
+    const { status, crewName, changes } = world.stop('Fir Bakery');
+    assert.deepEqual([status, crewName, changes.length], ['completed', 'Elm', 2]);
+  });
+}

@@ -203,7 +203,9 @@ export function createActions(
             ({ status, undone, placement }) =>
               status === 'skipped' && !undone && placement === stop.placement,
           )
-          .map(({ id }, n) => (n === 0 ? entryFor : tap())({ type: 'unskip', skipId: id }, stop));
+          .map(({ id }, n) =>
+            entryFor({ type: 'unskip', skipId: id, ...(n > 0 && { id: newId() }) }, stop),
+          );
       });
     },
 
