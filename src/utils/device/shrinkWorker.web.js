@@ -22,8 +22,10 @@ async function shrink(image, longEdge) {
 
 addEventListener('message', async ({ data: image, ports: [reply] }) => {
   try {
-    const photo = await shrink(image, PHOTO_LONG_EDGE_PX);
-    reply.postMessage({ photo, thumbnail: await shrink(image, THUMBNAIL_LONG_EDGE_PX) });
+    const [photo, thumbnail] = await Promise.all(
+      [PHOTO_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX].map((longEdge) => shrink(image, longEdge)),
+    );
+    reply.postMessage({ photo, thumbnail });
   } catch (error) {
     reply.postMessage({ failure: String(error) });
   } finally {

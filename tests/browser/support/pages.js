@@ -50,6 +50,7 @@ export const linesOf = async (elements) =>
 export const loadedWidth = (image) =>
   image.evaluate(async (element) => {
     element.scrollIntoView();
-    await element.decode();
+    // Decoding fails if the full photo replaces its preview at that moment.
+    await element.decode().catch(() => element.decode());
     return element.naturalWidth;
   });
