@@ -37,7 +37,7 @@ export function CameraScreen({ navigation, route }) {
   const [takesSeveral, setTakesSeveral] = useState(false);
   const { busy, run } = useAction();
   // Leaving stops the camera, which would drop a photo that is still being taken.
-  useLeaveAfter(busy);
+  const mayLeave = useLeaveAfter(busy);
 
   const photos = stop ? photosIn(stop, phase) : [];
   const lastShot = photos[photos.length - 1];
@@ -54,6 +54,7 @@ export function CameraScreen({ navigation, route }) {
     const photoId = await crew.addPhoto(stopId, phase, capture);
     device.signalSuccess();
     if (staysOpen || !navigation.isFocused()) return;
+    mayLeave();
     if (forExtra) return navigation.popTo('ExtraWork', { stopId, takenPhotoId: photoId });
     navigation.goBack();
     tellPhotoSaved(photoId);
