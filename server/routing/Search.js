@@ -16,6 +16,9 @@ const ROUNDS_A_STOP = 25;
 const LEAST_ROUNDS_WITH_WINDOWS = 2000;
 /** This ends the search of a very long route, after a second or two. */
 const MAX_STEPS = 100e6;
+/** Windows make every move dear, so a shorter route gets fewer steps: this many for each pair of stops. */
+const STEPS_A_PAIR = 8_000;
+const LEAST_STEPS = 4e6;
 const STEPS_A_MOVE = 6;
 /** The search goes on from an order that is this many average legs longer than the best. */
 const SLACK_LEGS = 1;
@@ -43,6 +46,7 @@ export class Search {
     this.trial = route.given.slice();
     this.seed = 1;
     this.steps = 0;
+    this.maxSteps = Math.min(MAX_STEPS, Math.max(LEAST_STEPS, STEPS_A_PAIR * route.count ** 2));
     /** While mending, this is kept up to date only where there are windows. */
     this.cost = this.costOf(this.order);
   }
@@ -54,7 +58,7 @@ export class Search {
     const rounds = Math.max(least, route.count * ROUNDS_A_STOP);
     const [best, kept] = [order.slice(), order.slice()];
     let [bestCost, keptCost] = [this.cost, Infinity];
-    for (let round = 0; route.count > 1 && round < rounds && this.steps < MAX_STEPS; round++) {
+    for (let round = 0; route.count > 1 && round < rounds && this.steps < this.maxSteps; round++) {
       if (round > 0) this.shake();
       this.mend();
       const cost = this.costOf(order);
@@ -118,7 +122,7 @@ export class Search {
         this.isWaiting[place] = 0;
         if (this.shortenLeg(place, 1) || this.shortenLeg(place, -1)) this.wake(place);
       }
-    } while (this.route.hasWindows && this.steps < MAX_STEPS && this.bringLateStopForward());
+    } while (this.route.hasWindows && this.steps < this.maxSteps && this.bringLateStopForward());
   }
 
   /**
