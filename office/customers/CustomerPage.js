@@ -2,7 +2,7 @@ import { KeyRound, Pin, Plus } from 'lucide-react';
 import { useState } from 'react';
 import { useParams, useSearchParams } from 'react-router';
 import { JOB_FIELD_NAMES, pick } from '../../server/forms/fields.js';
-import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX } from '../../server/forms/records.js';
+import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX } from '../../server/forms/lookups.js';
 import { rhythmInWords } from '../../server/forms/rhythm.js';
 import { dotted } from '../../src/utils/words/stops.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';

@@ -6,7 +6,7 @@ import {
   JOB_FIELD_NAMES,
   pick,
 } from '../../server/forms/fields.js';
-import { SEARCH_MAX_CHARACTERS } from '../../server/forms/records.js';
+import { SEARCH_MAX_CHARACTERS } from '../../server/forms/lookups.js';
 import { useRead } from '../api/queries.js';
 import { PositionField } from '../positions/PositionField.js';
 import { FormField } from './fields.js';
@@ -97,7 +97,7 @@ export function PlaceFields() {
   );
 }
 
-/** Choosing a known customer offers their usual job, in the fields that hold nothing of the user's. */
+/** Choosing a known customer fills in their usual job, except where the user has typed. */
 export function WhoFor() {
   const { watch, setValue } = useFormContext();
   const values = watch();

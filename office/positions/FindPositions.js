@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Link } from 'react-router';
-import { POSITIONS_PER_REQUEST } from '../../server/forms/records.js';
+import { POSITIONS_PER_REQUEST } from '../../server/forms/lookups.js';
 import { counted } from '../../server/forms/english.js';
 import { useRead, useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
@@ -14,7 +14,7 @@ const addresses = (count) => (count === 1 ? '1 address' : `${count} addresses`);
 
 /** Offers to look up the addresses of coming stops that the crews' maps cannot show. */
 export function FindPositions() {
-  /** @type {import('@tanstack/react-query').UseQueryResult<import('../../server/forms/records.js').Positions>} */
+  /** @type {import('@tanstack/react-query').UseQueryResult<import('../../server/forms/lookups.js').Positions>} */
   const read = useRead('/positions');
   // Fixed when the question is put, so that no more is sent than it names.
   const [offered, setOffered] = useState(/** @type {string[] | null} */ (null));

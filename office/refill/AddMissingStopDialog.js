@@ -1,4 +1,4 @@
-import { SEARCH_MAX_CHARACTERS } from '../../server/forms/records.js';
+import { SEARCH_MAX_CHARACTERS } from '../../server/forms/lookups.js';
 import { AddStopDialog } from '../actions/AddStopDialog.js';
 import { useRead } from '../api/queries.js';
 import { useDayForStop } from './useRefill.js';

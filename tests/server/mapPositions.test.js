@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { POSITIONS_PER_REQUEST } from '../../server/forms/records.js';
+import { POSITIONS_PER_REQUEST } from '../../server/forms/lookups.js';
 import { mapboxOf, mapOrigins } from '../../server/services/mapbox.js';
 import { call, signedInAs } from '../support/apiClient.js';
 import { startServer } from '../support/business.js';

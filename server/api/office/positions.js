@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { settingsOf } from '../../db/settings.js';
-import { POSITIONS_PER_REQUEST } from '../../forms/records.js';
+import { POSITIONS_PER_REQUEST } from '../../forms/lookups.js';
 import { findPositions, missingPositions } from '../../schedule/positions.js';
 import { Refusal, valid } from '../../Refusal.js';
 import { officeToday } from '../../schedule/calendar.js';

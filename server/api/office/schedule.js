@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { listCrews } from '../../accounts/crews.js';
 import { chosenSettings, settingsOf } from '../../db/settings.js';
-import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX, SEARCH_MAX_CHARACTERS } from '../../forms/records.js';
+import { PAST_DAYS_AT_FIRST, PAST_DAYS_MAX, SEARCH_MAX_CHARACTERS } from '../../forms/lookups.js';
 import * as forms from '../../forms/schedule.js';
 import { settingsForm } from '../../forms/settings.js';
 import { crewsOnDay, customerRecord, notDone } from '../../reports/days.js';
