@@ -6,7 +6,7 @@ import { HistoryPage } from './HistoryPage.js';
 import { NotDonePage } from './NotDonePage.js';
 import { PeoplePage } from './people/PeoplePage.js';
 import { SetupPage } from './people/SetupPage.js';
-import { Crashed, NotFound } from './Problems.js';
+import { Crashed, NotFound } from './ErrorPages.js';
 import { RefillPage } from './refill/RefillPage.js';
 import { SheetPage } from './sheet/SheetPage.js';
 import { ProofPage } from './reports/ProofPage.js';

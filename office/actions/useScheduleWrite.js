@@ -28,7 +28,7 @@ const caveatsOf = ({ warnings, unchanged }) => [
  * @param {Outcome} outcome
  * @param {Outcome} [preview]
  */
-export function tellOutcome(outcome, preview) {
+function tellOutcome(outcome, preview) {
   const { summary, changed, undo } = outcome;
   const foreseen = new Set(preview && caveatsOf(preview));
   const caveats = caveatsOf(outcome).filter((caveat) => !foreseen.has(caveat));

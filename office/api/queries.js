@@ -3,9 +3,9 @@ import { keepPreviousData, QueryClient, useMutation, useQuery } from '@tanstack/
 import { isOutage, request } from './request.js';
 
 const RETRY_MS = 3_000;
-// A net under the stream of changes, in case the tab that holds it is frozen.
+// Polling backs up the stream of changes, in case the tab that holds it is frozen.
 const POLL_MS = 30_000;
-// A year's report is read a day at a time, between the crews' requests.
+// The server reads a year's report a day at a time, between the crews' requests.
 const LONG_READ_MS = 120_000;
 
 export const queryClient = new QueryClient({

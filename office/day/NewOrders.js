@@ -42,7 +42,7 @@ function OrderQuestion({ order }) {
       <WriteError write={write} />
       <section className="action-bar actions" aria-label={`New order of ${crewName}`}>
         <div className="actions">
-          <p role="status">{`Save ${crewName}'s new order of ${shortDate(order.date)}?`}</p>
+          <p role="status">{`Save ${crewName}'s new order for ${shortDate(order.date)}?`}</p>
         </div>
         <button aria-busy={write.isPending} onClick={() => save(false)}>
           This day only

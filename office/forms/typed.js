@@ -37,3 +37,15 @@ export const fieldsIn = (values) =>
  */
 export const filledIn = (values) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== ''));
+
+/**
+ * The fields that differ from when the form opened. Sending only those undoes nobody else's edit.
+ * @param {FieldValues} values
+ * @param {FieldValues} firstValues
+ */
+export const changedIn = (values, firstValues) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(firstValues[name]),
+    ),
+  );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { changedIn } from './typed.js';
 
 /**
  * @import { FieldValues } from 'react-hook-form'
@@ -11,18 +12,14 @@ import { useForm } from 'react-hook-form';
  * @param {ZodType | ((values: FieldValues) => ZodType)} schema
  * @param {FieldValues} firstValues What the controls hold at first.
  * @param {(values: FieldValues, changed: FieldValues) => object} bodyOf Makes the request from what
- *   the controls hold. Sending only what was `changed` undoes nobody else's edit.
+ *   the controls hold.
  */
 export function useCheckedForm(schema, firstValues, bodyOf) {
   const [defaultValues] = useState(firstValues);
 
   /** @param {FieldValues} values */
   function check(values) {
-    const changed = Object.fromEntries(
-      Object.entries(values).filter(
-        ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
-      ),
-    );
+    const changed = changedIn(values, defaultValues);
     const body = bodyOf(values, changed);
     const { error } = (typeof schema === 'function' ? schema(values) : schema).safeParse(body);
     const issues = error?.issues ?? [];

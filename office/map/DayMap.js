@@ -8,7 +8,7 @@ import { RouteLines } from './RouteLines.js';
  * @import { CrewDay, OfficeStop } from '../../server/forms/schedule.js'
  */
 
-/** Pins of a thumb's size would tangle the line on a phone, so a list does what a click does. */
+/** Thumb-sized pins would hide the route on a phone, so they are small, and a list offers each too. */
 const PIN_ROOM = 24;
 const LOOKS = {
   scheduled: { tone: '', icon: null },

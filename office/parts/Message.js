@@ -4,28 +4,28 @@ import { messageOf } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { Notice } from './Notice.js';
 
-/** @typedef {{ text: string, tone: 'done' | 'caution' | 'danger', undo?: () => Promise<unknown> }} Said */
+/** @typedef {{ text: string, tone: 'done' | 'caution' | 'danger', undo?: () => Promise<unknown> }} Shown */
 
-const useMessage = create(() => /** @type {{ said: Said | null }} */ ({ said: null }));
+const useMessage = create(() => /** @type {{ shown: Shown | null }} */ ({ shown: null }));
 
 /**
  * @param {string} text
- * @param {Partial<Omit<Said, 'text'>>} [more] An `undo` tells of its own result.
+ * @param {Partial<Omit<Shown, 'text'>>} [more] An `undo` tells of its own result.
  */
-export const tell = (text, more) => useMessage.setState({ said: { text, tone: 'done', ...more } });
+export const tell = (text, more) => useMessage.setState({ shown: { text, tone: 'done', ...more } });
 
 /** @param {unknown} error */
 export const tellFailure = (error) => tell(messageOf(error), { tone: 'danger' });
 
-export const dismissMessage = () => useMessage.setState({ said: null });
+export const dismissMessage = () => useMessage.setState({ shown: null });
 
 export function Message() {
-  const { said } = useMessage();
+  const { shown } = useMessage();
   const undoing = useWrite((/** @type {() => Promise<unknown>} */ undo) => undo(), {
     onError: (error, undo) => tell(messageOf(error), { tone: 'danger', undo }),
   });
-  if (!said) return null;
-  const { text, tone, undo } = said;
+  if (!shown) return null;
+  const { text, tone, undo } = shown;
   return (
     <Notice tone={tone}>
       <div className="actions">

@@ -1,12 +1,15 @@
-import moment from 'moment';
 import { request } from '../api/request.js';
-import { dateAndTime, shortDate } from '../dates.js';
+import { businessTime, dateAndTime, shortDate } from '../dates.js';
 import { ConfirmButton } from '../parts/ConfirmButton.js';
 import { tell } from '../parts/Message.js';
 import { eraseAccount } from './eraseAccount.js';
 
 // The app tells whoever asks that the office answers within this time.
 const DAYS_TO_ANSWER = 30;
+
+/** @param {string} askedAt */
+const lastDayToAnswer = (askedAt) =>
+  shortDate(businessTime(askedAt).add(DAYS_TO_ANSWER, 'days').format('YYYY-MM-DD'));
 
 /** @param {string} id */
 async function decline(id) {
@@ -24,7 +27,7 @@ export function DeletionRequests({ requests }) {
       <h2>Data deletion requests</h2>
       {open.map(({ id, displayName, email, createdAt }) => (
         <div key={id} className="actions">
-          <p className="grow">{`${displayName} (${email}) asked on ${dateAndTime(createdAt)}. Answer by ${shortDate(moment(createdAt).add(DAYS_TO_ANSWER, 'days').format())}.`}</p>
+          <p className="grow">{`${displayName} (${email}) asked on ${dateAndTime(createdAt)}. Answer by ${lastDayToAnswer(createdAt)}.`}</p>
           <div className="actions">
             <ConfirmButton
               label="Decline"

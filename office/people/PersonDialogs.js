@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { pick } from '../../server/forms/fields.js';
 import { identityForm, loginKey } from '../../server/forms/logins.js';
 import { ROLES } from '../../src/utils/rules/snapshot.js';
 import { english } from '../../server/forms/english.js';
 import { useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
-import { changedOf } from '../parts/changedOf.js';
+import { changedIn } from '../forms/typed.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog, showDialog } from '../parts/DialogHost.js';
 import { Choice, Field } from '../parts/Field.js';
@@ -37,13 +38,16 @@ const personForm = identityForm.extend({
  */
 function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialog }) {
   const form = useForm({ resolver: zodResolver(personForm), defaultValues });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
   const [email, { error, variables: sent }] = [form.watch('email'), dialog.write];
   // The offer is about the login that was refused, so it goes when another is typed.
   const leaver = loginKey(email) === Object(sent).email && Object(error).params?.leaver;
-  const submit = form.handleSubmit((values) =>
-    dialog.write.mutate(sendsChangesOnly ? changedOf(values, dirtyFields) : values),
-  );
+  const submit = form.handleSubmit((values) => {
+    const changed = /** @type {(keyof typeof values)[]} */ (
+      Object.keys(changedIn(form.getValues(), defaultValues))
+    );
+    dialog.write.mutate(sendsChangesOnly ? pick(values, changed) : values);
+  });
 
   return (
     <FormDialog {...dialog} dirty={isDirty} onSubmit={submit} onClose={closeDialog}>
@@ -58,7 +62,7 @@ function PersonDialog({ crews, defaultValues, sendsChangesOnly = false, ...dialo
         <Field
           as="select"
           label="Crew"
-          hint={crews.length === 0 ? 'Crews come from your route sheet.' : undefined}
+          hint={crews.length === 0 ? 'First add a crew, or load a sheet.' : undefined}
           {...form.register('crewId')}
         >
           <option value="">No crew</option>

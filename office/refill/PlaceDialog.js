@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useRead, useWrite } from '../api/queries.js';
 import { request } from '../api/request.js';
-import { isWholeDate, LAST_DATE, shortDate } from '../dates.js';
+import { shortDate } from '../dates.js';
+import { DateField } from '../parts/DateField.js';
 import { FormDialog } from '../parts/Dialog.js';
 import { closeDialog } from '../parts/DialogHost.js';
 import { Field } from '../parts/Field.js';
@@ -12,10 +13,11 @@ import { useDayForStop } from './useRefill.js';
 
 /** @param {{ missing: import('./useRefill.js').MissingStop }} props */
 export function PlaceDialog({ missing }) {
-  const [date, setDate] = useState(useDayForStop(missing));
+  const [firstDate] = useState(useDayForStop(missing));
+  const [date, setDate] = useState(firstDate);
   const [pickedId, setPickedId] = useState(/** @type {string | null} */ (null));
   /** @type {import('@tanstack/react-query').UseQueryResult<{ crews: { id: string, name: string, stops: Stop[] }[] }>} */
-  const day = useRead(`/day?date=${date}`, { enabled: isWholeDate(date) });
+  const day = useRead(`/day?date=${date}`, { enabled: date !== '' });
   const crews = day.data?.crews.filter(({ stops }) => stops.length > 0) ?? [];
   const chosen = crews
     .flatMap(({ stops }) => stops)
@@ -41,13 +43,7 @@ export function PlaceDialog({ missing }) {
       onSubmit={() => chosen && write.mutate(chosen)}
       onClose={closeDialog}
     >
-      <Field
-        label="Visits of"
-        type="date"
-        max={LAST_DATE}
-        value={date}
-        onChange={({ target }) => setDate(target.value)}
-      />
+      <DateField label="Day" defaultValue={firstDate} onDate={setDate} />
       <Field
         as="select"
         label="Visit"

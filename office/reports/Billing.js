@@ -63,7 +63,7 @@ function Line({ line, customerName }) {
 }
 
 /**
- * One that lacks a price shows those lines at once.
+ * A bill is folded, except for its lines that lack a price.
  * @param {{ bill: Bill }} props
  */
 function CustomerBill({
@@ -128,7 +128,7 @@ function Bills({ bills, query }) {
 }
 
 /**
- * A month is much to read, so it is read again after the office's changes, and not for each tap.
+ * A month is slow to read, so it is read again after the office's changes, and not a crew's.
  * @param {{ query: string }} props
  */
 export function Billing({ query }) {

@@ -70,13 +70,14 @@ function People({ days, query }) {
       </div>
       {!trackHours && (
         <Notice>
-          The crews’ phones do not offer hours. Turn them on in{' '}
+          The crews do not record their hours in the app. Turn that on in{' '}
           <Link to="/office/settings">Settings</Link>.
         </Notice>
       )}
       {neverEnded > 0 && (
         <Notice tone="caution">
-          Never ended, and so not counted: {counted(neverEnded, 'day')}. Ask, and then correct it.
+          Never ended, and so not counted: {counted(neverEnded, 'day')}. Ask when the work ended,
+          and enter it with Correct.
         </Notice>
       )}
       {days.length === 0 && <p className="empty quiet">Nobody has hours on these days.</p>}

@@ -34,7 +34,7 @@ export function rangeOf(period, today) {
 /** @param {{ range: Range, onRange: (range: Range) => void }} props */
 export function RangePicker({ range, onRange }) {
   const today = useToday();
-  // A day's field keeps its own text, so choosing a period makes it anew.
+  // A date field keeps its own text, so choosing a period gives it a new key.
   const [chosen, setChosen] = useState({ range, times: 0 });
   const periods = /** @type {Period[]} */ (Object.keys(PERIODS));
   const period = periods.find(

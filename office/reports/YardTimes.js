@@ -37,7 +37,7 @@ function Row({ yard }) {
         <Link to={propertyPath(yard.propertyId)}>{customerName}</Link>
         <small>{[yard.streetLine, ...yard.services].join(', ')}</small>
       </th>
-      <td data-label="An hour">
+      <td data-label="Per hour">
         <strong>{centsPerHour === null ? '–' : moneyInWords(centsPerHour)}</strong>
       </td>
       <td data-label="Price">{priceCents === null ? '–' : moneyInWords(priceCents)}</td>
@@ -79,7 +79,7 @@ export function YardTimes({ query }) {
             <table className="yard-times">
               <thead>
                 <tr>
-                  {['Customer', 'An hour', 'Price', 'Estimate', 'Usual time'].map((name) => (
+                  {['Customer', 'Per hour', 'Price', 'Estimate', 'Usual time'].map((name) => (
                     <th key={name} scope="col">
                       {name}
                     </th>

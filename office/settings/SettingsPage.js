@@ -48,7 +48,7 @@ function SettingsForm({ settings, onEdit, onSaved }) {
           name="dayHours"
           label="Hours in a full day"
           inputMode="decimal"
-          hint="Week marks a crew's day that holds more work than this."
+          hint="The Week view marks a crew's day that holds more work than this."
         />
         <Controller
           name="shop"

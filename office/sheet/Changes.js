@@ -1,6 +1,7 @@
 /** What loading will do: to a route sheet's stops by day and crew, and to a list's plans by crew. */
 import { useState } from 'react';
 import { counted } from '../../server/forms/english.js';
+import { capitalized } from '../customers/planWords.js';
 import { fullDate, shortDate } from '../dates.js';
 import { Field } from '../parts/Field.js';
 import { Notice } from '../parts/Notice.js';
@@ -66,7 +67,7 @@ const groupsOfPlans = (plans) =>
         .sort((a, b) => VERB_NAMES.indexOf(a.verb) - VERB_NAMES.indexOf(b.verb))
         .map(({ rhythm, dates, changes, ...plan }) => {
           const when = [rhythm, dates.map(shortDate).join(' · ')].filter(Boolean).join(': ');
-          const details = crew ? [when[0].toUpperCase() + when.slice(1)] : [];
+          const details = crew ? [capitalized(when)] : [];
           return { ...plan, details: [...details, ...inWords(changes)] };
         }),
     }));
@@ -190,7 +191,7 @@ export function Changes({ merge }) {
     <section aria-label="What will change">
       <h2>What will change</h2>
       {newCrews.length > 0 ? (
-        <Notice tone="caution">{summary} Check that no crew is misspelt.</Notice>
+        <Notice tone="caution">{summary} Check that no crew is misspelled.</Notice>
       ) : (
         <p>{summary}</p>
       )}

@@ -58,7 +58,7 @@ function BothLines({ outcome: { routes, shop, changed } }) {
         pinRoom={0}
       />
       <p className="quiet">
-        Distances are great-circle lines, so the roads are longer.{' '}
+        Distances are straight (great-circle) lines, so the roads are longer.{' '}
         {shop
           ? 'Each route starts and ends at the shop.'
           : 'Set the shop in Settings, and each route will start and end there.'}

@@ -117,7 +117,7 @@ function StopButtons({ stop }) {
  * @param {object} props
  * @param {OfficeStop} props.stop
  * @param {boolean} [props.dated] Among one customer's visits, the day is the heading.
- * @param {ReactNode} [props.station] What the station holds.
+ * @param {ReactNode} [props.station] What its circle on the route's line shows, such as a number.
  * @param {string} [props.aside] One more line under the heading.
  * @param {import('react').ComponentProps<'li'>} [props.item]
  * @param {ReactNode} [props.children] More buttons.

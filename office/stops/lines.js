@@ -10,8 +10,6 @@ import { timeOn } from '../dates.js';
  * @import { OfficeStop } from '../../server/forms/schedule.js'
  */
 
-const VERBS = { scheduled: 'Reopened', completed: 'Completed', skipped: 'Skipped' };
-
 /** @param {Stop} stop */
 export const isOffRoute = ({ cancelled, status }) => cancelled && status !== 'completed';
 
@@ -27,7 +25,10 @@ export const whoAndWhen = (work, { date }) =>
  * @param {Stop} stop
  */
 export const changeLine = (change, { date }) =>
-  `${VERBS[change.status]} at ${timeOn(date, change.at)} by ${authorOf(english, change)}`;
+  english(`change.${change.status}`, {
+    time: timeOn(date, change.at),
+    author: authorOf(english, change),
+  });
 
 /**
  * What to say under the status. The time of the office's click says nothing about the work.

@@ -46,9 +46,7 @@
 .grow {
   flex: 1 1 12rem;
 }
-.scrolls {
-  overflow-x: auto;
-}
+
 .empty {
   padding: 48px 0;
   font-size: 1.2rem;

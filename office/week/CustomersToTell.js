@@ -23,7 +23,7 @@ export function CustomersToTell({ outcome: { summary, stops } }) {
       await navigator.clipboard.writeText(text);
       setSaid('Copied.');
     } catch {
-      // A page that is served without HTTPS has no clipboard.
+      // A browser may refuse a page the clipboard.
       list.current?.select();
       setSaid('The list is selected. Copy it with Ctrl+C or ⌘C.');
     }

@@ -16,7 +16,7 @@ const ROUNDS_A_STOP = 25;
 const LEAST_ROUNDS_WITH_WINDOWS = 2000;
 /** This ends the search of a very long route, after a second or two. */
 const MAX_STEPS = 100e6;
-/** Windows make every move dear, so a shorter route gets fewer steps: this many for each pair of stops. */
+/** Windows make each move slow to judge, so a short route gets only this many steps per pair of stops. */
 const STEPS_A_PAIR = 8_000;
 const LEAST_STEPS = 4e6;
 const STEPS_A_MOVE = 6;

@@ -8,7 +8,7 @@ const OPERATIONS = `
   CREATE INDEX operations_hours ON operations (type, at) WHERE type = 'hours';
   CREATE INDEX operations_pinned ON operations (type, at) WHERE type = 'note' AND body ->> 'pinned';
 
-  -- Format 2 did not say so, but only the office wrote the server's own time as the tap's.
+  -- Format 2 did not mark the office's work, but only the office gave the server's time as the tap's.
   ALTER TABLE operations ADD COLUMN by_office INTEGER NOT NULL DEFAULT 0;
   UPDATE operations SET by_office = 1
   WHERE type = 'reopen' OR type = 'complete' AND services IS NULL AND body ->> 'tappedAt' = at
@@ -34,7 +34,7 @@ const REFILL = `
     PRIMARY KEY (restore_id, session_id)
   ) STRICT;
 
-  -- Their operations have no stop_id until they are placed.
+  -- Stops that a restore lost. Their operations have no stop_id until they are placed.
   CREATE TABLE missing_stops (
     id TEXT PRIMARY KEY,
     crew_id TEXT NOT NULL,

@@ -156,7 +156,7 @@ export default {
     title: 'Extra work',
     usual: 'Usual services',
     service: 'What you did',
-    hint: 'The office sets the price. Add any that you told the customer.',
+    hint: 'The office sets the price. If you quoted one, write it here.',
     addPhoto: 'Add a photo',
     photo: 'Photo of the extra work',
     photoHint: "A photo is optional. It joins the stop's after photos.",

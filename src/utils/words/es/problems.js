@@ -27,7 +27,7 @@ export default {
   idTaken: 'Ya hay otro trabajo guardado con este identificador.',
   unknownStop: 'El servidor no conoce esta parada.',
   otherCrew: 'Esta parada está en la ruta de otra cuadrilla.',
-  futureStop: 'Esta parada es de otro día; todavía no se puede cambiar.',
+  futureStop: 'Esta parada es de un día posterior; todavía no se puede cambiar.',
   stopFull: 'Una parada admite hasta {{limit}} fotos, notas y cambios.',
   leadsSkip: 'Solo el jefe de cuadrilla puede saltar una parada.',
   leadsNote: 'Solo el jefe de cuadrilla puede agregar una nota.',
