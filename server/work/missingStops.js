@@ -6,6 +6,7 @@ import { listCrews } from '../accounts/crews.js';
 import { Refusal } from '../Refusal.js';
 import { stopsWithIds } from '../schedule/stops.js';
 import { placementAt, scheduledStop, settle, withUnplacedWork } from './stops.js';
+import { logYard } from './yards.js';
 
 /**
  * @import { Business } from '../db/business.js'
@@ -80,6 +81,7 @@ export function placeWork(business, id, stopId) {
       );
     }
     settle(business, stopId);
+    logYard(business, stopId);
   });
 }
 

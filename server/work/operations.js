@@ -10,8 +10,9 @@ import { decidingChange } from '../../src/utils/rules/stops.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
 import { judgeHours, judgeStopWork, latestToday } from './judge.js';
 import { noteMissingStop } from './missingStops.js';
-import { placementAt, scheduledStop, settle, stopById } from './stops.js';
+import { placementAt, scheduledStop, settle, stopById, stopOfNote } from './stops.js';
 import { trueTapTime } from './tapTime.js';
+import { logYard } from './yards.js';
 
 /**
  * @import { Operation } from '../../src/utils/rules/operationTable.js'
@@ -84,6 +85,8 @@ function store(business, operation, row) {
     ...[services ? JSON.stringify(services) : null, byOffice ? 1 : 0, body],
   );
   if (stopId && definitionOf(operation)?.changesStatus) settle(business, stopId);
+  const note = operation.type === 'unpin' && stopOfNote(business, operation.noteId);
+  if (note && note.stopId && note.stopId !== stopId) logYard(business, note.stopId);
 }
 
 /**

@@ -107,20 +107,35 @@ export function scheduledStop(business, id) {
 export const stopById = (business, id) => withWork(business, [scheduledStop(business, id)])[0];
 
 /**
+ * A note's stop, which is null while that is missing, and the stop that its phone named.
+ * @param {Business} business
+ * @param {string} id
+ * @returns {{ stopId: string | null, namedId: string } | undefined}
+ */
+export const stopOfNote = ({ db }, id) =>
+  db.all(
+    `SELECT stop_id AS stopId, ${NAMED_STOP} AS namedId FROM operations WHERE id = ? AND type = 'note'`,
+    id,
+  )[0];
+
+/**
  * A stop with only the operation applied that another amends, which is all that it takes to judge
- * that other. A note may be of any visit to the same yard.
+ * that other. A note may be of any visit to the same yard. Where a restore has lost either visit,
+ * nobody can tell the yard, and the phone is believed.
  * @param {Business} business
  * @param {{ id: string, propertyId?: string }} stop It has no property if it is a missing one.
  */
 export function stopToJudge(business, stop, targetId = '') {
-  const sql =
-    "SELECT stop_id FROM operations WHERE id = ? AND type = 'note' AND stop_id IS NOT NULL";
-  const noteStopIds = business.db.all(sql, targetId).map(({ stop_id }) => stop_id);
-  const visit = stopsWithIds(business, noteStopIds).find(
-    (one) => one.propertyId === stop.propertyId,
-  );
-  const stopIdSql = stop.propertyId ? 'stop_id' : NAMED_STOP;
-  return replay(business, [visit ?? stop], stopIdSql, 'operations.id = ?', targetId)[0];
+  const note = stopOfNote(business, targetId);
+  const isOfYard =
+    note &&
+    (!stop.propertyId ||
+      note.stopId !== note.namedId ||
+      scheduledStop(business, note.namedId).propertyId === stop.propertyId);
+  /** @type {typeof stop} */
+  const visit = isOfYard ? { id: note.namedId } : stop;
+  const stopIdSql = visit.propertyId ? 'stop_id' : NAMED_STOP;
+  return replay(business, [visit], stopIdSql, 'operations.id = ?', targetId)[0];
 }
 
 /**

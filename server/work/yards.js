@@ -1,5 +1,6 @@
 /** What a yard's other visits tell the next crew: notes, the last visit and the last mown photo. */
 import { grouped } from '../db/bulk.js';
+import { logRoutes, routesVisiting } from '../schedule/log.js';
 import { earlierVisits, stopsWithIds } from '../schedule/stops.js';
 import { withWork } from './stops.js';
 
@@ -46,6 +47,16 @@ export function pinnedNotes(business) {
     const stop = stopsById.get(note.stopId);
     return stop ? { ...note, date: stop.date, propertyId: stop.propertyId } : [];
   });
+}
+
+/**
+ * Has the phones read a stop's yard again. A trigger does this for work that arrives on its own stop.
+ * @param {Business} business
+ * @param {string} stopId
+ */
+export function logYard(business, stopId) {
+  const propertyIds = stopsWithIds(business, [stopId]).map(({ propertyId }) => propertyId);
+  logRoutes(business, routesVisiting(business, propertyIds));
 }
 
 /** @param {Stop} visit */

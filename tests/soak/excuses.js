@@ -7,22 +7,26 @@
 export const isStranded = ({ erased, restoredAt }, { userId, phone, isLostByServer }) =>
   userId === erased?.userId && (isLostByServer || phone.signedInAt[userId] <= restoredAt);
 
+/** A photo that the office has erased is not to come back after a restore. */
 export const isExcused = (story, tap) =>
-  isStranded(story, tap) && !story.erased.heldIds.has(tap.id);
+  (isStranded(story, tap) && !story.erased.heldIds.has(tap.id)) ||
+  (tap.wasErased && tap.isLostByServer);
 
 /** The work that must be on the server. */
 export const isOwed = (story, tap) => (tap.confirmed || tap.isSaved) && !isExcused(story, tap);
 
 /** A full phone gives up the files of its copies, to make room for new work. */
 export const isFileExcused = (story, tap) =>
-  (tap.isLostByServer && tap.isFileGivenUp) || isStranded(story, tap);
+  (tap.isLostByServer && (tap.isFileGivenUp || tap.wasErased)) || isStranded(story, tap);
 
 /**
- * A tap has nothing to amend if that work is excused, or if it reached the work by way of another
- * visit, which a restore has parted from it. It stays in the phone's queue, with the reason.
+ * A tap has nothing to amend if that work is excused. Nor has it if it was made on the visit where
+ * the office had placed the work, and a second restore has undone that. The tap then stays in the
+ * phone's queue, with the reason.
  */
 export function amendsLostWork(story, tap) {
   const target = story.ledger.get(tap?.target);
   if (!target) return false;
-  return isExcused(story, target) || (target.isLostByServer && target.stopId !== tap.stopId);
+  const isParted = tap.isOfPlacedWork && story.placedOn.get(target.stopId) !== tap.stopId;
+  return isExcused(story, target) || (isParted && target.isLostByServer);
 }

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { crewIdFor } from '../../server/accounts/crews.js';
 import { stopsOnRoutes } from '../../server/schedule/stops.js';
+import { findPhoto } from '../../server/work/photos.js';
 import { addDays, localDate } from '../../src/utils/rules/dates.js';
 import { ROWS } from './morning.js';
 
@@ -13,8 +14,7 @@ export function officeSteps(world, story, { planIds }) {
   /** The office may be refused, as when it moves a stop that is already done. */
   async function put(path, body) {
     const reply = await world.office('PUT', path, body, { mayRefuse: true });
-    const isServerFull = reply.statusCode === 507 && clock.now() < story.serverFullUntil;
-    assert.ok(reply.statusCode < 500 || isServerFull, `${path} failed: ${reply.body}`);
+    assert.ok(reply.statusCode < 500, `${path} failed: ${reply.body}`);
     return reply.json();
   }
 
@@ -35,18 +35,17 @@ export function officeSteps(world, story, { planIds }) {
     };
 
   /** The server gives the office's own work its id, so that much of the ledger is the server's. */
-  async function changeStatus(type, stop) {
-    const stopId = stop.id;
-    if (!(await put(`/stops/${stopId}/${type}`)).changed) return;
+  function noteOwnWork(work) {
     const [{ id }] = world.business.db.all('SELECT id FROM operations ORDER BY position DESC');
     story.ledger.set(id, {
-      ...{ id, type, stopId, seen: stop, byOffice: true, isSaved: true },
-      ...{
-        userId: world.user('admin').id,
-        tappedAt: clock.now(),
-        timing: { toleranceMs: () => 0 },
-      },
+      ...{ ...work, id, byOffice: true, isSaved: true, userId: world.user('admin').id },
+      ...{ tappedAt: clock.now(), timing: { toleranceMs: () => 0 } },
     });
+  }
+
+  async function changeStatus(type, stop) {
+    const { changed } = await put(`/stops/${stop.id}/${type}`);
+    if (changed) noteOwnWork({ type, stopId: stop.id, seen: stop });
   }
 
   const newStop = (date) => ({
@@ -78,6 +77,16 @@ export function officeSteps(world, story, { planIds }) {
       ({ status }) => status !== 'scheduled',
     ),
     markComplete: onRoute(({ stop }) => changeStatus('complete', stop)),
+    async erasePhoto({ stop }) {
+      const photos = [...story.ledger.values()]
+        .map((tap) => ({ tap, ...findPhoto(world.business, tap.id) }))
+        .filter(({ stopId, erased }) => stopId && !erased);
+      const { tap, stopId } = photos[stop % photos.length] ?? {};
+      if (!tap) return;
+      tap.wasErased = true;
+      await world.office('DELETE', `/photos/${tap.id}`);
+      noteOwnWork({ type: 'removePhoto', stopId, target: tap.id });
+    },
     changeGateCode: onRoute(({ stop }) =>
       put(`/properties/${stop.propertyId}`, { accessNotes: `Gate code ${clock.now()}` }),
     ),

@@ -11,7 +11,7 @@ import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
 import { amendsLostWork, isFileExcused, isOwed, isStranded } from './excuses.js';
 import { idsWithFile, recordedIds } from './serverSteps.js';
-import { isAmended, itemsOf, ITEM_TYPES } from './truth.js';
+import { isAmended, isErased, itemsOf, ITEM_TYPES } from './truth.js';
 
 /** The upload failed for as long as the spec lets it be tried, and was not refused. */
 const isUploadSpent = ({ code }) =>
@@ -51,7 +51,8 @@ export function watchPhone(world, phone, story, violations) {
     for (const tap of ledger.values()) {
       if (tap.phone !== phone || tap.userId !== user.id || !tap.confirmed) continue;
       const stop = stopsById.get(tap.stopId) ?? goneStops.get(tap.stopId);
-      if (!stop || isShown(story, tap, stop) || amendsLostWork(story, tap)) continue;
+      if (!stop || tap.wasErased || isShown(story, tap, stop) || amendsLostWork(story, tap))
+        continue;
       // After a restore it is out of sight until the phone has asked what the server lacks.
       if (tap.isLostByServer && phone.copyIds().includes(tap.id)) continue;
       const isWaiting = unsent.some(({ operation }) => operation.id === tap.id);
@@ -95,7 +96,7 @@ export function watchPhone(world, phone, story, violations) {
 
   phone.onRemove = (name) => {
     const tap = ledger.get(name.replace(/\.jpg$/, ''));
-    if (tap?.type !== 'photo' || !tap.isSaved || isStranded(story, tap)) return;
+    if (tap?.type !== 'photo' || !tap.isSaved || tap.wasErased || isStranded(story, tap)) return;
     const isCopy = !phone.outboxKeys().some((key) => key.endsWith(tap.id));
     if (isCopy && phone.wasEverFull) tap.isFileGivenUp = true;
     else if (!idsWithFile(world).has(tap.id))
@@ -159,6 +160,11 @@ export function checkDrained(world, phone, story) {
   for (const tap of story.ledger.values()) {
     if (tap.phone !== phone || tap.userId !== user.id || !isOwed(story, tap)) continue;
     const isUnsent = unsent.some(({ operation }) => operation.id === tap.id);
+    if (isErased(story.ledger, tap)) {
+      const isKept = !isUnsent && phone.files.has(`${user.id}/${tap.id}.jpg`);
+      assert.ok(!isKept, 'An erased photo is still on the phone');
+      continue;
+    }
     const lacksFile = tap.type === 'photo' && !withFile.has(tap.id) && !isFileExcused(story, tap);
     assert.ok(
       isUnsent || (recorded.has(tap.id) && !lacksFile) || amendsLostWork(story, tap),

@@ -13,6 +13,8 @@ const record = (fields) => fc.record(fields, { noNullPrototype: true });
 const phone = oneOf(0, 1);
 /** Picks one of the stops, or plans, that there are at the time. */
 const stop = fc.nat(3);
+/** Where a crew taps: mostly on today's route, else on a stop that has left it or was yesterday's. */
+const onStop = { phone, stop, isOffRoute: oneOf(false, false, false, true) };
 const who = oneOf(...USERS);
 const maybe = fc.boolean();
 const undo = oneOf(false, false, true);
@@ -25,19 +27,18 @@ const path = oneOf(
 const pause = weighted([6, oneOf(0, 4, 20, 70, 130, 400)], [5, oneOf(1_000, 6_000, 15_000)]);
 
 const STEPS = [
-  [8, 'complete', { phone, stop }],
-  [2, 'completeGone', { phone, stop }],
-  [3, 'completeThenUndo', { phone, stop, afterMs: oneOf(40, 120, 3_000, 9_900, 11_000) }],
-  [4, 'skip', { phone, stop }],
-  [2, 'unskip', { phone, stop }],
-  [4, 'note', { phone, stop, pinned: maybe }],
-  [2, 'unpin', { phone, stop }],
-  [2, 'extra', { phone, stop }],
-  [2, 'removeExtra', { phone, stop }],
+  [9, 'complete', onStop],
+  [3, 'completeThenUndo', { ...onStop, afterMs: oneOf(40, 120, 3_000, 9_900, 11_000) }],
+  [4, 'skip', onStop],
+  [2, 'unskip', onStop],
+  [4, 'note', { ...onStop, pinned: maybe }],
+  [2, 'unpin', onStop],
+  [2, 'extra', onStop],
+  [2, 'removeExtra', onStop],
   [3, 'hours', { phone, event: oneOf('start', ...HOURS_EVENTS), forCrew: maybe }],
-  [9, 'photo', { phone, stop, phase }],
-  [2, 'removePhoto', { phone, stop }],
-  [2, 'setPhase', { phone, stop, phase }],
+  [9, 'photo', { ...onStop, phase }],
+  [2, 'removePhoto', onStop],
+  [2, 'setPhase', { ...onStop, phase }],
   [1, 'requestDeletion', { phone }],
 
   [3, 'foreground', { phone }],
@@ -60,7 +61,7 @@ const STEPS = [
   [2, 'setClock', { phone, errorMs: clockError }],
   [1, 'setClockWhileClosed', { phone, errorMs: clockError, isKilled: maybe }],
   [1, 'wait', { forMs: oneOf(MINUTE, MINUTE, 3 * MINUTE, 3 * MINUTE, 16 * MINUTE) }],
-  [3, 'pocketPhones', { forMs: oneOf(MINUTE, 3 * MINUTE, 16 * MINUTE) }],
+  [3, 'pocketPhones', { forMs: oneOf(MINUTE, 3 * MINUTE, 16 * MINUTE, 16 * MINUTE, 17 * HOUR) }],
 
   [1, 'fillServer', { forMs: oneOf(300, 7_000, 20 * MINUTE) }],
   [1, 'expireAccessTokens', {}],
@@ -80,6 +81,7 @@ const STEPS = [
   [1, 'reorder', { stop }],
   [3, 'reopen', { stop }],
   [1, 'markComplete', { stop }],
+  [1, 'erasePhoto', { stop }],
   [1, 'changeGateCode', { stop }],
   [1, 'loadSheetWithout', { stop }],
   [2, 'changePlan', { stop, fromDay, change: oneOf('services', 'crew', 'weekday'), undo }],

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { stopsWithIds } from '../../server/schedule/stops.js';
 import { pinnedNotes } from '../../server/work/yards.js';
 import { amendsLostWork, isFileExcused, isOwed } from './excuses.js';
-import { checkStatus, checkTime, isAmended, itemsOf, ITEM_TYPES } from './truth.js';
+import { checkStatus, checkTime, isAmended, isErased, itemsOf, ITEM_TYPES } from './truth.js';
 
 const TAP_FIELDS = ['type', 'stopId', 'text', 'pinned', 'detail', 'service', 'personId', 'event'];
 
@@ -44,6 +44,7 @@ async function checkPhoto(world, story, photo, stop) {
   const last = switches.length > 0 ? switches.filter((one) => one.recordedAt === lastAt) : [tap];
   assert.ok(isRemoved || last.some(({ phase }) => phase === photo.phase), 'The phase is wrong');
 
+  if (isErased(story.ledger, tap)) return assert.equal(photo.received, 'erased');
   if (photo.received !== 'full' && isFileExcused(story, tap)) return;
   assert.equal(photo.received, 'full', "A photo's file never arrived");
   const stored = (await world.office('GET', `/photos/${tap.id}`)).rawPayload;

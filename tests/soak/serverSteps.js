@@ -22,7 +22,7 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
     const { run } = db;
     t.after(() => (db.run = run));
     db.run = (sql, ...parameters) => {
-      if (clock.now() >= story.serverFullUntil || !sql.startsWith('INSERT INTO operations'))
+      if (clock.now() >= story.serverFullUntil || story.isOfficeAtWork)
         return run(sql, ...parameters);
       throw Object.assign(new Error('database or disk is full'), { code: 'SQLITE_FULL' });
     };
@@ -82,7 +82,10 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
         if (!isErased && !hasAccount(world, 'hire')) addHire(world);
         if (loadsSheet) world.load(ROWS);
       };
-      clock.after(redoAfterMs, () => story.redo?.());
+      clock.after(redoAfterMs, () => {
+        if (story.redo) story.serverFullUntil = 0;
+        story.redo?.();
+      });
     },
   };
 }

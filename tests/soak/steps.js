@@ -1,5 +1,6 @@
 /** Carries out a schedule's steps, and keeps the story of what was tapped and what happened. */
 import { FATES } from '../simulation/radio.js';
+import { DAY, MINUTE } from '../simulation/world.js';
 import { credentialsOf } from '../support/business.js';
 import { officeSteps } from './officeSteps.js';
 import { hasAccount, serverSteps } from './serverSteps.js';
@@ -23,11 +24,14 @@ export const newStory = () => ({
   /** For each stop that a restore lost, the visit that the office has put its work on. */
   placedOn: new Map(),
   stopsAdded: 0,
+  /** The disk is full only for the phones, so that the office's steps take effect. */
   serverFullUntil: 0,
+  isOfficeAtWork: false,
 });
 
 export function createSteps(t, world, story, morning, phones) {
   const { clock } = world;
+  const startedAt = clock.now();
 
   function signIn(phone) {
     const { session, who } = phone;
@@ -56,7 +60,8 @@ export function createSteps(t, world, story, morning, phones) {
     wait: ({ forMs }) => clock.pass(forMs),
     pocketPhones({ forMs }) {
       for (const phone of phones) suspend({ phone });
-      return clock.pass(forMs);
+      // Work is taken in late for a week, and the schedules stay well within that.
+      return clock.pass(clock.now() - startedAt < 2 * DAY ? forMs : MINUTE);
     },
     async changeUser({ phone, to }) {
       phone.who = to;
@@ -107,7 +112,9 @@ export function createSteps(t, world, story, morning, phones) {
   async function take(step) {
     const phone = phones[step.phone];
     if (phone) await pickUp(phone);
+    story.isOfficeAtWork = !phone && !['wait', 'pocketPhones'].includes(step.name);
     await steps[step.name]({ ...step, phone });
+    story.isOfficeAtWork = false;
     await clock.pass(step.pause);
   }
 

@@ -1,6 +1,8 @@
 /** A crew's taps. None is awaited, so they overlap with each other and with every fault. */
 
-export function tapSteps({ clock }, { ledger, issuedIds }, { picture }) {
+export function tapSteps({ clock }, story, { picture }) {
+  const { ledger, issuedIds } = story;
+
   /** `expected` describes the tap, or each of the operations that one tap may make. */
   function tap(phone, stop, expected, action) {
     const common = {
@@ -28,12 +30,14 @@ export function tapSteps({ clock }, { ledger, issuedIds }, { picture }) {
     return entries[0];
   }
 
-  const todaysStops = (shown) => shown.stopsByDate.get(shown.today) ?? [];
   const onStop =
-    (step, isFit = () => true, stopsOf = todaysStops) =>
+    (step, isFit = () => true) =>
     (fields) => {
       const { shown } = fields.phone;
-      const stops = shown ? stopsOf(shown).filter(isFit) : [];
+      if (!shown) return;
+      const offRoute = [...shown.goneStops.values(), ...shown.unfinished].filter(isFit);
+      const todays = shown.stopsByDate.get(shown.today)?.filter(isFit) ?? [];
+      const stops = fields.isOffRoute && offRoute.length > 0 ? offRoute : todays;
       if (stops.length > 0) return step({ ...fields, stop: stops[fields.stop % stops.length] });
     };
   const has = (list) => (stop) => stop[list].length > 0;
@@ -44,15 +48,14 @@ export function tapSteps({ clock }, { ledger, issuedIds }, { picture }) {
   const amend = (list, type, action) =>
     onStop(({ phone, stop, phase }) => {
       const target = stop[list].at(-1).id;
-      tap(phone, stop, { type, target, phase }, (crew) => crew[action](stop.id, target, phase));
+      const isOfPlacedWork = story.placedOn.has(ledger.get(target).stopId);
+      tap(phone, stop, { type, target, phase, isOfPlacedWork }, (crew) =>
+        crew[action](stop.id, target, phase),
+      );
     }, has(list));
 
   return {
     complete: onStop(complete),
-    completeGone: onStop(complete, undefined, (shown) => [
-      ...shown.goneStops.values(),
-      ...shown.unfinished,
-    ]),
     completeThenUndo: onStop(async ({ phone, stop, afterMs }) => {
       const { crew } = phone;
       const completion = complete({ phone, stop });
@@ -104,7 +107,8 @@ export function tapSteps({ clock }, { ledger, issuedIds }, { picture }) {
  * Notes which taps have reached the phone's disk. Those must arrive, also where the app was killed
  * before it could confirm them.
  */
-export function followSaves(phone, { ledger }) {
+export function followSaves(phone, story) {
+  const { ledger } = story;
   phone.onSave = (key, value) => {
     if (!key.startsWith('outbox/')) return;
     const { operation, unmeasured } = JSON.parse(value);
@@ -125,6 +129,7 @@ export function followSaves(phone, { ledger }) {
     }
     tap.isSaved = true;
     tap.target ??= skipId;
+    if (skipId) tap.isOfPlacedWork ??= story.placedOn.has(ledger.get(skipId).stopId);
     if (unmeasured === null) tap.timing.settle();
   };
 }

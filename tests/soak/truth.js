@@ -15,6 +15,10 @@ export const isAmended = (ledger, { id }, ...types) =>
     (tap) => tap.target === id && types.includes(tap.type) && tap.isSaved && !tap.isAbsent,
   );
 
+/** Whether the office has erased this photo, and no restore has undone that. */
+export const isErased = (ledger, { id }) =>
+  [...ledger.values()].some(({ byOffice, target }) => byOffice && target === id);
+
 export function checkTime({ clock }, tap, at) {
   const offMs = Math.abs(Date.parse(at) - tap.tappedAt);
   assert.ok(Date.parse(at) <= clock.now(), 'A time lies in the future');

@@ -415,3 +415,52 @@ for (const first of ['lead', 'other']) {
     assert.deepEqual([status, crewName, changes.length], ['completed', 'Elm', 2]);
   });
 }
+
+test('a photo that the office erases before its file is sent leaves no copy', async (t) => {
+  const { world, phone, photo, alder } = await startDay(t);
+  phone.radio.fail('/photos', FATES.serverError, 2);
+  const id = await photo(alder);
+  await world.clock.pass(1_000);
+
+  await world.office('DELETE', `/photos/${id}`);
+  await world.clock.pass(5 * MINUTE);
+
+  assert.deepEqual([phone.shown.unsent, phone.copyIds(), phone.fullPhotos()], [[], [], []]);
+});
+
+/** After the backup, Alder Court gets a visit yesterday, which the phone holds too. */
+async function withAddedVisit(t) {
+  const day = await afterBackup(t);
+  const rows = [...ROWS, { ...ROWS[0], day: -1 }];
+  day.world.load(rows);
+  await day.world.clock.pass(MINUTE);
+  const pins = () => day.phone.shown.stopsById.get(day.alder).pinnedNotes.map(({ text }) => text);
+  return { ...day, rows, pins, added: day.phone.shown.unfinished[0].id };
+}
+
+test("a note that is pinned on a stop that comes back shows on the yard's other visits", async (t) => {
+  const { world, phone, act, backup, rows, pins, added } = await withAddedVisit(t);
+  await act.addNote(added, 'New sod', { pinned: true });
+  await world.clock.pass(MINUTE);
+  await restore(world, backup, { lead: phone });
+
+  world.load(rows);
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(pins(), ['New sod']);
+});
+
+for (const lost of ['note', 'unpinning']) {
+  test(`a note stays unpinned where a restore loses the visit of the ${lost}`, async (t) => {
+    const { world, phone, act, alder, backup, pins, added } = await withAddedVisit(t);
+    const [noteOn, unpinOn] = lost === 'note' ? [added, alder] : [alder, added];
+    const noteId = await act.addNote(noteOn, 'New sod', { pinned: true });
+    await world.clock.pass(MINUTE);
+    await act.unpinNote(unpinOn, noteId);
+    await world.clock.pass(MINUTE);
+
+    await restore(world, backup, { lead: phone });
+
+    assert.deepEqual([pins(), phone.shown.unsent, world.operationCount()], [[], [], 2]);
+  });
+}

@@ -13,7 +13,7 @@ export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, u
   let askedAtMark = '';
   /** How much the office believes that this phone has yet to send, after a restore. */
   let reported = 0;
-  /** What was confirmed at that mark, but was not yet among the copies. */
+  /** What the server may have lost or erased by that mark, but was not yet among the copies. */
   let leftOut = /** @type {string[]} */ ([]);
   let isAsking = false;
 
@@ -37,7 +37,9 @@ export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, u
   }
 
   function isWorthAskingAgain() {
-    if (leftOut.length > 0 && !leftOut.some(outbox.get)) return true;
+    const stillOut = leftOut.flatMap((id) => outbox.get(id) ?? []);
+    const isDoneWith = stillOut.every(({ state }) => state === 'failed');
+    if (stillOut.length < leftOut.length && isDoneWith) return true;
     const waiting = unsent();
     return (
       reported > 0 &&
@@ -49,10 +51,14 @@ export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, u
   return async (copiesMark) => {
     if (isAsking || (copiesMark === askedAtMark && !isWorthAskingAgain())) return;
     isAsking = true;
-    const confirmed = outbox.all().filter(({ state }) => state === 'confirmed');
+    const inOutbox = outbox
+      .all()
+      .filter(({ state, operation }) => state === 'confirmed' || operation.type === 'photo')
+      .map(({ operation }) => operation.id);
     try {
       await ask();
-      leftOut = copiesMark === askedAtMark ? [] : confirmed.map(({ operation }) => operation.id);
+      leftOut =
+        copiesMark === askedAtMark ? inOutbox.filter((id) => leftOut.includes(id)) : inOutbox;
       askedAtMark = copiesMark;
     } catch (error) {
       log.note('copies not checked', problemOf(error));
