@@ -132,7 +132,7 @@ export function checkRoute({ business }, phone) {
   const own = (days) => days.filter(({ personId }) => personId === user.id);
   assert.deepEqual(
     own(workedDays),
-    own(workedDaysBetween(business, { from: addDays(today, -2), to })),
+    own(workedDaysBetween(business, { from: addDays(today, -WEEK_DAYS), to })),
     'The phone and the office disagree on hours',
   );
 }

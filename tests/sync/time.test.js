@@ -162,3 +162,18 @@ test('a fast clock is put right during a short sleep; work offline; restart', as
 
   assert.equal(completedAt(world), tappedAt);
 });
+
+test("a full phone whose date jumps ahead and back holds the right date's days", async (t) => {
+  const { world, phone, act } = await startDay(t);
+  const dates = () => [...phone.shown.stopsByDate.keys()];
+  const before = dates();
+  phone.diskFull = true;
+  phone.clockErrorMs = 24 * HOUR;
+  await act.refetch();
+
+  Object.assign(phone, { diskFull: false, clockErrorMs: 0 });
+  await act.refetch();
+  await world.clock.pass(1_000);
+
+  assert.deepEqual(dates(), before);
+});

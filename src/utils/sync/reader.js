@@ -40,6 +40,8 @@ export function createReader(
     const takeIn = expect();
     const changes = await clockWatch.measure(() => api.fetchChanges({ ...params, after }, signal));
     connection.report(true);
+    // The old date's days are gone from now on, even if the new ones cannot be saved.
+    if (!after) position = { today: '', cursor: '' };
     await takeIn(changes);
     position = { today: params.today, cursor: changes.cursor };
   }
