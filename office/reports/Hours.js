@@ -70,8 +70,10 @@ function People({ days, query }) {
       </div>
       {!trackHours && (
         <Notice>
-          The crews do not record their hours in the app. Turn that on in{' '}
-          <Link to="/office/settings">Settings</Link>.
+          <p>
+            The crews do not record their hours in the app. Turn that on in{' '}
+            <Link to="/office/settings">Settings</Link>.
+          </p>
         </Notice>
       )}
       {neverEnded > 0 && (
