@@ -61,9 +61,10 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
     /** The disk is lost. The office later does again some of what it did since the backup. */
     async restore({ redoAfterMs, loadsSheet }) {
       if (story.erased) return;
+      const erasedIds = [...ledger.keys()].filter((id) => ledger.get(id).wasErased);
       const lostIds = [
         ...[...recordedIds(world)].filter((id) => !backup.ids.has(id)),
-        ...[...idsWithFile(world)].filter((id) => !backup.fileIds.has(id)),
+        ...[...idsWithFile(world), ...erasedIds].filter((id) => !backup.fileIds.has(id)),
       ];
       await world.restore(backup.dir);
       for (const tap of lostIds.map((id) => ledger.get(id))) {

@@ -464,3 +464,21 @@ for (const lost of ['note', 'unpinning']) {
     assert.deepEqual([pins(), phone.shown.unsent, world.operationCount()], [[], [], 2]);
   });
 }
+
+test("a full phone that signs out and restarts still sends an erased person's work", async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  const { id } = world.user('lead');
+  phone.setSignal(false);
+  await act.complete(alder);
+  phone.diskFull = true;
+  await world.clock.finish(phone.session.signOut());
+  await world.clock.finish(phone.launch());
+  assert.equal(phone.phase, 'signedOut');
+
+  await eraseUser(world.business, id);
+  phone.diskFull = false;
+  phone.setSignal(true);
+  await world.clock.pass(2 * MINUTE);
+
+  assert.deepEqual([world.operationCount(), phone.tracesOf(id)], [1, []]);
+});

@@ -25,8 +25,9 @@ export async function openVault(secrets) {
       const secret = JSON.stringify({ ...present, departed });
       if (present) await secrets.write(secret);
       else if (departed.length === 0) await secrets.clear();
-      // A full phone must still sign out. The tokens then last only while the app runs.
-      else await secrets.write(secret).catch(secrets.clear);
+      // A full phone must still sign out. The token that stays stored can still send its work, and
+      // is no session without the cached days.
+      else await secrets.write(secret).catch(() => {});
       Object.assign(vault, { present, departed });
     },
   };
