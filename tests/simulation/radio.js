@@ -80,7 +80,8 @@ export function createRadio(world) {
         signal.addEventListener('abort', () => reject(new Error('Cancelled')));
         async function deliver() {
           let reply;
-          for (let n = 0; n < deliveries; n++) reply = await world.serve(request);
+          // Null is a server that is gone, and there the repeats end too.
+          for (let n = 0; n < deliveries && reply !== null; n++) reply = await world.serve(request);
           clock.after(ONE_WAY_MS + replyLateMs, () => {
             // A link that went down while the server held the request carries no reply.
             const outcome = instead ?? (radio.fate.deliveries === 0 ? radio.fate.instead : reply);

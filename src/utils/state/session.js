@@ -88,7 +88,7 @@ export function createSession(options) {
   async function leave(problem) {
     const { present, departed } = vault;
     const state = store.getState();
-    // Giving up the token is what ends the session; after a crash, the next start does the rest.
+    // Giving up the token or the cache ends the session; after a crash, the next start does the rest.
     await Promise.all([present && vault.save(null, [...departed, present]), stopSync()]);
     await removeUnder(storage, CACHE_PREFIX);
     if (state.phase === 'signedIn') await rememberName(storage, state.crew.store.getState().user);
