@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +28,7 @@ import { Toast } from './Toast.js';
  * @param {() => void} [props.onOpenQueue]
  * @param {import('../utils/state/toasts.js').Toast[]} [props.toasts]
  */
-export function Screen(props) {
+function Frame(props) {
   const { children, footer, topAction, onBack, aboveTabs, inFront = true } = props;
   const { outage, news = [], onOpenQueue, toasts = [] } = props;
   const { t } = useTranslation();
@@ -74,6 +75,9 @@ export function Screen(props) {
     </View>
   );
 }
+
+/** A covered screen is redrawn only when it comes to the front, so that it slows no tap. */
+export const Screen = memo(Frame, (was, now) => was.inFront === false && now.inFront === false);
 
 /**
  * A title in the top bar, for a screen whose picture needs the room.

@@ -28,8 +28,7 @@ test('Today opens at the next stop, under its progress, and its main action open
   await inSight(phone.row('Yard 19'));
 
   await phone.openTab('Week');
-  await completeFirst(server, 25);
-  await phone.page.getByText('25 of 27 done').waitFor({ state: 'attached' });
+  await Promise.all([phone.page.waitForResponse('**/api/changes*'), completeFirst(server, 25)]);
   await phone.openTab('Today');
   await inSight(phone.row('Yard 26'));
   await phone.page.reload();

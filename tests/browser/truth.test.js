@@ -108,9 +108,12 @@ test('a route that cannot be refreshed says since when, until it can', async (t)
   await stale.first().waitFor();
   await phone.openTab('Week');
   await phone.sees('The week ahead');
-  await stale.last().waitFor();
+  const inFront = stale.and(phone.page.locator(':not([aria-hidden="true"] *)'));
+  await inFront.waitFor();
   await server.setFault();
-  await stale.last().waitFor({ state: 'detached' });
+  await inFront.waitFor({ state: 'detached' });
+  await phone.openTab('Today');
+  await stale.waitFor({ state: 'detached' });
 });
 
 test('a phone that is too old is told to update, and keeps its route', async (t) => {
