@@ -1,3 +1,5 @@
+import { SKIP_REASON_NAMES } from '../../rules/forms.js';
+
 export default {
   noApp: 'No app on this phone can do that.',
   status: {
@@ -10,15 +12,7 @@ export default {
     completed: 'Completed at {{time}} by {{author}}',
     skipped: 'Skipped at {{time}} by {{author}}',
   },
-  skipReason: {
-    gateLocked: 'Gate locked',
-    weather: 'Weather',
-    customerAsked: 'Customer asked',
-    hazard: 'Pet or hazard in yard',
-    equipment: 'Equipment problem',
-    outOfTime: 'Out of time',
-    other: 'Other',
-  },
+  skipReason: SKIP_REASON_NAMES,
   phase: {
     before: 'Before',
     after: 'After',
