@@ -12,7 +12,7 @@ import { StopFacts } from '../components/StopFacts.js';
 import { Text } from '../components/Text.js';
 import { VisitButtons } from '../components/VisitButtons.js';
 import { PHASES } from '../utils/rules/forms.js';
-import { photosIn } from '../utils/rules/stops.js';
+import { isLeadOf, photosIn } from '../utils/rules/stops.js';
 import { useCrewSync, useSync } from '../utils/state/hooks.js';
 import { useAction } from '../utils/state/useAction.js';
 import { useHandOff } from '../utils/state/useHandOff.js';
@@ -59,8 +59,8 @@ function StopDetail({ navigation, stop, frame }) {
   const stopId = stop.id;
   const { thumbnailUri } = useCrewSync();
   const uploadStateOf = useUploadState(stopId);
-  const { role, today, todaysStops } = useSync((state) => ({
-    role: state.user.role,
+  const { user, today, todaysStops } = useSync((state) => ({
+    user: state.user,
     today: state.today,
     todaysStops: state.stopsByDate.get(state.today),
   }));
@@ -71,7 +71,7 @@ function StopDetail({ navigation, stop, frame }) {
 
   const readOnly = stop.date > today;
   const isOnRoute = !('gone' in stop);
-  const isLeading = !readOnly && role === 'lead';
+  const isLeading = !readOnly && isLeadOf(stop, user);
 
   const day =
     isOnRoute && stop.date === today && todaysStops

@@ -65,6 +65,33 @@ for (const [what, change, gone] of [
   });
 }
 
+for (const [what, change] of [
+  ['the stop is cancelled', (world, id) => world.office('PUT', '/cancel', { stopIds: [id] })],
+  ['they change crew', ({ business }) => changeUser(business, emailOf('member'), { crew: 'Elm' })],
+]) {
+  test(`someone who is made a lead after ${what} finishes that stop as a member`, async (t) => {
+    const { world, photo, alder } = await startDay(t);
+    const photoId = await photo(alder);
+    const phone = await world.phoneOf('member');
+    await change(world, alder);
+    await world.clock.pass(1_000);
+    await changeUser(world.business, emailOf('member'), { role: 'lead' });
+    await world.clock.pass(1_000);
+    await world.clock.finish(phone.launch());
+    const act = actionsOf(world, phone);
+    assert.equal(phone.shown.user.role, 'lead');
+
+    await assert.rejects(act.skip(alder, WEATHER), /leadsSkip/);
+    await assert.rejects(act.addNote(alder, 'New sod'), /leadsNote/);
+    await assert.rejects(act.addExtra(alder, { service: 'Hedges' }), /leadsExtra/);
+    await assert.rejects(act.removePhoto(alder, photoId), /notYourPhoto/);
+    await act.complete(alder);
+    await world.clock.pass(1_000);
+
+    assert.deepEqual([world.stop('Alder Court').status, phone.shown.unsent], ['completed', []]);
+  });
+}
+
 test("one lead's Undo leaves another's skip", async (t) => {
   const { world, phone, act, alder } = await startDay(t);
   await changeUser(world.business, emailOf('member'), { role: 'lead' });

@@ -4,7 +4,7 @@ import { addDays, dateOf } from './dates.js';
 import { PHOTO_MAX_BYTES, UNDO_MS } from './limits.js';
 import { extraForm, idSchema, noteForm, PHASES, skipForm, timestampSchema } from './forms.js';
 import { HOURS_EVENTS } from './hours.js';
-import { photoMendRefusal, withChange, withItem, withUndone } from './stops.js';
+import { isLeadOf, photoMendRefusal, withChange, withItem, withUndone } from './stops.js';
 
 /**
  * @import { RefusalCode } from './problems.js'
@@ -288,6 +288,6 @@ export const applyOperation = (stop, operation, stamp) =>
 export function refusalOf(stop, operation, author) {
   const { leadsOnly, refusal } = definitionOf(operation) ?? {};
   if (stop.date > dateOf(operation.tappedAt)) return 'futureStop';
-  if (leadsOnly && author.role !== 'lead') return leadsOnly;
+  if (leadsOnly && !isLeadOf(stop, author)) return leadsOnly;
   return refusal?.(stop, operation, author) ?? null;
 }

@@ -124,6 +124,8 @@ export const daySchema = z.object({
 /** A stop as it was when it left the route. With `crewChanged`, it is the user who was moved. */
 export const goneStopSchema = stopSchema.extend({
   gone: whereabouts.extend({ cause: z.enum(['moved', 'cancelled', 'crewChanged']) }),
+  /** Whether the user was only a member of its crew when it left. */
+  wasMember: z.boolean().default(false),
 });
 
 /** What a phone holds beside its days. */

@@ -1,7 +1,7 @@
 /** A stop's status, and what follows from it. The server and the phone run the same functions. */
 import { SKIP_REASON_NAMES } from './forms.js';
 
-/** @import { Photo, Stamp, StatusChange, Stop, User } from './snapshot.js' */
+/** @import { GoneStop, Photo, Stamp, StatusChange, Stop, User } from './snapshot.js' */
 
 /**
  * The change that decides the status. A reopening ends all that came before it. Since then, the
@@ -98,6 +98,13 @@ export function withUndone(stop, changeId) {
 }
 
 /**
+ * Someone who was made a lead after a stop had left their route never led that stop.
+ * @param {Stop & Partial<Pick<GoneStop, 'wasMember'>>} stop
+ * @param {Pick<User, 'role'>} user
+ */
+export const isLeadOf = (stop, user) => user.role === 'lead' && !stop.wasMember;
+
+/**
  * @param {Stop} stop
  * @param {Photo} photo
  * @param {Pick<User, 'id' | 'role'>} user
@@ -105,7 +112,7 @@ export function withUndone(stop, changeId) {
  */
 export function photoMendRefusal(stop, photo, user, today) {
   const isAuthor = photo.authorId === user.id;
-  if (!isAuthor && user.role !== 'lead') return 'notYourPhoto';
+  if (!isAuthor && !isLeadOf(stop, user)) return 'notYourPhoto';
   // A photo whose file never arrived can be given up on any day.
   return stop.date === today || (isAuthor && photo.received !== 'full') ? null : 'notItsDay';
 }

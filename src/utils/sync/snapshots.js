@@ -62,7 +62,7 @@ function goneStopsOf(before, { user, days }, today) {
 
   return [...before.goneStops, ...before.days.flatMap(({ stops }) => stops)]
     .filter((stop) => isInHand(stop) && !presentIds.has(stop.id))
-    .map((stop) => ({ ...stop, gone: causeOf(stop) }));
+    .map((stop) => ({ wasMember: before.user.role === 'member', ...stop, gone: causeOf(stop) }));
 }
 
 /**
