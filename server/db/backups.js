@@ -14,21 +14,28 @@ const backupSchema = z.object({
   madeAt: z.number(),
   onSameDisk: z.boolean(),
   missingPhotos: z.number(),
+  folder: z.string(),
+  /** When the earliest day that can be restored was backed up. */
+  earliestAt: z.number(),
 });
 
 /** @typedef {z.infer<typeof backupSchema>} Backup */
 
-/** @param {Business} business */
+/** @param {Pick<Business, 'dir'>} business */
 export function lastBackup({ dir }) {
   const file = path.join(dir, LAST_BACKUP_FILE);
   return existsSync(file) ? parseJson(backupSchema, readFileSync(file, 'utf8')) : null;
 }
 
 /**
- * When the last whole backup began. It holds everything that was confirmed before then.
+ * Whichever day is restored, it holds everything that was confirmed before this time. A backup that
+ * is dated in the future was made by a wrong clock, and vouches for nothing.
  * @param {Business} business
  */
-export const lastBackupAt = (business) => lastBackup(business)?.madeAt ?? null;
+export function backedUpUntil(business) {
+  const backup = lastBackup(business);
+  return backup && backup.madeAt <= business.now() ? backup.earliestAt : 0;
+}
 
 /**
  * @param {Business} business

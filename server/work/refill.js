@@ -1,7 +1,7 @@
 /** Tells a phone which of its kept copies the server lacks, and the office which phones have asked. */
 import { COPIES_KEPT_MS } from '../../src/utils/rules/limits.js';
 import { accountsWhere } from '../accounts/accounts.js';
-import { lastBackupAt, lastRestore } from '../db/backups.js';
+import { backedUpUntil, lastRestore } from '../db/backups.js';
 
 /**
  * @import { User } from '../../src/utils/rules/snapshot.js'
@@ -19,15 +19,6 @@ export function recentRestore(business) {
 }
 
 /**
- * A backup that is dated in the future was made by a wrong clock, and vouches for nothing.
- * @param {Business} business
- */
-function backedUpUntil(business) {
-  const at = lastBackupAt(business) ?? 0;
-  return at <= business.now() ? at : 0;
-}
-
-/**
  * Changes whenever a phone could drop some of its copies.
  * @param {Business} business
  */
@@ -37,7 +28,7 @@ export function copiesMark(business) {
 }
 
 /**
- * `missing` are to be sent again. `released` are in a backup, or were erased and must stay so.
+ * `missing` are to be sent again. `released` are in every kept backup, or were erased and must stay so.
  * @param {Business} business
  * @param {User} user
  * @param {Copies} copies

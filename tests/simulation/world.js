@@ -63,15 +63,14 @@ export async function createWorld(t, options = {}) {
       return app === world.app ? { status: statusCode, body, servedAt: clock.now() } : null;
     },
 
-    async backUp() {
-      const backup = scratchDir(t);
-      await makeBackup(world.business.dir, backup, clock.now());
+    async backUp(backup = scratchDir(t), options = {}) {
+      await makeBackup(world.business.dir, backup, clock.now(), options);
       return backup;
     },
 
-    async restore(backup) {
+    async restore(backup, options) {
       const dir = scratchDir(t);
-      await restoreBackup(backup, dir, clock.now());
+      await restoreBackup(backup, dir, clock.now(), options);
       runOn(await startServer(t, dir, clock));
     },
 

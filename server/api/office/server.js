@@ -17,7 +17,12 @@ async function serverState(business) {
   const freeBytes = disk.bavail * disk.bsize;
   const ageMs = now - (backup?.madeAt ?? folder.birthtimeMs);
   return {
-    backup: backup && { ...backup, madeAt: utcTimestamp(backup.madeAt), ageMs },
+    backup: backup && {
+      madeAt: utcTimestamp(backup.madeAt),
+      ageMs,
+      onSameDisk: backup.onSameDisk,
+      missingPhotos: backup.missingPhotos,
+    },
     // A backup from the future was made under a wrong clock, and proves nothing.
     isBackupLate: Math.abs(ageMs) > BACKUP_DUE_MS,
     freeBytes,

@@ -17,7 +17,7 @@ export const POLL_HOLD_MS = 50_000;
 /** Rises when a server can no longer serve the phones before it. 0.1.0, which sends none, is 1. */
 export const WIRE_VERSION = 2;
 
-/** How long, and in how much space, a phone keeps confirmed work that no backup holds yet. */
+/** How long, and in how much space, a phone keeps confirmed work that a backup lacks. */
 export const COPIES_KEPT_MS = 14 * 86_400_000;
 /** For photos. It leaves room within 500 MB for the records. */
 export const COPIES_MAX_BYTES = 490_000_000;

@@ -1,6 +1,6 @@
 /**
- * Copies of the work that the server has confirmed, kept until a backup holds it, so that a server
- * which was restored can get it again. The limits are for the whole phone, whoever's work it is.
+ * Copies of the work that the server has confirmed, kept until every backup holds it, so that a
+ * server which was restored can get it again. The limits are for the whole phone, whoever uses it.
  */
 import pLimit from 'p-limit';
 import { z } from 'zod';

@@ -9,7 +9,7 @@ import { isUnsent } from './outbox.js';
  * @returns {(copiesMark: string) => Promise<void>} To be called after each read.
  */
 export function createRefill({ api, copies, log }, { outbox, sender, inTurn }, userId) {
-  /** The server's mark changes when it restarts, makes a backup or erases a photo. */
+  /** The server's mark changes when it restarts, replaces a backup or erases a photo. */
   let askedAtMark = '';
   /** How much the office believes that this phone has yet to send, after a restore. */
   let reported = 0;
