@@ -64,7 +64,7 @@ function printAccounts({ people, laterChanges }) {
 Before you start the server:
   Check the list for anyone who has left, or changed their password, since the backup. A leaver who
   is not marked deactivated can sign in: run \`user deactivate\` for them now.
-  Add again anyone who has joined since, with the login that they had.
+  Add again anyone who has joined since, with the login that they had, and any new crew.
 Then have everyone sign in on their phone, which sends the work that the backup lacks.`);
 }
 

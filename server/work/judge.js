@@ -3,8 +3,8 @@ import { addDays, dateAt, dateOf, utcTimestamp } from '../../src/utils/rules/dat
 import { COPIES_KEPT_MS, WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { refusalOf, targetOf } from '../../src/utils/rules/operationTable.js';
 import { accountsWhere } from '../accounts/accounts.js';
-import { listCrews } from '../accounts/crews.js';
 import { formerRolesOf } from '../accounts/formerRoles.js';
+import { lastRestore } from '../db/backups.js';
 import { businessDate } from '../db/settings.js';
 import { refuse } from '../Refusal.js';
 import { placementsOf } from '../schedule/placements.js';
@@ -13,7 +13,7 @@ import { findMissingStop } from './missingStops.js';
 import { readProof } from './proofs.js';
 import { recentRestore } from './refill.js';
 import { covers, rolesAt } from './roles.js';
-import { stopToJudge } from './stops.js';
+import { stopToJudge, storedWork } from './stops.js';
 
 /**
  * @import { HoursOperation, StopOperation, TapContext } from '../../src/utils/rules/operationTable.js'
@@ -45,8 +45,7 @@ function provenPlaces(business, { user, context }, subjectId) {
   const proof = restore && readProof(business, user, subjectId, context.proof);
   if (!restore || !proof?.isGenuine || !proof.isBeforeRestore) return [];
   const backupDate = businessDate(business, restore.backupMadeAt ?? restore.at - COPIES_KEPT_MS);
-  const isCrewKnown = listCrews(business).some(({ id }) => id === proof.crewId);
-  return isCrewKnown && proof.date >= addDays(backupDate, -WEEK_DAYS) ? [proof] : [];
+  return proof.date >= addDays(backupDate, -WEEK_DAYS) ? [proof] : [];
 }
 
 /**
@@ -89,21 +88,38 @@ function missingPlaces(business, { user, context }, stopId) {
 }
 
 /**
+ * The office may have placed work on another visit, where a crew then amended it. A second restore
+ * undoes that placing, and the amendment then goes with the work, to the stop that the work named.
+ * @param {Business} business
+ * @param {StopOperation} operation
+ */
+function stopOfAmendedWork(business, operation) {
+  const work = storedWork(business, targetOf(operation));
+  // A note can be unpinned from any visit to its yard.
+  if (!work || work.type === 'note') return undefined;
+  const wasLost =
+    work.receivedAt >= (lastRestore(business)?.at ?? Infinity) ||
+    findMissingStop(business, work.namedId) !== undefined;
+  return wasLost ? work.namedId : undefined;
+}
+
+/**
  * Throws a Refusal unless the operation is allowed.
  * @param {Business} business
  * @param {StopOperation} operation
  * @param {Tap} tap
- * @returns {{ place: Place, missing?: MissingStop }}
+ * @returns {{ stopId: string, place: Place, missing?: MissingStop }}
  */
 export function judgeStopWork(business, operation, tap) {
-  const { stopId: id } = operation;
+  const proven = provenPlaces(business, tap, operation.stopId);
+  const id = (proven.length > 0 && stopOfAmendedWork(business, operation)) || operation.stopId;
   const wasMissing = ![undefined, id].includes(
     findMissingStop(business, id)?.placedOn ?? undefined,
   );
   const [scheduled] = wasMissing ? [] : stopsWithIds(business, [id]);
   const places = scheduled
-    ? [...provenPlaces(business, tap, id), ...knownPlaces(business, scheduled, tap)]
-    : missingPlaces(business, tap, id);
+    ? [...proven, ...knownPlaces(business, scheduled, tap)]
+    : missingPlaces(business, tap, operation.stopId);
   if (places.length === 0) throw refuse('otherCrew');
 
   const stop = stopToJudge(business, scheduled ?? { id }, targetOf(operation));
@@ -127,7 +143,8 @@ export function judgeStopWork(business, operation, tap) {
   if (count >= OPERATIONS_PER_STOP) throw refuse('stopFull', { limit: OPERATIONS_PER_STOP });
 
   const { customerName = '', addressLine = '' } = tap.context;
-  return scheduled ? { place } : { place, missing: { ...place, id, customerName, addressLine } };
+  const missing = scheduled ? undefined : { ...place, id, customerName, addressLine };
+  return { stopId: id, place, missing };
 }
 
 /**

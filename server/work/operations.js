@@ -5,12 +5,13 @@ import {
   contextSchema,
   definitionOf,
   operationSchema,
+  targetOf,
 } from '../../src/utils/rules/operationTable.js';
 import { decidingChange } from '../../src/utils/rules/stops.js';
 import { Refusal, refuse, valid } from '../Refusal.js';
 import { judgeHours, judgeStopWork, latestToday } from './judge.js';
 import { noteMissingStop } from './missingStops.js';
-import { placementAt, scheduledStop, settle, stopById, stopOfNote } from './stops.js';
+import { placementAt, scheduledStop, settle, stopById, storedWork } from './stops.js';
 import { trueTapTime } from './tapTime.js';
 import { logYard } from './yards.js';
 
@@ -25,12 +26,13 @@ import { logYard } from './yards.js';
 
 /**
  * Equal for a repeat, whichever release wrote it. A photo's width and height are left out, since
- * the phone and the server measure them apart.
+ * the phone and the server measure them apart. So is an amendment's stop, which follows its work's.
  * @param {unknown} operation
  */
 function meaningOf(operation) {
   const parsed = operationSchema.parse(operation);
-  return JSON.stringify({ ...parsed, tappedAt: Date.parse(parsed.tappedAt), width: 0, height: 0 });
+  const leftOut = { width: 0, height: 0, ...(targetOf(parsed) && { stopId: '' }) };
+  return JSON.stringify({ ...parsed, tappedAt: Date.parse(parsed.tappedAt), ...leftOut });
 }
 
 /**
@@ -58,8 +60,9 @@ export function admit(business, input, sender) {
   const at = trueTapTime(operation.tappedAt, context, sender);
   const tap = { ...sender, context, at };
   if (operation.type === 'hours') judgeHours(business, operation, tap);
-  const where = 'stopId' in operation ? judgeStopWork(business, operation, tap) : null;
-  return { operation, context, at, where };
+  if (!('stopId' in operation)) return { operation, context, at, where: null };
+  const { stopId, ...where } = judgeStopWork(business, operation, tap);
+  return { operation: { ...operation, stopId }, context, at, where };
 }
 
 /**
@@ -85,7 +88,7 @@ function store(business, operation, row) {
     ...[services ? JSON.stringify(services) : null, byOffice ? 1 : 0, body],
   );
   if (stopId && definitionOf(operation)?.changesStatus) settle(business, stopId);
-  const note = operation.type === 'unpin' && stopOfNote(business, operation.noteId);
+  const note = operation.type === 'unpin' && storedWork(business, operation.noteId);
   if (note && note.stopId && note.stopId !== stopId) logYard(business, note.stopId);
 }
 

@@ -4,7 +4,7 @@ import { decidingChange, statusFields } from '../../src/utils/rules/stops.js';
 import { refuse } from '../Refusal.js';
 import { listCrews } from '../accounts/crews.js';
 import { addPlacement, placementsOf, settleStop } from '../schedule/placements.js';
-import { recordsWithIds, writeRecords } from '../schedule/stopRecords.js';
+import { recordsWithIds, sameRoute, writeRecords } from '../schedule/stopRecords.js';
 import { stopsWithIds } from '../schedule/stops.js';
 
 /**
@@ -107,14 +107,14 @@ export function scheduledStop(business, id) {
 export const stopById = (business, id) => withWork(business, [scheduledStop(business, id)])[0];
 
 /**
- * A note's stop, which is null while that is missing, and the stop that its phone named.
+ * An operation's stop, which is null while that is missing, and the stop that its phone named.
  * @param {Business} business
- * @param {string} id
- * @returns {{ stopId: string | null, namedId: string } | undefined}
+ * @returns {{ type: string, stopId: string | null, namedId: string, receivedAt: number } | undefined}
  */
-export const stopOfNote = ({ db }, id) =>
+export const storedWork = ({ db }, id = '') =>
   db.all(
-    `SELECT stop_id AS stopId, ${NAMED_STOP} AS namedId FROM operations WHERE id = ? AND type = 'note'`,
+    `SELECT type, stop_id AS stopId, ${NAMED_STOP} AS namedId, received_at AS receivedAt
+    FROM operations WHERE id = ?`,
     id,
   )[0];
 
@@ -126,9 +126,9 @@ export const stopOfNote = ({ db }, id) =>
  * @param {{ id: string, propertyId?: string }} stop It has no property if it is a missing one.
  */
 export function stopToJudge(business, stop, targetId = '') {
-  const note = stopOfNote(business, targetId);
+  const note = storedWork(business, targetId);
   const isOfYard =
-    note &&
+    note?.type === 'note' &&
     (!stop.propertyId ||
       note.stopId !== note.namedId ||
       scheduledStop(business, note.namedId).propertyId === stop.propertyId);
@@ -140,21 +140,20 @@ export function stopToJudge(business, stop, targetId = '') {
 
 /**
  * The number of a stop's placement on a crew and day. A restore may have forgotten that one, and
- * then it is added, without moving the stop.
+ * then it is added, without moving the stop. The stop's own crew stands in for one that is gone.
  * @param {Business} business
  * @param {ScheduledStop} stop
  * @param {{ crewId: string, date: string }} place
  */
-export function placementAt(business, stop, { crewId, date }) {
+export function placementAt(business, stop, place) {
   // A plan's visit that lies far ahead is not a row yet.
   if (placementsOf(business, stop.id).length === 0) {
     writeRecords(business, recordsWithIds(business, [stop.id]));
   }
-  const isThere = stop.crewId === crewId && stop.date === date && stop.status !== 'completed';
-  const isCrewKnown = listCrews(business).some(({ id }) => id === crewId);
-  return isThere || !isCrewKnown
-    ? stop.placement
-    : addPlacement(business, stop.id, { crewId, date });
+  const isCrewKnown = listCrews(business).some(({ id }) => id === place.crewId);
+  const route = { crewId: isCrewKnown ? place.crewId : stop.crewId, date: place.date };
+  const isThere = sameRoute(stop, route) && stop.status !== 'completed';
+  return isThere ? stop.placement : addPlacement(business, stop.id, route);
 }
 
 /**

@@ -118,7 +118,7 @@ async function takeTurns(world, phones, story, userIds) {
 
 /** Gives counts of what the schedule came to. */
 export async function play(t, schedule, morning) {
-  const story = newStory();
+  const story = { ...newStory(), daysKept: schedule.daysKept };
   const { issuedIds } = story;
   const world = await createWorld(t, {
     server: morning.server,

@@ -71,7 +71,11 @@ const STEPS = [
   [1, 'setActive', { who, active: maybe }],
   [1, 'erase', { who: oneOf(null, null, 'member', 'hire') }],
   [1, 'backUp', {}],
-  [2, 'restore', { redoAfterMs: oneOf(0, 20_000, 5 * MINUTE), loadsSheet: maybe }],
+  [
+    2,
+    'restore',
+    { redoAfterMs: oneOf(0, 20_000, 5 * MINUTE), loadsSheet: maybe, isEarlier: maybe },
+  ],
   [1, 'placeWork', { stop }],
 
   [3, 'move', { stop, days: oneOf(0, 1), toElm: maybe, undo }],
@@ -92,6 +96,8 @@ const STEPS = [
 export const schedules = record({
   // Late starts run across midnight.
   startHour: oneOf(8, 23.7, 23.99),
+  // With one day kept, phones let their copies go. With more, last night's can still be restored.
+  daysKept: oneOf(1, 1, 7),
   secondUser: oneOf('member', 'hire'),
   clockErrors: fc.tuple(clockError, clockError),
   steps: fc.array(

@@ -20,6 +20,8 @@ function checkOperations(world, story) {
     assert.ok(tap, 'The server has work that nobody tapped');
     assert.ok(!tap.rejected, `The server has a ${tap.type} that the app said was not saved`);
     assert.equal(user_id, tap.userId, `A ${tap.type} has the wrong author`);
+    // After a second restore, an amendment may have gone with its work to the stop that this named.
+    if (operation.stopId === ledger.get(tap.target)?.stopId) tap.stopId = operation.stopId;
     for (const name of TAP_FIELDS) assert.equal(operation[name], tap[name], `Wrong ${name}`);
     checkTime(world, tap, at);
     tap.recordedAt = Date.parse(at);

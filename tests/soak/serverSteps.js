@@ -1,7 +1,8 @@
 /** What happens to the accounts, and to the server and its disk. */
+import { cpSync } from 'node:fs';
 import { changeUser, eraseUser, findUser } from '../../server/accounts/accounts.js';
 import { revokeAllTokens } from '../../server/accounts/tokens.js';
-import { emailOf } from '../support/business.js';
+import { emailOf, scratchDir } from '../support/business.js';
 import { addHire, ROWS } from './morning.js';
 
 export const hasAccount = ({ business }, who) => findUser(business, emailOf(who)) !== undefined;
@@ -15,7 +16,9 @@ export const idsWithFile = ({ business }) =>
 export function serverSteps(t, world, story, { lastNight, userIds }) {
   const { clock } = world;
   const { ledger } = story;
-  let backup = { dir: lastNight, ids: new Set(), fileIds: new Set(), placedOn: new Map() };
+  const firstBackup = { dir: lastNight, ids: new Set(), fileIds: new Set(), placedOn: new Map() };
+  let backup = firstBackup;
+  let folder;
 
   world.onServerStart = () => {
     const { db } = world.business;
@@ -55,12 +58,15 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
 
     async backUp() {
       const [ids, placedOn] = [recordedIds(world), new Map(story.placedOn)];
-      backup = { dir: await world.backUp(), ids, fileIds: idsWithFile(world), placedOn };
+      if (!folder) cpSync(lastNight, (folder = scratchDir(t)), { recursive: true });
+      await world.backUp(folder, { keep: story.daysKept });
+      backup = { dir: folder, ids, fileIds: idsWithFile(world), placedOn };
     },
 
     /** The disk is lost. The office later does again some of what it did since the backup. */
-    async restore({ redoAfterMs, loadsSheet }) {
+    async restore({ redoAfterMs, loadsSheet, isEarlier }) {
       if (story.erased) return;
+      if (isEarlier && story.daysKept > 1) backup = firstBackup;
       const erasedIds = [...ledger.keys()].filter((id) => ledger.get(id).wasErased);
       const lostIds = [
         ...[...recordedIds(world)].filter((id) => !backup.ids.has(id)),

@@ -48,10 +48,7 @@ export function tapSteps({ clock }, story, { picture }) {
   const amend = (list, type, action) =>
     onStop(({ phone, stop, phase }) => {
       const target = stop[list].at(-1).id;
-      const isOfPlacedWork = story.placedOn.has(ledger.get(target).stopId);
-      tap(phone, stop, { type, target, phase, isOfPlacedWork }, (crew) =>
-        crew[action](stop.id, target, phase),
-      );
+      tap(phone, stop, { type, target, phase }, (crew) => crew[action](stop.id, target, phase));
     }, has(list));
 
   return {
@@ -129,7 +126,6 @@ export function followSaves(phone, story) {
     }
     tap.isSaved = true;
     tap.target ??= skipId;
-    if (skipId) tap.isOfPlacedWork ??= story.placedOn.has(ledger.get(skipId).stopId);
     if (unmeasured === null) tap.timing.settle();
   };
 }

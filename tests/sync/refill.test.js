@@ -5,6 +5,7 @@ import { addUser, changeUser, eraseUser } from '../../server/accounts/accounts.j
 import { crewIdFor } from '../../server/accounts/crews.js';
 import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { workedDaysBetween } from '../../server/work/hours.js';
+import { stopById } from '../../server/work/stops.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { COPIES_MAX_BYTES } from '../../src/utils/rules/limits.js';
 import { FATES } from '../simulation/radio.js';
@@ -26,9 +27,9 @@ async function afterBackup(t) {
 }
 
 /** The disk dies, and each of these people signs in again on their phone. */
-async function restore(world, backup, phones) {
+async function restore(world, backup, phones, options) {
   await world.clock.pass(HOUR);
-  await world.restore(backup);
+  await world.restore(backup, options);
   await world.clock.pass(2 * MINUTE);
   for (const [who, phone] of Object.entries(phones)) await phone.signIn(who);
   await world.clock.pass(MINUTE);
@@ -147,6 +148,34 @@ test("so is a plan's visit that the backup has weeks ahead", async (t) => {
   assert.equal(world.route().find((stop) => stop.id === id).status, 'completed');
 });
 
+for (const [crew, isAddedAgain] of [
+  ['Pine', true],
+  ['Oak', false],
+]) {
+  test(`the work of a crew that was started since comes back on its day, as ${crew}'s`, async (t) => {
+    const { world, backup } = await afterBackup(t);
+    await changeUser(world.business, emailOf('member'), { crew: 'Pine', role: 'lead' });
+    const { id } = world.stop('Dogwood School');
+    const crewId = crewIdFor(world.business, 'Pine');
+    await world.office('PUT', '/move', { stopIds: [id], date: world.today, crewId });
+    const member = await world.phoneOf('member');
+    await actionsOf(world, member).addNote(id, 'New sod');
+    await actionsOf(world, member).complete(id);
+    await world.clock.pass(MINUTE);
+    await restore(world, backup, {});
+    if (isAddedAgain) crewIdFor(world.business, 'Pine');
+
+    await member.signIn('member');
+    await world.clock.pass(MINUTE);
+
+    const { status, date, crewId: doneBy, notes } = stopById(world.business, id);
+    assert.deepEqual(
+      [status, date, doneBy, notes.length, member.shown.unsent],
+      ['completed', world.today, crewIdFor(world.business, crew), 1, []],
+    );
+  });
+}
+
 async function workOnAddedStop(t) {
   const day = await afterBackup(t);
   const { world, phone, act, photo, backup } = day;
@@ -197,6 +226,27 @@ test("the office puts such work on another visit, once, and a later phone's work
   assert.deepEqual(workOn(world.stop('Birch Library')), before);
 });
 
+for (const [when, rows] of [
+  ['waits again', ROWS],
+  ['is back on its own stop', [...ROWS, NEW_YARD]],
+]) {
+  test(`a change to placed work follows it, when after a second restore it ${when}`, async (t) => {
+    const { world, phone, act, id, birch, backup, before } = await workOnAddedStop(t);
+    await world.office('PUT', `/missing-stops/${id}`, { stopId: birch });
+    await world.clock.pass(MINUTE);
+    await act.removePhoto(birch, before.photos[0].id);
+    await world.clock.pass(MINUTE);
+    await restore(world, backup, {});
+    world.load(rows);
+
+    await phone.signIn('lead');
+    await world.clock.pass(MINUTE);
+
+    const [stop = world.stop('Fir Bakery')] = (await refill(world)).missingStops;
+    assert.deepEqual([stop.photos, stop.removedPhotos.length, phone.shown.unsent], [[], 2, []]);
+  });
+}
+
 test('a proof is good only for its own person, stop and role', async (t) => {
   const { world, phone, alder, birch, backup } = await afterBackup(t);
   const member = await world.phoneOf('member');
@@ -229,6 +279,44 @@ test('copies go once a backup holds them, and only those', async (t) => {
 
   assert.deepEqual(phone.copyIds().sort(), [lateFile, lateRecord].sort());
   assert.equal(phone.fullPhotos().length, 1);
+});
+
+/** A completion and a photo that the first of several nightly backups lacks. */
+async function nightsLater(t, nights) {
+  const day = await afterBackup(t);
+  const { world, phone, act, photo, alder, backup } = day;
+  await photo(alder);
+  await act.complete(alder);
+  await world.clock.pass(MINUTE);
+  async function afterBackupTo(folder) {
+    phone.kill();
+    await world.clock.pass(DAY);
+    await world.backUp(folder);
+    await world.clock.finish(phone.launch());
+    await world.clock.pass(MINUTE);
+  }
+  for (let n = 0; n < nights; n++) await afterBackupTo(backup);
+  return { ...day, afterBackupTo };
+}
+
+test('restoring an earlier day loses no work, also after a backup into another folder', async (t) => {
+  const { world, phone, backup, afterBackupTo } = await nightsLater(t, 3);
+  await afterBackupTo(undefined);
+  const before = workOn(world.stop('Alder Court'));
+
+  await restore(world, backup, { lead: phone }, { date: world.today });
+
+  assert.deepEqual(workOn(world.stop('Alder Court')), before);
+  assert.deepEqual([before.status, before.photos[0].received], ['completed', 'full']);
+});
+
+test('copies go when the last day that lacks them leaves the backup', async (t) => {
+  const { phone, backup, afterBackupTo } = await nightsLater(t, 6);
+  assert.equal(phone.copyIds().length, 2);
+
+  await afterBackupTo(backup);
+
+  assert.deepEqual([phone.copyIds(), phone.fullPhotos()], [[], []]);
 });
 
 test('with no backup, copies stay for two weeks, also once their author has signed out', async (t) => {
