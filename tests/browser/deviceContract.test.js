@@ -103,6 +103,22 @@ describe('the browser twins', () => {
     ]);
   });
 
+  test('storage and photo files wait for the disk, so that a power cut takes nothing back', async () => {
+    const durabilities = await page.evaluate(async () => {
+      const seen = {};
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (value, key) {
+        seen[key] = this.transaction.durability;
+        return put.call(this, value, key);
+      };
+      const frame = await createImageBitmap(new ImageData(40, 30));
+      await window.device.photoFilesOf('ana').save(frame, { photo: 'full', thumbnail: 'small' });
+      await window.device.storage.setMany({ entry: '1' });
+      return seen;
+    });
+    assert.deepEqual(durabilities, { full: 'strict', small: 'strict', entry: 'strict' });
+  });
+
   test('storage reads what earlier releases stored through async-storage', async () => {
     const found = await page.evaluate(async () => {
       await window.createAsyncStorage('lawn-care-crew').setMany({ waiting: 'work' });

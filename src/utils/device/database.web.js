@@ -4,6 +4,21 @@ import { createStore } from 'idb-keyval';
 const CONNECTION_GONE = ['InvalidStateError', 'UnknownError'];
 
 /**
+ * By default a browser reports a write before it is on the disk. The library has no option for that,
+ * so its own transaction serves only to reach the database.
+ * @param {string} databaseName
+ * @param {string} storeName
+ * @returns {import('idb-keyval').UseStore}
+ */
+function connect(databaseName, storeName) {
+  const store = createStore(databaseName, storeName);
+  return (mode, action) =>
+    store('readonly', ({ transaction: { db } }) =>
+      action(db.transaction(storeName, mode, { durability: 'strict' }).objectStore(storeName)),
+    );
+}
+
+/**
  * An idb-keyval store that outlives its connection. An iPhone closes the connection behind another
  * app, often without the event that the library waits for. Every action here is a read, a put or a
  * delete, so running one a second time is harmless.
@@ -12,7 +27,7 @@ const CONNECTION_GONE = ['InvalidStateError', 'UnknownError'];
  * @returns {import('idb-keyval').UseStore}
  */
 export function openStore(databaseName, storeName) {
-  let connection = createStore(databaseName, storeName);
+  let connection = connect(databaseName, storeName);
   return async (mode, action) => {
     const tried = connection;
     try {
@@ -20,7 +35,7 @@ export function openStore(databaseName, storeName) {
     } catch (error) {
       if (!CONNECTION_GONE.includes(/** @type {Error | null} */ (error)?.name ?? '')) throw error;
       // Actions that failed together share one new connection, which keeps them in their order.
-      if (connection === tried) connection = createStore(databaseName, storeName);
+      if (connection === tried) connection = connect(databaseName, storeName);
       return connection(mode, action);
     }
   };
