@@ -5,10 +5,8 @@ import { changeUser, userByEmail } from '../../server/accounts/accounts.js';
 import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { writeSettings } from '../../server/db/settings.js';
 import { emailOf, PASSWORD, startServer } from '../support/business.js';
-import { openPhone } from './support/phone.js';
+import { openPhone, SMALL_PHONE } from './support/phone.js';
 import { inSight } from './support/sight.js';
-
-const SMALL = { viewport: { width: 360, height: 640 } };
 
 async function addressOpenedBy(phone, name) {
   await phone.page.evaluate(() => void (window.open = (url) => (window.opened = url)));
@@ -17,7 +15,7 @@ async function addressOpenedBy(phone, name) {
 }
 
 test('Sign out warns on a link that hangs', async (t) => {
-  const phone = await openPhone(t, await startServer(t), 'member', SMALL);
+  const phone = await openPhone(t, await startServer(t), 'member', SMALL_PHONE);
   await phone.sees('0 of 3 done');
   await phone.openTab('Account');
   await phone.page.route('**/api/**', () => {});
@@ -29,7 +27,7 @@ test('Sign out warns on a link that hangs', async (t) => {
 
 test('Sign out does not promise to send failed work, and Sign-in says who must come back for it', async (t) => {
   const server = await startServer(t);
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await server.setFault({ path: '/api/photos', status: 422 });
   await phone.openStop('Alder Court');
   await phone.takePhotos('before');
@@ -46,7 +44,7 @@ test('Sign out does not promise to send failed work, and Sign-in says who must c
 
 test('Sign-in says whose work is still being sent, and when that needs them after all', async (t) => {
   const server = await startServer(t);
-  const phone = await openPhone(t, server, 'lead', SMALL);
+  const phone = await openPhone(t, server, 'lead', SMALL_PHONE);
   await phone.openStop('Alder Court');
   await phone.setOffline(true);
   await phone.completeAnyway();

@@ -4,11 +4,10 @@ import { test } from 'node:test';
 import { writeSettings } from '../../server/db/settings.js';
 import { startServer, yards } from '../support/business.js';
 import { linesOf } from './support/pages.js';
-import { openPhone } from './support/phone.js';
+import { openPhone, SMALL_PHONE } from './support/phone.js';
 import { sharedClock } from './support/phoneScenes.js';
 import { inSight } from './support/sight.js';
 
-const SMALL = { viewport: { width: 360, height: 640 } };
 /** A Wednesday. */
 const SEVEN_AM = new Date(2027, 5, 9, 7).getTime();
 
@@ -16,7 +15,11 @@ async function startMorning(t, options) {
   const scene = await sharedClock(t, SEVEN_AM, options);
   writeSettings(scene.server.business, { trackHours: true });
   const open = async (who, more) => {
-    const phone = await openPhone(t, scene.server, who, { ...scene.options, ...SMALL, ...more });
+    const phone = await openPhone(t, scene.server, who, {
+      ...scene.options,
+      ...SMALL_PHONE,
+      ...more,
+    });
     await myHours(phone).waitFor();
     return phone;
   };
@@ -128,7 +131,7 @@ test('a lead starts a latecomer on the Hours screen, and must tick them first', 
 test('a slow double tap on End day ends nothing', async (t) => {
   const server = await startServer(t, { rows: yards(1, { day: 1 }) });
   writeSettings(server.business, { trackHours: true });
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await phone.tap('Start day');
   const question = phone.text('End your day now?');
 

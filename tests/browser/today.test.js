@@ -5,11 +5,9 @@ import { changeUser } from '../../server/accounts/accounts.js';
 import { signedInAs } from '../support/apiClient.js';
 import { emailOf, startServer, yards } from '../support/business.js';
 import { until } from '../support/until.js';
-import { openPhone } from './support/phone.js';
+import { openPhone, SMALL_PHONE } from './support/phone.js';
 import { beforeMidnight, moveStop } from './support/phoneScenes.js';
 import { inSight } from './support/sight.js';
-
-const SMALL = { viewport: { width: 360, height: 640 } };
 
 async function completeFirst(server, count) {
   const lead = await signedInAs(server, 'lead');
@@ -21,7 +19,7 @@ async function completeFirst(server, count) {
 test('Today opens at the next stop, under its progress, and its main action opens that stop', async (t) => {
   const server = await startServer(t, { rows: yards(27) });
   await completeFirst(server, 12);
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await inSight(phone.row('Yard 13'));
 
   await completeFirst(server, 18);
@@ -41,7 +39,7 @@ test('Today opens at the next stop, under its progress, and its main action open
 
 test('four stops fit on a small phone', async (t) => {
   const rows = yards(9, { Services: 'Mow; Edge', 'Window start': '07:00', 'Window end': '08:30' });
-  const phone = await openPhone(t, await startServer(t, { rows }), 'member', SMALL);
+  const phone = await openPhone(t, await startServer(t, { rows }), 'member', SMALL_PHONE);
 
   for (const n of [1, 2, 3, 4]) await inSight(phone.row(`Yard ${n}`));
 });
@@ -49,7 +47,7 @@ test('four stops fit on a small phone', async (t) => {
 test('news of the route is in sight far down the list, and names only a few stops', async (t) => {
   const server = await startServer(t, { rows: yards(27) });
   await completeFirst(server, 15);
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await inSight(phone.row('Yard 16'));
 
   for (const n of [23, 24, 25, 26, 27]) await moveStop(server, `Yard ${n}`, { day: 1 });
@@ -62,7 +60,7 @@ test('news of the route is in sight far down the list, and names only a few stop
 
 test('a change of crew is told as that, and not as stops added and taken off', async (t) => {
   const server = await startServer(t);
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await phone.sees('0 of 3 done');
 
   await changeUser(server.business, emailOf('member'), { crew: 'Elm' });
@@ -73,7 +71,7 @@ test('a change of crew is told as that, and not as stops added and taken off', a
 
 test("yesterday's unfinished stops outlast a restart, until they are done or the office moves them", async (t) => {
   const { server, options, passMinutes } = await beforeMidnight(t);
-  const phone = await openPhone(t, server, 'member', { ...options, ...SMALL });
+  const phone = await openPhone(t, server, 'member', { ...options, ...SMALL_PHONE });
   await phone.openStop('Cedar Dental');
   await phone.takePhotos('before');
   await passMinutes(phone, 10);
@@ -113,7 +111,7 @@ test("a stop of today's that is opened through Week can be completed", async (t)
 test('photos that failed in an outage are sent from Today in one tap', async (t) => {
   const server = await startServer(t);
   const phone = await openPhone(t, server, 'member', {
-    ...SMALL,
+    ...SMALL_PHONE,
     beforeLoad: (page) => page.clock.install(),
   });
   await server.setFault({ path: '/api/photos', status: 503 });
@@ -137,7 +135,7 @@ test('photos that failed in an outage are sent from Today in one tap', async (t)
 
 test('Retry all without signal keeps the reasons, and says why nothing was sent', async (t) => {
   const server = await startServer(t);
-  const phone = await openPhone(t, server, 'member', SMALL);
+  const phone = await openPhone(t, server, 'member', SMALL_PHONE);
   await server.setFault({ path: '/api/photos', status: 422 });
   await phone.openStop('Alder Court');
   await phone.takePhotos('before');
@@ -154,7 +152,7 @@ test('Retry all without signal keeps the reasons, and says why nothing was sent'
 
 test('a link that hangs shows the banner before any request has given up', async (t) => {
   const phone = await openPhone(t, await startServer(t), 'member', {
-    ...SMALL,
+    ...SMALL_PHONE,
     beforeLoad: (page) => page.clock.install(),
   });
   await phone.openStop('Alder Court');
