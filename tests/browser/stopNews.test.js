@@ -94,6 +94,24 @@ for (const [button, title] of [
   });
 }
 
+test("a lead's buttons come with a promotion, but not on a stop that had left the route", async (t) => {
+  const { server, phone } = await atAlderCourt(t, 'member');
+  await phone.takePhotos('before');
+  await cancel(server);
+  await phone.hasInSight(/^Alder Court: The office cancelled it\./);
+
+  await changeUser(server.business, emailOf('member'), { role: 'lead' });
+  // Once Today, behind this screen, has a later change, the phone knows of the promotion too.
+  await moveStop(server, 'Elm Crew Yard', { crew: 'Oak' });
+  await until(() => phone.page.getByText('Elm Crew Yard').count());
+
+  const leadsButtons = phone.page.getByRole('button', { name: /^(Note|Extra work)$/ });
+  assert.equal(await leadsButtons.count(), 0);
+  await phone.tap('Back');
+  await phone.openStop('Birch Library');
+  assert.equal(await leadsButtons.count(), 2);
+});
+
 test('the main action does not lead to a yard that was cancelled before its work began', async (t) => {
   const { server, phone } = await atAlderCourt(t, 'member');
 
