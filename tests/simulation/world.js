@@ -63,14 +63,14 @@ export async function createWorld(t, options = {}) {
       return app === world.app ? { status: statusCode, body, servedAt: clock.now() } : null;
     },
 
-    async backUp(backup = scratchDir(t), options = {}) {
-      await makeBackup(world.business.dir, backup, clock.now(), options);
+    async backUp(backup = scratchDir(t), keep = undefined) {
+      await makeBackup(world.business.dir, backup, clock.now(), { keep });
       return backup;
     },
 
-    async restore(backup, options) {
+    async restore(backup, date) {
       const dir = scratchDir(t);
-      await restoreBackup(backup, dir, clock.now(), options);
+      await restoreBackup(backup, dir, clock.now(), { date });
       runOn(await startServer(t, dir, clock));
     },
 

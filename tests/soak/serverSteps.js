@@ -59,7 +59,7 @@ export function serverSteps(t, world, story, { lastNight, userIds }) {
     async backUp() {
       const [ids, placedOn] = [recordedIds(world), new Map(story.placedOn)];
       if (!folder) cpSync(lastNight, (folder = scratchDir(t)), { recursive: true });
-      await world.backUp(folder, { keep: story.daysKept });
+      await world.backUp(folder, story.daysKept);
       backup = { dir: folder, ids, fileIds: idsWithFile(world), placedOn };
     },
 

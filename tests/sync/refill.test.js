@@ -27,9 +27,9 @@ async function afterBackup(t) {
 }
 
 /** The disk dies, and each of these people signs in again on their phone. */
-async function restore(world, backup, phones, options) {
+async function restore(world, backup, phones, date) {
   await world.clock.pass(HOUR);
-  await world.restore(backup, options);
+  await world.restore(backup, date);
   await world.clock.pass(2 * MINUTE);
   for (const [who, phone] of Object.entries(phones)) await phone.signIn(who);
   await world.clock.pass(MINUTE);
@@ -304,7 +304,7 @@ test('restoring an earlier day loses no work, also after a backup into another f
   await afterBackupTo(undefined);
   const before = workOn(world.stop('Alder Court'));
 
-  await restore(world, backup, { lead: phone }, { date: world.today });
+  await restore(world, backup, { lead: phone }, world.today);
 
   assert.deepEqual(workOn(world.stop('Alder Court')), before);
   assert.deepEqual([before.status, before.photos[0].received], ['completed', 'full']);
