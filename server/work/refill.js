@@ -1,7 +1,7 @@
 /** Tells a phone which of its kept copies the server lacks, and the office which phones have asked. */
 import { COPIES_KEPT_MS } from '../../src/utils/rules/limits.js';
 import { accountsWhere } from '../accounts/accounts.js';
-import { backedUpUntil, lastRestore } from '../db/backups.js';
+import { backedUpUntil, lastBackup, lastRestore } from '../db/backups.js';
 
 /**
  * @import { User } from '../../src/utils/rules/snapshot.js'
@@ -36,13 +36,16 @@ export function copiesMark(business) {
 export function checkCopies(business, user, { recordIds, photoIds }) {
   const [ids, withFile] = [[...recordIds, ...photoIds], new Set(photoIds)];
   const rows = business.db.all(
-    `SELECT operations.id, operations.received_at AS recordAt, erased,
-      iif(remote_handle IS NULL, NULL, photos.received_at) AS fileAt
-    FROM json_each(?) AS asked CROSS JOIN operations ON operations.id = asked.value
+    // A backup from before the erasure brings its photo back, and then needs what was done to it.
+    `SELECT work.id, work.received_at AS recordAt,
+      iif(remote_handle IS NULL, NULL, photos.received_at) AS fileAt,
+      erased AND (photo.id = work.id OR photo.received_at > ?) AS erased
+    FROM json_each(?) AS asked CROSS JOIN operations AS work ON work.id = asked.value
     LEFT JOIN photos ON photos.id =
-      iif(operations.type IN ('removePhoto', 'setPhase'), body ->> 'photoId', operations.id)
-    WHERE user_id = ?`,
-    ...[JSON.stringify(ids), user.id],
+      iif(work.type IN ('removePhoto', 'setPhase'), work.body ->> 'photoId', work.id)
+    LEFT JOIN operations AS photo ON photo.id = photos.id
+    WHERE work.user_id = ?`,
+    ...[lastBackup(business)?.madeAt ?? 0, JSON.stringify(ids), user.id],
   );
   const arrivals = new Map(
     rows.map(({ id, recordAt, fileAt, erased }) => [

@@ -398,6 +398,21 @@ test('a photo that the office erased stays erased, days later too', async (t) =>
   assert.deepEqual([world.operationCount(), phone.files.size, phone.shown.unsent], [0, 0, []]);
 });
 
+test("a crew's removal of a photo outlives the office's erasure of it, which a restore forgets", async (t) => {
+  const { world, phone, act, photo, alder } = await startDay(t);
+  const id = await photo(alder);
+  await world.clock.pass(MINUTE);
+  const backup = await world.backUp();
+  await act.removePhoto(alder, id);
+  await world.clock.pass(MINUTE);
+  await world.office('DELETE', `/photos/${id}`);
+  await world.clock.pass(2 * MINUTE);
+
+  await restore(world, backup, { lead: phone });
+
+  assert.deepEqual([world.stop('Alder Court').photos, phone.shown.unsent], [[], []]);
+});
+
 test("an erased person's copies go, though they had signed out before", async (t) => {
   const { world, phone, photo, alder } = await startDay(t);
   const { id } = world.user('lead');
