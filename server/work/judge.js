@@ -8,6 +8,7 @@ import { lastRestore } from '../db/backups.js';
 import { businessDate } from '../db/settings.js';
 import { refuse } from '../Refusal.js';
 import { placementsOf } from '../schedule/placements.js';
+import { sameRoute } from '../schedule/stopRecords.js';
 import { stopsWithIds } from '../schedule/stops.js';
 import { findMissingStop } from './missingStops.js';
 import { readProof } from './proofs.js';
@@ -50,6 +51,7 @@ function provenPlaces(business, { user, context }, subjectId) {
 
 /**
  * The stop's placements that the user can have worked on: the one on screen, and then the latest.
+ * Each sort outranks those before it.
  * @param {Business} business
  * @param {{ id: string, placement: number }} stop
  * @param {Tap} tap
@@ -57,9 +59,10 @@ function provenPlaces(business, { user, context }, subjectId) {
  */
 function knownPlaces(business, stop, tap) {
   const roles = rolesAt(business, tap, tap.at, tap.context.readAt);
-  /** @type {(number?: number) => (a: { number: number }, b: { number: number }) => number} */
-  const first = (number) => (a, b) => Number(b.number === number) - Number(a.number === number);
-  const isOnScreen = first(tap.context.placement);
+  // The number alone can mislead: a completed stop is shown where it was done, whichever is in force.
+  const shown = readProof(business, tap.user, stop.id, tap.context.proof);
+  /** @type {(test: (place: Place) => boolean) => (a: Place, b: Place) => number} */
+  const first = (test) => (a, b) => Number(test(b)) - Number(test(a));
   return placementsOf(business, stop.id)
     .flatMap((place) => {
       const held = roles.filter((one) => one.crewId === place.crewId && covers(one, place.date));
@@ -67,9 +70,10 @@ function knownPlaces(business, stop, tap) {
       return role ? { ...place, role } : [];
     })
     .reverse()
-    .sort(
-      (a, b) => isOnScreen(a, b) || b.date.localeCompare(a.date) || first(stop.placement)(a, b),
-    );
+    .sort(first(({ number }) => number === stop.placement))
+    .sort((a, b) => b.date.localeCompare(a.date))
+    .sort(first(({ number }) => number === tap.context.placement))
+    .sort(first((place) => shown !== null && sameRoute(place, shown)));
 }
 
 /**

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { placementsOf } from '../../server/schedule/placements.js';
+import { sameRoute } from '../../server/schedule/stopRecords.js';
 
 const STATUS_TYPES = ['complete', 'skip', 'reopen'];
 export const ITEM_TYPES = [...STATUS_TYPES, 'note', 'photo', 'extra'];
@@ -32,13 +33,16 @@ export function checkTime({ clock }, tap, at) {
 function placementOf({ business }, { wasRestored }, stop, tap) {
   if (stop.isMissing) return stop.placement;
   const { placement } = stop.changes.find(({ id }) => id === tap.id);
-  const { date, crewId } = placementsOf(business, stop.id)[placement - 1];
+  const placements = placementsOf(business, stop.id);
+  const { date, crewId } = placements[placement - 1];
   assert.deepEqual(
     [date, crewId],
     [tap.seen.date, tap.seen.crewId],
     `A ${tap.type} is on the wrong day or crew`,
   );
-  return wasRestored || tap.byOffice ? placement : tap.seen.placement;
+  if (wasRestored || tap.byOffice) return placement;
+  // A stop that was last seen completed shows where it was done, with the number that is in force.
+  return sameRoute(placements[tap.seen.placement - 1], tap.seen) ? tap.seen.placement : placement;
 }
 
 /** `taps` are those that were made on this stop, and each has had its time checked. */

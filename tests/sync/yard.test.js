@@ -227,3 +227,21 @@ test('a photo that is removed from a cancelled stop stays removed while its file
 
   assert.deepEqual(phone.shown.goneStops.get(alder).photos, []);
 });
+
+test('a stop that was put off twice is completed on the day in hand, also after an Undo', async (t) => {
+  const { world, act, alder } = await startDay(t);
+  for (const days of [1, 2]) {
+    await world.office('PUT', '/move', { stopIds: [alder], date: addDays(world.today, days) });
+  }
+  await world.clock.pass(16 * HOUR + MINUTE);
+  const completionId = await act.complete(alder);
+  await world.clock.pass(3_000);
+  await act.undo(alder, completionId);
+  await world.clock.pass(3_000);
+
+  await act.complete(alder);
+  await world.clock.pass(3_000);
+
+  const { status, date } = world.stop('Alder Court');
+  assert.deepEqual([status, date], ['completed', world.today]);
+});
