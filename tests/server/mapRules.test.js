@@ -136,6 +136,18 @@ test('an answer is kept while the places stay the same, without signal too', asy
   assert.deepEqual([store.getState().phase, store.getState().drive], ['failed', null]);
 });
 
+test('the return of signal brings an answer, also while a request from before is still failing', async (t) => {
+  const { settings } = await start(t);
+  let server = () => Promise.reject(new Error('No signal'));
+  const { store, show } = createRouteMap({ call: () => server(), fetchDrive });
+  const failing = show(zigzag(3));
+
+  server = async () => ({ mapbox: settings });
+  await Promise.all([show(zigzag(3)), failing]);
+
+  assert.equal(store.getState().phase, 'answered');
+});
+
 test("a slow answer about the old order does not replace the new order's", async (t) => {
   const { settings, faults } = await start(t);
   const { store, show } = createRouteMap({ call: async () => ({ mapbox: settings }), fetchDrive });

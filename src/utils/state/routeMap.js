@@ -23,6 +23,7 @@ export const NO_ANSWER = { route: '', phase: 'asking', mapbox: null, drive: null
  */
 export function createRouteMap({ call, fetchDrive }) {
   const store = createStore(() => NO_ANSWER);
+  let shows = 0;
   const askSettings = () => call(mapSettingsSchema, { method: 'GET', url: '/map' });
 
   /**
@@ -36,6 +37,19 @@ export function createRouteMap({ call, fetchDrive }) {
     return { phase: 'answered', mapbox, drive };
   }
 
+  /**
+   * The signal may return while a request from before is still failing, which earns another try.
+   * @param {Position[]} waypoints
+   * @returns {Promise<Partial<Answer>>}
+   */
+  function answerOrFailure(waypoints) {
+    const showsBefore = shows;
+    return answerFor(waypoints).catch(() => {
+      const isWanted = shows > showsBefore && store.getState().route === JSON.stringify(waypoints);
+      return isWanted ? answerOrFailure(waypoints) : { phase: 'failed' };
+    });
+  }
+
   return {
     store,
 
@@ -46,13 +60,14 @@ export function createRouteMap({ call, fetchDrive }) {
     async show(waypoints) {
       const route = JSON.stringify(waypoints);
       const known = store.getState();
+      shows += 1;
       if (known.route === route && known.phase === 'asking') return;
       const isAnswered = known.route === route && known.phase === 'answered';
       if (!isAnswered) store.setState({ ...NO_ANSWER, route });
       // An answer is kept without signal, but the business may have changed its token.
       const news = await (isAnswered
         ? askSettings().catch(() => ({}))
-        : answerFor(waypoints).catch(() => /** @type {const} */ ({ phase: 'failed' })));
+        : answerOrFailure(waypoints));
       if (store.getState().route === route) store.setState(news);
     },
   };
