@@ -177,3 +177,19 @@ test("a full phone whose date jumps ahead and back holds the right date's days",
 
   assert.deepEqual(dates(), before);
 });
+
+test('a slow refresh does not blur the measure of a clock that was set while the app was closed', async (t) => {
+  const { world, phone, alder } = await startDay(t);
+  phone.kill();
+  phone.clockErrorMs = HOUR;
+  phone.radio.fail('/auth/refresh', FATES.slowReply, 1);
+  await world.clock.finish(phone.launch());
+  await world.clock.pass(15_000);
+
+  phone.radio.fail('/operations', FATES.slowRequest, 1);
+  const tappedAt = world.clock.now();
+  await world.clock.finish(phone.crew.complete(alder));
+  await world.clock.pass(MINUTE);
+
+  assert.ok(Math.abs(completedAt(world) - tappedAt) <= 100);
+});

@@ -63,14 +63,16 @@ export function createCrewApi({ transport, authorizer, uploader }) {
     /**
      * @param {{ today: string, after?: string, hold: boolean }} params
      * @param {AbortSignal} signal
+     * @param {<Reply extends z.infer<typeof timeSchema>>(request: () => Promise<Reply>) => Promise<Reply>} measure
+     *   Times the request alone, since a slow refresh before it would blur the measure.
      */
-    fetchChanges: (params, signal) =>
-      call(changesSchema, {
-        url: '/changes',
-        params,
-        signal,
-        stallMs: params.hold ? HELD_STALL_MS : undefined,
-      }),
+    fetchChanges(params, signal, measure) {
+      const stallMs = params.hold ? HELD_STALL_MS : undefined;
+      const config = { url: '/changes', params, signal, stallMs };
+      return authorized((authorization) =>
+        measure(() => transport.call(changesSchema, { ...config, headers: { authorization } })),
+      );
+    },
 
     fetchTime: () => transport.call(timeSchema, { url: '/time' }),
 

@@ -38,7 +38,7 @@ export function createReader(
     const params = { today: today(), hold };
     const after = position.today === params.today ? position.cursor : undefined;
     const takeIn = expect();
-    const changes = await clockWatch.measure(() => api.fetchChanges({ ...params, after }, signal));
+    const changes = await api.fetchChanges({ ...params, after }, signal, clockWatch.measure);
     connection.report(true);
     // The old date's days are gone from now on, even if the new ones cannot be saved.
     if (!after) position = { today: '', cursor: '' };
