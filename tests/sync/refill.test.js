@@ -413,6 +413,25 @@ test("a crew's removal of a photo outlives the office's erasure of it, which a r
   assert.deepEqual([world.stop('Alder Court').photos, phone.shown.unsent], [[], []]);
 });
 
+test('a removed photo whose file still waits stays off the screen while its removal is sent again', async (t) => {
+  const { world, phone, act, photo, alder, backup } = await afterBackup(t);
+  phone.radio.fail('/photos', FATES.serverError, 20);
+  const id = await photo(alder);
+  await act.removePhoto(alder, id);
+  await world.clock.pass(MINUTE);
+  await restore(world, backup, {});
+  phone.onReply = ({ url }) =>
+    url.endsWith('/copies') && phone.radio.fail('', FATES.requestLost, 99);
+
+  await phone.signIn('lead');
+  await world.clock.pass(5_000);
+
+  assert.deepEqual(
+    [phone.shown.unsent.map(({ operation }) => operation.type), phone.stop('Alder Court').photos],
+    [['photo', 'removePhoto'], []],
+  );
+});
+
 test("an erased person's copies go, though they had signed out before", async (t) => {
   const { world, phone, photo, alder } = await startDay(t);
   const { id } = world.user('lead');

@@ -162,14 +162,10 @@ export function createCopies({ storage, photoFilesOf }, clock) {
           return entry ? { ...entry, resending } : [];
         }),
       );
-      // A photo is confirmed only with its file, and so after the work that amends it.
-      const isPhoto = (/** @type {Entry} */ { operation }) => operation.type === 'photo';
-      await requeue([...entries.filter(isPhoto), ...entries.filter((one) => !isPhoto(one))]).catch(
-        async (error) => {
-          await inTurn(async () => (known = undefined));
-          throw error;
-        },
-      );
+      await requeue(entries).catch(async (error) => {
+        await inTurn(async () => (known = undefined));
+        throw error;
+      });
       await inTurn(() => dropRecords(taken));
     },
 

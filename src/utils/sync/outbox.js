@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { notSaved } from '../rules/failure.js';
 import { parseJson } from '../rules/json.js';
-import { contextSchema, operationSchema } from '../rules/operationTable.js';
+import { contextSchema, operationSchema, targetOf } from '../rules/operationTable.js';
 import { problemSchema } from '../rules/problems.js';
 import { keysUnder } from './storage.js';
 
@@ -144,17 +144,25 @@ export async function openOutbox(storage, userId, onChange) {
       }),
 
     /**
-     * Puts copies back ahead of all other work, which may build on them.
+     * Puts copies back ahead of all other work, which may build on them. A photo is confirmed only
+     * with its file, and so after the work that amends it. It goes first, also if it is still here.
      * @param {Entry[]} copies In order.
      */
     async requeue(copies) {
-      const first = Math.min(0, ...[...entries.values()].map(({ position }) => position));
+      const held = [...entries.values()];
+      const amended = new Set(copies.map(({ operation }) => targetOf(operation)));
+      const ahead = [
+        ...held.filter(({ operation }) => amended.has(operation.id)),
+        ...copies.map(
+          (entry) => /** @type {Entry} */ ({ ...entry, state: 'queued', recorded: false }),
+        ),
+      ];
+      const isPhoto = (/** @type {Entry} */ { operation }) => operation.type === 'photo';
+      const first = Math.min(0, ...held.map(({ position }) => position)) - ahead.length;
       await save(
-        copies.map((entry, n) => ({
+        [...ahead.filter(isPhoto), ...ahead.filter((one) => !isPhoto(one))].map((entry, n) => ({
           ...entry,
-          position: first - copies.length + n,
-          state: 'queued',
-          recorded: false,
+          position: first + n,
         })),
       );
     },
