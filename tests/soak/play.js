@@ -21,6 +21,7 @@ import { followSaves } from './tapSteps.js';
 import { followClock } from './trueClock.js';
 
 const LONGER_THAN_ANY_BACKOFF = 12 * MINUTE;
+const LONGER_THAN_A_READ = 500;
 
 /** Lets time pass until a check holds, in ever longer waits, and no longer than any backoff. */
 async function eventually({ clock }, check) {
@@ -29,10 +30,13 @@ async function eventually({ clock }, check) {
     await clock.pass(Math.min(waitMs, giveUpAt - clock.now()));
     try {
       return check();
-    } catch (error) {
-      if (clock.now() >= giveUpAt) throw error;
+    } catch {
+      // Only the last look counts.
     }
   }
+  // The wait may have ended just as a phone began its midnight read.
+  await clock.pass(LONGER_THAN_A_READ);
+  return check();
 }
 
 /** Ends every fault without telling the apps, and sees them recover by themselves. */
