@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { trueTapTime } from '../../server/work/tapTime.js';
+import { addDays } from '../../src/utils/rules/dates.js';
 import { FATES } from '../simulation/radio.js';
 import { HOUR, MINUTE, startDay } from '../simulation/world.js';
 
@@ -192,4 +193,17 @@ test('a slow refresh does not blur the measure of a clock that was set while the
   await world.clock.pass(MINUTE);
 
   assert.ok(Math.abs(completedAt(world) - tappedAt) <= 100);
+});
+
+test("a clock that is set back over midnight does not put today's stop on yesterday", async (t) => {
+  const { world, phone, act, alder, birch } = await startDay(t);
+  await world.office('PUT', '/move', { stopIds: [alder], date: addDays(world.today, 1) });
+  await world.clock.pass(MINUTE);
+  phone.setSignal(false);
+  await world.clock.pass(16 * HOUR);
+  phone.clockErrorMs = -3 * HOUR;
+  await act.addNote(birch, 'New sod');
+
+  assert.equal(phone.shown.today, addDays(world.today, 1));
+  await assert.rejects(act.complete(alder), /futureStop/);
 });

@@ -45,7 +45,7 @@ export async function openCrewSync(tools, snapshot) {
     userId: snapshot.user.id,
     attended: true,
     onOutbox() {
-      show(workView());
+      show(workView(getState().today));
       refusedWork.sendDue();
     },
     onSender: (state) =>
@@ -74,15 +74,22 @@ export async function openCrewSync(tools, snapshot) {
     },
   });
 
-  const workView = () => ({
-    ...stopsView(snapshot, outbox.all(), localDate(clock.now())),
+  /** @param {string} today */
+  const workView = (today) => ({
+    ...stopsView(snapshot, outbox.all(), today),
     ...crewView(snapshot, outbox.all()),
     ...queueView(snapshot.user, outbox.all(), getState().setbacks ?? {}),
   });
 
-  function routeView() {
+  /** Only this changes the date, so that the list and its stops are never of different days. */
+  function wholeView() {
     const today = localDate(clock.now());
-    return { today, readAt: snapshot.readAt, routeNews: routeNewsOf(snapshot, today) };
+    return {
+      ...workView(today),
+      today,
+      readAt: snapshot.readAt,
+      routeNews: routeNewsOf(snapshot, today),
+    };
   }
 
   async function save() {
@@ -101,7 +108,7 @@ export async function openCrewSync(tools, snapshot) {
     // So is a photo whose file is still on its way, since that work may remove or switch it.
     const onServer = [...outbox.all().filter(({ recorded }) => recorded), ...included];
     snapshot.goneStops = snapshot.goneStops.map(overlayOf(onServer, snapshot.user));
-    show({ ...workView(), ...routeView() });
+    show(wholeView());
 
     await save();
     await delivery.settle(included);
@@ -120,15 +127,14 @@ export async function openCrewSync(tools, snapshot) {
   /** Reads now, and again at midnight. */
   async function read() {
     if (closed) return;
-    show({ ...workView(), ...routeView() });
+    show(wholeView());
     cancelMidnight();
     cancelMidnight = clock.after(msUntilMidnight(clock.now()), read);
     await reader.wake();
   }
 
   show({
-    ...workView(),
-    ...routeView(),
+    ...wholeView(),
     online: true,
     fetching: false,
     readProblem: null,
@@ -162,7 +168,7 @@ export async function openCrewSync(tools, snapshot) {
 
     seeRouteNews() {
       snapshot = { ...snapshot, seenRoute: routeAsSeen(snapshot, getState().today) };
-      show(routeView());
+      show(wholeView());
       // If it is not saved now, it is with the next read.
       return inTurn(save).catch(() => {});
     },
