@@ -222,8 +222,11 @@ async function emptyStates({ phone, server, see, tap }) {
   await changeUser(server.business, emailOf('member'), { crew: null });
   await page.reload();
   await see(say('problems.noCrew'), 'today-no-crew');
-  await page.evaluate(() => void delete Date.prototype.getDay);
-  await phone.openTab(say('tab.Week'));
+  // In one step, since a read in between would crash Today and take the tab away.
+  await page.getByRole('tab', { name: say('tab.Week') }).evaluate((tab) => {
+    delete Date.prototype.getDay;
+    tab.click();
+  });
   await see(say('crash.title'), 'crash');
   await page.addInitScript(() => delete IDBObjectStore.prototype.get);
   await page.reload();
