@@ -10,17 +10,22 @@ export const useSettings = () => useRead('/settings');
 
 /**
  * Puts the page on the business's clock. A business that has never chosen a time zone gets this
- * browser's, which is a far better guess than its server's.
+ * browser's, which is a far better guess than its server's. There is no zone until that choice is
+ * saved or has failed, since a form that opened before it would take it for someone else's change.
  */
 export function useBusinessTimeZone() {
   const { data } = useSettings();
   const lacksZone = data?.timeZoneChosen === false;
-  const timeZone = lacksZone ? BROWSER_TIME_ZONE : data?.timeZone;
-  const { mutate: choose } = useWrite(() => changeSchedule('/settings', { timeZone }));
+  const { mutate: choose, isError } = useWrite(() =>
+    changeSchedule('/settings', { timeZone: BROWSER_TIME_ZONE }),
+  );
+  const timeZone = lacksZone ? isError && BROWSER_TIME_ZONE : data?.timeZone;
 
   useEffect(() => {
-    if (timeZone) setTimeZone(timeZone);
     if (lacksZone) choose();
-  }, [timeZone, lacksZone, choose]);
+  }, [lacksZone, choose]);
+  useEffect(() => {
+    if (timeZone) setTimeZone(timeZone);
+  }, [timeZone]);
   return useTimeZone();
 }

@@ -129,6 +129,33 @@ test("an open preview is not worked out again for a crew's writes, or as time pa
   assert.equal(previews, 1);
 });
 
+test("the first browser's choice of a time zone is not in the way of its first Save", async (t) => {
+  const { server, office } = await start(t, {
+    beforeLoad: (page) =>
+      page.addInitScript(() => history.replaceState(null, '', '/office/settings')),
+  });
+
+  await office.field('Business name').fill('Made-up Lawns');
+  await until(async () => (await server.ask('GET', '/settings')).timeZoneChosen);
+  await office.tap('Save');
+
+  await office.link('Made-up Lawns').waitFor();
+});
+
+test('a business whose time zone cannot be saved is shown in that of the browser', async (t) => {
+  const full = { status: 507, json: { error: { code: 'diskFull', message: 'Full.' } } };
+  const { server, office } = await start(t, {
+    beforeLoad: (page) =>
+      page.route('**/api/office/settings', (route) =>
+        route.request().method() === 'PUT' ? route.fulfill(full) : route.fallback(),
+      ),
+  });
+
+  await office.entry('Alder Court').waitFor();
+
+  assert.equal((await server.ask('GET', '/settings')).timeZoneChosen, false);
+});
+
 test("the first browser gives the business its time zone, and Settings' then rules", async (t) => {
   const [east, west] = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
   const headingIn = (timeZone) =>
@@ -148,7 +175,7 @@ test("the first browser gives the business its time zone, and Settings' then rul
   await office.sees(/^Enter a whole address/);
   await office.checkAccess();
   await office.go('Day');
-  await office.tap('Keep editing');
+  await office.confirm('Keep editing');
   await office.field('Privacy policy').fill('https://example.test/privacy');
   await office.tap('Save');
   await office.link('Made-up Lawns').click();
