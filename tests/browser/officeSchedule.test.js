@@ -197,7 +197,7 @@ test('a new customer needs an address and a crew, and nothing typed is lost unas
   await office.sees('Enter the street address.');
   await office.page.locator('.field-error', { hasText: 'Choose a crew.' }).waitFor();
   for (let n = 0; n < 3; n++) await office.page.keyboard.press('Escape');
-  await office.tap('Keep editing');
+  await office.confirm('Keep editing');
   await office.field('Address').fill('9 Made Up Rd');
   await office.choose('Crew', 'Oak');
   await office.sees(/^This will add Fir Bakery/);

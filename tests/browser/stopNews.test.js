@@ -101,9 +101,13 @@ test("a lead's buttons come with a promotion, but not on a stop that had left th
   await phone.hasInSight(/^Alder Court: The office cancelled it\./);
 
   await changeUser(server.business, emailOf('member'), { role: 'lead' });
-  // Once Today, behind this screen, has a later change, the phone knows of the promotion too.
-  await moveStop(server, 'Elm Crew Yard', { crew: 'Oak' });
-  await until(() => phone.page.getByText('Elm Crew Yard').count());
+  // Reads come one at a time, so a phone that hears of a later change has taken in the promotion.
+  for (const crew of ['Oak', 'Elm']) {
+    await Promise.all([
+      phone.page.waitForResponse('**/api/changes*'),
+      moveStop(server, 'Elm Crew Yard', { crew }),
+    ]);
+  }
 
   const leadsButtons = phone.page.getByRole('button', { name: /^(Note|Extra work)$/ });
   assert.equal(await leadsButtons.count(), 0);

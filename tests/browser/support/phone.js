@@ -103,7 +103,9 @@ export async function openPhone(t, { origin }, who, options) {
   };
   if (who) {
     await phone.signIn(who);
-    await page.getByRole('tab', { name: say('tab.Today') }).waitFor();
+    // The tabs show before the first read, which a test that cuts the signal next would cut too.
+    const noStops = base.text(say('today.empty')).or(base.text(say('problems.noCrew')));
+    await phone.rows().or(noStops).first().waitFor();
   }
   return phone;
 }
