@@ -30,12 +30,11 @@ export function lastBackup({ dir }) {
 /**
  * Whichever day is restored, it holds everything that was confirmed before this time. A backup that
  * is dated in the future was made by a wrong clock, and vouches for nothing.
- * @param {Business} business
+ * @param {Backup | null} backup
+ * @param {number} now
  */
-export function backedUpUntil(business) {
-  const backup = lastBackup(business);
-  return backup && backup.madeAt <= business.now() ? backup.earliestAt : 0;
-}
+export const backedUpUntil = (backup, now) =>
+  backup && backup.madeAt <= now ? backup.earliestAt : 0;
 
 /**
  * @param {Business} business

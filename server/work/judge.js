@@ -22,6 +22,7 @@ import { stopToJudge, storedWork } from './stops.js';
  * @import { Business } from '../db/business.js'
  * @import { MissingStop } from './missingStops.js'
  * @typedef {Parameters<typeof rolesAt>[1] & { context: TapContext, at: number }} Tap
+ * @typedef {ReturnType<typeof readProof>} Proof
  * @typedef {{ crewId: string, date: string, role: User['role'], number?: number, isGenuine?: boolean }} Place
  */
 
@@ -35,16 +36,15 @@ const OPERATIONS_PER_STOP = 500;
 export const latestToday = ({ now }) => addDays(dateOf(utcTimestamp(now())), 1);
 
 /**
- * The role, crew and day that the tap's proof gives it, if a restore may have forgotten them.
+ * The role, crew and day that a tap's proof gives it, if a restore may have forgotten them.
  * @param {Business} business
- * @param {Tap} tap
- * @param {string} subjectId
+ * @param {Proof} proof
  * @returns {Place[]}
  */
-function provenPlaces(business, { user, context }, subjectId) {
+function provenPlaces(business, proof) {
+  if (!proof?.isGenuine || !proof.isBeforeRestore) return [];
   const restore = recentRestore(business);
-  const proof = restore && readProof(business, user, subjectId, context.proof);
-  if (!restore || !proof?.isGenuine || !proof.isBeforeRestore) return [];
+  if (!restore) return [];
   const backupDate = businessDate(business, restore.backupMadeAt ?? restore.at - COPIES_KEPT_MS);
   return proof.date >= addDays(backupDate, -WEEK_DAYS) ? [proof] : [];
 }
@@ -55,12 +55,12 @@ function provenPlaces(business, { user, context }, subjectId) {
  * @param {Business} business
  * @param {{ id: string, placement: number }} stop
  * @param {Tap} tap
+ * @param {Proof} shown A placement's number alone can mislead, since a completed stop is shown where
+ *   it was done, whichever is in force.
  * @returns {Place[]}
  */
-function knownPlaces(business, stop, tap) {
+function knownPlaces(business, stop, tap, shown) {
   const roles = rolesAt(business, tap, tap.at, tap.context.readAt);
-  // The number alone can mislead: a completed stop is shown where it was done, whichever is in force.
-  const shown = readProof(business, tap.user, stop.id, tap.context.proof);
   /** @type {(test: (place: Place) => boolean) => (a: Place, b: Place) => number} */
   const first = (test) => (a, b) => Number(test(b)) - Number(test(a));
   return placementsOf(business, stop.id)
@@ -81,11 +81,10 @@ function knownPlaces(business, stop, tap) {
  * proof. The office sees such work before it counts.
  * @param {Business} business
  * @param {Tap} tap
- * @param {string} stopId
+ * @param {Proof} proof
  * @returns {Place[]}
  */
-function missingPlaces(business, { user, context }, stopId) {
-  const proof = readProof(business, user, stopId, context.proof);
+function missingPlaces(business, { user }, proof) {
   if (proof?.isGenuine) return [proof];
   if (!proof || !user.crewId || !recentRestore(business)) throw refuse('unknownStop');
   return [{ crewId: user.crewId, role: user.role, date: proof.date }];
@@ -115,15 +114,16 @@ function stopOfAmendedWork(business, operation) {
  * @returns {{ stopId: string, place: Place, missing?: MissingStop }}
  */
 export function judgeStopWork(business, operation, tap) {
-  const proven = provenPlaces(business, tap, operation.stopId);
+  const proof = readProof(business, tap.user, operation.stopId, tap.context.proof);
+  const proven = provenPlaces(business, proof);
   const id = (proven.length > 0 && stopOfAmendedWork(business, operation)) || operation.stopId;
   const wasMissing = ![undefined, id].includes(
     findMissingStop(business, id)?.placedOn ?? undefined,
   );
   const [scheduled] = wasMissing ? [] : stopsWithIds(business, [id]);
   const places = scheduled
-    ? [...proven, ...knownPlaces(business, scheduled, tap)]
-    : missingPlaces(business, tap, operation.stopId);
+    ? [...proven, ...knownPlaces(business, scheduled, tap, proof)]
+    : missingPlaces(business, tap, proof);
   if (places.length === 0) throw refuse('otherCrew');
 
   const stop = stopToJudge(business, scheduled ?? { id }, targetOf(operation));
@@ -161,7 +161,7 @@ export function judgeHours(business, { personId, tappedAt }, tap) {
   const { user, context, at } = tap;
   const [person] = accountsWhere(business, 'users.id = ?', personId);
   if (!person) throw refuse('notOnCrew');
-  if (provenPlaces(business, tap, personId).length > 0) return;
+  if (provenPlaces(business, readProof(business, user, personId, context.proof)).length > 0) return;
 
   const date = dateAt(utcTimestamp(at), tappedAt);
   const roles = rolesAt(business, tap, at, context.readAt).filter((role) => covers(role, date));

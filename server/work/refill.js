@@ -24,7 +24,7 @@ export function recentRestore(business) {
  */
 export function copiesMark(business) {
   const [{ count }] = business.db.all('SELECT count(*) AS count FROM photos WHERE erased');
-  return `${backedUpUntil(business)}.${count}`;
+  return `${backedUpUntil(lastBackup(business), business.now())}.${count}`;
 }
 
 /**
@@ -35,6 +35,7 @@ export function copiesMark(business) {
  */
 export function checkCopies(business, user, { recordIds, photoIds }) {
   const [ids, withFile] = [[...recordIds, ...photoIds], new Set(photoIds)];
+  const backup = lastBackup(business);
   const rows = business.db.all(
     // A backup from before the erasure brings its photo back, and then needs what was done to it.
     `SELECT work.id, work.received_at AS recordAt,
@@ -45,7 +46,7 @@ export function checkCopies(business, user, { recordIds, photoIds }) {
       iif(work.type IN ('removePhoto', 'setPhase'), work.body ->> 'photoId', work.id)
     LEFT JOIN operations AS photo ON photo.id = photos.id
     WHERE work.user_id = ?`,
-    ...[lastBackup(business)?.madeAt ?? 0, JSON.stringify(ids), user.id],
+    ...[backup?.madeAt ?? 0, JSON.stringify(ids), user.id],
   );
   const arrivals = new Map(
     rows.map(({ id, recordAt, fileAt, erased }) => [
@@ -53,7 +54,7 @@ export function checkCopies(business, user, { recordIds, photoIds }) {
       erased ? -Infinity : withFile.has(id) ? fileAt : recordAt,
     ]),
   );
-  const until = backedUpUntil(business);
+  const until = backedUpUntil(backup, business.now());
   return {
     missing: ids.filter((id) => (arrivals.get(id) ?? null) === null),
     released: ids.filter((id) => (arrivals.get(id) ?? Infinity) < until),

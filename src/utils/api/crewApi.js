@@ -50,10 +50,11 @@ export function createCrewApi({ transport, authorizer, uploader }) {
    * @template Value
    * @param {z.ZodType<Value>} schema
    * @param {import('./transport.js').Call} config
+   * @param {(request: () => Promise<Value>) => Promise<Value>} [around] Runs each try of the request.
    */
-  const call = (schema, config) =>
+  const call = (schema, config, around = (request) => request()) =>
     authorized((authorization) =>
-      transport.call(schema, { ...config, headers: { authorization } }),
+      around(() => transport.call(schema, { ...config, headers: { authorization } })),
     );
 
   return {
@@ -68,10 +69,7 @@ export function createCrewApi({ transport, authorizer, uploader }) {
      */
     fetchChanges(params, signal, measure) {
       const stallMs = params.hold ? HELD_STALL_MS : undefined;
-      const config = { url: '/changes', params, signal, stallMs };
-      return authorized((authorization) =>
-        measure(() => transport.call(changesSchema, { ...config, headers: { authorization } })),
-      );
+      return call(changesSchema, { url: '/changes', params, signal, stallMs }, measure);
     },
 
     fetchTime: () => transport.call(timeSchema, { url: '/time' }),
