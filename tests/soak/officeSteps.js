@@ -113,6 +113,7 @@ export function officeSteps(world, story, { planIds }) {
       const [{ id: stopId }] = (await put('/stops', newStop(today()))).stops;
       await world.office('PUT', `/missing-stops/${missing.id}`, { stopId });
       story.placedOn.set(missing.id, stopId);
+      story.everPlaced.add(missing.id);
     },
   };
 }

@@ -20,8 +20,9 @@ function checkOperations(world, story) {
     assert.ok(tap, 'The server has work that nobody tapped');
     assert.ok(!tap.rejected, `The server has a ${tap.type} that the app said was not saved`);
     assert.equal(user_id, tap.userId, `A ${tap.type} has the wrong author`);
-    // After a second restore, an amendment may have gone with its work to the stop that this named.
-    if (operation.stopId === ledger.get(tap.target)?.stopId) tap.stopId = operation.stopId;
+    // A second restore undoes the office's placing, and an amendment then goes back with its work.
+    const { stopId: namedId } = ledger.get(tap.target) ?? {};
+    if (story.everPlaced.has(namedId) && operation.stopId === namedId) tap.stopId = namedId;
     for (const name of TAP_FIELDS) assert.equal(operation[name], tap[name], `Wrong ${name}`);
     checkTime(world, tap, at);
     tap.recordedAt = Date.parse(at);

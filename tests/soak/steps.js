@@ -23,6 +23,8 @@ export const newStory = () => ({
   redo: null,
   /** For each stop that a restore lost, the visit that the office has put its work on. */
   placedOn: new Map(),
+  /** The same stops, with those whose placing a later restore has undone. */
+  everPlaced: new Set(),
   stopsAdded: 0,
   /** The disk is full only for the phones, so that the office's steps take effect. */
   serverFullUntil: 0,
