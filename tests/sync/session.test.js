@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { revokeAllTokens } from '../../server/accounts/tokens.js';
 import { answering, FATES } from '../simulation/radio.js';
 import { MINUTE, startDay } from '../simulation/world.js';
+import { credentialsOf } from '../support/business.js';
 
 const tokenCount = ({ business }) =>
   business.db.all("SELECT * FROM tokens WHERE kind <> 'office'").length;
@@ -175,4 +176,26 @@ test('a keychain entry that outlived the app signs nobody in', async (t) => {
   await world.clock.pass(1_000);
 
   assert.deepEqual([phone.phase, phone.secret, tokenCount(world)], ['signedOut', null, 0]);
+});
+
+test('a sign-in that is cut short does not revive the token that a full phone left stored', async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  const signIn = () => phone.session.signIn(credentialsOf('lead'));
+  await act.complete(alder);
+  phone.diskFull = true;
+  const stored = phone.secret;
+  const ending = phone.session.signOut();
+  await assert.rejects(world.clock.finish(ending.then(signIn)));
+  await world.clock.pass(1_000);
+  assert.equal(phone.secret, stored);
+
+  Object.assign(phone, { diskFull: false, writesUntilKilled: 1 });
+  signIn();
+  await world.clock.pass(1_000);
+  assert.equal(phone.phase, 'killed');
+  await world.clock.finish(phone.launch());
+  assert.equal(phone.phase, 'signedOut');
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual([phone.secret, tokenCount(world), world.operationCount()], [null, 0, 1]);
 });

@@ -130,8 +130,9 @@ export function createSession(options) {
         if (vault.present) await leave(null);
         if (!user.crewId) throw new Failure('refused', { code: 'noCrew' });
         const snapshot = emptySnapshot(user);
-        await writeCache(storage, snapshot).catch(notSaved);
+        // The token goes first, or a crash between the two would revive one that a full phone kept.
         await vault.save(login, vault.departed).catch(notSaved);
+        await writeCache(storage, snapshot).catch(notSaved);
         await begin(login, snapshot, access);
       } catch (error) {
         // The session is of no use to its user, but it can still send their work.
