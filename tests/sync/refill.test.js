@@ -604,3 +604,21 @@ test("a full phone that signs out and restarts still sends an erased person's wo
 
   assert.deepEqual([world.operationCount(), phone.tracesOf(id)], [1, []]);
 });
+
+test("an erased person's token goes once a full phone has room, though another's must stay", async (t) => {
+  const { world, phone, act, alder } = await startDay(t);
+  const { id } = world.user('member');
+  phone.radio.fail('/operations', FATES.requestLost, Infinity);
+  await act.complete(alder);
+  await phone.signIn('member');
+  phone.diskFull = true;
+  await eraseUser(world.business, id);
+  await world.clock.pass(MINUTE);
+  assert.equal(phone.phase, 'signedOut');
+
+  phone.diskFull = false;
+  await world.clock.pass(MINUTE);
+
+  assert.deepEqual(phone.tracesOf(id), []);
+  assert.ok(phone.secret.includes(world.user('lead').id));
+});

@@ -86,10 +86,9 @@ export function createSession(options) {
    * @param {Problem | null} problem
    */
   async function leave(problem) {
-    const { present, departed } = vault;
     const state = store.getState();
     // Giving up the token or the cache ends the session; after a crash, the next start does the rest.
-    await Promise.all([present && vault.save(null, [...departed, present]), stopSync()]);
+    await Promise.all([vault.present && vault.depart(vault.present), stopSync()]);
     await removeUnder(storage, CACHE_PREFIX);
     if (state.phase === 'signedIn') await rememberName(storage, state.crew.store.getState().user);
     const hasToken = (/** @type {string} */ id) =>
@@ -136,7 +135,7 @@ export function createSession(options) {
         await begin(login, snapshot, access);
       } catch (error) {
         // The session is of no use to its user, but it can still send their work.
-        await vault.save(null, [...vault.departed, login]);
+        await vault.depart(login);
         throw error;
       } finally {
         await ended.restart();

@@ -22,13 +22,21 @@ export async function openVault(secrets) {
      * @param {Login[]} departed
      */
     async save(present, departed) {
-      const secret = JSON.stringify({ ...present, departed });
-      if (present) await secrets.write(secret);
-      else if (departed.length === 0) await secrets.clear();
-      // A full phone must still sign out. The token that stays stored can still send its work, and
-      // is no session without the cached days.
-      else await secrets.write(secret).catch(() => {});
+      if (!present && departed.length === 0) await secrets.clear();
+      else await secrets.write(JSON.stringify({ ...present, departed }));
       Object.assign(vault, { present, departed });
+    },
+
+    /**
+     * Ends a session, also on a full phone. The token that stays stored there can still send its
+     * work, and is no session without the cached days.
+     * @param {Login} login
+     */
+    async depart(login) {
+      const departed = [...vault.departed, login];
+      await vault
+        .save(null, departed)
+        .catch(() => Object.assign(vault, { present: null, departed }));
     },
   };
   return vault;
