@@ -57,8 +57,10 @@ export function watchPhone(world, phone, story, violations) {
       if (tap.isLostByServer && phone.copyIds().includes(tap.id)) continue;
       const isWaiting = unsent.some(({ operation }) => operation.id === tap.id);
       if (isWaiting && ledger.get(tap.target)?.isLostByServer) continue;
-      if (!story.placedOn.has(tap.stopId))
-        violations.add(`A confirmed ${tap.type} left the screen`);
+      // A restore may undo the office's placing, which a session from before it still shows.
+      const placed =
+        phone.signedInAt[user.id] <= story.restoredAt ? story.everPlaced : story.placedOn;
+      if (!placed.has(tap.stopId)) violations.add(`A confirmed ${tap.type} left the screen`);
     }
   }
 
