@@ -53,20 +53,35 @@ export async function serverWithLastVisit(t, rows) {
   return now;
 }
 
+/** Makes new requests wait until `action` is over. */
+async function holdRequestsDuring({ app: { server } }, action) {
+  const [answer] = server.listeners('request');
+  const held = [];
+  const hold = (request, reply) => held.push(() => answer(request, reply));
+  server.off('request', answer).on('request', hold);
+  await action();
+  server.off('request', hold).on('request', answer);
+  for (const release of held) release();
+}
+
 /** A server and phones' options that share a clock, which starts at `time`. */
 export async function sharedClock(t, time, serverOptions) {
   let ahead = time - Date.now();
   const now = () => Date.now() + ahead;
+  const server = await startServer(t, { ...serverOptions, now });
   return {
-    server: await startServer(t, { ...serverOptions, now }),
+    server,
     options: { beforeLoad: (page) => page.clock.install({ time: now() }) },
-    /** For one phone, or a list of them. */
-    async passMinutes(phones, minutes) {
-      ahead += minutes * 60_000;
-      await Promise.all(
-        [phones].flat().map(({ page }) => page.clock.fastForward(minutes * 60_000)),
-      );
-    },
+    /**
+     * For one phone, or a list of them. A phone that heard the server's time while only one of the
+     * clocks had moved would take its own for wrong, and correct its taps.
+     */
+    passMinutes: (phones, minutes) =>
+      holdRequestsDuring(server, async () => {
+        const ms = minutes * 60_000;
+        await Promise.all([phones].flat().map(({ page }) => page.clock.fastForward(ms)));
+        ahead += ms;
+      }),
   };
 }
 
