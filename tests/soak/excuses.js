@@ -1,11 +1,15 @@
 /** All the work that need not be on the server in the end, and why the product cannot bring it. */
 
+export const signedInBeforeRestore = (story, phone, userId) =>
+  phone.signedInAt[userId] <= story.restoredAt;
+
 /**
  * A restore ends every session, and an erased person can never sign in again. So their phone wipes
  * the copies that it had not yet sent again, and whatever it has no session left to send.
  */
-export const isStranded = ({ erased, restoredAt }, { userId, phone, isLostByServer }) =>
-  userId === erased?.userId && (isLostByServer || phone.signedInAt[userId] <= restoredAt);
+export const isStranded = (story, { userId, phone, isLostByServer }) =>
+  userId === story.erased?.userId &&
+  (isLostByServer || signedInBeforeRestore(story, phone, userId));
 
 /** A photo that the office has erased is not to come back after a restore. */
 export const isExcused = (story, tap) =>

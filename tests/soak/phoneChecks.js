@@ -9,7 +9,13 @@ import { NO_YARD } from '../../server/work/stops.js';
 import { addDays } from '../../src/utils/rules/dates.js';
 import { WEEK_DAYS } from '../../src/utils/rules/limits.js';
 import { stopSchema } from '../../src/utils/rules/snapshot.js';
-import { amendsLostWork, isFileExcused, isOwed, isStranded } from './excuses.js';
+import {
+  amendsLostWork,
+  isFileExcused,
+  isOwed,
+  isStranded,
+  signedInBeforeRestore,
+} from './excuses.js';
 import { idsWithFile, recordedIds } from './serverSteps.js';
 import { isAmended, isErased, itemsOf, ITEM_TYPES } from './truth.js';
 
@@ -58,8 +64,9 @@ export function watchPhone(world, phone, story, violations) {
       const isWaiting = unsent.some(({ operation }) => operation.id === tap.id);
       if (isWaiting && ledger.get(tap.target)?.isLostByServer) continue;
       // A restore may undo the office's placing, which a session from before it still shows.
-      const placed =
-        phone.signedInAt[user.id] <= story.restoredAt ? story.everPlaced : story.placedOn;
+      const placed = signedInBeforeRestore(story, phone, user.id)
+        ? story.everPlaced
+        : story.placedOn;
       if (!placed.has(tap.stopId)) violations.add(`A confirmed ${tap.type} left the screen`);
     }
   }
