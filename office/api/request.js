@@ -1,4 +1,4 @@
-import { sessionEnded, sessionWorks } from './session.js';
+import { sessionEnded, sessionNumber, sessionWorks } from './session.js';
 
 export const API = '/api/office';
 
@@ -64,6 +64,7 @@ export async function request(method, path, body, options = {}) {
     headers: { 'content-type': contentType, ...options.headers },
     body: isFile ? body : JSON.stringify(body),
   };
+  const sentIn = sessionNumber();
   const { status, reply } = await fetch(API + path, {
     method,
     signal: AbortSignal.timeout(timeoutMs),
@@ -79,6 +80,8 @@ export async function request(method, path, body, options = {}) {
   // A proxy's error may be JSON too.
   if (!reply?.error?.code) throw noAnswer(writes);
   const error = new RequestError(reply.error, status);
-  if (method === 'GET' && (status === 401 || status === 403)) sessionEnded(error.message);
+  const isShutOut = method === 'GET' && (status === 401 || status === 403);
+  // A slow refusal says nothing of a session that has started since.
+  if (isShutOut && sentIn === sessionNumber()) sessionEnded(error.message);
   throw error;
 }

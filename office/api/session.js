@@ -6,7 +6,12 @@ const HAD_SESSION = 'office.hadSession';
 
 export const useSession = create(() => ({ signedIn: true, whyEnded: '' }));
 
+let signIns = 0;
+
+export const sessionNumber = () => signIns;
+
 export function sessionStarted() {
+  signIns += 1;
   useSession.setState({ signedIn: true, whyEnded: '' });
 }
 

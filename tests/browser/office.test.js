@@ -145,6 +145,30 @@ test('an ended session is explained, and signing in returns to the same day', as
   await office.sees('Dogwood School');
 });
 
+test('a late refusal of a read from before the sign-in does not end the new session', async (t) => {
+  const server = await startServer(t);
+  let deliver;
+  const holdReply = async (route) => {
+    const response = await route.fetch();
+    deliver = () => route.fulfill({ response });
+  };
+  const office = await openOffice(t, server, null, {
+    beforeLoad: (page) => page.route('**/api/office/settings', holdReply, { times: 1 }),
+  });
+  await until(() => deliver);
+  await office.signIn('admin');
+  await office.sees('Alder Court');
+
+  const [refusal] = await Promise.all([
+    office.page.waitForResponse((reply) => reply.status() === 401),
+    deliver(),
+  ]);
+  await refusal.finished();
+  await complete(server, 'Alder Court');
+
+  await office.sees('1 of 3 done');
+});
+
 test('a form that is open when the session ends keeps its text, and saves after a sign-in', async (t) => {
   const server = await startServer(t);
   const office = await openOffice(t, server);
