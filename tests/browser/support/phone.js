@@ -102,8 +102,9 @@ export async function openPhone(t, { origin }, who, options) {
     },
   };
   if (who) {
-    await phone.signIn(who);
-    // The tabs show before the first read, which a test that cuts the signal next would cut too.
+    // The tabs show before the first requests end, which a test that cuts the signal next would
+    // race with. The check of the copies is the last of them.
+    await Promise.all([page.waitForResponse('**/api/copies'), phone.signIn(who)]);
     const noStops = base.text(say('today.empty')).or(base.text(say('problems.noCrew')));
     await phone.rows().or(noStops).first().waitFor();
   }
