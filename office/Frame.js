@@ -3,6 +3,7 @@ import { Outlet, ScrollRestoration } from 'react-router';
 import { watchChanges } from './api/live.js';
 import { queryClient, readAgain } from './api/queries.js';
 import { isOutage } from './api/request.js';
+import { useCrews } from './api/schedule.js';
 import { useSession } from './api/session.js';
 import { ServerFacts, ServerWarnings } from './backup/ServerState.js';
 import { forgetNewOrders, NewOrders } from './day/NewOrders.js';
@@ -37,6 +38,8 @@ function Office() {
   const { signedIn } = useSession();
   const problem = useSyncExternalStore(watchReads, outage);
   const timeZone = useBusinessTimeZone();
+  // Views and forms would take crews that have yet to arrive for a business without any.
+  const knowsCrews = useCrews().isFetched;
 
   useEffect(() => (signedIn ? watchChanges(readAgain) : undefined), [signedIn]);
   useEffect(() => forgetAll, []);
@@ -49,7 +52,7 @@ function Office() {
         <ServerWarnings />
         <RefillNotice />
       </div>
-      {timeZone ? <Outlet /> : <Loading />}
+      {timeZone && knowsCrews ? <Outlet /> : <Loading />}
       <ServerFacts />
       <div className="dock" id="dock">
         <Message />

@@ -26,6 +26,16 @@ async function start(t, plans = [ALDER, BIRCH]) {
   };
 }
 
+test('a view waits for the list of crews, however slow', async (t) => {
+  const server = await startWithPlans(t, [BIRCH]);
+  await server.setFault({ path: '/api/office/crews', delayMs: 2_000 });
+  const office = await openOffice(t, server);
+
+  await office.go('Customers');
+
+  assert.match(await office.page.getByRole('row', { name: /Birch Library/ }).innerText(), /Elm/);
+});
+
 test('the table is searched and sorted, and Back returns to it as it was', async (t) => {
   const jose = { customerName: 'José Núñez', streetLine: '12 Peña Blvd', priceCents: 900 };
   const { server, office, lists } = await start(t, [jose, BIRCH, ALDER]);
