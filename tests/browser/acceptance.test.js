@@ -96,6 +96,7 @@ test('5. Before photo', async (t) => {
   await phone.sees('Uploaded');
   const thumbnail = office.page.getByAltText('Before photo 1 of Alder Court');
   assert.equal(await loadedWidth(thumbnail), 320);
+  await office.entry('Alder Court').getByText('Preview').waitFor({ state: 'detached' });
   const [fullSize] = await Promise.all([office.page.waitForEvent('popup'), thumbnail.click()]);
   assert.equal(await loadedWidth(fullSize.locator('img')), 1920);
 });

@@ -17,8 +17,9 @@ async function addressOpenedBy(phone, name) {
 test('Sign out warns on a link that hangs', async (t) => {
   const phone = await openPhone(t, await startServer(t), 'member', SMALL_PHONE);
   await phone.sees('0 of 3 done');
-  await phone.openTab('Account');
+  // Before Account opens, since an answer to its own request would show that the link works.
   await phone.page.route('**/api/**', () => {});
+  await phone.openTab('Account');
 
   await phone.tap('Sign out');
 
