@@ -17,15 +17,15 @@ import { useSettings } from './useSettings.js';
 
 const NAMES = /** @type {(keyof Settings)[]} */ (Object.keys(settingsForm.shape));
 
-/** @param {{ settings: Settings, onEdit: () => void, onSaved: () => void }} props */
-function SettingsForm({ settings, onEdit, onSaved }) {
+/** @param {{ settings: Settings, version: number, onEdit: () => void, onSaved: () => void }} props */
+function SettingsForm({ settings, version, onEdit, onSaved }) {
   const { form, body, isDirty } = useCheckedForm(
     settingsForm,
     { ...settings, dayHours: String(settings.dayHours) },
     (_, changed) =>
       'dayHours' in changed ? { ...changed, dayHours: Number(changed.dayHours) } : changed,
   );
-  const write = useScheduleWrite('/settings', onSaved);
+  const write = useScheduleWrite('/settings', onSaved, version);
   const leaving = useBlocker(isDirty && !write.isPending);
   const zones = new Set([settings.timeZone, ...Intl.supportedValuesOf('timeZone')]);
   return (
@@ -78,9 +78,9 @@ function SettingsForm({ settings, onEdit, onSaved }) {
 
 /**
  * The form follows the server until someone starts on it, and again once it is saved.
- * @param {{ saved: Settings }} props
+ * @param {{ saved: Settings, version: number }} props
  */
-function Editor({ saved }) {
+function Editor({ saved, version }) {
   const [opened, setOpened] = useState(/** @type {Settings | null} */ (null));
   const [saves, setSaves] = useState(0);
   const settings = opened ?? saved;
@@ -88,6 +88,7 @@ function Editor({ saved }) {
     <SettingsForm
       key={JSON.stringify([saves, settings])}
       settings={settings}
+      version={version}
       onEdit={() => setOpened(settings)}
       onSaved={() => {
         setOpened(null);
@@ -100,7 +101,9 @@ function Editor({ saved }) {
 export function SettingsPage() {
   return (
     <Page title="Settings" narrow>
-      <Loaded read={useSettings()}>{(reply) => <Editor saved={pick(reply, NAMES)} />}</Loaded>
+      <Loaded read={useSettings()}>
+        {(reply) => <Editor saved={pick(reply, NAMES)} version={reply.version} />}
+      </Loaded>
     </Page>
   );
 }

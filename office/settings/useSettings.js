@@ -5,7 +5,7 @@ import { BROWSER_TIME_ZONE, setTimeZone, useTimeZone } from '../dates.js';
 
 /** @import { Settings } from '../../server/forms/settings.js' */
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<Settings & { timeZoneChosen: boolean }>} */
+/** @returns {import('@tanstack/react-query').UseQueryResult<Settings & { timeZoneChosen: boolean, version: number }>} */
 export const useSettings = () => useRead('/settings');
 
 /**

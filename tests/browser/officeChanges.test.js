@@ -142,6 +142,21 @@ test("the first browser's choice of a time zone is not in the way of its first S
   await office.link('Made-up Lawns').waitFor();
 });
 
+test("Settings that show someone else's change can be saved, though another read lags", async (t) => {
+  const { server, office } = await start(t);
+  await office.go('Settings');
+  const name = office.field('Business name');
+  await name.waitFor();
+  await server.setFault({ path: '/api/office/crews', delayMs: 2_000 });
+  await server.change('/settings', { name: 'Other Lawns' });
+  await until(async () => (await name.inputValue()) === 'Other Lawns');
+
+  await name.fill('Made-up Lawns');
+  await office.tap('Save');
+
+  await office.link('Made-up Lawns').waitFor();
+});
+
 test('a business whose time zone cannot be saved is shown in that of the browser', async (t) => {
   const full = { status: 507, json: { error: { code: 'diskFull', message: 'Full.' } } };
   const { server, office } = await start(t, {
