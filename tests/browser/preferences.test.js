@@ -20,6 +20,7 @@ test("a Spanish phone works a stop in Spanish; typed words and the office's reas
 
   await phone.sees(/^(Lunes|Martes|Miércoles|Jueves|Viernes|Sábado|Domingo) \d+ de [a-z]+$/);
   assert.equal(await pageLanguage(phone), 'es');
+  await phone.row('Alder Court').waitFor();
   assert.deepEqual(await linesOf(phone.row('Alder Court')), [
     '1 | SIGUIENTE PARADA | Alder Court | Pendiente | 12 Sample St | 0 antes · 0 después | 7:00 a.m. – 8:30 a.m. · Mow, Edge',
   ]);
