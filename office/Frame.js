@@ -38,7 +38,7 @@ function Office() {
   const { signedIn } = useSession();
   const problem = useSyncExternalStore(watchReads, outage);
   const timeZone = useBusinessTimeZone();
-  // Views and forms would take crews that have yet to arrive for a business without any.
+  // Until the crews arrive, a view or a form would act as if the business had none.
   const knowsCrews = useCrews().isFetched;
 
   useEffect(() => (signedIn ? watchChanges(readAgain) : undefined), [signedIn]);
